@@ -1,0 +1,58 @@
+from dataclasses import dataclass
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import Depends, Request
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dahara.auth.access_tokens import decode_access_token
+from dahara.core.dependencies import Session, get_context
+from dahara.core.errors import ForbiddenError, UnauthorizedError
+from dahara.users.models import User
+
+_bearer_scheme = HTTPBearer(auto_error=False)
+
+# Built once, because every request runs it.
+_SELECT_CALLER = select(User.is_editor, User.suspended_at).where(User.id == bindparam("user_id"))
+
+
+@dataclass(frozen=True)
+class Caller:
+    id: UUID
+    is_editor: bool
+
+
+async def load_caller(session: AsyncSession, *, user_id: UUID) -> Caller:
+    """Read the account on every call, so that deletion and suspension apply at once."""
+    row = (await session.execute(_SELECT_CALLER, {"user_id": user_id})).first()
+    if row is None:
+        raise UnauthorizedError("unauthorized", "The account no longer exists")
+    if row.suspended_at is not None:
+        raise ForbiddenError("account_suspended", "The account is suspended")
+    return Caller(id=user_id, is_editor=row.is_editor)
+
+
+async def authenticate_caller(
+    request: Request,
+    session: Session,
+    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
+) -> Caller:
+    if credentials is None:
+        raise UnauthorizedError("unauthorized", "The Authorization header has no bearer token")
+    context = await get_context(request)
+    claims = decode_access_token(context.settings, credentials.credentials)
+    return await load_caller(session, user_id=claims.user_id)
+
+
+CurrentCaller = Annotated[Caller, Depends(authenticate_caller)]
+
+
+async def authorize_editor(caller: CurrentCaller) -> Caller:
+    if not caller.is_editor:
+        raise ForbiddenError("editor_required", "The operation requires the editor role")
+    return caller
+
+
+CurrentEditor = Annotated[Caller, Depends(authorize_editor)]
