@@ -1,0 +1,4 @@
+export type Unsubscribe = () => void;
+
+/** `denied` can be requested again; `blocked` changes only in the system settings. */
+export type PermissionState = 'undetermined' | 'granted' | 'denied' | 'blocked';
