@@ -1,0 +1,96 @@
+import type { FeatureCollection } from 'geojson';
+import type { LayerSpecification, Map as MapLibreMap } from 'maplibre-gl';
+import { feature } from 'topojson-client';
+import coastlineUrl from 'world-atlas/land-50m.json?url';
+
+import { colors, fonts } from '../../../../src/theme';
+
+const WATER_COLOR = '#BFDDF0';
+const LABEL_PREFIX = 'label:';
+const LABEL_FONT_SIZE = 12;
+const LABEL_PIXEL_RATIO = 2;
+const LABEL_FONT = `${LABEL_FONT_SIZE * LABEL_PIXEL_RATIO}px ${fonts.medium}, sans-serif`;
+
+const EMPTY_COLLECTION: FeatureCollection = { type: 'FeatureCollection', features: [] };
+
+/** Resolves to null when the preview runs without DATA_DIR. */
+async function fetchBasemapFile(name: string): Promise<FeatureCollection | null> {
+  return fetch(`/basemap/${name}.geojson`)
+    .then((response) => response.json())
+    .catch(() => null);
+}
+
+async function fetchCoastline(): Promise<GeoJSON.GeoJSON> {
+  const topology = await (await fetch(coastlineUrl)).json();
+  return feature(topology, 'land');
+}
+
+async function fetchSources(): Promise<Record<string, GeoJSON.GeoJSON>> {
+  const [land, water, roads, localities] = await Promise.all(
+    ['land', 'water', 'roads', 'localities'].map(fetchBasemapFile),
+  );
+  return {
+    land: land ?? (await fetchCoastline()),
+    water: water ?? EMPTY_COLLECTION,
+    roads: roads ?? EMPTY_COLLECTION,
+    localities: localities ?? EMPTY_COLLECTION,
+  };
+}
+
+// Fetched at start-up, so that a map that first opens offline still has its ground.
+const sourcesPromise = fetchSources();
+
+function createLayers(language: string): LayerSpecification[] {
+  const population: ['coalesce', ['get', string], number] = ['coalesce', ['get', 'population'], 0];
+  return [
+    { id: 'sea', type: 'background', paint: { 'background-color': WATER_COLOR } },
+    { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': colors.mapLand } },
+    { id: 'water', type: 'fill', source: 'water', paint: { 'fill-color': WATER_COLOR } },
+    {
+      id: 'roads',
+      type: 'line',
+      source: 'roads',
+      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      paint: {
+        'line-color': colors.card,
+        'line-width': ['interpolate', ['linear'], ['zoom'], 6, 0.5, 11, 3, 16, 7],
+      },
+    },
+    {
+      id: 'localities',
+      type: 'symbol',
+      source: 'localities',
+      filter: ['>=', population, ['step', ['zoom'], 100_000, 8, 20_000, 10, 3_000, 11, 0]],
+      layout: {
+        'icon-image': ['concat', LABEL_PREFIX, ['get', language === 'en' ? 'name_en' : 'name_he']],
+        'icon-padding': 12,
+        'symbol-sort-key': ['-', 0, population],
+      },
+    },
+  ];
+}
+
+/** The browser shapes the text, which replaces both a glyph server and the RTL text plugin. */
+function drawLabel(text: string): ImageData {
+  const context = new OffscreenCanvas(512, 36).getContext('2d', { willReadFrequently: true })!;
+  context.font = LABEL_FONT;
+  context.textBaseline = 'middle';
+  context.lineJoin = 'round';
+  context.lineWidth = 4;
+  context.strokeStyle = colors.mapLand;
+  context.fillStyle = colors.secondary;
+  context.strokeText(text, 4, 18);
+  context.fillText(text, 4, 18);
+  return context.getImageData(0, 0, Math.ceil(context.measureText(text).width) + 8, 36);
+}
+
+export async function addBasemap(map: MapLibreMap, language: string, signal: AbortSignal) {
+  const [sources] = await Promise.all([sourcesPromise, document.fonts.ready]);
+  if (signal.aborted) return;
+  map.on('styleimagemissing', ({ id }) => {
+    if (!id.startsWith(LABEL_PREFIX)) return;
+    map.addImage(id, drawLabel(id.slice(LABEL_PREFIX.length)), { pixelRatio: LABEL_PIXEL_RATIO });
+  });
+  for (const [id, data] of Object.entries(sources)) map.addSource(id, { type: 'geojson', data });
+  createLayers(language).forEach((layer) => map.addLayer(layer));
+}
