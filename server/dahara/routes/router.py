@@ -1,3 +1,80 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
 
-router = APIRouter(tags=["routes"])
+from fastapi import APIRouter, Query
+
+from dahara.auth.dependencies import CurrentCaller
+from dahara.core.dependencies import Session
+from dahara.core.pagination import Page
+from dahara.routes import map as route_map
+from dahara.routes import queries, service
+from dahara.routes.schemas import (
+    RouteCreate,
+    RouteDetail,
+    RouteListQuery,
+    RouteMap,
+    RouteMapQuery,
+    RoutePreview,
+    RoutePreviewInput,
+    RoutePreviewQuery,
+    RouteSummary,
+    RouteUpdate,
+)
+from dahara.tracks.offloading import TrackRoute
+from dahara.trips.queries import get_own_trip_track
+
+router = APIRouter(tags=["routes"], route_class=TrackRoute)
+
+
+@router.get("/routes")
+async def list_routes(
+    session: Session, caller: CurrentCaller, query: Annotated[RouteListQuery, Query()]
+) -> Page[RouteSummary]:
+    return await queries.list_routes(session, viewer_id=caller.id, query=query)
+
+
+@router.get("/routes/map")
+async def get_route_map(
+    session: Session, caller: CurrentCaller, query: Annotated[RouteMapQuery, Query()]
+) -> RouteMap:
+    return await route_map.get_route_map(session, viewer_id=caller.id, query=query)
+
+
+@router.get("/routes/{route_id}")
+async def get_route(session: Session, caller: CurrentCaller, route_id: UUID) -> RouteDetail:
+    return await queries.get_route_detail(session, route_id=route_id, viewer_id=caller.id)
+
+
+@router.get("/trips/{trip_id}/route-preview")
+async def preview_trip_route(
+    session: Session,
+    caller: CurrentCaller,
+    trip_id: UUID,
+    query: Annotated[RoutePreviewQuery, Query()],
+) -> RoutePreview:
+    track = await get_own_trip_track(session, trip_id=trip_id, user_id=caller.id)
+    return await service.preview_route(track, trims_endpoints=query.trims_endpoints)
+
+
+@router.post("/routes/preview")
+async def preview_geometry_route(_: CurrentCaller, body: RoutePreviewInput) -> RoutePreview:
+    return await service.preview_route(body.build_track(), trims_endpoints=body.trims_endpoints)
+
+
+@router.post("/routes", status_code=201)
+async def create_route(session: Session, caller: CurrentCaller, body: RouteCreate) -> RouteDetail:
+    await service.create_route(session, author_id=caller.id, body=body)
+    return await queries.get_route_detail(session, route_id=body.id, viewer_id=caller.id)
+
+
+@router.patch("/routes/{route_id}")
+async def update_route(
+    session: Session, caller: CurrentCaller, route_id: UUID, update: RouteUpdate
+) -> RouteDetail:
+    await service.update_route(session, route_id=route_id, author_id=caller.id, update=update)
+    return await queries.get_route_detail(session, route_id=route_id, viewer_id=caller.id)
+
+
+@router.delete("/routes/{route_id}", status_code=204)
+async def delete_route(session: Session, caller: CurrentCaller, route_id: UUID) -> None:
+    await service.delete_route(session, route_id=route_id, author_id=caller.id)

@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 from alembic import op
+from geoalchemy2 import Geography, Geometry
 
 revision = "0002"
 down_revision = "0001"
@@ -188,6 +189,152 @@ def upgrade() -> None:
         ["user_id", "created_at", "id"],
         unique=False,
     )
+    op.create_geospatial_table(
+        "routes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "region",
+            sa.Enum(
+                "north",
+                "center",
+                "jerusalem",
+                "south",
+                "arava",
+                name="region",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "difficulty",
+            sa.Enum("easy", "medium", "hard", name="difficulty", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "riding_type",
+            sa.Enum(
+                "trail",
+                "endurance",
+                "family",
+                "night",
+                name="ridingtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "visibility",
+            sa.Enum(
+                "private", "friends", "public", name="visibility", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("facts", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("photo_urls", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("start_lat", sa.Float(), nullable=False),
+        sa.Column("start_lng", sa.Float(), nullable=False),
+        sa.Column(
+            "start_point",
+            Geography(
+                geometry_type="POINT",
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+                nullable=False,
+            ),
+            sa.Computed(
+                "ST_Point(start_lng, start_lat, 4326)::geography",
+            ),
+            nullable=False,
+        ),
+        sa.Column("title_en", sa.Text(), nullable=True),
+        sa.Column("source_url", sa.Text(), nullable=True),
+        sa.Column("source_credit", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "normalize_search_text(coalesce(title, '') || ' ' || coalesce(title_en, '') || ' ' || coalesce(description, ''))",
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "geometry",
+            Geometry(
+                geometry_type="LINESTRING",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            nullable=False,
+        ),
+        sa.Column("altitudes_m", sa.ARRAY(sa.REAL(), dimensions=1), nullable=True),
+        sa.Column("segment_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False),
+        sa.Column("distance_km", sa.Float(), nullable=False),
+        sa.Column("elevation_m", sa.Integer(), nullable=True),
+        sa.Column("outline", sa.JSON(), nullable=False),
+        sa.Column("outline_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_routes_author_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_routes")),
+    )
+    op.create_index(
+        "ix_routes_author_id", "routes", ["author_id", "created_at", "id"], unique=False
+    )
+    op.create_index("ix_routes_created_at", "routes", ["created_at", "id"], unique=False)
+    op.create_geospatial_index(
+        "ix_routes_geometry",
+        "routes",
+        ["geometry"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={},
+    )
+    op.create_index(
+        "ix_routes_map",
+        "routes",
+        ["start_lat", "start_lng"],
+        unique=False,
+        postgresql_include=[
+            "id",
+            "author_id",
+            "visibility",
+            "hidden_at",
+            "region",
+            "difficulty",
+            "riding_type",
+            "distance_km",
+        ],
+    )
+    op.create_index("ix_routes_region", "routes", ["region", "created_at", "id"], unique=False)
+    op.create_index(
+        "ix_routes_search_text",
+        "routes",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_geospatial_index(
+        "ix_routes_start_point",
+        "routes",
+        ["start_point"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={},
+    )
     op.create_table(
         "media_attachments",
         sa.Column("item_id", sa.Uuid(), nullable=False),
@@ -203,11 +350,134 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_media_attachments_media_id"), "media_attachments", ["media_id"], unique=False
     )
+    op.create_geospatial_table(
+        "trips",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=True),
+        sa.Column("published_route_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_s", sa.Integer(), nullable=False),
+        sa.Column(
+            "visibility",
+            sa.Enum(
+                "private", "friends", "public", name="visibility", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "region",
+            sa.Enum(
+                "north",
+                "center",
+                "jerusalem",
+                "south",
+                "arava",
+                name="region",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("photo_urls", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("trimmed_outline", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column(
+            "trimmed_outline_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False
+        ),
+        sa.Column(
+            "geometry",
+            Geometry(
+                geometry_type="LINESTRING",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            nullable=False,
+        ),
+        sa.Column("altitudes_m", sa.ARRAY(sa.REAL(), dimensions=1), nullable=True),
+        sa.Column("segment_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False),
+        sa.Column("distance_km", sa.Float(), nullable=False),
+        sa.Column("elevation_m", sa.Integer(), nullable=True),
+        sa.Column("outline", sa.JSON(), nullable=False),
+        sa.Column("outline_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["published_route_id"],
+            ["routes.id"],
+            name=op.f("fk_trips_published_route_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id"], ["routes.id"], name=op.f("fk_trips_route_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_trips_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+    )
+    op.create_index(
+        op.f("ix_trips_published_route_id"), "trips", ["published_route_id"], unique=False
+    )
+    op.create_index(op.f("ix_trips_route_id"), "trips", ["route_id"], unique=False)
+    op.create_index(
+        "ix_trips_user_id",
+        "trips",
+        ["user_id", "started_at", "id"],
+        unique=False,
+        postgresql_include=["distance_km", "duration_s", "elevation_m"],
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(
+        "ix_trips_user_id",
+        table_name="trips",
+        postgresql_include=["distance_km", "duration_s", "elevation_m"],
+    )
+    op.drop_index(op.f("ix_trips_route_id"), table_name="trips")
+    op.drop_index(op.f("ix_trips_published_route_id"), table_name="trips")
+    op.drop_geospatial_table("trips")
     op.drop_index(op.f("ix_media_attachments_media_id"), table_name="media_attachments")
     op.drop_table("media_attachments")
+    op.drop_geospatial_index(
+        "ix_routes_start_point",
+        table_name="routes",
+        postgresql_using="gist",
+        column_name="start_point",
+    )
+    op.drop_index(
+        "ix_routes_search_text",
+        table_name="routes",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index("ix_routes_region", table_name="routes")
+    op.drop_index(
+        "ix_routes_map",
+        table_name="routes",
+        postgresql_include=[
+            "id",
+            "author_id",
+            "visibility",
+            "hidden_at",
+            "region",
+            "difficulty",
+            "riding_type",
+            "distance_km",
+        ],
+    )
+    op.drop_geospatial_index(
+        "ix_routes_geometry", table_name="routes", postgresql_using="gist", column_name="geometry"
+    )
+    op.drop_index("ix_routes_created_at", table_name="routes")
+    op.drop_index("ix_routes_author_id", table_name="routes")
+    op.drop_geospatial_table("routes")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")

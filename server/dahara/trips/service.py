@@ -1,0 +1,74 @@
+"""Writes of trips."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dahara.core.errors import NotFoundError
+from dahara.core.idempotency import find_replayed_entity
+from dahara.media.attachments import delete_item_media, set_item_media
+from dahara.routes.models import Route
+from dahara.routes.predicates import is_route_visible_to
+from dahara.tracks.offloading import run_on_track
+from dahara.trips.models import Trip, build_trip_columns
+from dahara.trips.schemas import TripCreate, TripUpdate
+
+
+async def _find_visible_route_id(
+    session: AsyncSession, *, route_id: UUID | None, viewer_id: UUID
+) -> UUID | None:
+    """A route can be deleted or made private while the ride waits in the phone's outbox."""
+    if route_id is None:
+        return None
+    statement = select(Route.id).where(Route.id == route_id, is_route_visible_to(viewer_id))
+    return await session.scalar(statement.with_for_update(read=True, key_share=True))
+
+
+async def create_trip(session: AsyncSession, *, user_id: UUID, body: TripCreate) -> None:
+    if await find_replayed_entity(
+        session, Trip, entity_id=body.id, owner_column=Trip.user_id, owner_id=user_id
+    ):
+        return
+    columns = await run_on_track(build_trip_columns, body.build_track())
+    session.add(
+        Trip(
+            id=body.id,
+            user_id=user_id,
+            route_id=await _find_visible_route_id(
+                session, route_id=body.route_id, viewer_id=user_id
+            ),
+            title=body.title,
+            started_at=body.started_at,
+            ended_at=body.ended_at,
+            duration_s=body.duration_s,
+            visibility=body.visibility,
+            photo_urls=body.photo_urls,
+            **columns,
+        )
+    )
+    await set_item_media(session, item_id=body.id, uploader_id=user_id, urls=body.photo_urls)
+
+
+async def lock_own_trip(session: AsyncSession, *, trip_id: UUID, user_id: UUID) -> Trip:
+    trip = await session.scalar(
+        select(Trip).where(Trip.id == trip_id, Trip.user_id == user_id).with_for_update()
+    )
+    if trip is None:
+        raise NotFoundError("Trip", trip_id)
+    return trip
+
+
+async def update_trip(
+    session: AsyncSession, *, trip_id: UUID, user_id: UUID, update: TripUpdate
+) -> None:
+    trip = await lock_own_trip(session, trip_id=trip_id, user_id=user_id)
+    if update.photo_urls is not None:
+        await set_item_media(session, item_id=trip_id, uploader_id=user_id, urls=update.photo_urls)
+    for name, value in update.model_dump(by_alias=False, exclude_none=True).items():
+        setattr(trip, name, value)
+
+
+async def delete_trip(session: AsyncSession, *, trip_id: UUID, user_id: UUID) -> None:
+    await session.delete(await lock_own_trip(session, trip_id=trip_id, user_id=user_id))
+    await delete_item_media(session, item_ids=[trip_id])
