@@ -10,6 +10,29 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "sign_in_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("destination_digest", sa.Text(), nullable=True),
+        sa.Column("address_digest", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_address_digest_created_at"),
+        "sign_in_codes",
+        ["address_digest", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sign_in_codes_destination_digest_created_at"),
+        "sign_in_codes",
+        ["destination_digest", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -336,6 +359,23 @@ def upgrade() -> None:
         postgresql_ops={},
     )
     op.create_table(
+        "token_families",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("current_token_id", sa.Uuid(), nullable=False),
+        sa.Column("previous_token_id", sa.Uuid(), nullable=True),
+        sa.Column("rotated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_token_families_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_token_families")),
+    )
+    op.create_index(
+        op.f("ix_token_families_rotated_at"), "token_families", ["rotated_at"], unique=False
+    )
+    op.create_index(op.f("ix_token_families_user_id"), "token_families", ["user_id"], unique=False)
+    op.create_table(
         "media_attachments",
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("media_id", sa.Uuid(), nullable=False),
@@ -445,6 +485,9 @@ def downgrade() -> None:
     op.drop_geospatial_table("trips")
     op.drop_index(op.f("ix_media_attachments_media_id"), table_name="media_attachments")
     op.drop_table("media_attachments")
+    op.drop_index(op.f("ix_token_families_user_id"), table_name="token_families")
+    op.drop_index(op.f("ix_token_families_rotated_at"), table_name="token_families")
+    op.drop_table("token_families")
     op.drop_geospatial_index(
         "ix_routes_start_point",
         table_name="routes",
@@ -494,3 +537,8 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_table("users")
+    op.drop_index(
+        op.f("ix_sign_in_codes_destination_digest_created_at"), table_name="sign_in_codes"
+    )
+    op.drop_index(op.f("ix_sign_in_codes_address_digest_created_at"), table_name="sign_in_codes")
+    op.drop_table("sign_in_codes")

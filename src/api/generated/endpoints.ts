@@ -1,5 +1,5 @@
 import { baseApi as api } from '../baseApi';
-export const addTagTypes = ['health', 'routes', 'trips', 'users'] as const;
+export const addTagTypes = ['health', 'auth', 'routes', 'trips', 'users'] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -13,6 +13,42 @@ const injectedRtkApi = api
       getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
         query: () => ({ url: `/health/ready` }),
         providesTags: ['health'],
+      }),
+      getSignInMethods: build.query<GetSignInMethodsApiResponse, GetSignInMethodsApiArg>({
+        query: () => ({ url: `/auth/methods` }),
+        providesTags: ['auth'],
+      }),
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/request-code`,
+          method: 'POST',
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg.codeVerification,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      refreshTokenPair: build.mutation<RefreshTokenPairApiResponse, RefreshTokenPairApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/refresh`,
+          method: 'POST',
+          body: queryArg.refreshRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/sign-out`,
+          method: 'POST',
+          body: queryArg.refreshRequest,
+        }),
+        invalidatesTags: ['auth'],
       }),
       listRoutes: build.query<ListRoutesApiResponse, ListRoutesApiArg>({
         query: (queryArg) => ({
@@ -148,6 +184,24 @@ export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 Successful Response */ Health;
 export type GetReadinessApiArg = void;
+export type GetSignInMethodsApiResponse = /** status 200 Successful Response */ SignInMethods;
+export type GetSignInMethodsApiArg = void;
+export type RequestCodeApiResponse = /** status 200 Successful Response */ SentCode;
+export type RequestCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type VerifyCodeApiResponse = /** status 200 Successful Response */ TokenPair;
+export type VerifyCodeApiArg = {
+  codeVerification: CodeVerification;
+};
+export type RefreshTokenPairApiResponse = /** status 200 Successful Response */ TokenPair;
+export type RefreshTokenPairApiArg = {
+  refreshRequest: RefreshRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = {
+  refreshRequest: RefreshRequest;
+};
 export type ListRoutesApiResponse = /** status 200 Successful Response */ PageRouteSummary;
 export type ListRoutesApiArg = {
   cursor?: string | null;
@@ -241,6 +295,29 @@ export type ErrorResponse = {
   fields?: {
     [key: string]: string;
   } | null;
+};
+export type SignInMethods = {
+  email: boolean;
+  phone: boolean;
+};
+export type SentCode = {
+  destination: string;
+};
+export type CodeRequest = {
+  email?: string | null;
+  phone?: string | null;
+};
+export type TokenPair = {
+  accessToken: string;
+  refreshToken: string;
+};
+export type CodeVerification = {
+  email?: string | null;
+  phone?: string | null;
+  code: string;
+};
+export type RefreshRequest = {
+  refreshToken: string;
 };
 export type Region = 'north' | 'center' | 'jerusalem' | 'south' | 'arava';
 export type Difficulty = 'easy' | 'medium' | 'hard';
@@ -466,6 +543,11 @@ export type MeUpdate = {
 export const {
   useGetHealthQuery,
   useGetReadinessQuery,
+  useGetSignInMethodsQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useRefreshTokenPairMutation,
+  useSignOutMutation,
   useListRoutesQuery,
   useCreateRouteMutation,
   useGetRouteMapQuery,

@@ -1,0 +1,3 @@
+from dahara.cli import app
+
+app(prog_name="dahara")

@@ -1,0 +1,82 @@
+"""The Celery worker. Its beat scheduler runs the sweeps of every domain."""
+
+from datetime import timedelta
+from functools import partial
+
+from celery import Celery
+from sqlalchemy import func, select, text
+
+from dahara.auth.tasks import SWEEPS as AUTH_SWEEPS
+from dahara.command_runner import run_with_context
+from dahara.core.clock import get_now
+from dahara.core.context import AppContext
+from dahara.core.database import build_driver_url
+from dahara.core.gateways import Gateways
+from dahara.core.settings import Settings
+from dahara.core.sweeps import Sweep
+from dahara.media.tasks import SWEEPS as MEDIA_SWEEPS
+
+SWEEPS: list[Sweep] = [
+    *AUTH_SWEEPS,
+    *MEDIA_SWEEPS,
+]
+
+
+async def delete_consumed_broker_messages(context: AppContext) -> None:
+    """The PostgreSQL transport marks a consumed message as invisible and never deletes it."""
+    async with context.open_transaction() as session:
+        await session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
+
+
+def get_task_name(sweep: Sweep) -> str:
+    return f"{sweep.run.__module__}.{sweep.run.__name__}"
+
+
+async def run_sweep_exclusively(sweep: Sweep, context: AppContext) -> None:
+    """Skip this run if an earlier run of `sweep` is still in progress on any worker."""
+    lock_key = func.hashtextextended(get_task_name(sweep), 0)
+    async with context.engine.begin() as connection:
+        if await connection.scalar(select(func.pg_try_advisory_xact_lock(lock_key))):
+            await sweep.run(context)
+
+
+def create_worker(settings: Settings, gateways: Gateways) -> Celery:
+    if settings.redis_url:
+        broker_url, sweeps = settings.redis_url, SWEEPS
+    else:
+        database_url = build_driver_url(settings.database_url, "psycopg")
+        broker_url = f"sqla+{database_url.render_as_string(hide_password=False)}"
+        sweeps = [*SWEEPS, Sweep(delete_consumed_broker_messages, timedelta(minutes=10))]
+
+    worker = Celery("dahara", broker=broker_url, set_as_current=False)
+    worker.conf.update(
+        task_ignore_result=True,
+        # Sweeps wait for I/O, and each runs its own event loop.
+        worker_pool="threads",
+        worker_concurrency=4,
+        # In memory: every sweep runs at start-up, so the schedule needs no state file.
+        beat_scheduler="celery.beat:Scheduler",
+    )
+    sweeps_by_name = {get_task_name(sweep): sweep for sweep in sweeps}
+
+    @worker.task(name="dahara.run_sweep", shared=False)
+    def run_sweep(name: str) -> None:
+        run_with_context(settings, gateways, partial(run_sweep_exclusively, sweeps_by_name[name]))
+
+    worker.conf.beat_schedule = {
+        name: {
+            "task": run_sweep.name,
+            "args": [name],
+            "schedule": sweep.interval,
+            "last_run_at": get_now() - sweep.interval,
+            # A backlog is pointless, because the next run covers the same rows.
+            "options": {"expires": sweep.interval.total_seconds(), "shadow": name},
+        }
+        for name, sweep in sweeps_by_name.items()
+    }
+    return worker
+
+
+def run_worker(settings: Settings, gateways: Gateways, *, log_level: str) -> None:
+    """Run a worker with its own beat. Several may run at once, since sweeps are idempotent."""
+    create_worker(settings, gateways).worker_main(["worker", "--beat", f"--loglevel={log_level}"])
