@@ -62,4 +62,5 @@ BODY_LIMIT_BYTES_BY_PATH = {
     "/gpx/parse": 21 * _MEBIBYTE,
     "/trips": 8 * _MEBIBYTE,
     "/routes": 8 * _MEBIBYTE,
+    "/routes/preview": 8 * _MEBIBYTE,
 }

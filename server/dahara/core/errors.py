@@ -14,6 +14,10 @@ class ApiError(Exception):
         self.fields = fields
         self.headers: dict[str, str] = {}
 
+    def __reduce__(self) -> tuple[object, ...]:
+        """Support pickling, so that a worker process can raise the error to the API."""
+        return type(self).__new__, (type(self), self.message), self.__dict__
+
 
 class UnauthorizedError(ApiError):
     status_code = 401

@@ -44,6 +44,25 @@ def _decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> tuple[Any, ...]
         raise InvalidInputError("invalid_input", "cursor is not from this list") from error
 
 
+def _apply_cursor(
+    statement: Select[Any], *, query: PageQuery, sort_keys: Sequence[SortKey], is_descending: bool
+) -> Select[Any]:
+    if query.cursor:
+        keys, values = tuple_(*sort_keys), _decode_cursor(query.cursor, sort_keys)
+        statement = statement.where(keys < values if is_descending else keys > values)
+    return statement.add_columns(
+        *(key.label(f"key_{index}") for index, key in enumerate(sort_keys))
+    )
+
+
+def _split_page(
+    rows: Sequence[Row[Any]], *, limit: int, key_count: int
+) -> tuple[Sequence[Row[Any]], str | None]:
+    if len(rows) <= limit:
+        return rows, None
+    return rows[:limit], urlsafe_b64encode(to_json(rows[limit - 1][-key_count:])).decode()
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: Select[Any],
@@ -56,16 +75,31 @@ async def fetch_page(
 
     `sort_keys` must be non-null and end with a unique column. They are appended to each row.
     """
-    if query.cursor:
-        keys, values = tuple_(*sort_keys), _decode_cursor(query.cursor, sort_keys)
-        statement = statement.where(keys < values if is_descending else keys > values)
     statement = (
-        statement.add_columns(*(key.label(f"key_{index}") for index, key in enumerate(sort_keys)))
+        _apply_cursor(statement, query=query, sort_keys=sort_keys, is_descending=is_descending)
         .order_by(*(key.desc() if is_descending else key for key in sort_keys))
         .limit(query.limit + 1)
     )
     rows = (await session.execute(statement)).all()
-    if len(rows) <= query.limit:
-        return rows, None
-    last_keys = rows[query.limit - 1][-len(sort_keys) :]
-    return rows[: query.limit], urlsafe_b64encode(to_json(last_keys)).decode()
+    return _split_page(rows, limit=query.limit, key_count=len(sort_keys))
+
+
+async def fetch_nearest_page(
+    session: AsyncSession,
+    statement: Select[Any],
+    *,
+    query: PageQuery,
+    distance: SortKey,
+    id_column: SortKey,
+) -> tuple[Sequence[Row[Any]], str | None]:
+    """Return one page ordered by `distance`, a `<->` expression on a GiST index.
+
+    Before PostgreSQL 17 a second sort key disables the index, so ties are ordered here.
+    """
+    statement = (
+        _apply_cursor(statement, query=query, sort_keys=[distance, id_column], is_descending=False)
+        .order_by(distance)
+        .fetch(query.limit + 1, with_ties=True)
+    )
+    rows = sorted(await session.execute(statement), key=lambda row: row[-2:])
+    return _split_page(rows, limit=query.limit, key_count=2)

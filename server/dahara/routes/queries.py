@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, Float, Row, Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
-from dahara.core.pagination import Page, fetch_page
+from dahara.core.pagination import Page, fetch_nearest_page, fetch_page
 from dahara.core.search import matches_search
 from dahara.routes.duration import estimate_duration_s
 from dahara.routes.models import Route
@@ -100,12 +100,12 @@ async def list_routes(
     else:
         position = func.geography(func.ST_Point(query.lng, query.lat, WGS84_SRID))
         distance_m = Route.start_point.op("<->", return_type=Float)(position)
-        rows, next_cursor = await fetch_page(
+        rows, next_cursor = await fetch_nearest_page(
             session,
             statement.add_columns(distance_m.label("distance_to_start_m")),
             query=query,
-            sort_keys=[distance_m, Route.id],
-            is_descending=False,
+            distance=distance_m,
+            id_column=Route.id,
         )
     return Page[RouteSummary](items=list(map(build_route_summary, rows)), next_cursor=next_cursor)
 
