@@ -101,5 +101,5 @@ async def fetch_nearest_page(
         .order_by(distance)
         .fetch(query.limit + 1, with_ties=True)
     )
-    rows = sorted(await session.execute(statement), key=lambda row: row[-2:])
+    rows = sorted(await session.execute(statement), key=lambda row: (row.key_0, row.key_1))
     return _split_page(rows, limit=query.limit, key_count=2)
