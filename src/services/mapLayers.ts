@@ -4,6 +4,7 @@ import type { Feature, FeatureCollection, Point } from 'geojson';
 import type {
   CircleLayerSpecification,
   ExpressionSpecification,
+  FillLayerSpecification,
   LineLayerSpecification,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
@@ -11,7 +12,11 @@ import type {
 import { colors } from '../theme';
 import type { LatLng, MapLine, MapMarker } from './map';
 
-export type MapLayer = LineLayerSpecification | CircleLayerSpecification | SymbolLayerSpecification;
+export type MapLayer =
+  | FillLayerSpecification
+  | LineLayerSpecification
+  | CircleLayerSpecification
+  | SymbolLayerSpecification;
 
 export const SOURCE_IDS = {
   lines: 'dahara-lines',
@@ -26,7 +31,12 @@ export type SourceName = keyof typeof SOURCE_IDS;
 export const CLUSTER_OPTIONS = {
   clusterRadius: 48,
   clusterMaxZoom: 15,
-  clusterProperties: { count: ['+', ['get', 'count']] },
+  clusterProperties: {
+    count: [
+      ['+', ['accumulated'], ['get', 'count']],
+      ['get', 'count'],
+    ],
+  },
 };
 
 /** A cluster shows the image `count-<n>` for the largest n here that its count reaches. */
@@ -43,6 +53,12 @@ const MARKER_IMAGE: ExpressionSpecification = [
   KIND_IMAGE,
   ...COUNT_THRESHOLDS.flatMap((threshold) => [threshold, `count-${threshold}`]),
 ];
+
+/** The value of MARKER_IMAGE, for a view that evaluates no expressions. */
+export function getMarkerImageName({ kind, count = 1 }: MapMarker): string {
+  const threshold = COUNT_THRESHOLDS.filter((candidate) => candidate <= count).at(-1);
+  return threshold ? `count-${threshold}` : `marker-${kind}`;
+}
 
 function matchKind(kind: MapLine['kind'] | MapMarker['kind']): ExpressionSpecification {
   return ['==', ['get', 'kind'], kind];

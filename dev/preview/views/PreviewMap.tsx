@@ -55,12 +55,15 @@ export default function PreviewMap(props: MapProps) {
 
   const moveCamera = useEffectEvent((target: MapLibreMap, duration: number) => {
     const { top, bottom, horizontal } = getCameraPadding(props.insets);
+    const padding = { top, bottom, left: horizontal, right: horizontal };
+    // As in Mapbox, the padding persists and the centre is that of the padded area.
+    const current = target.getPadding();
+    if (current.top !== top || current.bottom !== bottom) target.setPadding(padding);
     if ('bounds' in props.camera) {
       const { west, south, east, north } = expandToMinimumSpan(props.camera.bounds);
-      const padding = { top, bottom, left: horizontal, right: horizontal };
-      target.fitBounds([west, south, east, north], { padding, duration, linear: true });
+      target.fitBounds([west, south, east, north], { duration, linear: true });
     } else {
-      target.easeTo({ ...props.camera, offset: [0, (top - bottom) / 2], duration });
+      target.easeTo({ ...props.camera, duration });
     }
   });
 

@@ -3,9 +3,8 @@ import type { LayerSpecification, Map as MapLibreMap } from 'maplibre-gl';
 import { feature } from 'topojson-client';
 import coastlineUrl from 'world-atlas/land-50m.json?url';
 
-import { colors, fonts } from '../../../../src/theme';
+import { colors, fonts, mapColors } from '../../../../src/theme';
 
-const WATER_COLOR = '#BFDDF0';
 const LABEL_PREFIX = 'label:';
 const LABEL_FONT_SIZE = 12;
 const LABEL_PIXEL_RATIO = 2;
@@ -43,9 +42,9 @@ const sourcesPromise = fetchSources();
 function createLayers(language: string): LayerSpecification[] {
   const population: ['coalesce', ['get', string], number] = ['coalesce', ['get', 'population'], 0];
   return [
-    { id: 'sea', type: 'background', paint: { 'background-color': WATER_COLOR } },
+    { id: 'sea', type: 'background', paint: { 'background-color': mapColors.water } },
     { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': colors.mapLand } },
-    { id: 'water', type: 'fill', source: 'water', paint: { 'fill-color': WATER_COLOR } },
+    { id: 'water', type: 'fill', source: 'water', paint: { 'fill-color': mapColors.water } },
     {
       id: 'roads',
       type: 'line',

@@ -1,0 +1,104 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Image, Path } from 'react-native-svg';
+
+import { colors } from '../../../../theme';
+import type { MapLine, MapMarker, MapProps } from '../../../map';
+import { getMarkerImageName } from '../../../mapLayers';
+import { MARKER_IMAGES } from './markerImages';
+import { createProjection, type Projection, type Size } from './projection';
+
+const MARKER_SIZE = 36;
+const SELECTED_MARKER_SIZE = 46;
+
+function buildPath(lines: MapLine[], kind: MapLine['kind'], { project }: Projection): string {
+  return lines
+    .filter((line) => line.kind === kind)
+    .flatMap((line) => line.segments)
+    .flatMap((segment) =>
+      segment.map(([lng = 0, lat = 0], index) => {
+        const { x, y } = project({ lat, lng });
+        return `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`;
+      }),
+    )
+    .join('');
+}
+
+function MarkerShape({ marker, isSelected }: { marker: MapMarker; isSelected: boolean }) {
+  if (marker.kind === 'start') {
+    return <Circle r={7.5} fill={colors.trackStart} stroke={colors.card} strokeWidth={3} />;
+  }
+  if (marker.kind === 'end') {
+    return <Circle r={6} fill={colors.card} stroke={colors.heading} strokeWidth={4} />;
+  }
+  const size = isSelected ? SELECTED_MARKER_SIZE : MARKER_SIZE;
+  const image = MARKER_IMAGES[getMarkerImageName(marker)];
+  return <Image href={image} x={-size / 2} y={-size / 2} width={size} height={size} />;
+}
+
+function Drawing({ size, ...props }: MapProps & { size: Size }) {
+  const { lines = [], markers = [], userPosition } = props;
+  const projection = createProjection(props, size);
+  const trackPath = buildPath(lines, 'track', projection);
+
+  const reportViewport = useEffectEvent(() => props.onViewportChange?.(projection.viewport));
+  const viewportKey = JSON.stringify(projection.viewport);
+  useEffect(() => reportViewport(), [viewportKey]);
+
+  function handleMarkerPress({ id, count = 1 }: MapMarker) {
+    if (count === 1) props.onMarkerPress?.(id);
+  }
+
+  return (
+    <Svg {...size} style={StyleSheet.absoluteFill}>
+      <G fill="none" strokeLinecap="round" strokeLinejoin="round">
+        <Path
+          d={buildPath(lines, 'guide', projection)}
+          stroke={colors.secondary}
+          strokeWidth={4}
+          strokeDasharray="3 8"
+        />
+        <Path d={trackPath} stroke={colors.heading} strokeWidth={7.5} />
+        <Path testID="map-track" d={trackPath} stroke={colors.accent} strokeWidth={4.5} />
+      </G>
+      {markers.map((marker) => (
+        <G
+          key={marker.id}
+          testID={`map-marker-${marker.id}`}
+          onPress={() => handleMarkerPress(marker)}
+          {...projection.project(marker)}
+        >
+          <MarkerShape marker={marker} isSelected={marker.id === props.selectedMarkerId} />
+        </G>
+      ))}
+      {userPosition && (
+        <G {...projection.project(userPosition)}>
+          <Circle r={22} fill={colors.position} opacity={0.2} />
+          <Circle r={8.5} fill={colors.position} stroke={colors.card} strokeWidth={3} />
+        </G>
+      )}
+    </Svg>
+  );
+}
+
+/** The map of a build without a Mapbox token: it follows `camera`, and does not pan or zoom. */
+export default function OutlineMap(props: MapProps) {
+  const [size, setSize] = useState<Size | null>(null);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={props.accessibilityLabel}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setSize({ width: layout.width, height: layout.height })
+      }
+      style={[styles.container, props.style]}
+    >
+      {size && <Drawing {...props} size={size} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { overflow: 'hidden', backgroundColor: colors.mapLand },
+});
