@@ -12,7 +12,9 @@ from dahara.core.dependencies import Session, get_context
 from dahara.core.errors import ForbiddenError, UnauthorizedError
 from dahara.users.models import User
 
-_bearer_scheme = HTTPBearer(auto_error=False)
+_BearerCredentials = Annotated[
+    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
+]
 
 # Built once, because every request runs it.
 _SELECT_CALLER = select(User.is_editor, User.suspended_at).where(User.id == bindparam("user_id"))
@@ -35,9 +37,7 @@ async def load_caller(session: AsyncSession, *, user_id: UUID) -> Caller:
 
 
 async def authenticate_caller(
-    request: Request,
-    session: Session,
-    credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(_bearer_scheme)],
+    request: Request, session: Session, credentials: _BearerCredentials
 ) -> Caller:
     if credentials is None:
         raise UnauthorizedError("unauthorized", "The Authorization header has no bearer token")
@@ -47,6 +47,18 @@ async def authenticate_caller(
 
 
 CurrentCaller = Annotated[Caller, Depends(authenticate_caller)]
+
+
+async def authenticate_streaming_caller(
+    request: Request, credentials: _BearerCredentials
+) -> Caller:
+    context = await get_context(request)
+    async with context.open_read_session() as session:
+        return await authenticate_caller(request, session, credentials)
+
+
+# For a handler that reads a slow body: the database connection is released before it runs.
+StreamingCaller = Annotated[Caller, Depends(authenticate_streaming_caller)]
 
 
 async def authorize_editor(caller: CurrentCaller) -> Caller:
