@@ -1,5 +1,5 @@
 import { baseApi as api } from '../baseApi';
-export const addTagTypes = ['health', 'auth', 'routes', 'trips', 'users'] as const;
+export const addTagTypes = ['health', 'auth', 'media', 'routes', 'trips', 'users'] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -49,6 +49,10 @@ const injectedRtkApi = api
           body: queryArg.refreshRequest,
         }),
         invalidatesTags: ['auth'],
+      }),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['media'],
       }),
       listRoutes: build.query<ListRoutesApiResponse, ListRoutesApiArg>({
         query: (queryArg) => ({
@@ -202,6 +206,12 @@ export type SignOutApiResponse = unknown;
 export type SignOutApiArg = {
   refreshRequest: RefreshRequest;
 };
+export type UploadMediaApiResponse = /** status 201 Successful Response */ UploadedMedia;
+export type UploadMediaApiArg = {
+  body: {
+    file: Blob;
+  };
+};
 export type ListRoutesApiResponse = /** status 200 Successful Response */ PageRouteSummary;
 export type ListRoutesApiArg = {
   cursor?: string | null;
@@ -318,6 +328,10 @@ export type CodeVerification = {
 };
 export type RefreshRequest = {
   refreshToken: string;
+};
+export type UploadedMedia = {
+  url: string;
+  thumbnailUrl: string;
 };
 export type Region = 'north' | 'center' | 'jerusalem' | 'south' | 'arava';
 export type Difficulty = 'easy' | 'medium' | 'hard';
@@ -548,6 +562,7 @@ export const {
   useVerifyCodeMutation,
   useRefreshTokenPairMutation,
   useSignOutMutation,
+  useUploadMediaMutation,
   useListRoutesQuery,
   useCreateRouteMutation,
   useGetRouteMapQuery,

@@ -1,0 +1,24 @@
+from collections.abc import Awaitable, Callable
+
+from sqlalchemy import select
+
+from dahara.core.context import AppContext
+from dahara.users.models import User
+from dev.demo.context import Demo
+from dev.demo.users import seed_users
+
+# In dependency order: a function can query the rows of those before it.
+SEEDERS: list[Callable[[Demo], Awaitable[None]]] = [
+    seed_users,
+]
+
+
+async def seed_demo_once(context: AppContext) -> None:
+    """Seed a database that has no users. One transaction, so a failure leaves it empty."""
+    async with context.open_transaction() as session:
+        if await session.scalar(select(User.id).limit(1)):
+            return
+        demo = Demo(session, context.settings)
+        for seed_area in SEEDERS:
+            await seed_area(demo)
+            await session.flush()
