@@ -1,2 +1,11 @@
-import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-export const baseApi = createApi({ baseQuery: fakeBaseQuery(), endpoints: () => ({}) });
+import { createApi } from '@reduxjs/toolkit/query/react';
+
+import { baseQuery } from './baseQuery';
+
+export const baseApi = createApi({
+  baseQuery,
+  refetchOnMountOrArgChange: 10,
+  refetchOnReconnect: true,
+  refetchOnFocus: true,
+  endpoints: () => ({}),
+});

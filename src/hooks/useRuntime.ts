@@ -1,0 +1,16 @@
+import { createContext, use } from 'react';
+
+import type { Runtime } from '../runtime';
+import type { Device } from '../services/device';
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('useRuntime requires a RuntimeContext provider');
+  return runtime;
+}
+
+export function useDevice(): Device {
+  return useRuntime().device;
+}

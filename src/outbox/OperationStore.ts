@@ -1,0 +1,41 @@
+import type { FileStore } from '../services/files';
+import { getAccountDirectory } from '../utils/accountPaths';
+import type { Operation } from './operations';
+
+/** One file per operation, so that no size limit applies and one bad file affects no other. */
+export class OperationStore {
+  private readonly directory: string;
+
+  constructor(
+    private readonly files: FileStore,
+    accountId: string,
+  ) {
+    this.directory = `${getAccountDirectory(accountId)}/outbox`;
+  }
+
+  async readAll(): Promise<Operation[]> {
+    const operations: Operation[] = [];
+    for (const { name } of await this.files.listFiles(this.directory)) {
+      if (!name.endsWith('.json')) continue;
+      try {
+        const text = await this.files.readText(`${this.directory}/${name}`);
+        if (text !== null) operations.push(JSON.parse(text) as Operation);
+      } catch (error) {
+        console.warn(`Outbox file ${name} is unreadable and stays on disk`, error);
+      }
+    }
+    return operations.sort((first, second) => first.sequence - second.sequence);
+  }
+
+  write(operation: Operation): Promise<void> {
+    return this.files.writeText(this.getPath(operation.id), JSON.stringify(operation));
+  }
+
+  remove(operationId: string): Promise<void> {
+    return this.files.remove(this.getPath(operationId));
+  }
+
+  private getPath(operationId: string): string {
+    return `${this.directory}/${operationId}.json`;
+  }
+}

@@ -1,0 +1,33 @@
+import { i18n } from '../i18n';
+
+// Hebrew and English write numbers alike.
+const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
+
+/** Keeps coordinates, phone numbers and signs in order inside Hebrew text. */
+export function isolateLtr(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
+export function formatNumber(value: number, maxFractionDigits: 0 | 1 | 2 = 0): string {
+  return numberFormat.format(Number(value.toFixed(maxFractionDigits)));
+}
+
+/** Metres below one kilometre. */
+export function formatDistance(distanceKm: number): string {
+  const meters = Math.round(distanceKm * 1000);
+  return meters < 1000
+    ? i18n.t('common.units.meters', { value: formatNumber(meters) })
+    : i18n.t('common.units.kilometers', { value: formatNumber(distanceKm, 1) });
+}
+
+/** `1:05` for 3,900 s, or `1:05:00` with `showsSeconds`. */
+export function formatDuration(durationS: number, { showsSeconds = false } = {}): string {
+  const pad = (value: number) => String(Math.floor(value % 60)).padStart(2, '0');
+  const hoursAndMinutes = `${Math.floor(durationS / 3600)}:${pad(durationS / 60)}`;
+  return showsSeconds ? `${hoursAndMinutes}:${pad(durationS)}` : hoursAndMinutes;
+}
+
+/** Joins the parts of a metadata line, skipping the absent ones. */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
