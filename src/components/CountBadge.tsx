@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing, tones } from '../theme';
+import Text from './Text';
+
+const MAX_SHOWN_COUNT = 99;
+
+/** An unread count; nothing for zero. */
+export default function CountBadge({ count }: { count: number }) {
+  if (count <= 0) return null;
+  return (
+    <View style={styles.badge}>
+      <Text variant="badge" color={colors.onDark} maxFontSizeMultiplier={1.2} isCentered>
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    minWidth: 18,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+    backgroundColor: tones.red.text,
+  },
+});

@@ -1,0 +1,56 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Region } from '../api/generated/endpoints';
+import { colors, radii, spacing } from '../theme';
+import Button from './Button';
+import Icon from './Icon';
+import type { IconName } from './Icon';
+import Landscape from './Landscape';
+import Text from './Text';
+
+const ILLUSTRATION_SIZE = 160;
+
+export interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  message: string;
+  action?: { label: string; icon?: IconName; onPress: () => void };
+  region?: Region;
+}
+
+export default function EmptyState({ icon, title, message, action, region }: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      <Landscape region={region} seed={icon} aspectRatio={1} style={styles.illustration} />
+      <View style={styles.tile}>
+        <Icon name={icon} size={34} />
+      </View>
+      <Text variant="title" role="heading" isCentered>
+        {title}
+      </Text>
+      <Text isCentered>{message}</Text>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.gutter,
+  },
+  illustration: { width: ILLUSTRATION_SIZE, height: ILLUSTRATION_SIZE, borderRadius: radii.round },
+  tile: {
+    marginTop: -52,
+    marginBottom: spacing.xs,
+    padding: spacing.md + 2,
+    borderRadius: radii.card,
+    borderWidth: 4,
+    borderColor: colors.card,
+    backgroundColor: colors.accent,
+  },
+  action: { alignSelf: 'stretch', marginTop: spacing.md },
+});

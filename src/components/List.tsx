@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { isGone } from '../api/errors';
+import type { ListSource } from '../hooks/usePagedQuery';
+import { useRefetchOnReturn } from '../hooks/useRefetchOnReturn';
+import { colors, spacing } from '../theme';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import type { EmptyStateProps } from './EmptyState';
+import ErrorState from './ErrorState';
+import { useBottomClearance, useRefreshControl } from './scrolling';
+import Skeleton from './Skeleton';
+import type { SkeletonShape } from './Skeleton';
+
+interface ListProps<Item> {
+  source: ListSource<Item>;
+  renderItem: (item: Item, index: number) => ReactElement;
+  empty: EmptyStateProps;
+  skeleton?: SkeletonShape;
+  /** Scrolls with the items, and stays mounted in every state. */
+  header?: ReactElement;
+  /** The space under each item; 0 for divided rows. */
+  gap?: number;
+  paddingTop?: number;
+}
+
+/** A virtualised list with its loading, empty and error states, paging and pull to refresh. */
+export default function List<Item extends { id: string }>({
+  source,
+  renderItem,
+  empty,
+  skeleton = 'rows',
+  header,
+  gap = spacing.md,
+  paddingTop = spacing.gutter,
+}: ListProps<Item>) {
+  const { t } = useTranslation();
+  const { error, refetch, loadMore, isLoadingMore, loadMoreError } = source;
+  const items = isGone(error) ? undefined : source.items;
+  const paddingBottom = useBottomClearance();
+  useRefetchOnReturn(refetch);
+
+  const renderPlaceholder = () => {
+    if (items) return <EmptyState {...empty} />;
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape={skeleton} />;
+  };
+  const renderFooter = () => {
+    if (isLoadingMore)
+      return <ActivityIndicator color={colors.accentText} style={styles.spinner} />;
+    if (!loadMoreError || !loadMore) return null;
+    return <Button variant="link" label={t('common.actions.retry')} onPress={loadMore} />;
+  };
+
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item, index }) => (
+        <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={header && styles.header}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={renderFooter()}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      refreshControl={useRefreshControl(refetch)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // An item added at the top must come into view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingTop, paddingBottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.gutter },
+  spinner: { padding: spacing.gutter },
+});

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useAppSelector } from '../stores/hooks';
+import { colors, spacing } from '../theme';
+import Icon from './Icon';
+import Row from './Row';
+import Text from './Text';
+
+export default function OfflineBanner() {
+  const { t } = useTranslation();
+  const isShown = useAppSelector(({ network, session }) => !network.isOnline && session.isSignedIn);
+  if (!isShown) return null;
+  return (
+    <Row aria-live="polite" style={styles.banner}>
+      <Icon name="cloud-offline-outline" size={18} color={colors.onDark} />
+      <Text variant="label" color={colors.onDark} style={styles.text}>
+        {t('common.offline')}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.gutter, paddingVertical: 10, backgroundColor: colors.panel },
+  text: { flex: 1 },
+});

@@ -1,0 +1,72 @@
+import { createContext, use, useCallback, useState } from 'react';
+import type { ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useBackButton } from '../../hooks/useBackButton';
+import { useOverlayPlacement } from './distressPlacement';
+
+type ShowOverlay = <Result>(
+  render: (close: (result?: Result) => void) => ReactNode,
+) => Promise<Result | undefined>;
+
+interface OpenOverlay {
+  key: number;
+  content: ReactNode;
+  dismiss: () => void;
+}
+
+const OverlayContext = createContext<ShowOverlay | null>(null);
+let nextKey = 0;
+
+/**
+ * Shows full-screen content and resolves to what it passes to `close`. React Native's Modal is
+ * not used anywhere, because its separate window would cover the distress button.
+ */
+export function useOverlay(): ShowOverlay {
+  const showOverlay = use(OverlayContext);
+  if (!showOverlay) throw new Error('useOverlay requires an OverlayHost');
+  return showOverlay;
+}
+
+function OverlayLayer({ content, dismiss }: Omit<OpenOverlay, 'key'>) {
+  useBackButton(true, dismiss);
+  useOverlayPlacement(true);
+  return (
+    <View onAccessibilityEscape={dismiss} style={StyleSheet.absoluteFill}>
+      {content}
+    </View>
+  );
+}
+
+export default function OverlayHost({ children }: { children: ReactNode }) {
+  const [overlays, setOverlays] = useState<OpenOverlay[]>([]);
+
+  const showOverlay = useCallback<ShowOverlay>(
+    (render) =>
+      new Promise((resolve) => {
+        Keyboard.dismiss();
+        const key = nextKey++;
+        const close: Parameters<typeof render>[0] = (result) => {
+          setOverlays((all) => all.filter((overlay) => overlay.key !== key));
+          resolve(result);
+        };
+        setOverlays((all) => [...all, { key, content: render(close), dismiss: () => close() }]);
+      }),
+    [],
+  );
+
+  return (
+    <OverlayContext value={showOverlay}>
+      <View aria-hidden={overlays.length > 0} style={styles.fill}>
+        {children}
+      </View>
+      {overlays.map(({ key, ...overlay }) => (
+        <OverlayLayer key={key} {...overlay} />
+      ))}
+    </OverlayContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

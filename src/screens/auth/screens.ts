@@ -1,0 +1,8 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
+import WelcomeScreen from './WelcomeScreen';
+
+export type AuthParams = { Welcome: undefined };
+
+export const authScreens: ScreenDefinitions<AuthParams> = {
+  Welcome: { getComponent: () => WelcomeScreen },
+};

@@ -1,0 +1,9 @@
+import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
+
+export type TripsParams = {
+  Recorder: { routeId?: string } | undefined;
+  MyTrips: undefined;
+  TripDetail: { tripId: string };
+};
+
+export const tripsScreens: ScreenDefinitions<TripsParams> = {};
