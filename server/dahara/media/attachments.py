@@ -51,7 +51,9 @@ async def delete_item_media(session: AsyncSession, *, item_ids: Collection[UUID]
 
 async def delete_unattached_media(session: AsyncSession, *, condition: ColumnElement[bool]) -> None:
     is_attached = exists().where(MediaAttachment.media_id == Media.id)
-    statement = delete(Media).where(condition, ~is_attached).returning(Media.url)
+    # A locked file is being attached. Waiting would not help: DELETE would keep its old snapshot.
+    unlocked_ids = select(Media.id).where(condition, ~is_attached).with_for_update(skip_locked=True)
+    statement = delete(Media).where(Media.id.in_(unlocked_ids)).returning(Media.url)
     urls = (await session.scalars(statement)).all()
 
     async def delete_files(context: AppContext) -> None:

@@ -1,9 +1,12 @@
+import asyncio
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 import time_machine
 
 from dahara.core.clock import get_now
+from dahara.media.attachments import set_item_media
 from dahara.media.paths import get_staging_directory
 from dahara.media.tasks import delete_abandoned_uploads, delete_interrupted_uploads
 from tests.factories.media_files import build_photo, build_video
@@ -66,3 +69,17 @@ async def test_sweep_deletes_interrupted_upload_after_one_day(
         await delete_interrupted_uploads(context)
 
     assert directory.exists() is is_kept
+
+
+async def test_sweep_keeps_upload_that_is_being_attached(rider, context, photo):
+    async with context.open_transaction() as session:
+        await set_item_media(
+            session, item_id=uuid4(), uploader_id=rider.user.id, urls=[photo["url"]]
+        )
+        with time_machine.travel(get_now() + timedelta(days=8)):
+            sweep = asyncio.create_task(delete_abandoned_uploads(context))
+            # The timeout ends the wait only if the sweep blocks on the lock.
+            await asyncio.wait([sweep], timeout=2)
+    await sweep
+
+    assert (await rider.get(photo["url"])).status_code == 200
