@@ -101,6 +101,9 @@ export default function PreviewMap(props: MapProps) {
       moveCamera(created, 0);
       reportViewport(created, false);
       created.on('moveend', (event) => reportViewport(created, Boolean(event.originalEvent)));
+      // Screenshots wait for this attribute.
+      created.on('render', () => created.getContainer().removeAttribute('data-idle'));
+      created.on('idle', () => created.getContainer().setAttribute('data-idle', ''));
       setMap(created);
     });
     return () => {

@@ -1,0 +1,123 @@
+import { resolve } from 'node:path';
+
+import type { Page } from '@playwright/test';
+
+import { createAccount, createEmail, signInAccount, type Account } from '../../support/ApiClient';
+import type { AppDriver, Language } from '../../support/AppDriver';
+import { previewUrl } from '../../support/stackAddresses';
+import { interceptReads } from './interceptReads';
+import type { SceneState } from './scene';
+import type { SelectedScene, Size } from './selection';
+
+export const OUTPUT_DIRECTORY = resolve('screenshots');
+
+const DEFAULT_LOGIN = 'noa@example.com';
+/** The states that follow one another on a single load. */
+const LOADED_STATES: SceneState[] = ['loaded', 'offline', 'scrolled'];
+const SKELETON_DELAY_MS = 600;
+
+export interface Variant {
+  language: Language;
+  size: Size;
+}
+
+export interface Capture {
+  label: string;
+  path: string;
+}
+
+function getAccount(
+  { account = DEFAULT_LOGIN }: SelectedScene,
+  state: SceneState,
+): Promise<Account> {
+  if (account === 'noProfile') return signInAccount(createEmail());
+  const isNew = account === 'new' || (state === 'empty' && account === DEFAULT_LOGIN);
+  if (isNew) return createAccount();
+  return signInAccount(account === 'signedOut' ? DEFAULT_LOGIN : account);
+}
+
+/** Returns the page to a first launch, and keeps the browser's caches of code and images. */
+async function clearAppData(page: Page): Promise<void> {
+  await page.goto('/blank.html');
+  await page.evaluate(() => sessionStorage.clear());
+  const session = await page.context().newCDPSession(page);
+  await session.send('Storage.clearDataForOrigin', {
+    origin: previewUrl,
+    storageTypes: 'indexeddb,local_storage',
+  });
+  await session.detach();
+}
+
+async function openScene(
+  app: AppDriver,
+  scene: SelectedScene,
+  state: SceneState,
+  language: Language,
+) {
+  const [account] = await Promise.all([getAccount(scene, state), clearAppData(app.page)]);
+  await interceptReads(app.page, state);
+  await app.launch();
+  await app.setLanguage(language);
+  if (scene.account !== 'signedOut') await app.signIn(account);
+  const pressKey = async (key: string, values?: Record<string, unknown>) =>
+    app.press(await app.translate(key, values));
+  await scene.open({ app, api: account.api, me: account.me, pressKey });
+  await (state === 'loading' ? app.page.waitForTimeout(SKELETON_DELAY_MS) : app.waitUntilIdle());
+}
+
+async function scrollToEnd(page: Page): Promise<void> {
+  await page.evaluate(() => {
+    for (const element of document.querySelectorAll('div')) {
+      const isScrollable = /auto|scroll/.test(getComputedStyle(element).overflowY);
+      if (isScrollable) element.scrollTop = element.scrollHeight;
+    }
+  });
+}
+
+/** Captures `states`, which share one load. */
+async function captureLoad(
+  app: AppDriver,
+  scene: SelectedScene,
+  states: SceneState[],
+  { language, size }: Variant,
+): Promise<Capture[]> {
+  const captures: Capture[] = [];
+  for (const [index, state] of states.entries()) {
+    if (index === 0) await openScene(app, scene, state, language);
+    if (state === 'offline' || state === 'scrolled') {
+      await app.setOnline(state !== 'offline');
+      await app.waitUntilIdle();
+    }
+    if (state === 'scrolled') {
+      await scrollToEnd(app.page);
+      await app.waitUntilIdle();
+    }
+    const fileName = `${scene.name}.${state}.${language}.${size}.png`;
+    const path = resolve(OUTPUT_DIRECTORY, scene.area, fileName);
+    await app.page.screenshot({ path });
+    captures.push({ label: `${scene.name} · ${state}`, path });
+  }
+  return captures;
+}
+
+/** A failure is reported with a picture of where the scene stopped, and the run goes on. */
+export async function captureScene(app: AppDriver, scene: SelectedScene, variant: Variant) {
+  const loads = [
+    LOADED_STATES.filter((state) => scene.states.includes(state)),
+    ...scene.states.filter((state) => !LOADED_STATES.includes(state)).map((state) => [state]),
+  ];
+  const captures: Capture[] = [];
+  const errors: string[] = [];
+  for (const states of loads) {
+    try {
+      captures.push(...(await captureLoad(app, scene, states, variant)));
+    } catch (error) {
+      errors.push(`${states}: ${error}`);
+      const fileName = `${scene.name}.${states[0]}.${variant.language}.${variant.size}.error.png`;
+      const path = resolve(OUTPUT_DIRECTORY, scene.area, fileName);
+      await app.page.screenshot({ path });
+      captures.push({ label: `ERROR ${scene.name} · ${states[0]}`, path });
+    }
+  }
+  return { captures, errors: [...errors, ...app.pageErrors.splice(0)] };
+}
