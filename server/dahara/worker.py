@@ -4,7 +4,8 @@ from datetime import timedelta
 from functools import partial
 
 from celery import Celery
-from sqlalchemy import func, select, text
+from kombu import Connection, Queue
+from sqlalchemy import NullPool, func, select, text
 
 from dahara.auth.tasks import SWEEPS as AUTH_SWEEPS
 from dahara.command_runner import run_with_context
@@ -28,6 +29,20 @@ async def delete_consumed_broker_messages(context: AppContext) -> None:
         await session.execute(text("DELETE FROM kombu_message WHERE NOT visible"))
 
 
+def build_broker_url(settings: Settings, *, application_name: str) -> str:
+    url = build_driver_url(settings.database_url, "psycopg")
+    named_url = url.update_query_dict({"application_name": application_name})
+    return f"sqla+{named_url.render_as_string(hide_password=False)}"
+
+
+def create_broker_tables(settings: Settings) -> None:
+    """Create the tables and the queue, which the worker and beat would otherwise race to do."""
+    # Kombu caches an engine per URL. A separate one keeps beat's fork from sharing a connection.
+    url = build_broker_url(settings, application_name="dahara-broker-setup")
+    with Connection(url, transport_options={"poolclass": NullPool}) as connection:
+        Queue("celery").declare(channel=connection.default_channel)
+
+
 def get_task_name(sweep: Sweep) -> str:
     return f"{sweep.run.__module__}.{sweep.run.__name__}"
 
@@ -44,8 +59,7 @@ def create_worker(settings: Settings, gateways: Gateways) -> Celery:
     if settings.redis_url:
         broker_url, sweeps = settings.redis_url, SWEEPS
     else:
-        database_url = build_driver_url(settings.database_url, "psycopg")
-        broker_url = f"sqla+{database_url.render_as_string(hide_password=False)}"
+        broker_url = build_broker_url(settings, application_name="dahara-worker")
         sweeps = [*SWEEPS, Sweep(delete_consumed_broker_messages, timedelta(minutes=10))]
 
     worker = Celery("dahara", broker=broker_url, set_as_current=False)
@@ -79,4 +93,6 @@ def create_worker(settings: Settings, gateways: Gateways) -> Celery:
 
 def run_worker(settings: Settings, gateways: Gateways, *, log_level: str) -> None:
     """Run a worker with its own beat. Several may run at once, since sweeps are idempotent."""
+    if not settings.redis_url:
+        create_broker_tables(settings)
     create_worker(settings, gateways).worker_main(["worker", "--beat", f"--loglevel={log_level}"])

@@ -14,6 +14,7 @@ from dahara.media.models import Media
 from dahara.users.models import User
 from dahara.worker import (
     SWEEPS,
+    create_broker_tables,
     create_worker,
     delete_consumed_broker_messages,
     run_sweep_exclusively,
@@ -77,6 +78,13 @@ async def test_sweep_is_skipped_while_earlier_run_is_in_progress(context):
     await run_sweep_exclusively(sweep, context)
 
     assert runs == ["run"]
+
+
+async def test_broker_queue_exists_before_worker_starts(context):
+    create_broker_tables(context.settings)
+
+    async with context.open_read_session() as session:
+        assert "celery" in list(await session.scalars(text("SELECT name FROM kombu_queue")))
 
 
 async def test_purge_keeps_only_unconsumed_broker_messages(worker, context):
