@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -12,9 +13,15 @@ from dahara.core.gateways import Gateways
 from dahara.core.settings import Settings
 from dahara.realtime.handlers import register_socket_handlers
 
+_GC_ALLOCATION_THRESHOLD = 50_000
+
 
 @asynccontextmanager
 async def manage_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # A response allocates thousands of short-lived lists. With the defaults, they trigger full
+    # collections of every imported module's objects, which pause all requests for 100 ms.
+    gc.freeze()
+    gc.set_threshold(_GC_ALLOCATION_THRESHOLD)
     yield
     await app.state.context.engine.dispose()
 

@@ -1,18 +1,19 @@
 """Keyset pagination: the cost of a page does not depend on how many pages precede it."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from functools import cache
 from typing import Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Row, Select, tuple_
+from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from dahara.core.errors import InvalidInputError
 from dahara.core.schemas import ApiModel
+from dahara.core.statements import FilteredStatement
 
 ItemT = TypeVar("ItemT")
 SortKey = ColumnElement[Any] | InstrumentedAttribute[Any]
@@ -44,23 +45,66 @@ def _decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> tuple[Any, ...]
         raise InvalidInputError("invalid_input", "cursor is not from this list") from error
 
 
-def _apply_cursor(
-    statement: Select[Any], *, query: PageQuery, sort_keys: Sequence[SortKey], is_descending: bool
-) -> Select[Any]:
-    if query.cursor:
-        keys, values = tuple_(*sort_keys), _decode_cursor(query.cursor, sort_keys)
-        statement = statement.where(keys < values if is_descending else keys > values)
-    return statement.add_columns(
-        *(key.label(f"key_{index}") for index, key in enumerate(sort_keys))
-    )
+class PagedStatement:
+    """A list's select, declared once at module level; see `FilteredStatement`.
 
+    `sort_keys` must be non-null and end with a unique column. They are appended to each row.
+    With `is_nearest_first` they are a `<->` distance on a GiST index, then the id.
+    """
 
-def _split_page(
-    rows: Sequence[Row[Any]], *, limit: int, key_count: int
-) -> tuple[Sequence[Row[Any]], str | None]:
-    if len(rows) <= limit:
-        return rows, None
-    return rows[:limit], urlsafe_b64encode(to_json(rows[limit - 1][-key_count:])).decode()
+    def __init__(
+        self,
+        statement: Select[Any],
+        *,
+        sort_keys: Sequence[SortKey],
+        filters: Mapping[str, ColumnElement[bool]] | None = None,
+        search_column: InstrumentedAttribute[str] | None = None,
+        is_descending: bool = True,
+        is_nearest_first: bool = False,
+    ) -> None:
+        self._sort_keys = sort_keys
+        self._is_nearest_first = is_nearest_first
+        is_descending = is_descending and not is_nearest_first
+        row_count = bindparam("row_count", type_=Integer)
+
+        statement = statement.add_columns(
+            *(key.label(f"key_{index}") for index, key in enumerate(sort_keys))
+        )
+        if is_nearest_first:
+            # Before PostgreSQL 17 a second sort key disables the index, so Python orders ties.
+            statement = statement.order_by(sort_keys[0]).fetch(row_count, with_ties=True)
+        else:
+            order = [key.desc() if is_descending else key for key in sort_keys]
+            statement = statement.order_by(*order).limit(row_count)
+
+        keys = tuple_(*sort_keys)
+        cursor_keys = tuple_(
+            *(bindparam(f"cursor_{index}", type_=key.type) for index, key in enumerate(sort_keys))
+        )
+        follows_cursor = keys < cursor_keys if is_descending else keys > cursor_keys
+        self._statement = FilteredStatement(
+            statement,
+            filters={**(filters or {}), "cursor": follows_cursor},
+            search_column=search_column,
+        )
+
+    async def fetch_page(
+        self, session: AsyncSession, *, query: PageQuery, **values: object
+    ) -> tuple[Sequence[Row[Any]], str | None]:
+        """Return one page of rows and the next cursor, binding `query`'s fields and `values`."""
+        values = (
+            vars(query) | values | {"cursor": query.cursor or None, "row_count": query.limit + 1}
+        )
+        if query.cursor:
+            cursor_keys = _decode_cursor(query.cursor, self._sort_keys)
+            values |= {f"cursor_{index}": key for index, key in enumerate(cursor_keys)}
+        rows = await self._statement.fetch_rows(session, values)
+        if self._is_nearest_first:
+            rows = sorted(rows, key=lambda row: (row[-2], row[-1]))
+        if len(rows) <= query.limit:
+            return rows, None
+        last_keys = rows[query.limit - 1][-len(self._sort_keys) :]
+        return rows[: query.limit], urlsafe_b64encode(to_json(last_keys)).decode()
 
 
 async def fetch_page(
@@ -71,35 +115,9 @@ async def fetch_page(
     sort_keys: Sequence[SortKey],
     is_descending: bool = True,
 ) -> tuple[Sequence[Row[Any]], str | None]:
-    """Return one page of rows and the next cursor.
-
-    `sort_keys` must be non-null and end with a unique column. They are appended to each row.
-    """
-    statement = (
-        _apply_cursor(statement, query=query, sort_keys=sort_keys, is_descending=is_descending)
-        .order_by(*(key.desc() if is_descending else key for key in sort_keys))
-        .limit(query.limit + 1)
+    """Page a statement built for this request. A `PagedStatement` saves 1 to 2 ms of CPU."""
+    paged_statement = PagedStatement(statement, sort_keys=sort_keys, is_descending=is_descending)
+    # Only the paging fields are bound: a filter's name could collide with a parameter's.
+    return await paged_statement.fetch_page(
+        session, query=PageQuery(cursor=query.cursor, limit=query.limit)
     )
-    rows = (await session.execute(statement)).all()
-    return _split_page(rows, limit=query.limit, key_count=len(sort_keys))
-
-
-async def fetch_nearest_page(
-    session: AsyncSession,
-    statement: Select[Any],
-    *,
-    query: PageQuery,
-    distance: SortKey,
-    id_column: SortKey,
-) -> tuple[Sequence[Row[Any]], str | None]:
-    """Return one page ordered by `distance`, a `<->` expression on a GiST index.
-
-    Before PostgreSQL 17 a second sort key disables the index, so ties are ordered here.
-    """
-    statement = (
-        _apply_cursor(statement, query=query, sort_keys=[distance, id_column], is_descending=False)
-        .order_by(distance)
-        .fetch(query.limit + 1, with_ties=True)
-    )
-    rows = sorted(await session.execute(statement), key=lambda row: (row.key_0, row.key_1))
-    return _split_page(rows, limit=query.limit, key_count=2)

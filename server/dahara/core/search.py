@@ -3,7 +3,9 @@
 The SQL function `normalize_search_text`, from the first migration, normalises both sides.
 """
 
-from sqlalchemy import ColumnElement, Computed, Index, and_, func, true
+from collections.abc import Sequence
+
+from sqlalchemy import BindParameter, ColumnElement, Computed, Index, and_, func, true
 from sqlalchemy.orm import InstrumentedAttribute, MappedColumn, mapped_column
 
 
@@ -25,7 +27,16 @@ def _escape_like(word: str) -> str:
     return word.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")
 
 
+def build_search_patterns(query: str | None) -> list[str]:
+    return [f"%{_escape_like(word)}%" for word in (query or "").split()]
+
+
+def matches_search_patterns(
+    column: InstrumentedAttribute[str], patterns: Sequence[str | BindParameter[str]]
+) -> ColumnElement[bool]:
+    return and_(true(), *(column.like(func.normalize_search_text(item)) for item in patterns))
+
+
 def matches_search(column: InstrumentedAttribute[str], query: str | None) -> ColumnElement[bool]:
     """Match rows whose `column` contains every word of `query`."""
-    patterns = [f"%{_escape_like(word)}%" for word in (query or "").split()]
-    return and_(true(), *(column.like(func.normalize_search_text(item)) for item in patterns))
+    return matches_search_patterns(column, build_search_patterns(query))

@@ -6,12 +6,13 @@ from sqlalchemy import ColumnElement, CompoundSelect, and_, or_, select, union_a
 from sqlalchemy.orm import InstrumentedAttribute
 
 from dahara.core.enums import Visibility
+from dahara.core.statements import ViewerId
 from dahara.friends.models import Block, Friendship, FriendshipStatus
 
 UserColumn = InstrumentedAttribute[UUID] | InstrumentedAttribute[UUID | None]
 
 
-def select_friend_ids(user_id: UUID) -> CompoundSelect[tuple[UUID]]:
+def select_friend_ids(user_id: ViewerId) -> CompoundSelect[tuple[UUID]]:
     is_accepted = Friendship.status == FriendshipStatus.ACCEPTED
     return union_all(
         select(Friendship.addressee_id).where(Friendship.requester_id == user_id, is_accepted),
@@ -19,7 +20,7 @@ def select_friend_ids(user_id: UUID) -> CompoundSelect[tuple[UUID]]:
     )
 
 
-def select_blocked_ids(user_id: UUID) -> CompoundSelect[tuple[UUID]]:
+def select_blocked_ids(user_id: ViewerId) -> CompoundSelect[tuple[UUID]]:
     """Select the users whom `user_id` blocked, and those who blocked `user_id`."""
     return union_all(
         select(Block.blocked_id).where(Block.blocker_id == user_id),
@@ -27,7 +28,7 @@ def select_blocked_ids(user_id: UUID) -> CompoundSelect[tuple[UUID]]:
     )
 
 
-def is_unblocked_for(user_column: UserColumn, *, viewer_id: UUID) -> ColumnElement[bool]:
+def is_unblocked_for(user_column: UserColumn, *, viewer_id: ViewerId) -> ColumnElement[bool]:
     """A null `user_column` is a deleted account or imported data, which nobody has blocked."""
     return or_(user_column.is_(None), user_column.not_in(select_blocked_ids(viewer_id)))
 
@@ -36,7 +37,7 @@ def is_shared_with(
     visibility_column: InstrumentedAttribute[Visibility],
     *,
     owner_column: UserColumn,
-    viewer_id: UUID,
+    viewer_id: ViewerId,
 ) -> ColumnElement[bool]:
     return or_(
         owner_column == viewer_id,

@@ -1,9 +1,9 @@
 from typing import Any
-from uuid import UUID
 
 from geoalchemy2 import Geography
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, cast, func
 
+from dahara.core.statements import ViewerId
 from dahara.friends.predicates import is_shared_with
 from dahara.moderation.hiding import is_unhidden_for
 from dahara.routes.models import Route
@@ -12,7 +12,7 @@ from dahara.routes.models import Route
 _MIN_METRES_PER_DEGREE = 38_000
 
 
-def is_route_visible_to(viewer_id: UUID) -> ColumnElement[bool]:
+def is_route_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
     return and_(
         is_shared_with(Route.visibility, owner_column=Route.author_id, viewer_id=viewer_id),
         is_unhidden_for(Route, owner_column=Route.author_id, viewer_id=viewer_id),

@@ -1,23 +1,27 @@
 """Reads of routes: the list and the detail."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Float, Row, Select, func, select
+from pydantic import TypeAdapter
+from sqlalchemy import Float, Row, Select, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
-from dahara.core.pagination import Page, fetch_nearest_page, fetch_page
-from dahara.core.search import matches_search
+from dahara.core.pagination import Page, PagedStatement
+from dahara.core.statements import VIEWER_ID, convert_to_dicts
 from dahara.routes.duration import estimate_duration_s
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
-from dahara.routes.schemas import RouteDetail, RouteFilters, RouteListQuery, RouteSummary
-from dahara.tracks.models import WGS84_SRID, list_track_columns, read_track
+from dahara.routes.schemas import RouteDetail, RouteListQuery, RouteSummary
+from dahara.tracks.models import WGS84_SRID, list_track_columns, read_track, unpack_outline
 from dahara.tracks.offloading import run_on_track
 from dahara.tracks.schemas import serialize_track
 from dahara.tracks.track import Track
 from dahara.users.models import User
+
+_SUMMARIES_ADAPTER = TypeAdapter(list[RouteSummary])
 
 _COMMON_COLUMNS = (
     Route.id,
@@ -35,109 +39,120 @@ _COMMON_COLUMNS = (
     Route.created_at,
 )
 
-# The rows that `build_route_summary` reads. Add `is_route_visible_to`.
+_IS_VISIBLE = is_route_visible_to(VIEWER_ID)
+
+# The routes that the bound `viewer_id` may see, as `build_route_summaries` reads them.
 SELECT_ROUTE_SUMMARIES: Select[Any] = select(
     *_COMMON_COLUMNS,
     Route.photo_urls[1].label("cover_url"),
-    Route.outline.label("geometry"),
+    Route.outline,
     Route.outline_start_indexes.label("segment_start_indexes"),
+).where(_IS_VISIBLE)
+
+# Keyed by the fields of `RouteFilters`.
+ROUTE_FILTERS = {
+    "region": Route.region == bindparam("region"),
+    "difficulty": Route.difficulty == bindparam("difficulty"),
+    "type": Route.riding_type == bindparam("type"),
+    "min_km": Route.distance_km >= bindparam("min_km"),
+    "max_km": Route.distance_km <= bindparam("max_km"),
+    "author_id": Route.author_id == bindparam("author_id"),
+}
+
+_NEWEST_ROUTES = PagedStatement(
+    SELECT_ROUTE_SUMMARIES,
+    sort_keys=[Route.created_at, Route.id],
+    filters=ROUTE_FILTERS,
+    search_column=Route.search_text,
 )
 
-_SELECT_ROUTE_DETAIL = select(
-    *_COMMON_COLUMNS,
-    *list_track_columns(Route),
-    Route.description,
-    Route.photo_urls,
-    Route.source_url,
-    Route.source_credit,
-    User.display_name,
-    User.avatar_url,
-).outerjoin(User, User.id == Route.author_id)
+_DISTANCE_TO_START_M = Route.start_point.op("<->", return_type=Float)(
+    func.geography(func.ST_Point(bindparam("lng"), bindparam("lat"), WGS84_SRID))
+)
+_NEAREST_ROUTES = PagedStatement(
+    SELECT_ROUTE_SUMMARIES.add_columns(_DISTANCE_TO_START_M.label("distance_to_start_m")),
+    sort_keys=[_DISTANCE_TO_START_M, Route.id],
+    filters=ROUTE_FILTERS,
+    search_column=Route.search_text,
+    is_nearest_first=True,
+)
 
-
-def _read_common_fields(row: Row[Any]) -> dict[str, Any]:
-    fields = dict(zip(row._fields, row, strict=True))
-    fields["estimated_duration_s"] = estimate_duration_s(
-        distance_km=row.distance_km, elevation_m=row.elevation_m, riding_type=row.riding_type
+_SELECT_ROUTE_DETAIL = (
+    select(
+        *_COMMON_COLUMNS,
+        *list_track_columns(Route),
+        Route.description,
+        Route.photo_urls,
+        Route.source_url,
+        Route.source_credit,
+        User.display_name,
+        User.avatar_url,
     )
-    return fields
+    .outerjoin(User, User.id == Route.author_id)
+    .where(Route.id == bindparam("route_id"), _IS_VISIBLE)
+)
 
 
-def build_route_summary(row: Row[Any]) -> RouteSummary:
-    fields = _read_common_fields(row)
-    distance_m = fields.get("distance_to_start_m")
-    fields["distance_to_start_km"] = None if distance_m is None else round(distance_m / 1000, 2)
-    return RouteSummary.model_validate(fields)
+def _add_estimated_duration(route: dict[str, Any]) -> None:
+    route["estimated_duration_s"] = estimate_duration_s(
+        distance_km=route["distance_km"],
+        elevation_m=route["elevation_m"],
+        riding_type=route["riding_type"],
+    )
 
 
-def list_route_conditions(filters: RouteFilters, *, viewer_id: UUID) -> list[ColumnElement[bool]]:
-    conditions = [is_route_visible_to(viewer_id)]
-    if filters.q:
-        conditions.append(matches_search(Route.search_text, filters.q))
-    if filters.region:
-        conditions.append(Route.region == filters.region)
-    if filters.difficulty:
-        conditions.append(Route.difficulty == filters.difficulty)
-    if filters.type:
-        conditions.append(Route.riding_type == filters.type)
-    if filters.min_km is not None:
-        conditions.append(Route.distance_km >= filters.min_km)
-    if filters.max_km is not None:
-        conditions.append(Route.distance_km <= filters.max_km)
-    if filters.author_id:
-        conditions.append(Route.author_id == filters.author_id)
-    return conditions
+def build_route_summaries(rows: Sequence[Row[Any]]) -> list[RouteSummary]:
+    routes = convert_to_dicts(rows)
+    for route in routes:
+        _add_estimated_duration(route)
+        route["geometry"] = unpack_outline(route["outline"])
+        distance_m = route.get("distance_to_start_m")
+        route["distance_to_start_km"] = None if distance_m is None else round(distance_m / 1000, 2)
+    return _SUMMARIES_ADAPTER.validate_python(routes)
 
 
 async def list_routes(
     session: AsyncSession, *, viewer_id: UUID, query: RouteListQuery
 ) -> Page[RouteSummary]:
-    statement = SELECT_ROUTE_SUMMARIES.where(*list_route_conditions(query, viewer_id=viewer_id))
-    if query.lat is None:
-        rows, next_cursor = await fetch_page(
-            session, statement, query=query, sort_keys=[Route.created_at, Route.id]
-        )
-    else:
-        position = func.geography(func.ST_Point(query.lng, query.lat, WGS84_SRID))
-        distance_m = Route.start_point.op("<->", return_type=Float)(position)
-        rows, next_cursor = await fetch_nearest_page(
-            session,
-            statement.add_columns(distance_m.label("distance_to_start_m")),
-            query=query,
-            distance=distance_m,
-            id_column=Route.id,
-        )
-    return Page[RouteSummary](items=list(map(build_route_summary, rows)), next_cursor=next_cursor)
+    statement = _NEWEST_ROUTES if query.lat is None else _NEAREST_ROUTES
+    rows, next_cursor = await statement.fetch_page(session, query=query, viewer_id=viewer_id)
+    return Page[RouteSummary](items=build_route_summaries(rows), next_cursor=next_cursor)
 
 
-async def _fetch_route_row(session: AsyncSession, *, route_id: UUID, viewer_id: UUID) -> Row[Any]:
-    statement = _SELECT_ROUTE_DETAIL.where(Route.id == route_id, is_route_visible_to(viewer_id))
-    row = (await session.execute(statement)).first()
-    if row is None:
+async def _fetch_route(session: AsyncSession, *, route_id: UUID, viewer_id: UUID) -> dict[str, Any]:
+    values = {"route_id": route_id, "viewer_id": viewer_id}
+    rows = (await session.execute(_SELECT_ROUTE_DETAIL, values)).all()
+    if not rows:
         raise NotFoundError("Route", route_id)
-    return row
+    return convert_to_dicts(rows)[0]
 
 
 async def get_route_track(
     session: AsyncSession, *, route_id: UUID, viewer_id: UUID
 ) -> tuple[str, Track]:
     """Return the title and the track of a route that `viewer_id` may see."""
-    row = await _fetch_route_row(session, route_id=route_id, viewer_id=viewer_id)
-    return row.title, read_track(row)
+    route = await _fetch_route(session, route_id=route_id, viewer_id=viewer_id)
+    return route["title"], read_track(route)
 
 
 async def get_route_detail(
     session: AsyncSession, *, route_id: UUID, viewer_id: UUID
 ) -> RouteDetail:
-    row = await _fetch_route_row(session, route_id=route_id, viewer_id=viewer_id)
-    author = {"id": row.author_id, "display_name": row.display_name, "avatar_url": row.avatar_url}
-    is_imported = row.source_url is not None
+    route = await _fetch_route(session, route_id=route_id, viewer_id=viewer_id)
+    _add_estimated_duration(route)
+    author = {
+        "id": route["author_id"],
+        "display_name": route["display_name"],
+        "avatar_url": route["avatar_url"],
+    }
+    source = {"url": route["source_url"], "credit": route["source_credit"]}
+    is_imported = route["source_url"] is not None
     return RouteDetail.model_validate(
-        _read_common_fields(row)
-        | await run_on_track(serialize_track, read_track(row))
+        route
+        | await run_on_track(serialize_track, read_track(route))
         | {
-            "author": author if row.author_id else None,
-            "source": {"url": row.source_url, "credit": row.source_credit} if is_imported else None,
+            "author": author if route["author_id"] else None,
+            "source": source if is_imported else None,
             "is_horse_access_unverified": is_imported,
         }
     )

@@ -1,10 +1,17 @@
+from collections.abc import Mapping
 from typing import Any
 
 import numpy as np
 import shapely
 from geoalchemy2 import Geometry, WKBElement
 from geoalchemy2.shape import from_shape
-from sqlalchemy import ARRAY, JSON, REAL, ColumnElement, Integer, Row, func
+from sqlalchemy import (
+    ARRAY,
+    REAL,
+    ColumnElement,
+    Integer,
+    func,
+)
 from sqlalchemy.orm import InstrumentedAttribute, Mapped, mapped_column
 
 from dahara.tracks.elevation import compute_ascent_m
@@ -28,8 +35,18 @@ class TrackColumns:
     segment_start_indexes: Mapped[list[int]] = mapped_column(ARRAY(Integer, dimensions=1))
     distance_km: Mapped[float]
     elevation_m: Mapped[int | None]
-    outline: Mapped[dict[str, object]] = mapped_column(JSON)
+    # See `pack_outline`.
+    outline: Mapped[bytes]
     outline_start_indexes: Mapped[list[int]] = mapped_column(ARRAY(Integer, dimensions=1))
+
+
+def pack_outline(outline: Track) -> bytes:
+    """Store (longitude, latitude) pairs as raw doubles, which load far faster than JSON."""
+    return outline.points.astype("<f8").tobytes()
+
+
+def unpack_outline(packed_outline: bytes) -> dict[str, object]:
+    return serialize_line(np.frombuffer(packed_outline, "<f8").reshape(-1, 2))
 
 
 def build_track_columns(track: Track) -> dict[str, object]:
@@ -41,7 +58,7 @@ def build_track_columns(track: Track) -> dict[str, object]:
         "segment_start_indexes": list(track.segment_start_indexes),
         "distance_km": track.distance_km,
         "elevation_m": compute_ascent_m(track),
-        "outline": serialize_line(outline),
+        "outline": pack_outline(outline),
         "outline_start_indexes": outline.segment_start_indexes,
     }
 
@@ -57,8 +74,8 @@ def list_track_columns(
     ]
 
 
-def read_track(row: Row[Any]) -> Track:
-    coordinates = shapely.get_coordinates(shapely.from_wkb(row.track_wkb))
-    if row.altitudes_m is not None:
-        coordinates = np.column_stack([coordinates, np.round(row.altitudes_m, 1)])
-    return Track(coordinates, row.track_start_indexes)
+def read_track(row: Mapping[str, Any]) -> Track:
+    coordinates = shapely.get_coordinates(shapely.from_wkb(row["track_wkb"]))
+    if row["altitudes_m"] is not None:
+        coordinates = np.column_stack([coordinates, np.round(row["altitudes_m"], 1)])
+    return Track(coordinates, row["track_start_indexes"])

@@ -5,6 +5,7 @@ import numpy as np
 from pydantic import (
     Field,
     PlainValidator,
+    SkipValidation,
     TypeAdapter,
     ValidationError,
     WithJsonSchema,
@@ -82,11 +83,12 @@ class LineString(ApiModel):
     """GeoJSON positions: [longitude, latitude] or [longitude, latitude, altitude in metres]."""
 
     type: Literal["LineString"]
-    coordinates: list[list[float]]
+    # It comes from a validated array, and checking it again would copy every position.
+    coordinates: SkipValidation[list[list[float]]]
 
 
-def serialize_line(track: Track) -> dict[str, object]:
-    return {"type": "LineString", "coordinates": track.coordinates.tolist()}
+def serialize_line(coordinates: FloatArray) -> dict[str, object]:
+    return {"type": "LineString", "coordinates": coordinates.tolist()}
 
 
 def serialize_track(track: Track | None) -> dict[str, object]:
@@ -94,7 +96,7 @@ def serialize_track(track: Track | None) -> dict[str, object]:
     if track is None:
         return {"geometry": None, "segment_start_indexes": [0], "elevation_profile": []}
     return {
-        "geometry": serialize_line(track),
+        "geometry": serialize_line(track.coordinates),
         "segment_start_indexes": track.segment_start_indexes,
         "elevation_profile": sample_elevation_profile(track),
     }

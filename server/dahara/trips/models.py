@@ -1,16 +1,15 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, JSON, ForeignKey, Index, Integer
+from sqlalchemy import ARRAY, ForeignKey, Index, Integer
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dahara.core.enums import Region, Visibility
 from dahara.core.models import Entity
 from dahara.moderation.hiding import Hideable
-from dahara.tracks.models import TrackColumns, build_track_columns
+from dahara.tracks.models import TrackColumns, build_track_columns, pack_outline
 from dahara.tracks.outline import simplify_to_outline
 from dahara.tracks.regions import estimate_region
-from dahara.tracks.schemas import serialize_line
 from dahara.tracks.track import Track
 from dahara.tracks.trimming import trim_endpoints
 
@@ -46,7 +45,7 @@ class Trip(TrackColumns, Hideable, Entity):
     region: Mapped[Region]
     photo_urls: Mapped[list[str]] = mapped_column(default=list)
     # The outline for other viewers. Null when trimming hides the whole track.
-    trimmed_outline: Mapped[dict[str, object] | None] = mapped_column(JSON(none_as_null=True))
+    trimmed_outline: Mapped[bytes | None]
     trimmed_outline_start_indexes: Mapped[list[int]] = mapped_column(ARRAY(Integer, dimensions=1))
 
 
@@ -56,6 +55,6 @@ def build_trip_columns(track: Track) -> dict[str, object]:
     outline = simplify_to_outline(trimmed_track) if trimmed_track else None
     return build_track_columns(track) | {
         "region": estimate_region(track),
-        "trimmed_outline": serialize_line(outline) if outline else None,
+        "trimmed_outline": pack_outline(outline) if outline else None,
         "trimmed_outline_start_indexes": outline.segment_start_indexes if outline else [0],
     }

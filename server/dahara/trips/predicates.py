@@ -1,13 +1,12 @@
-from uuid import UUID
-
 from sqlalchemy import ColumnElement, and_
 
+from dahara.core.statements import ViewerId
 from dahara.friends.predicates import is_shared_with
 from dahara.moderation.hiding import is_unhidden_for
 from dahara.trips.models import Trip
 
 
-def is_trip_visible_to(viewer_id: UUID) -> ColumnElement[bool]:
+def is_trip_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
     return and_(
         is_shared_with(Trip.visibility, owner_column=Trip.user_id, viewer_id=viewer_id),
         is_unhidden_for(Trip, owner_column=Trip.user_id, viewer_id=viewer_id),

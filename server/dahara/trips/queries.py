@@ -1,14 +1,17 @@
 """Reads of trips. This module alone decides who receives the untrimmed track."""
 
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, case, func, select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, Row, Select, bindparam, case, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
-from dahara.core.pagination import Page, PageQuery, fetch_page
-from dahara.tracks.models import list_track_columns, read_track
+from dahara.core.pagination import Page, PagedStatement, PageQuery
+from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.tracks.models import list_track_columns, read_track, unpack_outline
 from dahara.tracks.offloading import run_on_track
 from dahara.tracks.schemas import serialize_track
 from dahara.tracks.track import Track
@@ -18,70 +21,96 @@ from dahara.trips.predicates import is_trip_visible_to
 from dahara.trips.schemas import TripDetail, TripSummary, TripTotals
 from dahara.users.models import User
 
-_SELECT_COMMON_COLUMNS = select(
-    Trip.id,
-    Trip.user_id,
-    Trip.route_id,
-    Trip.title,
-    Trip.started_at,
-    Trip.ended_at,
-    Trip.duration_s,
-    Trip.distance_km,
-    Trip.elevation_m,
-    Trip.visibility,
-    Trip.region,
-    Trip.hidden_at,
-    User.display_name,
-    User.avatar_url,
-).join(User, User.id == Trip.user_id)
+_SUMMARIES_ADAPTER = TypeAdapter(list[TripSummary])
 
-_SELECT_TRIP_DETAIL = _SELECT_COMMON_COLUMNS.add_columns(
-    *list_track_columns(Trip), Trip.photo_urls, Trip.published_route_id
+_SELECT_COMMON_COLUMNS = (
+    select(
+        Trip.id,
+        Trip.user_id,
+        Trip.route_id,
+        Trip.title,
+        Trip.started_at,
+        Trip.ended_at,
+        Trip.duration_s,
+        Trip.distance_km,
+        Trip.elevation_m,
+        Trip.visibility,
+        Trip.region,
+        Trip.hidden_at,
+        User.display_name,
+        User.avatar_url,
+    )
+    .join(User, User.id == Trip.user_id)
+    .where(is_trip_visible_to(VIEWER_ID))
 )
 
+_IS_OWNER = Trip.user_id == VIEWER_ID
 
-def _read_common_fields(row: Row[Any]) -> dict[str, Any]:
-    user = {"id": row.user_id, "display_name": row.display_name, "avatar_url": row.avatar_url}
-    return dict(zip(row._fields, row, strict=True), user=user)
+# The trips that the bound `viewer_id` may see, each with the outline that they may receive.
+SELECT_TRIP_SUMMARIES: Select[Any] = _SELECT_COMMON_COLUMNS.add_columns(
+    Trip.photo_urls[1].label("cover_url"),
+    case((_IS_OWNER, Trip.outline), else_=Trip.trimmed_outline).label("outline"),
+    case((_IS_OWNER, Trip.outline_start_indexes), else_=Trip.trimmed_outline_start_indexes).label(
+        "segment_start_indexes"
+    ),
+)
+
+_SELECT_TRIP_DETAIL = _SELECT_COMMON_COLUMNS.add_columns(
+    *list_track_columns(Trip),
+    Trip.photo_urls,
+    case((_IS_OWNER, Trip.published_route_id)).label("published_route_id"),
+).where(Trip.id == bindparam("trip_id"))
+
+_SELECT_TOTALS = select(
+    func.count(), func.sum(Trip.distance_km), func.sum(Trip.duration_s), func.sum(Trip.elevation_m)
+).where(_IS_OWNER)
 
 
-def select_trip_summaries(viewer_id: UUID) -> Select[Any]:
-    """Select the trips that `viewer_id` may see, with the outline that they may receive."""
-    is_owner = Trip.user_id == viewer_id
-    return _SELECT_COMMON_COLUMNS.add_columns(
-        Trip.photo_urls[1].label("cover_url"),
-        case((is_owner, Trip.outline), else_=Trip.trimmed_outline).label("geometry"),
-        case(
-            (is_owner, Trip.outline_start_indexes), else_=Trip.trimmed_outline_start_indexes
-        ).label("segment_start_indexes"),
-    ).where(is_trip_visible_to(viewer_id))
+def define_trip_list(condition: ColumnElement[bool]) -> PagedStatement:
+    """Declare a list of the visible trips that match `condition`, latest ride first."""
+    return PagedStatement(
+        SELECT_TRIP_SUMMARIES.where(condition), sort_keys=[Trip.started_at, Trip.id]
+    )
 
 
-def build_trip_summary(row: Row[Any]) -> TripSummary:
-    return TripSummary.model_validate(_read_common_fields(row))
+OWN_TRIPS = define_trip_list(_IS_OWNER)
+
+
+def _read_trips(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:
+    trips = convert_to_dicts(rows)
+    for trip in trips:
+        trip["user"] = {
+            "id": trip["user_id"],
+            "display_name": trip["display_name"],
+            "avatar_url": trip["avatar_url"],
+        }
+    return trips
+
+
+def build_trip_summaries(rows: Sequence[Row[Any]]) -> list[TripSummary]:
+    trips = _read_trips(rows)
+    for trip in trips:
+        trip["geometry"] = unpack_outline(trip["outline"]) if trip["outline"] else None
+    return _SUMMARIES_ADAPTER.validate_python(trips)
 
 
 async def list_trips(
-    session: AsyncSession, *, viewer_id: UUID, condition: ColumnElement[bool], query: PageQuery
+    session: AsyncSession,
+    statement: PagedStatement,
+    *,
+    viewer_id: UUID,
+    query: PageQuery,
+    **values: object,
 ) -> Page[TripSummary]:
-    """Return the visible trips that match `condition`, latest ride first."""
-    rows, next_cursor = await fetch_page(
-        session,
-        select_trip_summaries(viewer_id).where(condition),
-        query=query,
-        sort_keys=[Trip.started_at, Trip.id],
+    rows, next_cursor = await statement.fetch_page(
+        session, query=query, viewer_id=viewer_id, **values
     )
-    return Page[TripSummary](items=list(map(build_trip_summary, rows)), next_cursor=next_cursor)
+    return Page[TripSummary](items=build_trip_summaries(rows), next_cursor=next_cursor)
 
 
-async def sum_trips(session: AsyncSession, *, condition: ColumnElement[bool]) -> TripTotals:
-    statement = select(
-        func.count(),
-        func.sum(Trip.distance_km),
-        func.sum(Trip.duration_s),
-        func.sum(Trip.elevation_m),
-    ).where(condition)
-    trip_count, distance_km, duration_s, elevation_m = (await session.execute(statement)).one()
+async def sum_own_trips(session: AsyncSession, *, user_id: UUID) -> TripTotals:
+    result = await session.execute(_SELECT_TOTALS, {"viewer_id": user_id})
+    trip_count, distance_km, duration_s, elevation_m = result.one()
     return TripTotals(
         trip_count=trip_count,
         distance_km=round(distance_km or 0, 3),
@@ -90,39 +119,36 @@ async def sum_trips(session: AsyncSession, *, condition: ColumnElement[bool]) ->
     )
 
 
-async def _fetch_trip_row(session: AsyncSession, *, trip_id: UUID, viewer_id: UUID) -> Row[Any]:
-    statement = _SELECT_TRIP_DETAIL.where(Trip.id == trip_id, is_trip_visible_to(viewer_id))
-    row = (await session.execute(statement)).first()
-    if row is None:
+async def _fetch_trip(session: AsyncSession, *, trip_id: UUID, viewer_id: UUID) -> dict[str, Any]:
+    values = {"trip_id": trip_id, "viewer_id": viewer_id}
+    rows = (await session.execute(_SELECT_TRIP_DETAIL, values)).all()
+    if not rows:
         raise NotFoundError("Trip", trip_id)
-    return row
+    return _read_trips(rows)[0]
 
 
-async def _read_track_for(row: Row[Any], *, viewer_id: UUID) -> Track | None:
-    track = read_track(row)
-    return track if row.user_id == viewer_id else await run_on_track(trim_endpoints, track)
+async def _read_track_for(trip: dict[str, Any], *, viewer_id: UUID) -> Track | None:
+    track = read_track(trip)
+    return track if trip["user_id"] == viewer_id else await run_on_track(trim_endpoints, track)
 
 
 async def get_own_trip_track(session: AsyncSession, *, trip_id: UUID, user_id: UUID) -> Track:
-    row = await _fetch_trip_row(session, trip_id=trip_id, viewer_id=user_id)
-    if row.user_id != user_id:
+    trip = await _fetch_trip(session, trip_id=trip_id, viewer_id=user_id)
+    if trip["user_id"] != user_id:
         raise NotFoundError("Trip", trip_id)
-    return read_track(row)
+    return read_track(trip)
 
 
 async def get_trip_track(
     session: AsyncSession, *, trip_id: UUID, viewer_id: UUID
 ) -> tuple[str, Track | None]:
     """Return the title and the part of the track that `viewer_id` may see."""
-    row = await _fetch_trip_row(session, trip_id=trip_id, viewer_id=viewer_id)
-    return row.title, await _read_track_for(row, viewer_id=viewer_id)
+    trip = await _fetch_trip(session, trip_id=trip_id, viewer_id=viewer_id)
+    return trip["title"], await _read_track_for(trip, viewer_id=viewer_id)
 
 
 async def get_trip_detail(session: AsyncSession, *, trip_id: UUID, viewer_id: UUID) -> TripDetail:
-    row = await _fetch_trip_row(session, trip_id=trip_id, viewer_id=viewer_id)
-    track = await _read_track_for(row, viewer_id=viewer_id)
-    fields = _read_common_fields(row)
-    fields |= await run_on_track(serialize_track, track) if track else serialize_track(None)
-    if row.user_id != viewer_id:
-        fields["published_route_id"] = None
-    return TripDetail.model_validate(fields)
+    trip = await _fetch_trip(session, trip_id=trip_id, viewer_id=viewer_id)
+    track = await _read_track_for(trip, viewer_id=viewer_id)
+    track_fields = await run_on_track(serialize_track, track) if track else serialize_track(None)
+    return TripDetail.model_validate(trip | track_fields)

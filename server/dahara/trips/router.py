@@ -8,7 +8,6 @@ from dahara.core.dependencies import Session
 from dahara.core.pagination import Page
 from dahara.tracks.offloading import TrackRoute
 from dahara.trips import queries, service
-from dahara.trips.models import Trip
 from dahara.trips.schemas import (
     TripCreate,
     TripDetail,
@@ -25,14 +24,12 @@ router = APIRouter(tags=["trips"], route_class=TrackRoute)
 async def list_trips(
     session: Session, caller: CurrentCaller, query: Annotated[TripListQuery, Query()]
 ) -> Page[TripSummary]:
-    return await queries.list_trips(
-        session, viewer_id=caller.id, condition=Trip.user_id == caller.id, query=query
-    )
+    return await queries.list_trips(session, queries.OWN_TRIPS, viewer_id=caller.id, query=query)
 
 
 @router.get("/trips/totals")
 async def get_trip_totals(session: Session, caller: CurrentCaller) -> TripTotals:
-    return await queries.sum_trips(session, condition=Trip.user_id == caller.id)
+    return await queries.sum_own_trips(session, user_id=caller.id)
 
 
 @router.get("/trips/{trip_id}")

@@ -305,7 +305,7 @@ def upgrade() -> None:
         sa.Column("segment_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False),
         sa.Column("distance_km", sa.Float(), nullable=False),
         sa.Column("elevation_m", sa.Integer(), nullable=True),
-        sa.Column("outline", sa.JSON(), nullable=False),
+        sa.Column("outline", sa.LargeBinary(), nullable=False),
         sa.Column("outline_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False),
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -423,7 +423,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("photo_urls", sa.ARRAY(sa.Text()), nullable=False),
-        sa.Column("trimmed_outline", sa.JSON(none_as_null=True), nullable=True),
+        sa.Column("trimmed_outline", sa.LargeBinary(), nullable=True),
         sa.Column(
             "trimmed_outline_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False
         ),
@@ -444,7 +444,7 @@ def upgrade() -> None:
         sa.Column("segment_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False),
         sa.Column("distance_km", sa.Float(), nullable=False),
         sa.Column("elevation_m", sa.Integer(), nullable=True),
-        sa.Column("outline", sa.JSON(), nullable=False),
+        sa.Column("outline", sa.LargeBinary(), nullable=False),
         sa.Column("outline_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False),
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(

@@ -1,0 +1,71 @@
+"""Statements that are built once and then only bound.
+
+Building a statement with a visibility predicate and computing its cache key takes about 1.3 ms,
+several times longer than running it. So a frequent read declares its statement at module level,
+with `bindparam` for each value.
+"""
+
+from collections.abc import Mapping, Sequence
+from functools import lru_cache
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BindParameter, ColumnElement, Row, Select, Uuid, bindparam
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from dahara.core.search import build_search_patterns, matches_search_patterns
+
+# Pass it to a predicate in place of a user's id, then execute with `{"viewer_id": ...}`.
+VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid)
+ViewerId = UUID | BindParameter[UUID]
+
+Values = Mapping[str, Any]
+
+_MAX_VARIANT_COUNT = 128
+
+
+class FilteredStatement:
+    """A select with optional filters; one variant is cached per combination in use.
+
+    `filters[name]` applies when the value called `name` is neither None nor False.
+    `search_column` is matched against the words of the value called `q`.
+    """
+
+    def __init__(
+        self,
+        statement: Select[Any],
+        *,
+        filters: Mapping[str, ColumnElement[bool]] | None = None,
+        search_column: InstrumentedAttribute[str] | None = None,
+    ) -> None:
+        self._statement = statement
+        self._filters = filters or {}
+        self._search_column = search_column
+        self._get_variant = lru_cache(_MAX_VARIANT_COUNT)(self._build_variant)
+
+    def _build_variant(self, filter_names: tuple[str, ...], word_count: int) -> Select[Any]:
+        statement = self._statement.where(*(self._filters[name] for name in filter_names))
+        if self._search_column is None:
+            return statement
+        patterns: list[BindParameter[str]] = [
+            bindparam(f"word_{index}") for index in range(word_count)
+        ]
+        return statement.where(matches_search_patterns(self._search_column, patterns))
+
+    async def fetch_rows(self, session: AsyncSession, values: Values) -> Sequence[Row[Any]]:
+        filter_names = tuple(
+            name
+            for name in self._filters
+            if values.get(name) is not None and values[name] is not False
+        )
+        patterns = build_search_patterns(values.get("q"))
+        statement = self._get_variant(filter_names, len(patterns))
+        words = {f"word_{index}": pattern for index, pattern in enumerate(patterns)}
+        return (await session.execute(statement, {**values, **words})).all()
+
+
+def convert_to_dicts(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:
+    """Pydantic validates a dict several times faster than it reads the attributes of a `Row`."""
+    names = rows[0]._fields if rows else ()
+    return [dict(zip(names, row, strict=True)) for row in rows]
