@@ -1,0 +1,126 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeApi, replyWithError } from '../../dev/testing/FakeApi';
+import { renderScreen } from '../../dev/testing/renderScreen';
+import {
+  createPage,
+  createTokens,
+  flushPromises,
+  startRuntime,
+} from '../../dev/testing/startRuntime';
+import { api as generatedApi } from '../api/generated/endpoints';
+import { usePagedQuery } from '../hooks/usePagedQuery';
+import Button from './Button';
+import List from './List';
+import Text from './Text';
+
+function TripList() {
+  const source = usePagedQuery('listTrips', {});
+  return (
+    <>
+      <Button label="More" onPress={source.loadMore} />
+      <List
+        source={source}
+        renderItem={({ id }) => <Text testID="item">{id}</Text>}
+        empty={{ icon: 'map', title: 'No rides', message: 'Record one' }}
+      />
+    </>
+  );
+}
+
+function listShownIds() {
+  return screen.queryAllByTestId('item').map(({ props }) => props.children);
+}
+
+async function restartWithCachedList() {
+  const app = await startRuntime({
+    api: new FakeApi().on('GET /trips', createPage([{ id: 'cached' }])),
+  });
+  await app.runtime.store.dispatch(generatedApi.endpoints.listTrips.initiate({}));
+  await flushPromises();
+  return app.restart();
+}
+
+function servePagesOfOne(ids) {
+  return ({ params }) => {
+    const index = ids.indexOf(params.cursor) + 1;
+    return createPage([{ id: ids[index] }], index < ids.length - 1 ? ids[index] : null);
+  };
+}
+
+it('shows a cached list without waiting for the network', async () => {
+  const app = await restartWithCachedList();
+  app.api.on('GET /trips', () => new Promise(() => {}));
+
+  await renderScreen(TripList, { app });
+
+  expect(listShownIds()).toEqual(['cached']);
+});
+
+it('replaces a cached list with the response', async () => {
+  const app = await restartWithCachedList();
+  app.api.on('GET /trips', createPage([{ id: 'fresh' }]));
+
+  await renderScreen(TripList, { app });
+
+  expect(await screen.findByText('fresh')).toBeOnTheScreen();
+});
+
+it('keeps a cached list readable offline', async () => {
+  const app = await restartWithCachedList();
+  app.setOnline(false);
+
+  await renderScreen(TripList, { app });
+
+  expect(listShownIds()).toEqual(['cached']);
+});
+
+it('hides a cached list that the server now refuses', async () => {
+  const app = await restartWithCachedList();
+  app.api.on('GET /trips', replyWithError(404, 'not_found'));
+
+  await renderScreen(TripList, { app });
+
+  expect(await screen.findByText('No longer available')).toBeOnTheScreen();
+});
+
+it("O5: does not show another account's cached list", async () => {
+  const app = await restartWithCachedList();
+  await app.runtime.session.start(createTokens('00000000-0000-4000-8000-000000000002'));
+  app.setOnline(false);
+
+  await renderScreen(TripList, { app });
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
+});
+
+it('shows guidance for an empty list', async () => {
+  await renderScreen(TripList, { api: new FakeApi().on('GET /trips', createPage([])) });
+
+  expect(await screen.findByText('Record one')).toBeOnTheScreen();
+});
+
+it('appends the next page', async () => {
+  await renderScreen(TripList, {
+    api: new FakeApi().on('GET /trips', servePagesOfOne(['a', 'b', 'c'])),
+  });
+
+  fireEvent.press(screen.getByText('More'));
+  await screen.findByText('b');
+
+  expect(listShownIds()).toEqual(['a', 'b']);
+});
+
+it('leaves no gap when a new item shifts the pages', async () => {
+  const api = new FakeApi().on('GET /trips', servePagesOfOne(['a', 'b']));
+  const { runtime } = await renderScreen(TripList, { api });
+  fireEvent.press(screen.getByText('More'));
+  await screen.findByText('b');
+
+  api.on('GET /trips', servePagesOfOne(['new', 'a', 'b']));
+  act(() => void runtime.store.dispatch(generatedApi.util.invalidateTags(['trips'])));
+  await screen.findByText('new');
+  await screen.findByText('a');
+
+  expect(listShownIds().sort()).toEqual(['a', 'new']);
+});
