@@ -1,0 +1,21 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const path = require('node:path');
+
+// Fails the release build here; src/config/environment.ts could only fail at launch.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
+  throw new Error(`EXPO_PUBLIC_API_URL must start with https:// in a release, got "${apiUrl}"`);
+}
+
+const config = getDefaultConfig(__dirname);
+
+// The server's virtual environment and the generated output hold many files that Metro would watch.
+const escapeRegExp = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
+config.resolver.blockList = [
+  ...config.resolver.blockList,
+  ...['server', 'build', '.dev'].map(
+    (directory) => new RegExp(`^${escapeRegExp(path.join(__dirname, directory, path.sep))}`),
+  ),
+];
+
+module.exports = config;
