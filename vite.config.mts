@@ -29,7 +29,7 @@ export default defineConfig(({ command }) => ({
     'import.meta.env.VITE_API_URL': JSON.stringify(apiUrl),
   },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
-  plugins: [transformWorklets(), serveBasemap(resolve(dataDirectory, 'geodata/basemap'))],
+  plugins: [transformWorklets(), serveBasemap(resolve(dataDirectory, 'geodata'))],
   optimizeDeps: {
     rolldownOptions: {
       ...rolldownOptions,

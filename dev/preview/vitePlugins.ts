@@ -28,12 +28,13 @@ export function transformWorklets(): Plugin {
   };
 }
 
-/** Serves the optional GeoJSON files of `directory` at /basemap/. */
+/** Serves the optional GeoJSON files of `directory` and its basemap/ at /basemap/. */
 export function serveBasemap(directory: string): Plugin {
   const addMiddleware = (server: ViteDevServer | PreviewServer) => {
     server.middlewares.use('/basemap', (request, response) => {
-      const path = join(directory, basename(request.url ?? ''));
-      if (!path.endsWith('.geojson') || !existsSync(path)) {
+      const name = basename(request.url ?? '');
+      const path = [join(directory, 'basemap', name), join(directory, name)].find(existsSync);
+      if (!path?.endsWith('.geojson')) {
         response.writeHead(404).end();
         return;
       }

@@ -1,9 +1,10 @@
-// Draws the map markers, the app icons and the launch logo. Their PNG files are committed;
+// Draws the map markers, and the iOS icon and launch logo. Their PNG files are committed;
 // run `npm run generate:images` after a change to this file or to the theme's colours.
 import { mdiAlert, mdiCalendarStar, mdiHorseshoe, mdiHorseVariant, mdiStorefront } from '@mdi/js';
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
+import { launchOptions } from '../../e2e/support/browserOptions';
 import { COUNT_THRESHOLDS } from '../../src/services/mapLayers';
 import { colors, tones } from '../../src/theme';
 
@@ -68,7 +69,7 @@ function listIosImages(): ImageSpec[] {
 
 async function generateImages(images: ImageSpec[]): Promise<void> {
   const font = readFileSync('src/assets/fonts/Heebo-Black.ttf', 'base64');
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+  const browser = await chromium.launch(launchOptions);
   const page = await browser.newPage();
   await page.setContent(`<style>
     @font-face { font-family: Heebo; src: url(data:font/ttf;base64,${font}) }

@@ -5,6 +5,7 @@ import chat from './messages/chat';
 import common from './messages/common';
 import community from './messages/community';
 import companion from './messages/companion';
+import device from './messages/device';
 import distress from './messages/distress';
 import editor from './messages/editor';
 import events from './messages/events';
@@ -25,6 +26,7 @@ export const AREAS = {
   chat,
   community,
   companion,
+  device,
   distress,
   editor,
   events,

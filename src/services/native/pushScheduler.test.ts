@@ -1,9 +1,9 @@
 import notifee, { AlarmType, AndroidNotificationSetting, EventType } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getI18n } from 'react-i18next';
 import { Platform } from 'react-native';
 import { checkNotifications, requestNotifications } from 'react-native-permissions';
 
+import { i18n } from '../../i18n';
 import { pushScheduler } from './pushScheduler';
 
 jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
@@ -11,7 +11,6 @@ jest.mock('react-native-permissions', () => ({
   checkNotifications: jest.fn(),
   requestNotifications: jest.fn(),
 }));
-jest.mock('react-i18next', () => ({ getI18n: jest.fn() }));
 
 const DETAILS = { channel: 'care', body: 'Due today', link: 'horses/1' };
 const PRESS_EVENT = {
@@ -64,7 +63,7 @@ it.each([
   ['he', 'תזכורות טיפול'],
   ['en', 'Care reminders'],
 ])('names the channel in %s', async (language, expectedName) => {
-  getI18n.mockReturnValue({ language });
+  await i18n.changeLanguage(language);
 
   await pushScheduler.showNow('a', 'Shoeing', DETAILS);
 

@@ -9,21 +9,15 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getI18n } from 'react-i18next';
 import { Platform } from 'react-native';
 import { checkNotifications, requestNotifications } from 'react-native-permissions';
 
+import { i18n } from '../../i18n';
 import { colors } from '../../theme';
 import type { NotificationDetails, PushScheduler } from '../pushScheduler';
 import { PERMISSION_STATES } from './permissions';
 
 const LAST_ANSWER_KEY = 'notificationPermissionAnswer';
-
-// Android lists these names in its settings.
-const CHANNEL_NAMES = {
-  care: { he: 'תזכורות טיפול', en: 'Care reminders' },
-  ride: { he: 'התראות בזמן רכיבה', en: 'Ride alerts' },
-};
 
 const CHANNEL_OPTIONS = {
   care: { importance: AndroidImportance.DEFAULT },
@@ -37,7 +31,7 @@ async function prepareNotification(
   title: string,
   { channel, body, link }: NotificationDetails,
 ): Promise<Notification> {
-  const name = CHANNEL_NAMES[channel][getI18n()?.language === 'en' ? 'en' : 'he'];
+  const name = i18n.t(`device.notificationChannels.${channel}`);
   await notifee.createChannel({ id: channel, name, sound: 'default', ...CHANNEL_OPTIONS[channel] });
   return {
     id,

@@ -5,6 +5,7 @@ import coastlineUrl from 'world-atlas/land-50m.json?url';
 
 import { colors, fonts, mapColors } from '../../../../src/theme';
 
+const FILE_NAMES = ['land', 'protected_areas', 'water', 'roads', 'localities'];
 const LABEL_PREFIX = 'label:';
 const LABEL_FONT_SIZE = 12;
 const LABEL_PIXEL_RATIO = 2;
@@ -12,11 +13,11 @@ const LABEL_FONT = `${LABEL_FONT_SIZE * LABEL_PIXEL_RATIO}px ${fonts.medium}, sa
 
 const EMPTY_COLLECTION: FeatureCollection = { type: 'FeatureCollection', features: [] };
 
-/** Resolves to null when the preview runs without DATA_DIR. */
-async function fetchBasemapFile(name: string): Promise<FeatureCollection | null> {
+/** Empty when the preview runs without DATA_DIR. */
+function fetchBasemapFile(name: string): Promise<FeatureCollection> {
   return fetch(`/basemap/${name}.geojson`)
     .then((response) => response.json())
-    .catch(() => null);
+    .catch(() => EMPTY_COLLECTION);
 }
 
 async function fetchCoastline(): Promise<GeoJSON.GeoJSON> {
@@ -25,15 +26,11 @@ async function fetchCoastline(): Promise<GeoJSON.GeoJSON> {
 }
 
 async function fetchSources(): Promise<Record<string, GeoJSON.GeoJSON>> {
-  const [land, water, roads, localities] = await Promise.all(
-    ['land', 'water', 'roads', 'localities'].map(fetchBasemapFile),
+  const coastline = fetchCoastline();
+  const files = await Promise.all(
+    FILE_NAMES.map(async (name) => [name, await fetchBasemapFile(name)]),
   );
-  return {
-    land: land ?? (await fetchCoastline()),
-    water: water ?? EMPTY_COLLECTION,
-    roads: roads ?? EMPTY_COLLECTION,
-    localities: localities ?? EMPTY_COLLECTION,
-  };
+  return { coastline: await coastline, ...Object.fromEntries(files) };
 }
 
 // Fetched at start-up, so that a map that first opens offline still has its ground.
@@ -43,7 +40,15 @@ function createLayers(language: string): LayerSpecification[] {
   const population: ['coalesce', ['get', string], number] = ['coalesce', ['get', 'population'], 0];
   return [
     { id: 'sea', type: 'background', paint: { 'background-color': mapColors.water } },
+    { id: 'coastline', type: 'fill', source: 'coastline', paint: { 'fill-color': colors.mapLand } },
     { id: 'land', type: 'fill', source: 'land', paint: { 'fill-color': colors.mapLand } },
+    {
+      id: 'reserves',
+      type: 'fill',
+      source: 'protected_areas',
+      minzoom: 8,
+      paint: { 'fill-color': mapColors.vegetation },
+    },
     { id: 'water', type: 'fill', source: 'water', paint: { 'fill-color': mapColors.water } },
     {
       id: 'roads',

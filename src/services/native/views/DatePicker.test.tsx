@@ -5,6 +5,8 @@ import { Platform } from 'react-native';
 import DatePicker from './DatePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
@@ -35,4 +37,13 @@ it('reports the date that was confirmed in the Android dialog, and closes', () =
 
   expect(props.onChange).toHaveBeenCalledWith(new Date(86_400_000));
   expect(props.onClose).toHaveBeenCalledTimes(1);
+});
+
+it('selects the value that the iOS picker opens with', () => {
+  Platform.OS = 'ios';
+  const props = createProps();
+
+  render(<DatePicker {...props} />);
+
+  expect(props.onChange).toHaveBeenCalledWith(new Date(0));
 });

@@ -32,9 +32,12 @@ function AndroidDatePicker(props: DatePickerProps) {
   return null;
 }
 
-export default function DatePicker(props: DatePickerProps) {
-  if (Platform.OS === 'android') return <AndroidDatePicker {...props} />;
+function IosDatePicker(props: DatePickerProps) {
   const { mode, value, minimumDate, maximumDate, locale, onChange } = props;
+  // The picker opens with `value` selected, and reports no tap on it.
+  const selectInitialValue = useEffectEvent(() => onChange(value));
+  useEffect(() => void selectInitialValue(), []);
+
   return (
     <DateTimePicker
       mode={mode}
@@ -48,4 +51,8 @@ export default function DatePicker(props: DatePickerProps) {
       onValueChange={(_event, selected) => onChange(selected)}
     />
   );
+}
+
+export default function DatePicker(props: DatePickerProps) {
+  return Platform.OS === 'ios' ? <IosDatePicker {...props} /> : <AndroidDatePicker {...props} />;
 }
