@@ -1,0 +1,5 @@
+import DistressButton from './DistressButton';
+
+export default function DistressLayer() {
+  return <DistressButton />;
+}
