@@ -4,6 +4,7 @@ import AppProviders from './src/AppProviders';
 import ErrorBoundary from './src/components/ErrorBoundary';
 import AppNavigation from './src/navigation/AppNavigation';
 import type { Runtime } from './src/runtime';
+import DistressLayer from './src/screens/distress/DistressLayer';
 
 export default function App({ runtime }: { runtime: Runtime }) {
   return (
@@ -12,6 +13,7 @@ export default function App({ runtime }: { runtime: Runtime }) {
       <ErrorBoundary>
         <AppNavigation />
       </ErrorBoundary>
+      <DistressLayer />
     </AppProviders>
   );
 }
