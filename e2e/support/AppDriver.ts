@@ -1,12 +1,12 @@
-import { expect, type Locator, type Page, type Request } from '@playwright/test';
+import { expect, type FileChooser, type Locator, type Page, type Request } from '@playwright/test';
 
 import type { FakeDevice } from '../../dev/fakes/createFakeDevice';
 import { createRideFixes, type RideOptions } from '../../dev/fakes/createRideFixes';
 import type { PartialFix } from '../../dev/fakes/FakeLocationService';
-import type { PreviewHandle } from '../../dev/preview/previewHandle';
+import type { Language } from '../../src/i18n';
 import type { Account } from './ApiClient';
 
-export type Language = Parameters<PreviewHandle['setLanguage']>[0];
+type PickedFiles = Parameters<FileChooser['setFiles']>[0];
 
 const QUIET_PERIOD_MS = 250;
 const FIX_BATCH_SIZE = 10;
@@ -89,10 +89,16 @@ export class AppDriver {
     await this.page.getByRole('textbox', { name: label }).last().fill(text);
   }
 
-  /** Runs `action`, which opens the gallery or the document picker, and picks `paths`. */
-  async pickFiles(action: () => Promise<void>, ...paths: string[]): Promise<void> {
+  /** Runs `action`, which opens the gallery or the document picker, and picks `files`. */
+  async pickFiles(action: () => Promise<void>, files: PickedFiles): Promise<void> {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), action()]);
-    await chooser.setFiles(paths);
+    await chooser.setFiles(files);
+  }
+
+  /** Runs `action`, which opens the gallery, and picks a JPEG: a picture of the screen. */
+  async pickPhoto(action: () => Promise<void>): Promise<void> {
+    const buffer = await this.page.screenshot({ type: 'jpeg' });
+    await this.pickFiles(action, { name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
   }
 
   /** Runs `callback` in the page, to control the fakes or read their calls. It has no closure. */

@@ -25,6 +25,8 @@ export const launchOptions: LaunchOptions = {
     // The map needs WebGL, and a CI machine has no GPU.
     '--use-angle=swiftshader',
     '--enable-unsafe-swiftshader',
+    // Keeps everything but the map off the emulated GPU.
+    '--disable-gpu-compositing',
     `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`,
   ],
 };

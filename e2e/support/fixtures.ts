@@ -1,7 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
+import type { Language } from '../../src/i18n';
 import { createAccount, signInAccount, type Account } from './ApiClient';
-import { AppDriver, type Language } from './AppDriver';
+import { AppDriver } from './AppDriver';
 
 export { expect };
 

@@ -39,5 +39,6 @@ if __name__ == "__main__":
         host=LOOPBACK_HOST,
         port=get_api_port(),
         access_log=False,
+        log_level="warning",
         timeout_graceful_shutdown=2,
     )

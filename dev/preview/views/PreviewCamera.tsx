@@ -7,6 +7,7 @@ import { describeVideo, encodePhoto } from '../services/browserMedia';
 const WIDTH = 720;
 const HEIGHT = 1280;
 const FRAME_INTERVAL_MS = 100;
+const VIDEO_TYPE = 'video/mp4;codecs=avc1';
 const RIDGE_COLORS = ['#A9C9B0', '#6FA47F', '#3F7A57', '#1F4D38'];
 
 function drawScene(canvas: HTMLCanvasElement) {
@@ -34,7 +35,7 @@ export default function PreviewCamera({ ref, style }: CameraProps) {
     recordVideo: (maxDurationS) =>
       new Promise((resolve) => {
         const canvas = canvasRef.current!;
-        const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: 'video/mp4' });
+        const recorder = new MediaRecorder(canvas.captureStream(), { mimeType: VIDEO_TYPE });
         // The stream gets a frame only when the canvas is drawn.
         const frameTimer = setInterval(() => drawScene(canvas), FRAME_INTERVAL_MS);
         const limitTimer = setTimeout(() => recorder.stop(), maxDurationS * 1000);

@@ -2,8 +2,9 @@ import { resolve } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import type { Language } from '../../../src/i18n';
 import { createAccount, createEmail, signInAccount, type Account } from '../../support/ApiClient';
-import type { AppDriver, Language } from '../../support/AppDriver';
+import type { AppDriver } from '../../support/AppDriver';
 import { previewUrl } from '../../support/stackAddresses';
 import { interceptReads } from './interceptReads';
 import type { SceneState } from './scene';
@@ -38,6 +39,7 @@ function getAccount(
 
 /** Returns the page to a first launch, and keeps the browser's caches of code and images. */
 async function clearAppData(page: Page): Promise<void> {
+  // The app must not be running, or it would write its state again.
   await page.goto('/blank.html');
   await page.evaluate(() => sessionStorage.clear());
   const session = await page.context().newCDPSession(page);

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 
-import type { Language } from '../../support/AppDriver';
+import type { Language } from '../../../src/i18n';
 import { SCENE_STATES, type Scene, type SceneState } from './scene';
 
 const SCENE_DIRECTORY = resolve('e2e/screenshots');

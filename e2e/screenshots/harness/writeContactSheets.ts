@@ -5,12 +5,11 @@ import type { Browser } from '@playwright/test';
 
 import { OUTPUT_DIRECTORY, type Capture } from './captureScene';
 
-const COLUMN_COUNT = 4;
-/** Two rows stay legible when a viewer scales the sheet to the screen. */
-const CAPTURES_PER_SHEET = 2 * COLUMN_COUNT;
+/** One row, so that the text stays legible when a viewer scales the sheet to its window. */
+const CAPTURES_PER_SHEET = 5;
 
 const STYLE = `
-  main { display: inline-grid; grid-template-columns: repeat(${COLUMN_COUNT}, auto); padding: 6px;
+  main { display: inline-flex; padding: 6px;
     background: #334155; color: white; font: bold 17px sans-serif; }
   figure { margin: 6px; }
   figcaption { margin-bottom: 4px; }
@@ -27,7 +26,7 @@ export async function writeContactSheets(browser: Browser, name: string, capture
     .filter((fileName) => fileName.startsWith(`${name}.`))
     .forEach((fileName) => rmSync(resolve(OUTPUT_DIRECTORY, fileName)));
 
-  const page = await browser.newPage({ viewport: { width: 1700, height: 900 } });
+  const page = await browser.newPage({ viewport: { width: 2100, height: 900 } });
   const paths: string[] = [];
   for (let index = 0; index < captures.length; index += CAPTURES_PER_SHEET) {
     const figures = captures.slice(index, index + CAPTURES_PER_SHEET).map(renderCapture);

@@ -78,6 +78,8 @@ function createLayers(language: string): LayerSpecification[] {
 function drawLabel(text: string): ImageData {
   const context = new OffscreenCanvas(512, 36).getContext('2d', { willReadFrequently: true })!;
   context.font = LABEL_FONT;
+  // The default, `start`, follows the document's direction.
+  context.textAlign = 'left';
   context.textBaseline = 'middle';
   context.lineJoin = 'round';
   context.lineWidth = 4;
