@@ -4,12 +4,14 @@ import typer
 
 from dahara.core.settings import DatabaseSettings, Settings
 from dahara.gateways import create_gateways
+from dahara.routes import commands as route_commands
 from dahara.schema import migrate_database
 from dahara.startup import check_database_locale, load_settings
 from dahara.worker import run_worker
 
 # Local variables in a traceback would print secrets.
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
+app.add_typer(route_commands.app)
 
 
 @app.command("migrate")

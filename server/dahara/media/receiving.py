@@ -16,6 +16,21 @@ from dahara.media.models import MediaKind
 _SIGNATURE_BYTES = 12
 # These still-image formats share the container of MP4.
 _IMAGE_BRANDS = (b"heic", b"heix", b"heim", b"heis", b"hevc", b"mif1", b"msf1", b"avif", b"avis")
+# A handler reads the body itself, so FastAPI cannot derive its description.
+UPLOAD_OPENAPI = {
+    "requestBody": {
+        "required": True,
+        "content": {
+            "multipart/form-data": {
+                "schema": {
+                    "type": "object",
+                    "required": ["file"],
+                    "properties": {"file": {"type": "string", "format": "binary"}},
+                }
+            }
+        },
+    }
+}
 
 
 async def receive_upload(request: Request, path: Path) -> MediaKind:
@@ -23,7 +38,7 @@ async def receive_upload(request: Request, path: Path) -> MediaKind:
     signature = b""
     size_bytes = 0
     async with aiofiles.open(path, "wb") as file:
-        async for chunk in _stream_file_field(request):
+        async for chunk in stream_file_field(request):
             signature += chunk[: _SIGNATURE_BYTES - len(signature)]
             size_bytes += len(chunk)
             check_file_size(_detect_kind(signature), size_bytes)
@@ -63,7 +78,7 @@ class _FileFieldCollector:
         self._is_in_file = False
 
 
-async def _stream_file_field(request: Request) -> AsyncIterator[bytes]:
+async def stream_file_field(request: Request) -> AsyncIterator[bytes]:
     error = InvalidInputError("invalid_input", "The body must be multipart with a complete `file`")
     _, options = parse_options_header(request.headers.get("content-type"))
     if b"boundary" not in options:

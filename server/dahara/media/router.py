@@ -9,6 +9,7 @@ from dahara.core.dependencies import Context
 from dahara.core.errors import NotFoundError
 from dahara.media import service
 from dahara.media.paths import get_media_path, get_thumbnail_url
+from dahara.media.receiving import UPLOAD_OPENAPI
 from dahara.media.schemas import UploadedMedia
 
 router = APIRouter(tags=["media"])
@@ -19,22 +20,9 @@ _FILE_HEADERS = {
     "Cache-Control": "private, max-age=31536000, immutable",
     "X-Content-Type-Options": "nosniff",
 }
-# The handler reads the body itself, so FastAPI cannot derive its description.
-_UPLOAD_BODY = {
-    "required": True,
-    "content": {
-        "multipart/form-data": {
-            "schema": {
-                "type": "object",
-                "required": ["file"],
-                "properties": {"file": {"type": "string", "format": "binary"}},
-            }
-        }
-    },
-}
 
 
-@router.post("/media", status_code=201, openapi_extra={"requestBody": _UPLOAD_BODY})
+@router.post("/media", status_code=201, openapi_extra=UPLOAD_OPENAPI)
 async def upload_media(
     context: Context, caller: StreamingCaller, request: Request
 ) -> UploadedMedia:

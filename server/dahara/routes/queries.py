@@ -18,7 +18,6 @@ from dahara.routes.schemas import RouteDetail, RouteListQuery, RouteSummary
 from dahara.tracks.models import WGS84_SRID, list_track_columns, read_track, unpack_outline
 from dahara.tracks.offloading import run_on_track
 from dahara.tracks.schemas import serialize_track
-from dahara.tracks.track import Track
 from dahara.users.models import User
 
 _SUMMARIES_ADAPTER = TypeAdapter(list[RouteSummary])
@@ -119,7 +118,9 @@ async def list_routes(
     return Page[RouteSummary](items=build_route_summaries(rows), next_cursor=next_cursor)
 
 
-async def _fetch_route(session: AsyncSession, *, route_id: UUID, viewer_id: UUID) -> dict[str, Any]:
+async def fetch_visible_route(
+    session: AsyncSession, *, route_id: UUID, viewer_id: UUID
+) -> dict[str, Any]:
     values = {"route_id": route_id, "viewer_id": viewer_id}
     rows = (await session.execute(_SELECT_ROUTE_DETAIL, values)).all()
     if not rows:
@@ -127,18 +128,10 @@ async def _fetch_route(session: AsyncSession, *, route_id: UUID, viewer_id: UUID
     return convert_to_dicts(rows)[0]
 
 
-async def get_route_track(
-    session: AsyncSession, *, route_id: UUID, viewer_id: UUID
-) -> tuple[str, Track]:
-    """Return the title and the track of a route that `viewer_id` may see."""
-    route = await _fetch_route(session, route_id=route_id, viewer_id=viewer_id)
-    return route["title"], read_track(route)
-
-
 async def get_route_detail(
     session: AsyncSession, *, route_id: UUID, viewer_id: UUID
 ) -> RouteDetail:
-    route = await _fetch_route(session, route_id=route_id, viewer_id=viewer_id)
+    route = await fetch_visible_route(session, route_id=route_id, viewer_id=viewer_id)
     _add_estimated_duration(route)
     author = {
         "id": route["author_id"],

@@ -13,7 +13,7 @@ from dahara.routes.schemas import RouteCreate, RoutePreview, RouteUpdate
 from dahara.tracks.offloading import run_on_track
 from dahara.tracks.schemas import build_track, serialize_measured_track
 from dahara.tracks.track import Track
-from dahara.tracks.trimming import trim_endpoints
+from dahara.tracks.trimming import build_hidden_track_error, trim_endpoints
 from dahara.trips.queries import get_own_trip_track
 from dahara.trips.service import lock_own_trip
 
@@ -57,9 +57,7 @@ async def create_route(session: AsyncSession, *, author_id: UUID, body: RouteCre
     check_route_distance(track)
     public_track = await _build_public_track(track, trims_endpoints=body.trims_endpoints)
     if public_track is None:
-        raise InvalidInputError(
-            "route_hidden_by_trimming", "The whole track is near an endpoint, so trimming hides it"
-        )
+        raise build_hidden_track_error()
 
     fields = body.model_dump(by_alias=False, exclude=_TRACK_SOURCE_FIELDS)
     columns = await run_on_track(build_route_columns, public_track)

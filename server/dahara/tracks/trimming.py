@@ -2,6 +2,7 @@
 
 import numpy as np
 
+from dahara.core.errors import InvalidInputError
 from dahara.tracks.track import (
     COORDINATE_DECIMALS,
     EARTH_RADIUS_M,
@@ -46,6 +47,12 @@ def trim_endpoints(track: Track) -> Track | None:
     coordinates = _interpolate_rows(track.coordinates, offsets[is_kept]).round(COORDINATE_DECIMALS)
     coordinates[:, 2:] = coordinates[:, 2:].round(1)
     return Track(coordinates, np.flatnonzero(~ends_edge[is_kept]).tolist())
+
+
+def build_hidden_track_error() -> InvalidInputError:
+    return InvalidInputError(
+        "route_hidden_by_trimming", "The whole track is near an endpoint, so trimming hides it"
+    )
 
 
 def _project_to_metres(points: FloatArray, origin: FloatArray) -> FloatArray:

@@ -1,5 +1,5 @@
 import { baseApi as api } from '../baseApi';
-export const addTagTypes = ['health', 'auth', 'media', 'routes', 'trips', 'users'] as const;
+export const addTagTypes = ['health', 'auth', 'gpx', 'media', 'routes', 'trips', 'users'] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -49,6 +49,20 @@ const injectedRtkApi = api
           body: queryArg.refreshRequest,
         }),
         invalidatesTags: ['auth'],
+      }),
+      parseGpxFile: build.mutation<ParseGpxFileApiResponse, ParseGpxFileApiArg>({
+        query: (queryArg) => ({ url: `/gpx/parse`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['gpx'],
+      }),
+      exportRouteGpx: build.query<ExportRouteGpxApiResponse, ExportRouteGpxApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/gpx`,
+        }),
+        providesTags: ['gpx'],
+      }),
+      exportTripGpx: build.query<ExportTripGpxApiResponse, ExportTripGpxApiArg>({
+        query: (queryArg) => ({ url: `/trips/${encodeURIComponent(String(queryArg.tripId))}/gpx` }),
+        providesTags: ['gpx'],
       }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.body }),
@@ -206,6 +220,20 @@ export type SignOutApiResponse = unknown;
 export type SignOutApiArg = {
   refreshRequest: RefreshRequest;
 };
+export type ParseGpxFileApiResponse = /** status 200 Successful Response */ ParsedGpx;
+export type ParseGpxFileApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type ExportRouteGpxApiResponse = unknown;
+export type ExportRouteGpxApiArg = {
+  routeId: string;
+};
+export type ExportTripGpxApiResponse = unknown;
+export type ExportTripGpxApiArg = {
+  tripId: string;
+};
 export type UploadMediaApiResponse = /** status 201 Successful Response */ UploadedMedia;
 export type UploadMediaApiArg = {
   body: {
@@ -329,19 +357,31 @@ export type CodeVerification = {
 export type RefreshRequest = {
   refreshToken: string;
 };
-export type UploadedMedia = {
-  url: string;
-  thumbnailUrl: string;
-};
 export type Region = 'north' | 'center' | 'jerusalem' | 'south' | 'arava';
-export type Difficulty = 'easy' | 'medium' | 'hard';
-export type RidingType = 'trail' | 'endurance' | 'family' | 'night';
-export type Visibility = 'private' | 'friends' | 'public';
-export type RouteFact = 'water' | 'trailer_parking' | 'gates' | 'shade';
 export type LineString = {
   type: 'LineString';
   coordinates: number[][];
 };
+export type ParsedGpx = {
+  name: string | null;
+  distanceKm: number;
+  elevationM: number | null;
+  startedAt: string | null;
+  endedAt: string | null;
+  region: Region;
+  geometry: LineString;
+  segmentStartIndexes: number[];
+  /** Altitudes in metres at equal distances along the line; may be empty. */
+  elevationProfile: number[];
+};
+export type UploadedMedia = {
+  url: string;
+  thumbnailUrl: string;
+};
+export type Difficulty = 'easy' | 'medium' | 'hard';
+export type RidingType = 'trail' | 'endurance' | 'family' | 'night';
+export type Visibility = 'private' | 'friends' | 'public';
+export type RouteFact = 'water' | 'trailer_parking' | 'gates' | 'shade';
 export type RouteSummary = {
   id: string;
   authorId: string | null;
@@ -562,6 +602,9 @@ export const {
   useVerifyCodeMutation,
   useRefreshTokenPairMutation,
   useSignOutMutation,
+  useParseGpxFileMutation,
+  useExportRouteGpxQuery,
+  useExportTripGpxQuery,
   useUploadMediaMutation,
   useListRoutesQuery,
   useCreateRouteMutation,
