@@ -69,7 +69,7 @@ export class Runtime {
     this.resumeSending();
   }
 
-  private resumeSending(): void {
+  resumeSending(): void {
     const { network, session } = this.store.getState();
     this.outbox.setSendingEnabled(network.isOnline && session.isSignedIn);
   }

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi, replyWithError } from '../../dev/testing/FakeApi';
 import { renderScreen } from '../../dev/testing/renderScreen';
@@ -10,21 +10,17 @@ import {
 } from '../../dev/testing/startRuntime';
 import { api as generatedApi } from '../api/generated/endpoints';
 import { usePagedQuery } from '../hooks/usePagedQuery';
-import Button from './Button';
 import List from './List';
 import Text from './Text';
 
 function TripList() {
   const source = usePagedQuery('listTrips', {});
   return (
-    <>
-      <Button label="More" onPress={source.loadMore} />
-      <List
-        source={source}
-        renderItem={({ id }) => <Text testID="item">{id}</Text>}
-        empty={{ icon: 'map', title: 'No rides', message: 'Record one' }}
-      />
-    </>
+    <List
+      source={source}
+      renderItem={({ id }) => <Text testID="item">{id}</Text>}
+      empty={{ icon: 'map', title: 'No rides', message: 'Record one' }}
+    />
   );
 }
 
@@ -100,27 +96,26 @@ it('shows guidance for an empty list', async () => {
   expect(await screen.findByText('Record one')).toBeOnTheScreen();
 });
 
-it('appends the next page', async () => {
+it('loads pages while the end of the list is in view', async () => {
   await renderScreen(TripList, {
     api: new FakeApi().on('GET /trips', servePagesOfOne(['a', 'b', 'c'])),
   });
 
-  fireEvent.press(screen.getByText('More'));
-  await screen.findByText('b');
+  await screen.findByText('c');
 
-  expect(listShownIds()).toEqual(['a', 'b']);
+  expect(listShownIds()).toEqual(['a', 'b', 'c']);
 });
 
 it('leaves no gap when a new item shifts the pages', async () => {
   const api = new FakeApi().on('GET /trips', servePagesOfOne(['a', 'b']));
   const { runtime } = await renderScreen(TripList, { api });
-  fireEvent.press(screen.getByText('More'));
   await screen.findByText('b');
 
   api.on('GET /trips', servePagesOfOne(['new', 'a', 'b']));
   act(() => void runtime.store.dispatch(generatedApi.util.invalidateTags(['trips'])));
   await screen.findByText('new');
   await screen.findByText('a');
+  await screen.findByText('b');
 
-  expect(listShownIds().sort()).toEqual(['a', 'new']);
+  expect(listShownIds().sort()).toEqual(['a', 'b', 'new']);
 });

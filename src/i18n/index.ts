@@ -8,6 +8,9 @@ import { AREAS } from './areas';
 
 export type Language = 'he' | 'en';
 
+/** Each in its own language, so that anyone can find theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = { he: 'עברית', en: 'English' };
+
 declare module 'i18next' {
   interface CustomTypeOptions {
     resources: { translation: { [Area in keyof typeof AREAS]: (typeof AREAS)[Area]['en'] } };

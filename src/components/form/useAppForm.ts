@@ -12,7 +12,7 @@ import { createResolver } from './validation';
 
 interface AppFormOptions<Input extends FieldValues, Output> {
   schema: z.ZodType<Output, Input>;
-  defaultValues: DefaultValues<Input>;
+  defaultValues: NoInfer<DefaultValues<Input>>;
   /** May reject: the form then shows the reason and keeps its values. */
   onSubmit: (values: Output) => Promise<unknown>;
   /** Keeps the values on the phone until they are submitted, across leaving and a kill. */

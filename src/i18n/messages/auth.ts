@@ -1,3 +1,92 @@
 import { defineMessages } from '../defineMessages';
 
-export default defineMessages({ en: {}, he: {} });
+export default defineMessages({
+  en: {
+    tagline: "Israel's riding community",
+    pitch: 'Routes, riding friends, horse care and help on the trail.',
+    expired: 'Please sign in again. Your unsent changes are kept.',
+    phone: {
+      action: 'Sign in with phone',
+      heading: 'What is your number?',
+      message: 'We will text you a six-digit code. Other riders never see your number.',
+      label: 'Phone number',
+    },
+    email: {
+      action: 'Sign in with e-mail',
+      heading: 'What is your e-mail?',
+      message: 'We will e-mail you a six-digit code. Other riders never see your address.',
+      label: 'E-mail address',
+    },
+    title: 'Sign in',
+    sendCode: 'Send me a code',
+    code: {
+      heading: 'Enter the code',
+      message: 'We sent it to {{destination}}. It is valid for 10 minutes.',
+      label: 'Six-digit code',
+      submit: 'Sign in',
+      resend: 'Send a new code',
+      resendIn: 'New code available in {{seconds}} s',
+      resent: 'A new code is on its way',
+    },
+    profile: {
+      title: 'Nice to meet you',
+      terms: 'I accept the terms of use and the privacy notice',
+      termsRequired: 'Accepting the terms is required to continue',
+      readTerms: 'Read the terms',
+      submit: "Let's ride",
+    },
+    errors: {
+      invalid_code: 'That code is not right. Check it and try again.',
+      code_expired: 'That code has expired. Ask for a new one.',
+      too_many_attempts: 'Too many wrong attempts. Ask for a new code.',
+      rate_limited: 'Too many requests.',
+      delivery_failed: 'We could not send the code. Please try again.',
+      phone_sign_in_unavailable: 'Phone sign-in is unavailable. Please use e-mail.',
+      profile_incomplete: 'Please fill in your name, region and level.',
+    },
+  },
+  he: {
+    tagline: 'קהילת הרוכבים של ישראל',
+    pitch: 'מסלולים, חברים לרכיבה, הטיפול בסוס ועזרה בשטח.',
+    expired: 'יש להתחבר מחדש. השינויים שטרם נשלחו שמורים.',
+    phone: {
+      action: 'כניסה עם טלפון',
+      heading: 'מה המספר שלך?',
+      message: 'נשלח לך קוד בן שש ספרות. המספר לא מוצג לרוכבים אחרים.',
+      label: 'מספר טלפון',
+    },
+    email: {
+      action: 'כניסה עם דוא״ל',
+      heading: 'מה הדוא״ל שלך?',
+      message: 'נשלח לך קוד בן שש ספרות. הכתובת לא מוצגת לרוכבים אחרים.',
+      label: 'כתובת דוא״ל',
+    },
+    title: 'כניסה',
+    sendCode: 'שליחת קוד',
+    code: {
+      heading: 'הזנת הקוד',
+      message: 'שלחנו קוד אל {{destination}}. הוא תקף ל־10 דקות.',
+      label: 'קוד בן שש ספרות',
+      submit: 'כניסה',
+      resend: 'שליחת קוד חדש',
+      resendIn: 'אפשר לבקש קוד חדש בעוד {{seconds}} שנ׳',
+      resent: 'קוד חדש בדרך אליך',
+    },
+    profile: {
+      title: 'נעים להכיר',
+      terms: 'תנאי השימוש והודעת הפרטיות מקובלים עליי',
+      termsRequired: 'כדי להמשיך יש לאשר את התנאים',
+      readTerms: 'קריאת התנאים',
+      submit: 'יוצאים לדרך',
+    },
+    errors: {
+      invalid_code: 'הקוד שגוי. כדאי לבדוק ולנסות שוב.',
+      code_expired: 'תוקף הקוד פג. אפשר לבקש קוד חדש.',
+      too_many_attempts: 'יותר מדי ניסיונות שגויים. יש לבקש קוד חדש.',
+      rate_limited: 'יותר מדי בקשות.',
+      delivery_failed: 'לא הצלחנו לשלוח את הקוד. כדאי לנסות שוב.',
+      phone_sign_in_unavailable: 'הכניסה עם טלפון אינה זמינה. אפשר להיכנס עם דוא״ל.',
+      profile_incomplete: 'יש למלא שם, אזור ורמה.',
+    },
+  },
+});

@@ -1,8 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import MenuRow from '../../components/MenuRow';
+import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { colors, spacing } from '../../theme';
+import { MyTripsRow, UnsentItemsRow } from './menuRows';
+import ProfileBand from './ProfileBand';
+import { useSignOut } from './useSignOut';
 
 export default function MeScreen() {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Me')}>{null}</Screen>;
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const handleSignOut = useSignOut();
+  return (
+    <Screen background={colors.card}>
+      <View style={[styles.statusBar, { height: insets.top }]} />
+      <OfflineBanner />
+      <ScrollContent isFlush>
+        <ProfileBand />
+        {/* Each area supplies its own row, with a live subtitle. */}
+        <View style={styles.menu}>
+          <UnsentItemsRow />
+          <MyTripsRow />
+          <MenuRow
+            icon="settings-outline"
+            title={t('me.settings.title')}
+            subtitle={t('me.settings.subtitle')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+          <MenuRow icon="log-out-outline" title={t('me.signOut.action')} onPress={handleSignOut} />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  statusBar: { backgroundColor: colors.accentTint },
+  menu: { paddingHorizontal: spacing.gutter },
+});

@@ -1,4 +1,8 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
+import AboutScreen from './AboutScreen';
+import EditProfileScreen from './EditProfileScreen';
+import SettingsScreen from './SettingsScreen';
+import UnsentItemsScreen from './UnsentItemsScreen';
 
 export type MeParams = {
   Settings: undefined;
@@ -7,4 +11,9 @@ export type MeParams = {
   About: undefined;
 };
 
-export const meScreens: ScreenDefinitions<MeParams> = {};
+export const meScreens: ScreenDefinitions<MeParams> = {
+  Settings: { getComponent: () => SettingsScreen },
+  EditProfile: { getComponent: () => EditProfileScreen },
+  UnsentItems: { getComponent: () => UnsentItemsScreen },
+  About: { getComponent: () => AboutScreen },
+};

@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '../../components/Icon';
+import IconTile from '../../components/IconTile';
+import Text from '../../components/Text';
+import { spacing } from '../../theme';
+
+interface StepHeadingProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+export default function StepHeading({ icon, title, message }: StepHeadingProps) {
+  return (
+    <View style={styles.heading}>
+      <IconTile icon={icon} tone="amber" size={56} />
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+      <Text>{message}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.sm },
+});

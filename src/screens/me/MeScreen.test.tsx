@@ -1,0 +1,27 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { ME, startRuntime } from '../../../dev/testing/startRuntime';
+import MeScreen from './MeScreen';
+
+async function renderWithUnsentEdit() {
+  const app = await startRuntime();
+  app.device.network.setOnline(false);
+  const args = { meUpdate: { displayName: 'Dana' } };
+  await app.runtime.outbox.enqueue({ endpoint: 'updateMe', args, entityId: ME.id, title: 'Edit' });
+  return renderScreen(MeScreen, { app });
+}
+
+it('shows a profile edit that is not sent yet', async () => {
+  await renderWithUnsentEdit();
+
+  expect(await screen.findByText('Dana')).toBeOnTheScreen();
+});
+
+it('warns about unsent work before signing out', async () => {
+  await renderWithUnsentEdit();
+
+  fireEvent.press(screen.getByText('Sign out'));
+
+  expect(await screen.findByText(/One change has not been sent yet/)).toBeOnTheScreen();
+});

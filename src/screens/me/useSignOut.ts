@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConfirm } from '../../components/overlays/useConfirm';
+import { useRuntime } from '../../hooks/useRuntime';
+import { signOut } from '../../stores/signOut';
+
+/** Asks first, and names the work that would be lost. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation();
+  const { outbox, store } = useRuntime();
+  const confirm = useConfirm();
+  return async () => {
+    const unsentCount = outbox.getOperations().length;
+    const warnings = [
+      unsentCount > 0 && t('me.signOut.unsent', { count: unsentCount }),
+      t('me.signOut.message'),
+    ];
+    const isConfirmed = await confirm({
+      title: t('me.signOut.title'),
+      message: warnings.filter(Boolean).join('\n\n'),
+      confirmLabel: t('me.signOut.action'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await store.dispatch(signOut());
+  };
+}
