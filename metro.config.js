@@ -9,6 +9,9 @@ if (process.env.NODE_ENV === 'production' && !apiUrl.startsWith('https://')) {
 
 const config = getDefaultConfig(__dirname);
 
+// The values are inlined into cached modules, so a build must not reuse another build's cache.
+config.cacheVersion = [apiUrl, process.env.EXPO_PUBLIC_MAPBOX_TOKEN].join();
+
 // The server's virtual environment and the generated output hold many files that Metro would watch.
 const escapeRegExp = (text) => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&');
 config.resolver.blockList = [

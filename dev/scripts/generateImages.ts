@@ -69,7 +69,7 @@ function listIosImages(): ImageSpec[] {
 
 async function generateImages(images: ImageSpec[]): Promise<void> {
   const font = readFileSync('src/assets/fonts/Heebo-Black.ttf', 'base64');
-  const browser = await chromium.launch(launchOptions);
+  const browser = await chromium.launch({ executablePath: launchOptions.executablePath });
   const page = await browser.newPage();
   await page.setContent(`<style>
     @font-face { font-family: Heebo; src: url(data:font/ttf;base64,${font}) }
