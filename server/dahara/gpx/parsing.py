@@ -6,6 +6,7 @@ from itertools import accumulate
 from xml.etree.ElementTree import ParseError, tostring
 
 import gpxpy
+import numpy as np
 from defusedxml import DefusedXmlException
 from defusedxml.ElementTree import fromstring
 from gpxpy.gpx import GPX, GPXException, GPXRoutePoint, GPXTrackPoint
@@ -84,12 +85,15 @@ def parse_gpx(content: bytes | bytearray) -> ParsedGpx:
         for point in points
     ]
     track = Track(build_coordinates(positions), [0, *accumulate(map(len, segments[:-1]))])
+    # Measured before the positions are rounded, which would distort a track of a few metres.
+    distance_m = Track(np.array(positions), track.segment_start_indexes).distance_m
     # Devices without a clock write year 1, which cannot be converted between time zones.
     times = [point.time for point in points if point.time and 1970 < point.time.year < 2200]
     name = next(filter(None, [*names, gpx.name]), None)
     return ParsedGpx.model_validate(
         serialize_measured_track(track)
         | {
+            "distance_km": round(distance_m / 1000, 5),
             "name": name and name[:_MAX_NAME_LENGTH],
             "started_at": _convert_to_utc(times[0]) if times else None,
             "ended_at": _convert_to_utc(times[-1]) if times else None,
