@@ -1,6 +1,7 @@
 // `npm run dev`: prepares the database, then runs the whole stack until Ctrl-C.
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
+import { PassThrough } from 'node:stream';
 
 import concurrently from 'concurrently';
 
@@ -22,35 +23,42 @@ const env = {
   SMTP_PORT: String(ports.smtp),
   PYTHONUNBUFFERED: '1',
   VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true',
-  // Metro needs no Expo account, and must not rewrite tsconfig.json.
+  // Metro needs no Expo account.
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
-  EXPO_NO_TYPESCRIPT_SETUP: '1',
 };
 
-/** Also prints the test logins, or the reason why the database is unusable. */
-function prepareDatabase(): void {
-  const { status } = spawnSync(pythonPath, ['-m', 'dev.prepare', ...process.argv.slice(2)], {
-    cwd: serverDirectory,
-    env,
-    stdio: 'inherit',
-  });
+/** Returns the report of `dev.prepare`, which lists the test logins. */
+function prepareDatabase(): string {
+  console.log('Preparing the database...');
+  const { status, stdout } = spawnSync(
+    pythonPath,
+    ['-m', 'dev.prepare', ...process.argv.slice(2)],
+    {
+      cwd: serverDirectory,
+      env,
+      stdio: ['ignore', 'pipe', 'inherit'],
+      encoding: 'utf8',
+    },
+  );
   if (status !== 0) process.exit(1);
+  return stdout;
 }
 
 function describeServerProcess(name: string, moduleName: string) {
   return { name, command: `.venv/bin/python -m ${moduleName}`, cwd: serverDirectory, env };
 }
 
-async function printAddressesWhenReady(): Promise<void> {
+async function printAddressesWhenReady(databaseReport: string): Promise<void> {
   await Promise.all([waitForUrl(`${apiUrl}/health/ready`), waitForUrl(previewUrl)]);
   console.log(`
-  Preview  ${previewUrl}  (shows the latest sign-in code)
-  API      ${apiUrl}  (reference at /docs)
-  Metro    http://${HOST}:${ports.metro}
-  SMTP     ${HOST}:${ports.smtp}
+Preview  ${previewUrl}  (shows the latest sign-in code)
+API      ${apiUrl}  (reference at /docs)
+Metro    http://${HOST}:${ports.metro}
+SMTP     ${HOST}:${ports.smtp}
 
-  Ctrl-C stops everything.
+${databaseReport}
+Ctrl-C stops everything.
 `);
 }
 
@@ -59,20 +67,25 @@ if (!existsSync(pythonPath)) {
   process.exit(1);
 }
 
-prepareDatabase();
+const databaseReport = prepareDatabase();
+
+// Each process gets SIGINT from both the terminal and concurrently, and some log a traceback.
+const outputStream = new PassThrough();
+outputStream.pipe(process.stdout);
+process.once('SIGINT', () => outputStream.unpipe().resume());
 
 const { result } = concurrently(
   [
     describeServerProcess('api', 'dev.api'),
     describeServerProcess('worker', 'dev.worker'),
     describeServerProcess('smtp', 'dev.smtp_sink'),
-    { name: 'metro', command: `expo start --dev-client --port ${ports.metro}`, env },
+    { name: 'metro', command: `npm start --silent -- --port ${ports.metro}`, env },
     { name: 'preview', command: 'vite', env },
   ],
-  { killOthersOn: ['failure', 'success'], prefixColors: ['auto'], padPrefix: true },
+  { killOthersOn: ['failure', 'success'], prefixColors: ['auto'], padPrefix: true, outputStream },
 );
 result.then(
   () => process.exit(0),
   () => process.exit(1),
 );
-printAddressesWhenReady().catch((error: Error) => console.error(error.message));
+printAddressesWhenReady(databaseReport).catch((error: Error) => console.error(error.message));
