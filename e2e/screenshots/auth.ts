@@ -1,6 +1,38 @@
-import type { Scene } from './harness/scene';
+import { FORM_STATES } from './harness/scene';
+import type { Scene, SceneContext } from './harness/scene';
+
+async function openCodeScreen({ app }: SceneContext) {
+  await app.navigate('Code', { method: 'phone', destination: '+972502345678' });
+}
 
 export const scenes: Scene[] = [
   { name: 'welcome', account: 'signedOut', open: async () => {} },
-  { name: 'complete-profile', account: 'noProfile', open: async () => {} },
+  { name: 'phone', account: 'signedOut', open: ({ pressKey }) => pressKey('auth.phone.action') },
+  {
+    name: 'email-invalid',
+    account: 'signedOut',
+    open: async ({ app, pressKey }) => {
+      await pressKey('auth.email.action');
+      await app.fill(await app.translate('auth.email.label'), 'noa@');
+      await pressKey('auth.sendCode');
+    },
+  },
+  {
+    name: 'code',
+    account: 'signedOut',
+    open: async (context) => {
+      await openCodeScreen(context);
+      await context.app.fill(await context.app.translate('auth.code.label'), '123');
+    },
+  },
+  {
+    name: 'code-refused',
+    account: 'signedOut',
+    open: async (context) => {
+      await openCodeScreen(context);
+      await context.app.fill(await context.app.translate('auth.code.label'), '123456');
+    },
+  },
+  { name: 'complete-profile', account: 'noProfile', states: FORM_STATES, open: async () => {} },
+  { name: 'terms', account: 'noProfile', open: ({ pressKey }) => pressKey('auth.profile.readTerms') },
 ];

@@ -1,0 +1,26 @@
+import { FORM_STATES } from './harness/scene';
+import type { Scene } from './harness/scene';
+
+export const scenes: Scene[] = [
+  { name: 'me', states: ['loaded', 'scrolled', 'offline', 'empty', 'failed'], open: ({ app }) => app.navigate('Me') },
+  { name: 'settings', states: FORM_STATES, open: ({ app }) => app.navigate('Settings') },
+  { name: 'edit-profile', open: ({ app }) => app.navigate('EditProfile') },
+  { name: 'about', states: FORM_STATES, open: ({ app }) => app.navigate('About') },
+  {
+    name: 'unsent-items',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('EditProfile');
+      await app.setOnline(false);
+      await pressKey('common.actions.save');
+      await app.navigate('UnsentItems');
+    },
+  },
+  { name: 'nothing-unsent', open: ({ app }) => app.navigate('UnsentItems') },
+  {
+    name: 'sign-out',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('Me');
+      await pressKey('me.signOut.action');
+    },
+  },
+];
