@@ -34,5 +34,9 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'complete-profile', account: 'noProfile', states: FORM_STATES, open: async () => {} },
-  { name: 'terms', account: 'noProfile', open: ({ pressKey }) => pressKey('auth.profile.readTerms') },
+  {
+    name: 'terms',
+    account: 'noProfile',
+    open: ({ pressKey }) => pressKey('auth.profile.readTerms'),
+  },
 ];

@@ -2,7 +2,11 @@ import { FORM_STATES } from './harness/scene';
 import type { Scene } from './harness/scene';
 
 export const scenes: Scene[] = [
-  { name: 'me', states: ['loaded', 'scrolled', 'offline', 'empty', 'failed'], open: ({ app }) => app.navigate('Me') },
+  {
+    name: 'me',
+    states: ['loaded', 'scrolled', 'offline', 'empty', 'failed'],
+    open: ({ app }) => app.navigate('Me'),
+  },
   { name: 'settings', states: FORM_STATES, open: ({ app }) => app.navigate('Settings') },
   { name: 'edit-profile', open: ({ app }) => app.navigate('EditProfile') },
   { name: 'about', states: FORM_STATES, open: ({ app }) => app.navigate('About') },

@@ -77,7 +77,7 @@ export const inputStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  focused: { borderColor: colors.accentText },
+  focused: { borderColor: colors.heading },
   input: {
     flex: 1,
     minWidth: 0,

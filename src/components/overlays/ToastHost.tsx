@@ -1,13 +1,13 @@
 import { createContext, use, useEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { colors, radii, shadows, sizes, spacing, tones } from '../../theme';
 import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
+import { useCurrentPlacement } from './distressPlacement';
 
 const DURATIONS_MS = { success: 3000, info: 4000, error: 6000 };
 const ICONS = {
@@ -32,9 +32,31 @@ export function useToast(): Toasts {
   return toasts;
 }
 
+interface ToastProps {
+  message: string;
+  kind: ToastKind;
+}
+
+function Toast({ message, kind }: ToastProps) {
+  const { edge, offset } = useCurrentPlacement();
+  // Above the distress button, or above a footer when the button is at the top.
+  const bottom =
+    edge === 'bottom'
+      ? offset + sizes.largeTouchTarget + spacing.md
+      : sizes.distressClearance + spacing.gutter;
+  const isError = kind === 'error';
+  return (
+    <Row style={[styles.toast, isError && styles.error, { bottom }]}>
+      <Icon name={ICONS[kind]} color={isError ? colors.onDark : colors.accent} />
+      <Text variant="cardTitle" color={colors.onDark} style={styles.message}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
 export default function ToastHost({ children }: { children: ReactNode }) {
-  const top = useSafeAreaInsets().top + sizes.header + spacing.gutter;
-  const [toast, setToast] = useState<{ message: string; kind: ToastKind } | null>(null);
+  const [toast, setToast] = useState<ToastProps | null>(null);
   const toasts = useMemo<Toasts>(
     () => ({
       show: (message, kind = 'success') => setToast({ message, kind }),
@@ -53,17 +75,7 @@ export default function ToastHost({ children }: { children: ReactNode }) {
   return (
     <ToastContext value={toasts}>
       {children}
-      {toast && (
-        <Row style={[styles.toast, toast.kind === 'error' && styles.error, { top }]}>
-          <Icon
-            name={ICONS[toast.kind]}
-            color={toast.kind === 'error' ? colors.onDark : colors.accent}
-          />
-          <Text variant="cardTitle" color={colors.onDark} style={styles.message}>
-            {toast.message}
-          </Text>
-        </Row>
-      )}
+      {toast && <Toast {...toast} />}
     </ToastContext>
   );
 }
