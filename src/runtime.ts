@@ -11,6 +11,7 @@ import { getDirection, i18n } from './i18n';
 import { removeUnreferencedMedia } from './media/localMedia';
 import { Outbox } from './outbox/Outbox';
 import { sendOperation } from './outbox/sendOperation';
+import { Recorder } from './recording/Recorder';
 import type { Device } from './services/device';
 import { connectivityChanged } from './stores/network';
 import { sessionChanged } from './stores/session';
@@ -32,8 +33,9 @@ export class Runtime {
   readonly http: HttpClient;
   readonly responseCache: ResponseCache;
   readonly outbox: Outbox;
+  readonly recorder: Recorder;
   readonly store: AppStore;
-  /** Resolves when the preferences, the session and its outbox have been read. */
+  /** Resolves when the preferences, the session, its outbox and its ride have been read. */
   readonly ready: Promise<void>;
 
   constructor({ device, apiUrl, httpAdapter }: RuntimeOptions) {
@@ -44,8 +46,14 @@ export class Runtime {
     this.http = new HttpClient(axios, this.session);
     this.responseCache = new ResponseCache(device.files);
     this.outbox = new Outbox(device.files, (...args) => sendOperation(this, ...args));
+    this.recorder = new Recorder(device);
     this.store = createStore(this) as AppStore;
     this.ready = this.start();
+    device.location.setTrackingListener(async (fixes) => {
+      // In a background launch, fixes arrive before the ride has been restored.
+      await this.ready;
+      await this.recorder.handleFixes(fixes);
+    });
   }
 
   private async start(): Promise<void> {
@@ -62,6 +70,7 @@ export class Runtime {
     const previousAccountId = this.store.getState().session.accountId;
     this.outbox.setSendingEnabled(false);
     await this.outbox.switchAccount(status.accountId);
+    await this.recorder.switchAccount(status.accountId);
     if (status.isSignedIn && status.accountId !== previousAccountId) {
       this.store.dispatch(api.util.resetApiState());
     }

@@ -41,12 +41,14 @@ describe('properties', () => {
     speedMps: fc.integer({ min: -12, max: 12 }),
     accuracyM: fc.integer({ min: 3, max: 50 }),
   });
-  const rideArbitrary = fc.array(stepArbitrary, { minLength: 2, maxLength: 200, size: 'max' }).map((steps) => {
-    let [northM, timeS] = [0, 0];
-    return steps.map(({ intervalS, speedMps, accuracyM }) =>
-      createFixAt((northM += speedMps * intervalS), (timeS += intervalS), accuracyM),
-    );
-  });
+  const rideArbitrary = fc
+    .array(stepArbitrary, { minLength: 2, maxLength: 200, size: 'max' })
+    .map((steps) => {
+      let [northM, timeS] = [0, 0];
+      return steps.map(({ intervalS, speedMps, accuracyM }) =>
+        createFixAt((northM += speedMps * intervalS), (timeS += intervalS), accuracyM),
+      );
+    });
   const corruptionArbitrary = fc.constantFrom(
     { lat: 33.817, lng: 35.49 },
     { lat: 30.11, lng: 31.41 },

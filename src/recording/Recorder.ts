@@ -33,8 +33,7 @@ export interface RecorderState {
 
 /** `fix` is each trusted fix, also during a pause. Resuming a stopped ride emits `start` again. */
 export type RideEvent =
-  | { type: 'start' | 'finish'; ride: RideSummary }
-  | { type: 'fix'; ride: RideSummary; fix: Fix };
+  { type: 'start' | 'finish'; ride: RideSummary } | { type: 'fix'; ride: RideSummary; fix: Fix };
 
 /** A background launch stays alive until the returned promise settles. */
 type RideEventListener = (event: RideEvent) => void | Promise<void>;
@@ -132,7 +131,9 @@ export class Recorder {
   }
 
   setRoute(routeId: string | null): Promise<void> {
-    return this.runCommand(async () => this.addRecord({ type: 'route', routeId, atMs: Date.now() }));
+    return this.runCommand(async () =>
+      this.addRecord({ type: 'route', routeId, atMs: Date.now() }),
+    );
   }
 
   async handleFixes(fixes: Fix[]): Promise<void> {
@@ -145,7 +146,8 @@ export class Recorder {
       this.addRecord({ type: 'heartbeat', atMs: Date.now() });
     }
     const deliveries = fixes.map(
-      (fix) => this.recordFix(ride, fix) && this.emitEvent({ type: 'fix', ride: ride.summary, fix }),
+      (fix) =>
+        this.recordFix(ride, fix) && this.emitEvent({ type: 'fix', ride: ride.summary, fix }),
     );
     this.publishState();
     await this.log?.flushWithBackoff();

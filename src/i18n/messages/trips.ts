@@ -66,7 +66,8 @@ export default defineMessages({
       },
       approximate: {
         title: 'Precise location is needed',
-        message: 'An approximate location cannot follow a trail. Turn on Precise Location in Settings.',
+        message:
+          'An approximate location cannot follow a trail. Turn on Precise Location in Settings.',
       },
     },
     discard: {
