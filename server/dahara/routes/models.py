@@ -67,7 +67,7 @@ class Route(TrackColumns, Hideable, Entity):
     start_lat: Mapped[float]
     start_lng: Mapped[float]
     start_point: Mapped[WKBElement] = mapped_column(
-        Geography("POINT", spatial_index=False, nullable=False),
+        Geography("POINT", srid=4326, spatial_index=False, nullable=False),
         Computed("ST_Point(start_lng, start_lat, 4326)::geography"),
         deferred=True,
     )

@@ -266,6 +266,7 @@ def upgrade() -> None:
             "start_point",
             Geography(
                 geometry_type="POINT",
+                srid=4326,
                 dimension=2,
                 spatial_index=False,
                 from_text="ST_GeogFromText",
