@@ -10,6 +10,12 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -150,6 +156,67 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_friendships_addressee_id"), "friendships", ["addressee_id"], unique=False
+    )
+    op.create_table(
+        "groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "region",
+            sa.Enum(
+                "north",
+                "center",
+                "jerusalem",
+                "south",
+                "arava",
+                name="region",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_private", sa.Boolean(), nullable=False),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "normalize_search_text(coalesce(name, '') || ' ' || coalesce(description, ''))",
+            ),
+            nullable=False,
+        ),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_groups_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["creator_id"], ["users.id"], name=op.f("fk_groups_creator_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+        sa.UniqueConstraint("conversation_id", name=op.f("uq_groups_conversation_id")),
+    )
+    op.create_index(op.f("ix_groups_created_at_id"), "groups", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_groups_creator_id"), "groups", ["creator_id"], unique=False)
+    op.create_index(
+        op.f("ix_groups_region_created_at_id"),
+        "groups",
+        ["region", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_groups_search_text",
+        "groups",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
         "media",
@@ -377,6 +444,35 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_token_families_user_id"), "token_families", ["user_id"], unique=False)
     op.create_table(
+        "group_members",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "member", name="memberstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_admin", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status = 'member' OR NOT is_admin", name=op.f("ck_group_members_admin_is_member")
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_members_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_group_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_group_members")),
+    )
+    op.create_index(
+        op.f("ix_group_members_group_id_status_joined_at_user_id"),
+        "group_members",
+        ["group_id", "status", "joined_at", "user_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_group_members_user_id"), "group_members", ["user_id"], unique=False)
+    op.create_table(
         "media_attachments",
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("media_id", sa.Uuid(), nullable=False),
@@ -486,6 +582,11 @@ def downgrade() -> None:
     op.drop_geospatial_table("trips")
     op.drop_index(op.f("ix_media_attachments_media_id"), table_name="media_attachments")
     op.drop_table("media_attachments")
+    op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
+    op.drop_index(
+        op.f("ix_group_members_group_id_status_joined_at_user_id"), table_name="group_members"
+    )
+    op.drop_table("group_members")
     op.drop_index(op.f("ix_token_families_user_id"), table_name="token_families")
     op.drop_index(op.f("ix_token_families_rotated_at"), table_name="token_families")
     op.drop_table("token_families")
@@ -527,6 +628,16 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(
+        "ix_groups_search_text",
+        table_name="groups",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(op.f("ix_groups_region_created_at_id"), table_name="groups")
+    op.drop_index(op.f("ix_groups_creator_id"), table_name="groups")
+    op.drop_index(op.f("ix_groups_created_at_id"), table_name="groups")
+    op.drop_table("groups")
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
     op.drop_table("friendships")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
@@ -543,3 +654,4 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_sign_in_codes_address_digest_created_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
+    op.drop_table("conversations")

@@ -1,0 +1,5 @@
+from dahara.core.models import Entity
+
+
+class Conversation(Entity):
+    __tablename__ = "conversations"
