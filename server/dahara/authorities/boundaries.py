@@ -1,0 +1,82 @@
+"""Imports municipal boundaries and protected areas. A file replaces its whole layer."""
+
+from collections.abc import Sequence
+from pathlib import Path
+from typing import Annotated
+
+import shapely
+from pydantic import BaseModel, Field
+from sqlalchemy import LargeBinary, Text, bindparam, delete, func, insert, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dahara.authorities.layers import read_polygon_layer
+from dahara.authorities.models import Municipality, MunicipalityPart, ProtectedAreaPart
+from dahara.core.database import acquire_transaction_lock
+from dahara.core.imports import ImportResult
+from dahara.core.schemas import Title
+from dahara.tracks.models import WGS84_SRID
+
+_MAX_PART_VERTEX_COUNT = 64
+# The ministry's codes for land that belongs to no authority.
+_NO_JURISDICTION_CODES = range(9900, 10_000)
+
+_PARTS = func.ST_Subdivide(
+    func.ST_GeomFromWKB(bindparam("wkb", type_=LargeBinary), WGS84_SRID), _MAX_PART_VERTEX_COUNT
+)
+_INSERT_MUNICIPALITY_PARTS = insert(MunicipalityPart).from_select(
+    ["code", "geometry"], select(bindparam("municipality_code", type_=Text), _PARTS)
+)
+_INSERT_PROTECTED_AREA_PARTS = insert(ProtectedAreaPart).from_select(["geometry"], select(_PARTS))
+
+
+class BoundaryProperties(BaseModel):
+    code: Annotated[int, Field(ge=1, le=9999)]
+    name_he: Title
+    name_en: Title | None = None
+
+
+class ProtectedAreaProperties(BaseModel):
+    """Routing needs only the polygon. Requiring the name keeps out an unrelated layer."""
+
+    name_he: Title
+
+
+async def replace_boundaries(
+    session: AsyncSession, *, features: Sequence[tuple[BoundaryProperties, shapely.Geometry]]
+) -> int:
+    """Return the number of municipalities. Several features may share a code."""
+    features = [item for item in features if item[0].code not in _NO_JURISDICTION_CODES]
+    await acquire_transaction_lock(session, MunicipalityPart.__tablename__)
+    await session.execute(delete(MunicipalityPart))
+    await session.execute(delete(Municipality))
+    properties_by_code = {properties.code: properties for properties, _ in features}
+    session.add_all(
+        Municipality(code=str(code), name_he=item.name_he, name_en=item.name_en or item.name_he)
+        for code, item in properties_by_code.items()
+    )
+    connection = await session.connection()
+    for properties, polygon in features:
+        values = {"municipality_code": str(properties.code), "wkb": polygon.wkb}
+        await connection.execute(_INSERT_MUNICIPALITY_PARTS, values)
+    return len(properties_by_code)
+
+
+async def replace_protected_areas(
+    session: AsyncSession, *, polygons: Sequence[shapely.Geometry]
+) -> None:
+    await acquire_transaction_lock(session, ProtectedAreaPart.__tablename__)
+    await session.execute(delete(ProtectedAreaPart))
+    connection = await session.connection()
+    await connection.execute(_INSERT_PROTECTED_AREA_PARTS, [{"wkb": item.wkb} for item in polygons])
+
+
+async def import_boundaries(session: AsyncSession, *, path: Path) -> ImportResult:
+    layer = read_polygon_layer(path, BoundaryProperties)
+    municipality_count = await replace_boundaries(session, features=layer.features)
+    return ImportResult(municipality_count, layer.rejections)
+
+
+async def import_protected_areas(session: AsyncSession, *, path: Path) -> ImportResult:
+    layer = read_polygon_layer(path, ProtectedAreaProperties)
+    await replace_protected_areas(session, polygons=[polygon for _, polygon in layer.features])
+    return ImportResult(len(layer.features), layer.rejections)

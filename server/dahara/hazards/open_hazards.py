@@ -1,0 +1,107 @@
+"""The open hazards that every rider sees: in a map view, near a point and along a route."""
+
+from functools import partial
+from uuid import UUID
+
+from sqlalchemy import Float, and_, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dahara.core.errors import NotFoundError
+from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.hazards.models import HazardReport
+from dahara.hazards.predicates import is_hazard_open_for
+from dahara.hazards.projection import find_closest_passes
+from dahara.hazards.queries import MARKER_COLUMNS, PUBLIC_COLUMNS
+from dahara.hazards.schemas import HazardMap, HazardPosition, NearbyHazards, RouteHazards
+from dahara.routes.models import Route
+from dahara.routes.predicates import is_route_visible_to
+from dahara.routes.schemas import RouteBounds
+from dahara.tracks.models import WGS84_SRID, list_track_columns, read_track
+from dahara.tracks.offloading import run_on_track
+
+MAX_MARKER_COUNT = 100
+NEARBY_DISTANCE_M = 150
+ROUTE_DISTANCE_M = 100
+_MAX_NEARBY_COUNT = 5
+# A degree of longitude at latitude 60. The index selects candidates in degrees.
+_MIN_METRES_PER_DEGREE = 55_000
+
+_IS_OPEN = is_hazard_open_for(VIEWER_ID)
+
+_VIEW_ENVELOPE = func.ST_MakeEnvelope(
+    *(bindparam(name, type_=Float) for name in ("west", "south", "east", "north")), WGS84_SRID
+)
+_SELECT_MARKERS = (
+    select(*MARKER_COLUMNS)
+    .where(HazardReport.point.intersects(_VIEW_ENVELOPE), _IS_OPEN)
+    .order_by(HazardReport.created_at.desc())
+    .limit(MAX_MARKER_COUNT + 1)
+)
+
+_POINT = func.ST_Point(bindparam("lng", type_=Float), bindparam("lat", type_=Float), WGS84_SRID)
+_DISTANCE_M = func.ST_Distance(func.geography(HazardReport.point), func.geography(_POINT), False)
+_SELECT_NEARBY = (
+    select(*PUBLIC_COLUMNS, func.round(_DISTANCE_M).label("distance_m"))
+    .where(
+        func.ST_DWithin(HazardReport.point, _POINT, NEARBY_DISTANCE_M / _MIN_METRES_PER_DEGREE),
+        _DISTANCE_M <= NEARBY_DISTANCE_M,
+        _IS_OPEN,
+    )
+    .order_by("distance_m")
+    .limit(_MAX_NEARBY_COUNT)
+)
+
+_IS_ROUTE = Route.id == bindparam("route_id")
+_IS_ROUTE_CANDIDATE = func.ST_DWithin(
+    HazardReport.point, Route.geometry, ROUTE_DISTANCE_M / _MIN_METRES_PER_DEGREE
+)
+# No row if the route is not visible, and one row of nulls if it has no candidate.
+_SELECT_ROUTE_CANDIDATES = (
+    select(*PUBLIC_COLUMNS)
+    .outerjoin_from(Route, HazardReport, and_(_IS_ROUTE_CANDIDATE, _IS_OPEN))
+    .where(_IS_ROUTE, is_route_visible_to(VIEWER_ID))
+)
+_SELECT_ROUTE_TRACK = select(*list_track_columns(Route)).where(_IS_ROUTE)
+
+
+async def get_hazard_map(
+    session: AsyncSession, *, viewer_id: UUID, bounds: RouteBounds
+) -> HazardMap:
+    rows = (await session.execute(_SELECT_MARKERS, vars(bounds) | {"viewer_id": viewer_id})).all()
+    items = convert_to_dicts(rows[:MAX_MARKER_COUNT])
+    return HazardMap.model_validate({"items": items, "is_truncated": len(rows) > len(items)})
+
+
+async def list_nearby_hazards(
+    session: AsyncSession, *, viewer_id: UUID, position: HazardPosition
+) -> NearbyHazards:
+    rows = (await session.execute(_SELECT_NEARBY, vars(position) | {"viewer_id": viewer_id})).all()
+    return NearbyHazards.model_validate({"items": convert_to_dicts(rows)})
+
+
+async def list_route_hazards(
+    session: AsyncSession, *, viewer_id: UUID, route_id: UUID
+) -> RouteHazards:
+    values = {"route_id": route_id, "viewer_id": viewer_id}
+    rows = (await session.execute(_SELECT_ROUTE_CANDIDATES, values)).all()
+    if not rows:
+        raise NotFoundError("Route", route_id)
+    if rows[0].id is None:
+        return RouteHazards(items=[])
+    track_row = (await session.execute(_SELECT_ROUTE_TRACK, values)).first()
+    if track_row is None:
+        raise NotFoundError("Route", route_id)
+
+    find_passes = partial(find_closest_passes, [(row.lat, row.lng) for row in rows])
+    passes = await run_on_track(find_passes, read_track(track_row._asdict()))
+    items = [
+        hazard
+        | {
+            "distance_along_km": round(track_pass.distance_along_m / 1000, 2),
+            "distance_from_route_m": round(track_pass.distance_from_track_m),
+        }
+        for hazard, track_pass in zip(convert_to_dicts(rows), passes, strict=True)
+        if track_pass.distance_from_track_m <= ROUTE_DISTANCE_M
+    ]
+    items.sort(key=lambda item: item["distance_along_km"])
+    return RouteHazards.model_validate({"items": items})
