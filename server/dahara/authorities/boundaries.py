@@ -56,7 +56,7 @@ async def replace_boundaries(
     )
     connection = await session.connection()
     for properties, polygon in features:
-        values = {"municipality_code": str(properties.code), "wkb": polygon.wkb}
+        values = {"municipality_code": str(properties.code), "wkb": shapely.to_wkb(polygon)}
         await connection.execute(_INSERT_MUNICIPALITY_PARTS, values)
     return len(properties_by_code)
 
@@ -67,7 +67,9 @@ async def replace_protected_areas(
     await acquire_transaction_lock(session, ProtectedAreaPart.__tablename__)
     await session.execute(delete(ProtectedAreaPart))
     connection = await session.connection()
-    await connection.execute(_INSERT_PROTECTED_AREA_PARTS, [{"wkb": item.wkb} for item in polygons])
+    await connection.execute(
+        _INSERT_PROTECTED_AREA_PARTS, [{"wkb": shapely.to_wkb(item)} for item in polygons]
+    )
 
 
 async def import_boundaries(session: AsyncSession, *, path: Path) -> ImportResult:

@@ -1,4 +1,4 @@
-"""Blocking does not apply: a warning serves every rider, and its absence would name the reporter."""
+"""Blocking does not apply: every rider needs a warning, and its absence names the reporter."""
 
 from sqlalchemy import ColumnElement, and_, exists, or_
 

@@ -1,5 +1,15 @@
 import { baseApi as api } from '../baseApi';
-export const addTagTypes = ['health', 'auth', 'gpx', 'media', 'routes', 'trips', 'users'] as const;
+export const addTagTypes = [
+  'health',
+  'auth',
+  'authorities',
+  'gpx',
+  'hazards',
+  'media',
+  'routes',
+  'trips',
+  'users',
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -50,6 +60,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['auth'],
       }),
+      lookUpAuthority: build.query<LookUpAuthorityApiResponse, LookUpAuthorityApiArg>({
+        query: (queryArg) => ({
+          url: `/authorities/lookup`,
+          params: {
+            category: queryArg.category,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ['authorities'],
+      }),
       parseGpxFile: build.mutation<ParseGpxFileApiResponse, ParseGpxFileApiArg>({
         query: (queryArg) => ({ url: `/gpx/parse`, method: 'POST', body: queryArg.body }),
         invalidatesTags: ['gpx'],
@@ -63,6 +84,66 @@ const injectedRtkApi = api
       exportTripGpx: build.query<ExportTripGpxApiResponse, ExportTripGpxApiArg>({
         query: (queryArg) => ({ url: `/trips/${encodeURIComponent(String(queryArg.tripId))}/gpx` }),
         providesTags: ['gpx'],
+      }),
+      createHazardReport: build.mutation<CreateHazardReportApiResponse, CreateHazardReportApiArg>({
+        query: (queryArg) => ({
+          url: `/hazard-reports`,
+          method: 'POST',
+          body: queryArg.hazardReportCreate,
+        }),
+        invalidatesTags: ['hazards'],
+      }),
+      listMyHazardReports: build.query<ListMyHazardReportsApiResponse, ListMyHazardReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/hazard-reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['hazards'],
+      }),
+      getHazardReport: build.query<GetHazardReportApiResponse, GetHazardReportApiArg>({
+        query: (queryArg) => ({
+          url: `/hazard-reports/${encodeURIComponent(String(queryArg.reportId))}`,
+        }),
+        providesTags: ['hazards'],
+      }),
+      setHazardAnswer: build.mutation<SetHazardAnswerApiResponse, SetHazardAnswerApiArg>({
+        query: (queryArg) => ({
+          url: `/hazard-reports/${encodeURIComponent(String(queryArg.reportId))}/answer`,
+          method: 'PUT',
+          body: queryArg.hazardAnswerUpdate,
+        }),
+        invalidatesTags: ['hazards'],
+      }),
+      getHazardMap: build.query<GetHazardMapApiResponse, GetHazardMapApiArg>({
+        query: (queryArg) => ({
+          url: `/hazards/map`,
+          params: {
+            south: queryArg.south,
+            west: queryArg.west,
+            north: queryArg.north,
+            east: queryArg.east,
+          },
+        }),
+        providesTags: ['hazards'],
+      }),
+      listNearbyHazards: build.query<ListNearbyHazardsApiResponse, ListNearbyHazardsApiArg>({
+        query: (queryArg) => ({
+          url: `/hazards/nearby`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ['hazards'],
+      }),
+      listRouteHazards: build.query<ListRouteHazardsApiResponse, ListRouteHazardsApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/hazards`,
+        }),
+        providesTags: ['hazards'],
       }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.body }),
@@ -220,6 +301,12 @@ export type SignOutApiResponse = unknown;
 export type SignOutApiArg = {
   refreshRequest: RefreshRequest;
 };
+export type LookUpAuthorityApiResponse = /** status 200 Successful Response */ Authority;
+export type LookUpAuthorityApiArg = {
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+};
 export type ParseGpxFileApiResponse = /** status 200 Successful Response */ ParsedGpx;
 export type ParseGpxFileApiArg = {
   body: {
@@ -233,6 +320,42 @@ export type ExportRouteGpxApiArg = {
 export type ExportTripGpxApiResponse = unknown;
 export type ExportTripGpxApiArg = {
   tripId: string;
+};
+export type CreateHazardReportApiResponse =
+  /** status 201 Successful Response */ HazardReportDetail;
+export type CreateHazardReportApiArg = {
+  hazardReportCreate: HazardReportCreate;
+};
+export type ListMyHazardReportsApiResponse =
+  /** status 200 Successful Response */ PageHazardReportSummary;
+export type ListMyHazardReportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetHazardReportApiResponse = /** status 200 Successful Response */ HazardReportDetail;
+export type GetHazardReportApiArg = {
+  reportId: string;
+};
+export type SetHazardAnswerApiResponse = unknown;
+export type SetHazardAnswerApiArg = {
+  reportId: string;
+  hazardAnswerUpdate: HazardAnswerUpdate;
+};
+export type GetHazardMapApiResponse = /** status 200 Successful Response */ HazardMap;
+export type GetHazardMapApiArg = {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+};
+export type ListNearbyHazardsApiResponse = /** status 200 Successful Response */ NearbyHazards;
+export type ListNearbyHazardsApiArg = {
+  lat: number;
+  lng: number;
+};
+export type ListRouteHazardsApiResponse = /** status 200 Successful Response */ RouteHazards;
+export type ListRouteHazardsApiArg = {
+  routeId: string;
 };
 export type UploadMediaApiResponse = /** status 201 Successful Response */ UploadedMedia;
 export type UploadMediaApiArg = {
@@ -357,6 +480,15 @@ export type CodeVerification = {
 export type RefreshRequest = {
   refreshToken: string;
 };
+export type AuthorityKind = 'municipality' | 'parks' | 'editors';
+export type Authority = {
+  kind: AuthorityKind;
+  code: string | null;
+  nameHe: string;
+  nameEn: string;
+  hasAddress: boolean;
+};
+export type HazardCategory = 'fence' | 'blocked' | 'waste' | 'danger' | 'other';
 export type Region = 'north' | 'center' | 'jerusalem' | 'south' | 'arava';
 export type LineString = {
   type: 'LineString';
@@ -373,6 +505,107 @@ export type ParsedGpx = {
   segmentStartIndexes: number[];
   /** Altitudes in metres at equal distances along the line; may be empty. */
   elevationProfile: number[];
+};
+export type HazardStatus = 'submitted' | 'forwarded' | 'resolved' | 'rejected';
+export type HazardActor = 'reporter' | 'riders' | 'editor' | 'system';
+export type HazardStatusChange = {
+  status: HazardStatus;
+  changedAt: string;
+  actor: HazardActor;
+  note: string;
+  authorityNameHe: string;
+  authorityNameEn: string;
+};
+export type HazardAnswerKind = 'still_there' | 'cleared';
+export type HazardReportDetail = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+  description: string;
+  mediaUrls: string[];
+  observedAt: string;
+  confirmedAt: string | null;
+  status: HazardStatus;
+  authority: Authority;
+  hiddenAt: string | null;
+  createdAt: string;
+  isMine: boolean;
+  history: HazardStatusChange[];
+  isDeliveryDelayed: boolean;
+  confirmationCount: number;
+  clearedCount: number;
+  myAnswer: HazardAnswerKind | null;
+};
+export type HazardReportCreate = {
+  lat: number;
+  lng: number;
+  id: string;
+  category: HazardCategory;
+  description?: string;
+  mediaUrls?: string[];
+  observedAt?: string | null;
+};
+export type HazardReportSummary = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+  description: string;
+  mediaUrls: string[];
+  observedAt: string;
+  confirmedAt: string | null;
+  status: HazardStatus;
+  authority: Authority;
+  hiddenAt: string | null;
+  createdAt: string;
+};
+export type PageHazardReportSummary = {
+  items: HazardReportSummary[];
+  nextCursor: string | null;
+};
+export type HazardAnswerUpdate = {
+  answer: HazardAnswerKind;
+  answeredAt?: string | null;
+};
+export type HazardMarker = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+};
+export type HazardMap = {
+  items: HazardMarker[];
+  isTruncated: boolean;
+};
+export type NearbyHazard = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+  description: string;
+  mediaUrls: string[];
+  observedAt: string;
+  confirmedAt: string | null;
+  distanceM: number;
+};
+export type NearbyHazards = {
+  items: NearbyHazard[];
+};
+export type RouteHazard = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+  description: string;
+  mediaUrls: string[];
+  observedAt: string;
+  confirmedAt: string | null;
+  distanceAlongKm: number;
+  distanceFromRouteM: number;
+};
+export type RouteHazards = {
+  items: RouteHazard[];
 };
 export type UploadedMedia = {
   url: string;
@@ -602,9 +835,17 @@ export const {
   useVerifyCodeMutation,
   useRefreshTokenPairMutation,
   useSignOutMutation,
+  useLookUpAuthorityQuery,
   useParseGpxFileMutation,
   useExportRouteGpxQuery,
   useExportTripGpxQuery,
+  useCreateHazardReportMutation,
+  useListMyHazardReportsQuery,
+  useGetHazardReportQuery,
+  useSetHazardAnswerMutation,
+  useGetHazardMapQuery,
+  useListNearbyHazardsQuery,
+  useListRouteHazardsQuery,
   useUploadMediaMutation,
   useListRoutesQuery,
   useCreateRouteMutation,
