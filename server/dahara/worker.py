@@ -15,10 +15,12 @@ from dahara.core.database import build_driver_url
 from dahara.core.gateways import Gateways
 from dahara.core.settings import Settings
 from dahara.core.sweeps import Sweep
+from dahara.hazards.tasks import SWEEPS as HAZARD_SWEEPS
 from dahara.media.tasks import SWEEPS as MEDIA_SWEEPS
 
 SWEEPS: list[Sweep] = [
     *AUTH_SWEEPS,
+    *HAZARD_SWEEPS,
     *MEDIA_SWEEPS,
 ]
 

@@ -3,6 +3,7 @@
 import sqlalchemy as sa
 from alembic import op
 from geoalchemy2 import Geography, Geometry
+from sqlalchemy.dialects import postgresql
 
 revision = "0002"
 down_revision = "0001"
@@ -10,10 +11,74 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "authority_addresses",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_authority_addresses")),
+    )
+    op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+    )
+    op.create_table(
+        "municipalities",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name_he", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_municipalities")),
+    )
+    op.create_geospatial_table(
+        "municipality_parts",
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "geometry",
+            Geometry(
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_municipality_parts")),
+    )
+    op.create_geospatial_index(
+        "ix_municipality_parts_geometry",
+        "municipality_parts",
+        ["geometry"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={},
+    )
+    op.create_geospatial_table(
+        "protected_area_parts",
+        sa.Column("id", sa.Integer(), nullable=False),
+        sa.Column(
+            "geometry",
+            Geometry(
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_protected_area_parts")),
+    )
+    op.create_geospatial_index(
+        "ix_protected_area_parts_geometry",
+        "protected_area_parts",
+        ["geometry"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={},
     )
     op.create_table(
         "sign_in_codes",
@@ -217,6 +282,109 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_geospatial_table(
+        "hazard_reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "fence",
+                "blocked",
+                "waste",
+                "danger",
+                "other",
+                name="hazardcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column(
+            "point",
+            Geometry(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeomFromEWKT",
+                name="geometry",
+                nullable=False,
+            ),
+            sa.Computed(
+                "ST_Point(lng, lat, 4326)",
+            ),
+            nullable=False,
+        ),
+        sa.Column("media_urls", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("observed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "authority_kind",
+            sa.Enum(
+                "municipality",
+                "parks",
+                "editors",
+                name="authoritykind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("authority_code", sa.Text(), nullable=True),
+        sa.Column("authority_name_he", sa.Text(), nullable=False),
+        sa.Column("authority_name_en", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "forwarded",
+                "resolved",
+                "rejected",
+                name="hazardstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("history", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("forward_failure_count", sa.Integer(), nullable=False),
+        sa.Column("next_forward_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("confirmation_count", sa.Integer(), nullable=False),
+        sa.Column("confirmed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("cleared_count", sa.Integer(), nullable=False),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_hazard_reports_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hazard_reports")),
+    )
+    op.create_index(
+        "ix_hazard_reports_open_created_at",
+        "hazard_reports",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.create_geospatial_index(
+        "ix_hazard_reports_open_point",
+        "hazard_reports",
+        ["point"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_where=sa.text("closed_at IS NULL"),
+        postgresql_ops={},
+    )
+    op.create_index(
+        "ix_hazard_reports_status", "hazard_reports", ["status", "created_at", "id"], unique=False
+    )
+    op.create_index(
+        "ix_hazard_reports_user_id", "hazard_reports", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
         "media",
@@ -473,6 +641,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_group_members_user_id"), "group_members", ["user_id"], unique=False)
     op.create_table(
+        "hazard_answers",
+        sa.Column("report_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "answer",
+            sa.Enum(
+                "still_there", "cleared", name="hazardanswerkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("answered_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["report_id"],
+            ["hazard_reports.id"],
+            name=op.f("fk_hazard_answers_report_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_hazard_answers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("report_id", "user_id", name=op.f("pk_hazard_answers")),
+    )
+    op.create_index(op.f("ix_hazard_answers_user_id"), "hazard_answers", ["user_id"], unique=False)
+    op.create_table(
         "media_attachments",
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("media_id", sa.Uuid(), nullable=False),
@@ -582,6 +774,8 @@ def downgrade() -> None:
     op.drop_geospatial_table("trips")
     op.drop_index(op.f("ix_media_attachments_media_id"), table_name="media_attachments")
     op.drop_table("media_attachments")
+    op.drop_index(op.f("ix_hazard_answers_user_id"), table_name="hazard_answers")
+    op.drop_table("hazard_answers")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
     op.drop_index(
         op.f("ix_group_members_group_id_status_joined_at_user_id"), table_name="group_members"
@@ -628,6 +822,21 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index("ix_hazard_reports_user_id", table_name="hazard_reports")
+    op.drop_index("ix_hazard_reports_status", table_name="hazard_reports")
+    op.drop_geospatial_index(
+        "ix_hazard_reports_open_point",
+        table_name="hazard_reports",
+        postgresql_using="gist",
+        postgresql_where=sa.text("closed_at IS NULL"),
+        column_name="point",
+    )
+    op.drop_index(
+        "ix_hazard_reports_open_created_at",
+        table_name="hazard_reports",
+        postgresql_where=sa.text("closed_at IS NULL"),
+    )
+    op.drop_geospatial_table("hazard_reports")
     op.drop_index(
         "ix_groups_search_text",
         table_name="groups",
@@ -654,4 +863,20 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_sign_in_codes_address_digest_created_at"), table_name="sign_in_codes")
     op.drop_table("sign_in_codes")
+    op.drop_geospatial_index(
+        "ix_protected_area_parts_geometry",
+        table_name="protected_area_parts",
+        postgresql_using="gist",
+        column_name="geometry",
+    )
+    op.drop_geospatial_table("protected_area_parts")
+    op.drop_geospatial_index(
+        "ix_municipality_parts_geometry",
+        table_name="municipality_parts",
+        postgresql_using="gist",
+        column_name="geometry",
+    )
+    op.drop_geospatial_table("municipality_parts")
+    op.drop_table("municipalities")
     op.drop_table("conversations")
+    op.drop_table("authority_addresses")
