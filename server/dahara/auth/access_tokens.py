@@ -2,17 +2,24 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
+from pydantic import SecretStr
+
 from dahara.auth.signing import decode_token, encode_token
+from dahara.core.clock import get_now
 from dahara.core.settings import Settings
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=30)
 _AUDIENCE = "dahara:access"
+_MAX_CACHED_TOKEN_COUNT = 10_000
 
 
 @dataclass(frozen=True)
 class AccessClaims:
     user_id: UUID
     expires_at: datetime
+
+
+_verified_claims: dict[tuple[SecretStr, str], AccessClaims] = {}
 
 
 def create_access_token(
@@ -22,5 +29,13 @@ def create_access_token(
 
 
 def decode_access_token(settings: Settings, token: str) -> AccessClaims:
-    claims = decode_token(settings, token, audience=_AUDIENCE)
-    return AccessClaims(UUID(claims["sub"]), datetime.fromtimestamp(claims["exp"], UTC))
+    """Verify the signature on a token's first use, and its expiry on every use."""
+    cache_key = (settings.secret_key, token)
+    claims = _verified_claims.get(cache_key)
+    if claims is None or claims.expires_at <= get_now():
+        payload = decode_token(settings, token, audience=_AUDIENCE)
+        claims = AccessClaims(UUID(payload["sub"]), datetime.fromtimestamp(payload["exp"], UTC))
+        if len(_verified_claims) >= _MAX_CACHED_TOKEN_COUNT:
+            _verified_claims.clear()
+        _verified_claims[cache_key] = claims
+    return claims

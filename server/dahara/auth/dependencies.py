@@ -16,8 +16,11 @@ _BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
 ]
 
-# Built once, because every request runs it.
-_SELECT_CALLER = select(User.is_editor, User.suspended_at).where(User.id == bindparam("user_id"))
+# Every request runs it, so it is built once, on table columns, which skip the ORM's row loading.
+_USERS = User.__table__.c
+_SELECT_CALLER = select(_USERS.is_editor, _USERS.suspended_at).where(
+    _USERS.id == bindparam("user_id")
+)
 
 
 @dataclass(frozen=True)

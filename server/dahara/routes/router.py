@@ -1,11 +1,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
 from dahara.auth.dependencies import CurrentCaller
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page
+from dahara.core.query_strings import describe_query, parse_query
 from dahara.routes import map as route_map
 from dahara.routes import queries, service
 from dahara.routes.schemas import (
@@ -26,17 +27,17 @@ from dahara.trips.queries import get_own_trip_track
 router = APIRouter(tags=["routes"], route_class=TrackRoute)
 
 
-@router.get("/routes")
+@router.get("/routes", openapi_extra=describe_query(RouteListQuery))
 async def list_routes(
-    session: Session, caller: CurrentCaller, query: Annotated[RouteListQuery, Query()]
+    session: Session, caller: CurrentCaller, request: Request
 ) -> Page[RouteSummary]:
+    query = parse_query(request, RouteListQuery)
     return await queries.list_routes(session, viewer_id=caller.id, query=query)
 
 
-@router.get("/routes/map")
-async def get_route_map(
-    session: Session, caller: CurrentCaller, query: Annotated[RouteMapQuery, Query()]
-) -> RouteMap:
+@router.get("/routes/map", openapi_extra=describe_query(RouteMapQuery))
+async def get_route_map(session: Session, caller: CurrentCaller, request: Request) -> RouteMap:
+    query = parse_query(request, RouteMapQuery)
     return await route_map.get_route_map(session, viewer_id=caller.id, query=query)
 
 

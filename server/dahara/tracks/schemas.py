@@ -1,11 +1,10 @@
 from itertools import pairwise
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 
 import numpy as np
 from pydantic import (
     Field,
     PlainValidator,
-    SkipValidation,
     TypeAdapter,
     ValidationError,
     WithJsonSchema,
@@ -84,7 +83,7 @@ class LineString(ApiModel):
 
     type: Literal["LineString"]
     # It comes from a validated array, and checking it again would copy every position.
-    coordinates: SkipValidation[list[list[float]]]
+    coordinates: Annotated[Any, WithJsonSchema(TypeAdapter(list[list[float]]).json_schema())]
 
 
 def serialize_line(coordinates: FloatArray) -> dict[str, object]:
