@@ -5,6 +5,7 @@ from sqlalchemy import select
 from dahara.core.context import AppContext
 from dahara.users.models import User
 from dev.demo.context import Demo
+from dev.demo.distress import seed_distress
 from dev.demo.routes import seed_routes
 from dev.demo.trips import seed_trips
 from dev.demo.users import seed_users
@@ -12,6 +13,7 @@ from dev.demo.users import seed_users
 # In dependency order: a function can query the rows of those before it.
 SEEDERS: list[Callable[[Demo], Awaitable[None]]] = [
     seed_users,
+    seed_distress,
     seed_routes,
     seed_trips,
 ]

@@ -182,6 +182,54 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
     op.create_table(
+        "distress_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "dialed_number",
+            sa.Enum("101", "100", "102", name="emergencynumber", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Float(), nullable=True),
+        sa.Column("lng", sa.Float(), nullable=True),
+        sa.Column("accuracy_m", sa.Float(), nullable=True),
+        sa.Column("located_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "num_nulls(lat, lng, accuracy_m) IN (0, 3)",
+            name=op.f("ck_distress_events_complete_position"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_distress_events_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_distress_events")),
+    )
+    op.create_index(
+        op.f("ix_distress_events_user_id_created_at_id"),
+        "distress_events",
+        ["user_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "emergency_contacts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_emergency_contacts_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_emergency_contacts")),
+    )
+    op.create_index(
+        op.f("ix_emergency_contacts_user_id"), "emergency_contacts", ["user_id"], unique=False
+    )
+    op.create_table(
         "friendships",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -849,6 +897,10 @@ def downgrade() -> None:
     op.drop_table("groups")
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
     op.drop_table("friendships")
+    op.drop_index(op.f("ix_emergency_contacts_user_id"), table_name="emergency_contacts")
+    op.drop_table("emergency_contacts")
+    op.drop_index(op.f("ix_distress_events_user_id_created_at_id"), table_name="distress_events")
+    op.drop_table("distress_events")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
     op.drop_index(

@@ -3,6 +3,7 @@ export const addTagTypes = [
   'health',
   'auth',
   'authorities',
+  'distress',
   'gpx',
   'hazards',
   'media',
@@ -70,6 +71,52 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['authorities'],
+      }),
+      listEmergencyContacts: build.query<
+        ListEmergencyContactsApiResponse,
+        ListEmergencyContactsApiArg
+      >({
+        query: () => ({ url: `/emergency-contacts` }),
+        providesTags: ['distress'],
+      }),
+      saveEmergencyContact: build.mutation<
+        SaveEmergencyContactApiResponse,
+        SaveEmergencyContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/emergency-contacts/${encodeURIComponent(String(queryArg.contactId))}`,
+          method: 'PUT',
+          body: queryArg.emergencyContactInput,
+        }),
+        invalidatesTags: ['distress'],
+      }),
+      deleteEmergencyContact: build.mutation<
+        DeleteEmergencyContactApiResponse,
+        DeleteEmergencyContactApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/emergency-contacts/${encodeURIComponent(String(queryArg.contactId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['distress'],
+      }),
+      listDistressEvents: build.query<ListDistressEventsApiResponse, ListDistressEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/distress-events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['distress'],
+      }),
+      saveDistressEvent: build.mutation<SaveDistressEventApiResponse, SaveDistressEventApiArg>({
+        query: (queryArg) => ({
+          url: `/distress-events/${encodeURIComponent(String(queryArg.eventId))}`,
+          method: 'PUT',
+          body: queryArg.distressEventInput,
+        }),
+        invalidatesTags: ['distress'],
       }),
       parseGpxFile: build.mutation<ParseGpxFileApiResponse, ParseGpxFileApiArg>({
         query: (queryArg) => ({ url: `/gpx/parse`, method: 'POST', body: queryArg.body }),
@@ -307,6 +354,30 @@ export type LookUpAuthorityApiArg = {
   lat: number;
   lng: number;
 };
+export type ListEmergencyContactsApiResponse =
+  /** status 200 Successful Response */ PageEmergencyContactItem;
+export type ListEmergencyContactsApiArg = void;
+export type SaveEmergencyContactApiResponse =
+  /** status 200 Successful Response */ EmergencyContactItem;
+export type SaveEmergencyContactApiArg = {
+  contactId: string;
+  emergencyContactInput: EmergencyContactInput;
+};
+export type DeleteEmergencyContactApiResponse = unknown;
+export type DeleteEmergencyContactApiArg = {
+  contactId: string;
+};
+export type ListDistressEventsApiResponse =
+  /** status 200 Successful Response */ PageDistressEventItem;
+export type ListDistressEventsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type SaveDistressEventApiResponse = /** status 200 Successful Response */ DistressEventItem;
+export type SaveDistressEventApiArg = {
+  eventId: string;
+  distressEventInput: DistressEventInput;
+};
 export type ParseGpxFileApiResponse = /** status 200 Successful Response */ ParsedGpx;
 export type ParseGpxFileApiArg = {
   body: {
@@ -489,6 +560,43 @@ export type Authority = {
   hasAddress: boolean;
 };
 export type HazardCategory = 'fence' | 'blocked' | 'waste' | 'danger' | 'other';
+export type EmergencyContactItem = {
+  id: string;
+  name: string;
+  phone: string;
+  email: string | null;
+};
+export type PageEmergencyContactItem = {
+  items: EmergencyContactItem[];
+  nextCursor: string | null;
+};
+export type EmergencyContactInput = {
+  name: string;
+  phone: string;
+  email?: string | null;
+};
+export type EmergencyNumber = '101' | '100' | '102';
+export type DistressEventItem = {
+  id: string;
+  dialedNumber: EmergencyNumber;
+  createdAt: string;
+  lat: number | null;
+  lng: number | null;
+  accuracyM: number | null;
+  locatedAt: string | null;
+};
+export type PageDistressEventItem = {
+  items: DistressEventItem[];
+  nextCursor: string | null;
+};
+export type DistressEventInput = {
+  dialedNumber: EmergencyNumber;
+  createdAt: string;
+  lat?: number | null;
+  lng?: number | null;
+  accuracyM?: number | null;
+  locatedAt?: string | null;
+};
 export type Region = 'north' | 'center' | 'jerusalem' | 'south' | 'arava';
 export type LineString = {
   type: 'LineString';
@@ -836,6 +944,11 @@ export const {
   useRefreshTokenPairMutation,
   useSignOutMutation,
   useLookUpAuthorityQuery,
+  useListEmergencyContactsQuery,
+  useSaveEmergencyContactMutation,
+  useDeleteEmergencyContactMutation,
+  useListDistressEventsQuery,
+  useSaveDistressEventMutation,
   useParseGpxFileMutation,
   useExportRouteGpxQuery,
   useExportTripGpxQuery,
