@@ -44,6 +44,8 @@ export interface MapProps {
   /** Points covered by other views, which `camera` keeps clear of. */
   insets?: { top: number; bottom: number };
   lines?: MapLine[];
+  /** The newest points of a growing track. Changing them does not send `lines` to the map again. */
+  trackTail?: Position[];
   markers?: MapMarker[];
   clustersMarkers?: boolean;
   selectedMarkerId?: string;

@@ -10,7 +10,7 @@ import type {
 } from 'maplibre-gl';
 
 import { colors } from '../theme';
-import type { LatLng, MapLine, MapMarker } from './map';
+import type { LatLng, MapLine, MapMarker, Position } from './map';
 
 export type MapLayer =
   | FillLayerSpecification
@@ -20,6 +20,7 @@ export type MapLayer =
 
 export const SOURCE_IDS = {
   lines: 'dahara-lines',
+  tail: 'dahara-tail',
   endpoints: 'dahara-endpoints',
   markers: 'dahara-markers',
   selection: 'dahara-selection',
@@ -43,6 +44,8 @@ export const CLUSTER_OPTIONS = {
 export const COUNT_THRESHOLDS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 20, 50, 100, 200, 500, 1000];
 
 const ROUND_LINE = { 'line-cap': 'round', 'line-join': 'round' } as const;
+const TRACK_CASING_PAINT = { 'line-color': colors.heading, 'line-width': 7.5 };
+const TRACK_PAINT = { 'line-color': colors.accent, 'line-width': 4.5 };
 const WHITE_RING = { 'circle-stroke-color': colors.card, 'circle-stroke-width': 3 };
 const ALWAYS_VISIBLE = { 'icon-allow-overlap': true, 'icon-ignore-placement': true };
 
@@ -80,7 +83,7 @@ export const MAP_LAYERS: MapLayer[] = [
     source: SOURCE_IDS.lines,
     filter: matchKind('track'),
     layout: ROUND_LINE,
-    paint: { 'line-color': colors.heading, 'line-width': 7.5 },
+    paint: TRACK_CASING_PAINT,
   },
   {
     id: 'dahara-track',
@@ -88,7 +91,22 @@ export const MAP_LAYERS: MapLayer[] = [
     source: SOURCE_IDS.lines,
     filter: matchKind('track'),
     layout: ROUND_LINE,
-    paint: { 'line-color': colors.accent, 'line-width': 4.5 },
+    paint: TRACK_PAINT,
+  },
+  {
+    id: 'dahara-tail-casing',
+    type: 'line',
+    source: SOURCE_IDS.tail,
+    // A round cap would draw a dark arc across the track that the tail continues.
+    layout: { ...ROUND_LINE, 'line-cap': 'butt' },
+    paint: TRACK_CASING_PAINT,
+  },
+  {
+    id: 'dahara-tail',
+    type: 'line',
+    source: SOURCE_IDS.tail,
+    layout: ROUND_LINE,
+    paint: TRACK_PAINT,
   },
   {
     id: 'dahara-end',
@@ -167,6 +185,10 @@ export function buildLineData(lines: MapLine[] = []): FeatureCollection {
         })),
     ),
   );
+}
+
+export function buildTailData(tail: Position[] = []): FeatureCollection {
+  return buildLineData([{ id: 'tail', kind: 'track', segments: [tail] }]);
 }
 
 /** Endpoints and the selected marker have their own sources, so that no cluster absorbs them. */

@@ -18,6 +18,7 @@ import {
   buildLineData,
   buildMarkerData,
   buildPositionData,
+  buildTailData,
   CLUSTER_OPTIONS,
   MAP_LAYERS,
   SOURCE_IDS,
@@ -47,7 +48,7 @@ function setSourceData(map: MapLibreMap | null, name: SourceName, data: GeoJSON.
 
 /** Stands in for the Mapbox view. It draws the same layers, and requests nothing from the internet. */
 export default function PreviewMap(props: MapProps) {
-  const { lines, markers, selectedMarkerId, userPosition } = props;
+  const { lines, trackTail, markers, selectedMarkerId, userPosition } = props;
   const { clustersMarkers = false, isInteractive = true } = props;
   const { language } = useTranslation().i18n;
   const containerRef = useRef<HTMLDivElement>(null);
@@ -119,6 +120,7 @@ export default function PreviewMap(props: MapProps) {
   }, [map, cameraKey]);
 
   useEffect(() => setSourceData(map, 'lines', buildLineData(lines)), [map, lines]);
+  useEffect(() => setSourceData(map, 'tail', buildTailData(trackTail)), [map, trackTail]);
   useEffect(
     () => setSourceData(map, 'position', buildPositionData(userPosition)),
     [map, userPosition],

@@ -25,6 +25,7 @@ import {
   buildLineData,
   buildMarkerData,
   buildPositionData,
+  buildTailData,
   CLUSTER_OPTIONS,
   MAP_LAYERS,
   parseRenderedMarker,
@@ -165,6 +166,7 @@ export default function MapboxMap(props: MapProps & { accessToken: string }) {
           <Images images={MARKER_IMAGES} />
           <Basemap />
           <Source name="lines" data={lineData} />
+          <Source name="tail" data={buildTailData(props.trackTail)} />
           <Source name="endpoints" data={markerData.endpoints} />
           <Source
             name="markers"

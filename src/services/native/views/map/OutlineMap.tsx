@@ -37,9 +37,10 @@ function MarkerShape({ marker, isSelected }: { marker: MapMarker; isSelected: bo
 }
 
 function Drawing({ size, ...props }: MapProps & { size: Size }) {
-  const { lines = [], markers = [], userPosition } = props;
+  const { lines = [], trackTail = [], markers = [], userPosition } = props;
   const projection = createProjection(props, size);
-  const trackPath = buildPath(lines, 'track', projection);
+  const tailLine: MapLine = { id: 'tail', kind: 'track', segments: [trackTail] };
+  const trackPath = buildPath([...lines, tailLine], 'track', projection);
 
   const reportViewport = useEffectEvent(() => props.onViewportChange?.(projection.viewport));
   const viewportKey = JSON.stringify(projection.viewport);
