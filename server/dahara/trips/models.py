@@ -27,6 +27,9 @@ class Trip(TrackColumns, Hideable, Entity):
             # Covers the totals.
             postgresql_include=["distance_km", "duration_s", "elevation_m"],
         ),
+        Index(
+            "ix_trips_horse_id", "horse_id", "started_at", "id", postgresql_include=["distance_km"]
+        ),
     )
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
@@ -37,6 +40,7 @@ class Trip(TrackColumns, Hideable, Entity):
     published_route_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("routes.id", ondelete="SET NULL"), index=True
     )
+    horse_id: Mapped[UUID | None] = mapped_column(ForeignKey("horses.id", ondelete="SET NULL"))
     title: Mapped[str]
     started_at: Mapped[datetime]
     ended_at: Mapped[datetime]

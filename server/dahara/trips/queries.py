@@ -23,11 +23,14 @@ from dahara.users.models import User
 
 _SUMMARIES_ADAPTER = TypeAdapter(list[TripSummary])
 
+_IS_OWNER = Trip.user_id == VIEWER_ID
+
 _SELECT_COMMON_COLUMNS = (
     select(
         Trip.id,
         Trip.user_id,
         Trip.route_id,
+        case((_IS_OWNER, Trip.horse_id)).label("horse_id"),
         Trip.title,
         Trip.started_at,
         Trip.ended_at,
@@ -43,8 +46,6 @@ _SELECT_COMMON_COLUMNS = (
     .join(User, User.id == Trip.user_id)
     .where(is_trip_visible_to(VIEWER_ID))
 )
-
-_IS_OWNER = Trip.user_id == VIEWER_ID
 
 # The trips that the bound `viewer_id` may see, each with the outline that they may receive.
 SELECT_TRIP_SUMMARIES: Select[Any] = _SELECT_COMMON_COLUMNS.add_columns(
@@ -66,14 +67,18 @@ _SELECT_TOTALS = select(
 ).where(_IS_OWNER)
 
 
-def define_trip_list(condition: ColumnElement[bool]) -> PagedStatement:
+def define_trip_list(
+    condition: ColumnElement[bool], **filters: ColumnElement[bool]
+) -> PagedStatement:
     """Declare a list of the visible trips that match `condition`, latest ride first."""
     return PagedStatement(
-        SELECT_TRIP_SUMMARIES.where(condition), sort_keys=[Trip.started_at, Trip.id]
+        SELECT_TRIP_SUMMARIES.where(condition),
+        sort_keys=[Trip.started_at, Trip.id],
+        filters=filters,
     )
 
 
-OWN_TRIPS = define_trip_list(_IS_OWNER)
+OWN_TRIPS = define_trip_list(_IS_OWNER, horse_id=Trip.horse_id == bindparam("horse_id"))
 
 
 def _read_trips(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:

@@ -22,6 +22,7 @@ class TripCreate(TrackInput):
     visibility: Visibility = Visibility.PRIVATE
     photo_urls: PhotoUrls = Field(default=[])
     route_id: UUID | None = None
+    horse_id: UUID | None = None
 
     @model_validator(mode="after")
     def check_time_order(self) -> Self:
@@ -31,15 +32,16 @@ class TripCreate(TrackInput):
 
 
 class TripUpdate(ApiModel):
-    """An omitted or null field keeps its value."""
+    """An omitted or null field keeps its value, but a null `horseId` removes the horse."""
 
     title: Title | None = None
     visibility: Visibility | None = None
     photo_urls: PhotoUrls | None = None
+    horse_id: UUID | None = None
 
 
 class TripListQuery(PageQuery):
-    pass
+    horse_id: UUID | None = None
 
 
 class _TripFields(ApiModel):
@@ -47,6 +49,7 @@ class _TripFields(ApiModel):
     user_id: UUID
     user: UserSummary
     route_id: UUID | None
+    horse_id: UUID | None = Field(description="Null for other viewers.")
     title: str
     started_at: datetime
     ended_at: datetime

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
 from dahara.core.idempotency import find_replayed_entity
+from dahara.horses.service import find_own_horse_id
 from dahara.media.attachments import delete_item_media, set_item_media
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
@@ -38,6 +39,7 @@ async def create_trip(session: AsyncSession, *, user_id: UUID, body: TripCreate)
             route_id=await _find_visible_route_id(
                 session, route_id=body.route_id, viewer_id=user_id
             ),
+            horse_id=await find_own_horse_id(session, horse_id=body.horse_id, owner_id=user_id),
             title=body.title,
             started_at=body.started_at,
             ended_at=body.ended_at,
@@ -65,7 +67,10 @@ async def update_trip(
     trip = await lock_own_trip(session, trip_id=trip_id, user_id=user_id)
     if update.photo_urls is not None:
         await set_item_media(session, item_id=trip_id, uploader_id=user_id, urls=update.photo_urls)
-    for name, value in update.model_dump(by_alias=False, exclude_none=True).items():
+    if "horse_id" in update.model_fields_set:
+        trip.horse_id = await find_own_horse_id(session, horse_id=update.horse_id, owner_id=user_id)
+    changes = update.model_dump(by_alias=False, exclude_none=True, exclude={"horse_id"})
+    for name, value in changes.items():
         setattr(trip, name, value)
 
 

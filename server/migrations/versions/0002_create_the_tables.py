@@ -435,6 +435,27 @@ def upgrade() -> None:
         "ix_hazard_reports_user_id", "hazard_reports", ["user_id", "created_at", "id"], unique=False
     )
     op.create_table(
+        "horses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "sex",
+            sa.Enum("mare", "gelding", "stallion", name="horsesex", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("breed", sa.Text(), nullable=True),
+        sa.Column("birth_year", sa.Integer(), nullable=True),
+        sa.Column("color", sa.Text(), nullable=True),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_horses_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_horses")),
+    )
+    op.create_index(op.f("ix_horses_owner_id"), "horses", ["owner_id"], unique=False)
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -660,6 +681,56 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_token_families_user_id"), "token_families", ["user_id"], unique=False)
     op.create_table(
+        "care_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("horse_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "shoeing",
+                "deworming",
+                "vaccination",
+                "vet",
+                "dental",
+                "other",
+                name="caretype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "vaccine",
+            sa.Enum(
+                "influenza",
+                "tetanus",
+                "rabies",
+                "west_nile",
+                "herpes",
+                "other",
+                name="vaccine",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("next_due", sa.Date(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("performed_by", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["horse_id"], ["horses.id"], name=op.f("fk_care_records_horse_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_care_records")),
+    )
+    op.create_index(
+        op.f("ix_care_records_horse_id_date_created_at_id"),
+        "care_records",
+        ["horse_id", "date", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "group_members",
         sa.Column("group_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -734,6 +805,7 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("route_id", sa.Uuid(), nullable=True),
         sa.Column("published_route_id", sa.Uuid(), nullable=True),
+        sa.Column("horse_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
@@ -785,6 +857,9 @@ def upgrade() -> None:
         sa.Column("outline_start_indexes", sa.ARRAY(sa.Integer(), dimensions=1), nullable=False),
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
+            ["horse_id"], ["horses.id"], name=op.f("fk_trips_horse_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
             ["published_route_id"],
             ["routes.id"],
             name=op.f("fk_trips_published_route_id"),
@@ -797,6 +872,13 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_trips_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_trips")),
+    )
+    op.create_index(
+        "ix_trips_horse_id",
+        "trips",
+        ["horse_id", "started_at", "id"],
+        unique=False,
+        postgresql_include=["distance_km"],
     )
     op.create_index(
         op.f("ix_trips_published_route_id"), "trips", ["published_route_id"], unique=False
@@ -819,6 +901,7 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_trips_route_id"), table_name="trips")
     op.drop_index(op.f("ix_trips_published_route_id"), table_name="trips")
+    op.drop_index("ix_trips_horse_id", table_name="trips", postgresql_include=["distance_km"])
     op.drop_geospatial_table("trips")
     op.drop_index(op.f("ix_media_attachments_media_id"), table_name="media_attachments")
     op.drop_table("media_attachments")
@@ -829,6 +912,8 @@ def downgrade() -> None:
         op.f("ix_group_members_group_id_status_joined_at_user_id"), table_name="group_members"
     )
     op.drop_table("group_members")
+    op.drop_index(op.f("ix_care_records_horse_id_date_created_at_id"), table_name="care_records")
+    op.drop_table("care_records")
     op.drop_index(op.f("ix_token_families_user_id"), table_name="token_families")
     op.drop_index(op.f("ix_token_families_rotated_at"), table_name="token_families")
     op.drop_table("token_families")
@@ -870,6 +955,8 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(op.f("ix_horses_owner_id"), table_name="horses")
+    op.drop_table("horses")
     op.drop_index("ix_hazard_reports_user_id", table_name="hazard_reports")
     op.drop_index("ix_hazard_reports_status", table_name="hazard_reports")
     op.drop_geospatial_index(

@@ -6,9 +6,10 @@ export const addTagTypes = [
   'distress',
   'gpx',
   'hazards',
+  'horses',
+  'trips',
   'media',
   'routes',
-  'trips',
   'users',
 ] as const;
 const injectedRtkApi = api
@@ -192,6 +193,79 @@ const injectedRtkApi = api
         }),
         providesTags: ['hazards'],
       }),
+      getStable: build.query<GetStableApiResponse, GetStableApiArg>({
+        query: () => ({ url: `/stable` }),
+        providesTags: ['horses', 'trips'],
+      }),
+      listDueCare: build.query<ListDueCareApiResponse, ListDueCareApiArg>({
+        query: (queryArg) => ({
+          url: `/stable/due`,
+          params: {
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['horses'],
+      }),
+      getCareIntervals: build.query<GetCareIntervalsApiResponse, GetCareIntervalsApiArg>({
+        query: () => ({ url: `/stable/care-intervals` }),
+        providesTags: ['horses'],
+      }),
+      createHorse: build.mutation<CreateHorseApiResponse, CreateHorseApiArg>({
+        query: (queryArg) => ({ url: `/horses`, method: 'POST', body: queryArg.horseCreate }),
+        invalidatesTags: ['horses'],
+      }),
+      getHorse: build.query<GetHorseApiResponse, GetHorseApiArg>({
+        query: (queryArg) => ({ url: `/horses/${encodeURIComponent(String(queryArg.horseId))}` }),
+        providesTags: ['horses'],
+      }),
+      updateHorse: build.mutation<UpdateHorseApiResponse, UpdateHorseApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}`,
+          method: 'PUT',
+          body: queryArg.horseUpdate,
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      deleteHorse: build.mutation<DeleteHorseApiResponse, DeleteHorseApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      listCareRecords: build.query<ListCareRecordsApiResponse, ListCareRecordsApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['horses'],
+      }),
+      createCareRecord: build.mutation<CreateCareRecordApiResponse, CreateCareRecordApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records`,
+          method: 'POST',
+          body: queryArg.careRecordCreate,
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      updateCareRecord: build.mutation<UpdateCareRecordApiResponse, UpdateCareRecordApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records/${encodeURIComponent(String(queryArg.recordId))}`,
+          method: 'PUT',
+          body: queryArg.careRecordUpdate,
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      deleteCareRecord: build.mutation<DeleteCareRecordApiResponse, DeleteCareRecordApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records/${encodeURIComponent(String(queryArg.recordId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['horses'],
+      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.body }),
         invalidatesTags: ['media'],
@@ -283,6 +357,7 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
+            horseId: queryArg.horseId,
           },
         }),
         providesTags: ['trips'],
@@ -428,6 +503,53 @@ export type ListRouteHazardsApiResponse = /** status 200 Successful Response */ 
 export type ListRouteHazardsApiArg = {
   routeId: string;
 };
+export type GetStableApiResponse = /** status 200 Successful Response */ Stable;
+export type GetStableApiArg = void;
+export type ListDueCareApiResponse = /** status 200 Successful Response */ DueCareList;
+export type ListDueCareApiArg = {
+  limit?: number;
+};
+export type GetCareIntervalsApiResponse = /** status 200 Successful Response */ CareIntervals;
+export type GetCareIntervalsApiArg = void;
+export type CreateHorseApiResponse = /** status 201 Successful Response */ HorseDetail;
+export type CreateHorseApiArg = {
+  horseCreate: HorseCreate;
+};
+export type GetHorseApiResponse = /** status 200 Successful Response */ HorseDetail;
+export type GetHorseApiArg = {
+  horseId: string;
+};
+export type UpdateHorseApiResponse = /** status 200 Successful Response */ HorseDetail;
+export type UpdateHorseApiArg = {
+  horseId: string;
+  horseUpdate: HorseUpdate;
+};
+export type DeleteHorseApiResponse = unknown;
+export type DeleteHorseApiArg = {
+  horseId: string;
+};
+export type ListCareRecordsApiResponse = /** status 200 Successful Response */ PageCareRecordDetail;
+export type ListCareRecordsApiArg = {
+  horseId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateCareRecordApiResponse = /** status 201 Successful Response */ CareRecordDetail;
+export type CreateCareRecordApiArg = {
+  horseId: string;
+  careRecordCreate: CareRecordCreate;
+};
+export type UpdateCareRecordApiResponse = /** status 200 Successful Response */ CareRecordDetail;
+export type UpdateCareRecordApiArg = {
+  recordId: string;
+  horseId: string;
+  careRecordUpdate: CareRecordUpdate;
+};
+export type DeleteCareRecordApiResponse = unknown;
+export type DeleteCareRecordApiArg = {
+  recordId: string;
+  horseId: string;
+};
 export type UploadMediaApiResponse = /** status 201 Successful Response */ UploadedMedia;
 export type UploadMediaApiArg = {
   body: {
@@ -492,6 +614,7 @@ export type ListTripsApiResponse = /** status 200 Successful Response */ PageTri
 export type ListTripsApiArg = {
   cursor?: string | null;
   limit?: number;
+  horseId?: string | null;
 };
 export type CreateTripApiResponse = /** status 201 Successful Response */ TripDetail;
 export type CreateTripApiArg = {
@@ -715,6 +838,105 @@ export type RouteHazard = {
 export type RouteHazards = {
   items: RouteHazard[];
 };
+export type HorseSex = 'mare' | 'gelding' | 'stallion';
+export type HorseDetail = {
+  id: string;
+  name: string;
+  sex: HorseSex;
+  breed: string | null;
+  birthYear: number | null;
+  color: string | null;
+  photoUrl: string | null;
+  rideCount: number;
+  distanceKm: number;
+};
+export type CareType = 'shoeing' | 'deworming' | 'vaccination' | 'vet' | 'dental' | 'other';
+export type Vaccine = 'influenza' | 'tetanus' | 'rabies' | 'west_nile' | 'herpes' | 'other';
+export type CareRecordDetail = {
+  id: string;
+  horseId: string;
+  type: CareType;
+  vaccine: Vaccine | null;
+  date: string;
+  nextDue: string | null;
+  notes: string;
+  performedBy: string | null;
+};
+export type HorseRide = {
+  id: string;
+  horseId: string;
+  title: string;
+  startedAt: string;
+  distanceKm: number;
+};
+export type Stable = {
+  horses: HorseDetail[];
+  careRecords: CareRecordDetail[];
+  recentRides: HorseRide[];
+};
+export type DueCareItem = {
+  id: string;
+  horseId: string;
+  horseName: string;
+  horsePhotoUrl: string | null;
+  type: CareType;
+  vaccine: Vaccine | null;
+  nextDue: string;
+};
+export type DueCareList = {
+  items: DueCareItem[];
+};
+export type CareInterval = {
+  weeks: number;
+  months: number;
+};
+export type CareIntervals = {
+  shoeing?: CareInterval;
+  deworming?: CareInterval;
+  vaccination?: CareInterval;
+};
+export type HorseCreate = {
+  name: string;
+  sex: HorseSex;
+  breed?: string | null;
+  birthYear?: number | null;
+  color?: string | null;
+  photoUrl?: string | null;
+  id: string;
+};
+export type HorseUpdate = {
+  name: string;
+  sex: HorseSex;
+  breed?: string | null;
+  birthYear?: number | null;
+  color?: string | null;
+  photoUrl?: string | null;
+};
+export type PageCareRecordDetail = {
+  items: CareRecordDetail[];
+  nextCursor: string | null;
+};
+export type CareRecordCreate = {
+  type: CareType;
+  /** Ignored unless `type` is vaccination; then `other` by default. */
+  vaccine?: Vaccine | null;
+  date: string;
+  /** Omitted: the default interval of `type`. Null: nothing is due. */
+  nextDue?: string | null;
+  notes?: string;
+  performedBy?: string | null;
+  id: string;
+};
+export type CareRecordUpdate = {
+  type: CareType;
+  /** Ignored unless `type` is vaccination; then `other` by default. */
+  vaccine?: Vaccine | null;
+  date: string;
+  /** Omitted: the default interval of `type`. Null: nothing is due. */
+  nextDue?: string | null;
+  notes?: string;
+  performedBy?: string | null;
+};
 export type UploadedMedia = {
   url: string;
   thumbnailUrl: string;
@@ -846,6 +1068,8 @@ export type TripSummary = {
   userId: string;
   user: UserSummary;
   routeId: string | null;
+  /** Null for other viewers. */
+  horseId: string | null;
   title: string;
   startedAt: string;
   endedAt: string;
@@ -869,6 +1093,8 @@ export type TripDetail = {
   userId: string;
   user: UserSummary;
   routeId: string | null;
+  /** Null for other viewers. */
+  horseId: string | null;
   title: string;
   startedAt: string;
   endedAt: string;
@@ -899,6 +1125,7 @@ export type TripCreate = {
   visibility?: Visibility;
   photoUrls?: string[];
   routeId?: string | null;
+  horseId?: string | null;
 };
 export type TripTotals = {
   tripCount: number;
@@ -910,6 +1137,7 @@ export type TripUpdate = {
   title?: string | null;
   visibility?: Visibility | null;
   photoUrls?: string[] | null;
+  horseId?: string | null;
 };
 export type RiderLevel = 'beginner' | 'intermediate' | 'advanced' | 'pro';
 export type UserRole = 'rider' | 'owner' | 'trainer' | 'provider' | 'enthusiast';
@@ -959,6 +1187,17 @@ export const {
   useGetHazardMapQuery,
   useListNearbyHazardsQuery,
   useListRouteHazardsQuery,
+  useGetStableQuery,
+  useListDueCareQuery,
+  useGetCareIntervalsQuery,
+  useCreateHorseMutation,
+  useGetHorseQuery,
+  useUpdateHorseMutation,
+  useDeleteHorseMutation,
+  useListCareRecordsQuery,
+  useCreateCareRecordMutation,
+  useUpdateCareRecordMutation,
+  useDeleteCareRecordMutation,
   useUploadMediaMutation,
   useListRoutesQuery,
   useCreateRouteMutation,

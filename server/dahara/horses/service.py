@@ -1,0 +1,68 @@
+"""Writes of horses."""
+
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dahara.core.database import acquire_transaction_lock
+from dahara.core.errors import ConflictError, NotFoundError
+from dahara.core.idempotency import find_replayed_entity
+from dahara.horses.models import Horse
+from dahara.horses.schemas import HorseCreate, HorseUpdate
+from dahara.media.attachments import delete_item_media, set_item_media
+
+# The whole stable is one response, so each of its lists has a limit.
+MAX_HORSE_COUNT = 100
+
+
+async def lock_own_horse(session: AsyncSession, *, horse_id: UUID, owner_id: UUID) -> Horse:
+    """Serialise the writes of one horse, its records and its professionals."""
+    horse = await session.scalar(
+        select(Horse).where(Horse.id == horse_id, Horse.owner_id == owner_id).with_for_update()
+    )
+    if horse is None:
+        raise NotFoundError("Horse", horse_id)
+    return horse
+
+
+async def find_own_horse_id(
+    session: AsyncSession, *, horse_id: UUID | None, owner_id: UUID
+) -> UUID | None:
+    """A horse can be deleted while a ride that names it waits in the phone's outbox."""
+    if horse_id is None:
+        return None
+    statement = select(Horse.id).where(Horse.id == horse_id, Horse.owner_id == owner_id)
+    return await session.scalar(statement.with_for_update(read=True, key_share=True))
+
+
+async def _attach_photo(session: AsyncSession, horse: Horse) -> None:
+    await session.flush()
+    urls = [horse.photo_url] if horse.photo_url else []
+    await set_item_media(session, item_id=horse.id, uploader_id=horse.owner_id, urls=urls)
+
+
+async def create_horse(session: AsyncSession, *, owner_id: UUID, body: HorseCreate) -> None:
+    if await find_replayed_entity(
+        session, Horse, entity_id=body.id, owner_column=Horse.owner_id, owner_id=owner_id
+    ):
+        return
+    await acquire_transaction_lock(session, f"horses:{owner_id}")
+    horse_count = await session.scalar(select(func.count()).where(Horse.owner_id == owner_id))
+    if (horse_count or 0) >= MAX_HORSE_COUNT:
+        raise ConflictError("too_many_horses", f"An account holds at most {MAX_HORSE_COUNT} horses")
+    horse = Horse(owner_id=owner_id, **dict(body))
+    session.add(horse)
+    await _attach_photo(session, horse)
+
+
+async def update_horse(session: AsyncSession, *, horse: Horse, update: HorseUpdate) -> None:
+    for name, value in update:
+        setattr(horse, name, value)
+    await _attach_photo(session, horse)
+
+
+async def delete_horse(session: AsyncSession, *, horse: Horse) -> None:
+    """The records and professionals go with the horse; its rides stay, with no horse."""
+    await session.delete(horse)
+    await delete_item_media(session, item_ids=[horse.id])
