@@ -12,3 +12,6 @@ export const TEXT_LINES: { service: EmergencyNumber; phone: string }[] = [
   { service: '101', phone: '+972527000101' },
   { service: '100', phone: '+972522020100' },
 ];
+
+/** The server has the same limit. */
+export const MAX_CONTACT_COUNT = 5;

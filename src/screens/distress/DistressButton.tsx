@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { useCurrentPlacement } from '../../components/overlays/distressPlacement';
 import Text from '../../components/Text';
 import { HOLD_DURATION_MS, HoldGesture } from '../../distress/HoldGesture';
-import { useDevice } from '../../hooks/useRuntime';
+import { useRuntime } from '../../hooks/useRuntime';
 import { colors, radii, shadows, sizes, spacing } from '../../theme';
 import ProgressRing from './ProgressRing';
 
@@ -17,23 +17,23 @@ const EXPLANATION_DURATION_MS = 4000;
 
 export default function DistressButton() {
   const { t } = useTranslation();
-  const { system, links } = useDevice();
+  const { distress } = useRuntime();
   const { edge, offset } = useCurrentPlacement();
   const [state, setState] = useState<'idle' | 'holding' | 'explaining'>('idle');
-  const handleActivate = () => void links.dial('101');
   const [gesture] = useState(
     () =>
       new HoldGesture({
         onStart() {
           setState('holding');
-          system.vibrate('tick');
+          distress.startHold();
         },
         onComplete() {
           setState('idle');
-          handleActivate();
+          distress.startCountdown();
         },
         onAbort() {
           setState('explaining');
+          distress.abortHold();
         },
       }),
   );
@@ -61,8 +61,8 @@ export default function DistressButton() {
         accessibilityHint={t('distress.button.hint')}
         // A screen reader cannot hold: TalkBack sends the action, VoiceOver the tap.
         accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={handleActivate}
-        onAccessibilityTap={handleActivate}
+        onAccessibilityAction={distress.startWithoutHold}
+        onAccessibilityTap={distress.startWithoutHold}
         cancelable={false}
         pressRetentionOffset={RETENTION_OFFSET}
         onPressIn={gesture.press}

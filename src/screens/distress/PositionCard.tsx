@@ -1,0 +1,91 @@
+import { useEffect, useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import Card from '../../components/Card';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { isLocationMissing } from '../../distress/DistressLocator';
+import { formatAccuracy, formatCoordinate } from '../../distress/distressMessage';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { Fix } from '../../services/location';
+import { colors, spacing, tones } from '../../theme';
+import { formatAge } from '../../utils/dates';
+import { joinDetails } from '../../utils/format';
+import { useObservable } from './hooks';
+
+const AGE_REFRESH_INTERVAL_MS = 10_000;
+
+function Coordinate({ label, degrees }: { label: string; degrees: number }) {
+  return (
+    <View accessible style={styles.coordinate}>
+      <Text variant="metadata">{label}</Text>
+      <Text variant="title" style={styles.degrees}>
+        {formatCoordinate(degrees)}
+      </Text>
+    </View>
+  );
+}
+
+function FixDetails({ fix, isFresh }: { fix: Fix; isFresh: boolean }) {
+  const { t } = useTranslation();
+  const [, refreshAge] = useReducer((renderCount: number) => renderCount + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(refreshAge, AGE_REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return (
+    <>
+      <Text variant="cardTitle">
+        {t(isFresh ? 'distress.position.current' : 'distress.position.lastKnown')}
+      </Text>
+      <Row wraps>
+        <Coordinate label={t('distress.position.latitude')} degrees={fix.lat} />
+        <Coordinate label={t('distress.position.longitude')} degrees={fix.lng} />
+      </Row>
+      <Text variant="label" color={isFresh ? tones.green.text : tones.amber.text}>
+        {joinDetails(formatAccuracy(fix), formatAge(fix.timestampMs))}
+      </Text>
+    </>
+  );
+}
+
+export default function PositionCard() {
+  const { t } = useTranslation();
+  const { fix, isFresh, isSearching, isUnreliable, permission } = useObservable(
+    useRuntime().distress.locator,
+  );
+  return (
+    <Card style={[styles.card, { borderStartColor: isFresh ? colors.trackStart : colors.accent }]}>
+      {fix && <FixDetails fix={fix} isFresh={isFresh} />}
+      {!fix && !isSearching && (
+        <>
+          <Text variant="title">{t('distress.position.unavailable')}</Text>
+          <Text>{t('distress.position.describe')}</Text>
+          {!isLocationMissing(permission) && (
+            <Text variant="metadata">{t('distress.position.stillSearching')}</Text>
+          )}
+        </>
+      )}
+      {isSearching && (
+        <Row>
+          <ActivityIndicator color={colors.accentText} />
+          <Text style={styles.searching}>{t('distress.position.searching')}</Text>
+        </Row>
+      )}
+      {isUnreliable && (
+        <Text variant="label" color={tones.red.text}>
+          {t('distress.position.unreliable')}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs, borderStartWidth: 4 },
+  coordinate: { flexGrow: 1, alignItems: 'flex-start' },
+  degrees: { fontSize: 30, lineHeight: 38 },
+  searching: { flex: 1 },
+});

@@ -1,0 +1,26 @@
+import { useEffect, useSyncExternalStore } from 'react';
+
+import type { Observable } from '../../distress/Observable';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useAppSelector } from '../../stores/hooks';
+
+export function useObservable<State>(observable: Observable<State>): State {
+  return useSyncExternalStore(observable.subscribe, observable.getState);
+}
+
+export function useEmergencyContacts() {
+  return useObservable(useRuntime().emergencyContacts);
+}
+
+/** Reads the server's contacts after sign-in, on reconnecting and on each return to the app. */
+export function useContactSynchronization(): void {
+  const { device, emergencyContacts } = useRuntime();
+  const isOnline = useAppSelector(({ network }) => network.isOnline);
+  useEffect(() => {
+    if (!isOnline) return;
+    void emergencyContacts.synchronize();
+    return device.system.subscribeToForeground((isForeground) => {
+      if (isForeground) void emergencyContacts.synchronize();
+    });
+  }, [device, emergencyContacts, isOnline]);
+}
