@@ -10,10 +10,11 @@ export default function App({ runtime }: { runtime: Runtime }) {
   return (
     <AppProviders runtime={runtime}>
       <StatusBar barStyle="dark-content" />
-      <ErrorBoundary>
-        <AppNavigation />
-      </ErrorBoundary>
-      <DistressLayer />
+      <DistressLayer>
+        <ErrorBoundary>
+          <AppNavigation />
+        </ErrorBoundary>
+      </DistressLayer>
     </AppProviders>
   );
 }

@@ -7,6 +7,8 @@ import { createAxios, HttpClient } from './api/HttpClient';
 import { ResponseCache } from './api/ResponseCache';
 import { Session } from './api/Session';
 import type { SessionStatus } from './api/Session';
+import { ContactBook } from './distress/ContactBook';
+import { DistressFlow } from './distress/DistressFlow';
 import { getDirection, i18n } from './i18n';
 import { removeUnreferencedMedia } from './media/localMedia';
 import { Outbox } from './outbox/Outbox';
@@ -34,6 +36,8 @@ export class Runtime {
   readonly responseCache: ResponseCache;
   readonly outbox: Outbox;
   readonly recorder: Recorder;
+  readonly emergencyContacts: ContactBook;
+  readonly distress: DistressFlow;
   readonly store: AppStore;
   /** Resolves when the preferences, the session, its outbox and its ride have been read. */
   readonly ready: Promise<void>;
@@ -47,6 +51,8 @@ export class Runtime {
     this.responseCache = new ResponseCache(device.files);
     this.outbox = new Outbox(device.files, (...args) => sendOperation(this, ...args));
     this.recorder = new Recorder(device);
+    this.emergencyContacts = new ContactBook(this);
+    this.distress = new DistressFlow(this);
     this.store = createStore(this) as AppStore;
     this.ready = this.start();
     device.location.setTrackingListener(async (fixes) => {
@@ -70,6 +76,7 @@ export class Runtime {
     const previousAccountId = this.store.getState().session.accountId;
     this.outbox.setSendingEnabled(false);
     await this.outbox.switchAccount(status.accountId);
+    await this.emergencyContacts.switchAccount(status.accountId);
     await this.recorder.switchAccount(status.accountId);
     if (status.isSignedIn && status.accountId !== previousAccountId) {
       this.store.dispatch(api.util.resetApiState());

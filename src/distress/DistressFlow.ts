@@ -47,7 +47,7 @@ export class DistressFlow extends Observable<DistressState> {
 
   /** Starts GPS at the press, two seconds before the countdown. */
   readonly startHold = (): void => {
-    this.locator.start(null);
+    this.locator.start(this.runtime.recorder.getState().lastTrustedFix);
     this.runtime.device.system.vibrate('tick');
   };
 

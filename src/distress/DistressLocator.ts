@@ -49,13 +49,15 @@ export class DistressLocator extends Observable<LocatorState> {
     super(IDLE_STATE);
   }
 
+  /** Every other fix must be reachable from `trustedFix`, which comes from the current ride. */
   start(trustedFix: Fix | null): void {
     this.stop();
     this.startedAtMs = Date.now();
-    this.update({ isFresh: false, isSearching: true, isUnreliable: false });
+    const rememberedFix = this.state.fix;
+    this.update({ fix: null, isFresh: false, isSearching: true, isUnreliable: false });
     this.searchTimer = setTimeout(() => this.update({ isSearching: false }), SEARCH_TIMEOUT_MS);
-    if (this.state.fix) this.considerFix(this.state.fix);
     if (trustedFix) this.considerFix(trustedFix);
+    if (rememberedFix) this.considerFix(rememberedFix);
     this.restartWatch();
   }
 

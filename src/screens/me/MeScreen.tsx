@@ -8,6 +8,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { colors, spacing } from '../../theme';
+import EmergencyContactsRow from '../distress/EmergencyContactsRow';
 import { MyTripsRow, UnsentItemsRow } from './menuRows';
 import ProfileBand from './ProfileBand';
 import { useSignOut } from './useSignOut';
@@ -27,6 +28,7 @@ export default function MeScreen() {
         <View style={styles.menu}>
           <UnsentItemsRow />
           <MyTripsRow />
+          <EmergencyContactsRow />
           <MenuRow
             icon="settings-outline"
             title={t('me.settings.title')}
