@@ -28,6 +28,9 @@ from dahara.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
     health_router,
+    # Routers are tried in order, and these two serve the most costly frequent reads.
+    routes_router,
+    trips_router,
     account_router,
     ads_router,
     articles_router,
@@ -49,8 +52,6 @@ ROUTERS: list[APIRouter] = [
     moderation_router,
     notifications_router,
     proposals_router,
-    routes_router,
-    trips_router,
     users_router,
 ]
 

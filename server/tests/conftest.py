@@ -119,9 +119,9 @@ def executed_statements(context):
     def record_statement(connection, cursor, statement, *_):
         statements.append(statement)
 
-    event.listen(context.engine.sync_engine, "before_cursor_execute", record_statement)
+    event.listen(context.read_engine.sync_engine, "before_cursor_execute", record_statement)
     yield statements
-    event.remove(context.engine.sync_engine, "before_cursor_execute", record_statement)
+    event.remove(context.read_engine.sync_engine, "before_cursor_execute", record_statement)
 
 
 @pytest.fixture(scope="session")

@@ -22,8 +22,9 @@ class AppContext:
     def __init__(self, settings: Settings, gateways: Gateways) -> None:
         self.settings = settings
         self.gateways = gateways
-        self.engine = create_database_engine(settings.database_url)
-        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        # One pool. Autocommit is its default, because changing the level costs each checkout.
+        self.read_engine = create_database_engine(settings.database_url, is_autocommit=True)
+        self.engine = self.read_engine.execution_options(isolation_level="READ COMMITTED")
         self.socket_server = socketio.AsyncServer(
             async_mode="asgi",
             client_manager=(
@@ -39,7 +40,7 @@ class AppContext:
 
     def open_read_session(self) -> AsyncSession:
         """Return a session without a transaction, which saves two round trips."""
-        return AsyncSession(self._autocommit_engine)
+        return AsyncSession(self.read_engine)
 
     @asynccontextmanager
     async def open_transaction(self) -> AsyncIterator[AsyncSession]:

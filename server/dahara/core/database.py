@@ -6,9 +6,10 @@ def build_driver_url(database_url: str, driver: str) -> URL:
     return make_url(database_url).set(drivername=f"postgresql+{driver}")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
+def create_database_engine(database_url: str, *, is_autocommit: bool = False) -> AsyncEngine:
     return create_async_engine(
         build_driver_url(database_url, "asyncpg"),
+        isolation_level="AUTOCOMMIT" if is_autocommit else "READ COMMITTED",
         pool_size=10,
         max_overflow=0,
         # Bound parameters hold coordinates and contact details, which must stay out of logs.

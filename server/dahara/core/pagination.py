@@ -61,6 +61,7 @@ class PagedStatement:
         search_column: InstrumentedAttribute[str] | None = None,
         is_descending: bool = True,
         is_nearest_first: bool = False,
+        skips_orm: bool = False,
     ) -> None:
         self._sort_keys = sort_keys
         self._is_nearest_first = is_nearest_first
@@ -86,6 +87,7 @@ class PagedStatement:
             statement,
             filters={**(filters or {}), "cursor": follows_cursor},
             search_column=search_column,
+            skips_orm=skips_orm,
         )
 
     async def fetch_page(

@@ -30,6 +30,7 @@ class FilteredStatement:
 
     `filters[name]` applies when the value called `name` is neither None nor False.
     `search_column` is matched against the words of the value called `q`.
+    `skips_orm` saves the ORM's row loading and autoflush, for a select of plain columns.
     """
 
     def __init__(
@@ -38,7 +39,9 @@ class FilteredStatement:
         *,
         filters: Mapping[str, ColumnElement[bool]] | None = None,
         search_column: InstrumentedAttribute[str] | None = None,
+        skips_orm: bool = False,
     ) -> None:
+        self._skips_orm = skips_orm
         self._statement = statement
         self._filters = filters or {}
         self._search_column = search_column
@@ -62,7 +65,8 @@ class FilteredStatement:
         patterns = build_search_patterns(values.get("q"))
         statement = self._get_variant(filter_names, len(patterns))
         words = {f"word_{index}": pattern for index, pattern in enumerate(patterns)}
-        return (await session.execute(statement, {**values, **words})).all()
+        executor = await session.connection() if self._skips_orm else session
+        return (await executor.execute(statement, {**values, **words})).all()
 
 
 def convert_to_dicts(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:

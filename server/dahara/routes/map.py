@@ -42,6 +42,7 @@ _CELLS = FilteredStatement(
     .group_by(func.floor(Route.start_lat / _CELL_SIZE), func.floor(Route.start_lng / _CELL_SIZE)),
     filters=ROUTE_FILTERS,
     search_column=Route.search_text,
+    skips_orm=True,
 )
 
 # Matches the whole line, so that a route stays on the map when its start is out of view.
@@ -51,6 +52,7 @@ _LINES = FilteredStatement(
     .limit(_MAX_LINE_COUNT),
     filters=ROUTE_FILTERS,
     search_column=Route.search_text,
+    skips_orm=True,
 )
 
 

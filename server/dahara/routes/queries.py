@@ -63,6 +63,7 @@ _NEWEST_ROUTES = PagedStatement(
     sort_keys=[Route.created_at, Route.id],
     filters=ROUTE_FILTERS,
     search_column=Route.search_text,
+    skips_orm=True,
 )
 
 _DISTANCE_TO_START_M = Route.start_point.op("<->", return_type=Float)(
@@ -73,6 +74,7 @@ _NEAREST_ROUTES = PagedStatement(
     sort_keys=[_DISTANCE_TO_START_M, Route.id],
     filters=ROUTE_FILTERS,
     search_column=Route.search_text,
+    skips_orm=True,
     is_nearest_first=True,
 )
 

@@ -1,7 +1,6 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Request
+from fastapi import APIRouter, Request
 
 from dahara.auth.dependencies import CurrentCaller
 from dahara.core.dependencies import Session
@@ -17,12 +16,10 @@ from dahara.routes.schemas import (
     RouteMapQuery,
     RoutePreview,
     RoutePreviewInput,
-    RoutePreviewQuery,
     RouteSummary,
     RouteUpdate,
 )
 from dahara.tracks.offloading import TrackRoute
-from dahara.trips.queries import get_own_trip_track
 
 router = APIRouter(tags=["routes"], route_class=TrackRoute)
 
@@ -44,17 +41,6 @@ async def get_route_map(session: Session, caller: CurrentCaller, request: Reques
 @router.get("/routes/{route_id}")
 async def get_route(session: Session, caller: CurrentCaller, route_id: UUID) -> RouteDetail:
     return await queries.get_route_detail(session, route_id=route_id, viewer_id=caller.id)
-
-
-@router.get("/trips/{trip_id}/route-preview")
-async def preview_trip_route(
-    session: Session,
-    caller: CurrentCaller,
-    trip_id: UUID,
-    query: Annotated[RoutePreviewQuery, Query()],
-) -> RoutePreview:
-    track = await get_own_trip_track(session, trip_id=trip_id, user_id=caller.id)
-    return await service.preview_route(track, trims_endpoints=query.trims_endpoints)
 
 
 @router.post("/routes/preview")

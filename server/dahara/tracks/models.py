@@ -7,7 +7,6 @@ from geoalchemy2 import Geometry, WKBElement
 from geoalchemy2.shape import from_shape
 from sqlalchemy import (
     ARRAY,
-    REAL,
     ColumnElement,
     Integer,
     func,
@@ -28,10 +27,8 @@ class TrackColumns:
     geometry: Mapped[WKBElement] = mapped_column(
         Geometry("LINESTRING", srid=WGS84_SRID, spatial_index=False, nullable=False), deferred=True
     )
-    # Separate from `geometry`, because one PostGIS column cannot mix 2D and 3D lines.
-    altitudes_m: Mapped[list[float] | None] = mapped_column(
-        ARRAY(REAL, dimensions=1), deferred=True
-    )
+    # Raw floats, apart from `geometry`, because one PostGIS column cannot mix 2D and 3D lines.
+    altitudes_m: Mapped[bytes | None] = mapped_column(deferred=True)
     segment_start_indexes: Mapped[list[int]] = mapped_column(ARRAY(Integer, dimensions=1))
     distance_km: Mapped[float]
     elevation_m: Mapped[int | None]
@@ -54,7 +51,9 @@ def build_track_columns(track: Track) -> dict[str, object]:
     outline = simplify_to_outline(track)
     return {
         "geometry": from_shape(shapely.LineString(track.points), WGS84_SRID, extended=True),
-        "altitudes_m": None if track.altitudes_m is None else track.altitudes_m.tolist(),
+        "altitudes_m": None
+        if track.altitudes_m is None
+        else track.altitudes_m.astype("<f4").tobytes(),
         "segment_start_indexes": list(track.segment_start_indexes),
         "distance_km": track.distance_km,
         "elevation_m": compute_ascent_m(track),
@@ -77,5 +76,6 @@ def list_track_columns(
 def read_track(row: Mapping[str, Any]) -> Track:
     coordinates = shapely.get_coordinates(shapely.from_wkb(row["track_wkb"]))
     if row["altitudes_m"] is not None:
-        coordinates = np.column_stack([coordinates, np.round(row["altitudes_m"], 1)])
+        altitudes_m = np.frombuffer(row["altitudes_m"], "<f4").astype(np.float64).round(1)
+        coordinates = np.column_stack([coordinates, altitudes_m])
     return Track(coordinates, row["track_start_indexes"])

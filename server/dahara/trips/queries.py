@@ -74,6 +74,7 @@ def define_trip_list(
     return PagedStatement(
         SELECT_TRIP_SUMMARIES.where(condition),
         sort_keys=[Trip.started_at, Trip.id],
+        skips_orm=True,
         filters=filters,
     )
 

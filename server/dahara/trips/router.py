@@ -6,6 +6,8 @@ from fastapi import APIRouter, Query
 from dahara.auth.dependencies import CurrentCaller
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page
+from dahara.routes.schemas import RoutePreview, RoutePreviewQuery
+from dahara.routes.service import preview_route
 from dahara.tracks.offloading import TrackRoute
 from dahara.trips import queries, service
 from dahara.trips.schemas import (
@@ -35,6 +37,17 @@ async def get_trip_totals(session: Session, caller: CurrentCaller) -> TripTotals
 @router.get("/trips/{trip_id}")
 async def get_trip(session: Session, caller: CurrentCaller, trip_id: UUID) -> TripDetail:
     return await queries.get_trip_detail(session, trip_id=trip_id, viewer_id=caller.id)
+
+
+@router.get("/trips/{trip_id}/route-preview")
+async def preview_trip_route(
+    session: Session,
+    caller: CurrentCaller,
+    trip_id: UUID,
+    query: Annotated[RoutePreviewQuery, Query()],
+) -> RoutePreview:
+    track = await queries.get_own_trip_track(session, trip_id=trip_id, user_id=caller.id)
+    return await preview_route(track, trims_endpoints=query.trims_endpoints)
 
 
 @router.post("/trips", status_code=201)

@@ -1,15 +1,15 @@
 import { baseApi as api } from '../baseApi';
 export const addTagTypes = [
   'health',
+  'routes',
+  'trips',
   'auth',
   'authorities',
   'distress',
   'gpx',
   'hazards',
   'horses',
-  'trips',
   'media',
-  'routes',
   'users',
 ] as const;
 const injectedRtkApi = api
@@ -25,6 +25,125 @@ const injectedRtkApi = api
       getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
         query: () => ({ url: `/health/ready` }),
         providesTags: ['health'],
+      }),
+      listRoutes: build.query<ListRoutesApiResponse, ListRoutesApiArg>({
+        query: (queryArg) => ({
+          url: `/routes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            region: queryArg.region,
+            difficulty: queryArg.difficulty,
+            type: queryArg['type'],
+            minKm: queryArg.minKm,
+            maxKm: queryArg.maxKm,
+            authorId: queryArg.authorId,
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ['routes'],
+      }),
+      createRoute: build.mutation<CreateRouteApiResponse, CreateRouteApiArg>({
+        query: (queryArg) => ({ url: `/routes`, method: 'POST', body: queryArg.routeCreate }),
+        invalidatesTags: ['routes'],
+      }),
+      getRouteMap: build.query<GetRouteMapApiResponse, GetRouteMapApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/map`,
+          params: {
+            south: queryArg.south,
+            west: queryArg.west,
+            north: queryArg.north,
+            east: queryArg.east,
+            q: queryArg.q,
+            region: queryArg.region,
+            difficulty: queryArg.difficulty,
+            type: queryArg['type'],
+            minKm: queryArg.minKm,
+            maxKm: queryArg.maxKm,
+            authorId: queryArg.authorId,
+          },
+        }),
+        providesTags: ['routes'],
+      }),
+      getRoute: build.query<GetRouteApiResponse, GetRouteApiArg>({
+        query: (queryArg) => ({ url: `/routes/${encodeURIComponent(String(queryArg.routeId))}` }),
+        providesTags: ['routes'],
+      }),
+      updateRoute: build.mutation<UpdateRouteApiResponse, UpdateRouteApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}`,
+          method: 'PATCH',
+          body: queryArg.routeUpdate,
+        }),
+        invalidatesTags: ['routes'],
+      }),
+      deleteRoute: build.mutation<DeleteRouteApiResponse, DeleteRouteApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['routes'],
+      }),
+      previewGeometryRoute: build.mutation<
+        PreviewGeometryRouteApiResponse,
+        PreviewGeometryRouteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/routes/preview`,
+          method: 'POST',
+          body: queryArg.routePreviewInput,
+        }),
+        invalidatesTags: ['routes'],
+      }),
+      listTrips: build.query<ListTripsApiResponse, ListTripsApiArg>({
+        query: (queryArg) => ({
+          url: `/trips`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            horseId: queryArg.horseId,
+          },
+        }),
+        providesTags: ['trips'],
+      }),
+      createTrip: build.mutation<CreateTripApiResponse, CreateTripApiArg>({
+        query: (queryArg) => ({ url: `/trips`, method: 'POST', body: queryArg.tripCreate }),
+        invalidatesTags: ['trips'],
+      }),
+      getTripTotals: build.query<GetTripTotalsApiResponse, GetTripTotalsApiArg>({
+        query: () => ({ url: `/trips/totals` }),
+        providesTags: ['trips'],
+      }),
+      getTrip: build.query<GetTripApiResponse, GetTripApiArg>({
+        query: (queryArg) => ({ url: `/trips/${encodeURIComponent(String(queryArg.tripId))}` }),
+        providesTags: ['trips'],
+      }),
+      updateTrip: build.mutation<UpdateTripApiResponse, UpdateTripApiArg>({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.tripId))}`,
+          method: 'PATCH',
+          body: queryArg.tripUpdate,
+        }),
+        invalidatesTags: ['trips'],
+      }),
+      deleteTrip: build.mutation<DeleteTripApiResponse, DeleteTripApiArg>({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.tripId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['trips'],
+      }),
+      previewTripRoute: build.query<PreviewTripRouteApiResponse, PreviewTripRouteApiArg>({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.tripId))}/route-preview`,
+          params: {
+            trimsEndpoints: queryArg.trimsEndpoints,
+          },
+        }),
+        providesTags: ['trips'],
       }),
       getSignInMethods: build.query<GetSignInMethodsApiResponse, GetSignInMethodsApiArg>({
         query: () => ({ url: `/auth/methods` }),
@@ -270,125 +389,6 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.body }),
         invalidatesTags: ['media'],
       }),
-      listRoutes: build.query<ListRoutesApiResponse, ListRoutesApiArg>({
-        query: (queryArg) => ({
-          url: `/routes`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            q: queryArg.q,
-            region: queryArg.region,
-            difficulty: queryArg.difficulty,
-            type: queryArg['type'],
-            minKm: queryArg.minKm,
-            maxKm: queryArg.maxKm,
-            authorId: queryArg.authorId,
-            lat: queryArg.lat,
-            lng: queryArg.lng,
-          },
-        }),
-        providesTags: ['routes'],
-      }),
-      createRoute: build.mutation<CreateRouteApiResponse, CreateRouteApiArg>({
-        query: (queryArg) => ({ url: `/routes`, method: 'POST', body: queryArg.routeCreate }),
-        invalidatesTags: ['routes'],
-      }),
-      getRouteMap: build.query<GetRouteMapApiResponse, GetRouteMapApiArg>({
-        query: (queryArg) => ({
-          url: `/routes/map`,
-          params: {
-            south: queryArg.south,
-            west: queryArg.west,
-            north: queryArg.north,
-            east: queryArg.east,
-            q: queryArg.q,
-            region: queryArg.region,
-            difficulty: queryArg.difficulty,
-            type: queryArg['type'],
-            minKm: queryArg.minKm,
-            maxKm: queryArg.maxKm,
-            authorId: queryArg.authorId,
-          },
-        }),
-        providesTags: ['routes'],
-      }),
-      getRoute: build.query<GetRouteApiResponse, GetRouteApiArg>({
-        query: (queryArg) => ({ url: `/routes/${encodeURIComponent(String(queryArg.routeId))}` }),
-        providesTags: ['routes'],
-      }),
-      updateRoute: build.mutation<UpdateRouteApiResponse, UpdateRouteApiArg>({
-        query: (queryArg) => ({
-          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}`,
-          method: 'PATCH',
-          body: queryArg.routeUpdate,
-        }),
-        invalidatesTags: ['routes'],
-      }),
-      deleteRoute: build.mutation<DeleteRouteApiResponse, DeleteRouteApiArg>({
-        query: (queryArg) => ({
-          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['routes'],
-      }),
-      previewTripRoute: build.query<PreviewTripRouteApiResponse, PreviewTripRouteApiArg>({
-        query: (queryArg) => ({
-          url: `/trips/${encodeURIComponent(String(queryArg.tripId))}/route-preview`,
-          params: {
-            trimsEndpoints: queryArg.trimsEndpoints,
-          },
-        }),
-        providesTags: ['routes'],
-      }),
-      previewGeometryRoute: build.mutation<
-        PreviewGeometryRouteApiResponse,
-        PreviewGeometryRouteApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/routes/preview`,
-          method: 'POST',
-          body: queryArg.routePreviewInput,
-        }),
-        invalidatesTags: ['routes'],
-      }),
-      listTrips: build.query<ListTripsApiResponse, ListTripsApiArg>({
-        query: (queryArg) => ({
-          url: `/trips`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            horseId: queryArg.horseId,
-          },
-        }),
-        providesTags: ['trips'],
-      }),
-      createTrip: build.mutation<CreateTripApiResponse, CreateTripApiArg>({
-        query: (queryArg) => ({ url: `/trips`, method: 'POST', body: queryArg.tripCreate }),
-        invalidatesTags: ['trips'],
-      }),
-      getTripTotals: build.query<GetTripTotalsApiResponse, GetTripTotalsApiArg>({
-        query: () => ({ url: `/trips/totals` }),
-        providesTags: ['trips'],
-      }),
-      getTrip: build.query<GetTripApiResponse, GetTripApiArg>({
-        query: (queryArg) => ({ url: `/trips/${encodeURIComponent(String(queryArg.tripId))}` }),
-        providesTags: ['trips'],
-      }),
-      updateTrip: build.mutation<UpdateTripApiResponse, UpdateTripApiArg>({
-        query: (queryArg) => ({
-          url: `/trips/${encodeURIComponent(String(queryArg.tripId))}`,
-          method: 'PATCH',
-          body: queryArg.tripUpdate,
-        }),
-        invalidatesTags: ['trips'],
-      }),
-      deleteTrip: build.mutation<DeleteTripApiResponse, DeleteTripApiArg>({
-        query: (queryArg) => ({
-          url: `/trips/${encodeURIComponent(String(queryArg.tripId))}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['trips'],
-      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['users'],
@@ -405,6 +405,85 @@ export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
 export type GetHealthApiArg = void;
 export type GetReadinessApiResponse = /** status 200 Successful Response */ Health;
 export type GetReadinessApiArg = void;
+export type ListRoutesApiResponse = /** status 200 Successful Response */ PageRouteSummary;
+export type ListRoutesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+  region?: Region | null;
+  difficulty?: Difficulty | null;
+  type?: RidingType | null;
+  minKm?: number | null;
+  maxKm?: number | null;
+  authorId?: string | null;
+  lat?: number | null;
+  lng?: number | null;
+};
+export type CreateRouteApiResponse = /** status 201 Successful Response */ RouteDetail;
+export type CreateRouteApiArg = {
+  routeCreate: RouteCreate;
+};
+export type GetRouteMapApiResponse = /** status 200 Successful Response */ RouteMap;
+export type GetRouteMapApiArg = {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+  q?: string | null;
+  region?: Region | null;
+  difficulty?: Difficulty | null;
+  type?: RidingType | null;
+  minKm?: number | null;
+  maxKm?: number | null;
+  authorId?: string | null;
+};
+export type GetRouteApiResponse = /** status 200 Successful Response */ RouteDetail;
+export type GetRouteApiArg = {
+  routeId: string;
+};
+export type UpdateRouteApiResponse = /** status 200 Successful Response */ RouteDetail;
+export type UpdateRouteApiArg = {
+  routeId: string;
+  routeUpdate: RouteUpdate;
+};
+export type DeleteRouteApiResponse = unknown;
+export type DeleteRouteApiArg = {
+  routeId: string;
+};
+export type PreviewGeometryRouteApiResponse = /** status 200 Successful Response */ RoutePreview;
+export type PreviewGeometryRouteApiArg = {
+  routePreviewInput: RoutePreviewInput;
+};
+export type ListTripsApiResponse = /** status 200 Successful Response */ PageTripSummary;
+export type ListTripsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  horseId?: string | null;
+};
+export type CreateTripApiResponse = /** status 201 Successful Response */ TripDetail;
+export type CreateTripApiArg = {
+  tripCreate: TripCreate;
+};
+export type GetTripTotalsApiResponse = /** status 200 Successful Response */ TripTotals;
+export type GetTripTotalsApiArg = void;
+export type GetTripApiResponse = /** status 200 Successful Response */ TripDetail;
+export type GetTripApiArg = {
+  tripId: string;
+};
+export type UpdateTripApiResponse = /** status 200 Successful Response */ TripDetail;
+export type UpdateTripApiArg = {
+  tripId: string;
+  tripUpdate: TripUpdate;
+};
+export type DeleteTripApiResponse = unknown;
+export type DeleteTripApiArg = {
+  tripId: string;
+};
+export type PreviewTripRouteApiResponse = /** status 200 Successful Response */ RoutePreview;
+export type PreviewTripRouteApiArg = {
+  tripId: string;
+  trimsEndpoints?: boolean;
+};
 export type GetSignInMethodsApiResponse = /** status 200 Successful Response */ SignInMethods;
 export type GetSignInMethodsApiArg = void;
 export type RequestCodeApiResponse = /** status 200 Successful Response */ SentCode;
@@ -556,85 +635,6 @@ export type UploadMediaApiArg = {
     file: Blob;
   };
 };
-export type ListRoutesApiResponse = /** status 200 Successful Response */ PageRouteSummary;
-export type ListRoutesApiArg = {
-  cursor?: string | null;
-  limit?: number;
-  q?: string | null;
-  region?: Region | null;
-  difficulty?: Difficulty | null;
-  type?: RidingType | null;
-  minKm?: number | null;
-  maxKm?: number | null;
-  authorId?: string | null;
-  lat?: number | null;
-  lng?: number | null;
-};
-export type CreateRouteApiResponse = /** status 201 Successful Response */ RouteDetail;
-export type CreateRouteApiArg = {
-  routeCreate: RouteCreate;
-};
-export type GetRouteMapApiResponse = /** status 200 Successful Response */ RouteMap;
-export type GetRouteMapApiArg = {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-  q?: string | null;
-  region?: Region | null;
-  difficulty?: Difficulty | null;
-  type?: RidingType | null;
-  minKm?: number | null;
-  maxKm?: number | null;
-  authorId?: string | null;
-};
-export type GetRouteApiResponse = /** status 200 Successful Response */ RouteDetail;
-export type GetRouteApiArg = {
-  routeId: string;
-};
-export type UpdateRouteApiResponse = /** status 200 Successful Response */ RouteDetail;
-export type UpdateRouteApiArg = {
-  routeId: string;
-  routeUpdate: RouteUpdate;
-};
-export type DeleteRouteApiResponse = unknown;
-export type DeleteRouteApiArg = {
-  routeId: string;
-};
-export type PreviewTripRouteApiResponse = /** status 200 Successful Response */ RoutePreview;
-export type PreviewTripRouteApiArg = {
-  tripId: string;
-  trimsEndpoints?: boolean;
-};
-export type PreviewGeometryRouteApiResponse = /** status 200 Successful Response */ RoutePreview;
-export type PreviewGeometryRouteApiArg = {
-  routePreviewInput: RoutePreviewInput;
-};
-export type ListTripsApiResponse = /** status 200 Successful Response */ PageTripSummary;
-export type ListTripsApiArg = {
-  cursor?: string | null;
-  limit?: number;
-  horseId?: string | null;
-};
-export type CreateTripApiResponse = /** status 201 Successful Response */ TripDetail;
-export type CreateTripApiArg = {
-  tripCreate: TripCreate;
-};
-export type GetTripTotalsApiResponse = /** status 200 Successful Response */ TripTotals;
-export type GetTripTotalsApiArg = void;
-export type GetTripApiResponse = /** status 200 Successful Response */ TripDetail;
-export type GetTripApiArg = {
-  tripId: string;
-};
-export type UpdateTripApiResponse = /** status 200 Successful Response */ TripDetail;
-export type UpdateTripApiArg = {
-  tripId: string;
-  tripUpdate: TripUpdate;
-};
-export type DeleteTripApiResponse = unknown;
-export type DeleteTripApiArg = {
-  tripId: string;
-};
 export type GetMeApiResponse = /** status 200 Successful Response */ Me;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
@@ -650,6 +650,209 @@ export type ErrorResponse = {
   fields?: {
     [key: string]: string;
   } | null;
+};
+export type Region = 'north' | 'center' | 'jerusalem' | 'south' | 'arava';
+export type Difficulty = 'easy' | 'medium' | 'hard';
+export type RidingType = 'trail' | 'endurance' | 'family' | 'night';
+export type Visibility = 'private' | 'friends' | 'public';
+export type RouteFact = 'water' | 'trailer_parking' | 'gates' | 'shade';
+export type LineString = {
+  type: 'LineString';
+  coordinates: number[][];
+};
+export type RouteSummary = {
+  id: string;
+  authorId: string | null;
+  title: string;
+  titleEn: string | null;
+  region: Region;
+  difficulty: Difficulty;
+  ridingType: RidingType;
+  visibility: Visibility;
+  distanceKm: number;
+  elevationM: number | null;
+  estimatedDurationS: number;
+  facts: RouteFact[];
+  geometry: LineString;
+  segmentStartIndexes: number[];
+  hiddenAt: string | null;
+  createdAt: string;
+  coverUrl: string | null;
+  distanceToStartKm: number | null;
+};
+export type PageRouteSummary = {
+  items: RouteSummary[];
+  nextCursor: string | null;
+};
+export type UserSummary = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+};
+export type RouteSource = {
+  url: string;
+  credit: string;
+};
+export type RouteDetail = {
+  id: string;
+  authorId: string | null;
+  title: string;
+  titleEn: string | null;
+  region: Region;
+  difficulty: Difficulty;
+  ridingType: RidingType;
+  visibility: Visibility;
+  distanceKm: number;
+  elevationM: number | null;
+  estimatedDurationS: number;
+  facts: RouteFact[];
+  geometry: LineString;
+  segmentStartIndexes: number[];
+  hiddenAt: string | null;
+  createdAt: string;
+  author: UserSummary | null;
+  description: string;
+  photoUrls: string[];
+  /** Altitudes in metres at equal distances along the line; may be empty. */
+  elevationProfile: number[];
+  source: RouteSource | null;
+  isHorseAccessUnverified: boolean;
+};
+export type LineStringInput = {
+  type: 'LineString';
+  coordinates: number[][];
+};
+export type RouteCreate = {
+  id: string;
+  tripId?: string | null;
+  geometry?: LineStringInput | null;
+  segmentStartIndexes?: number[];
+  trimsEndpoints?: boolean;
+  title: string;
+  description?: string;
+  region: Region;
+  difficulty: Difficulty;
+  ridingType: RidingType;
+  visibility: Visibility;
+  facts?: RouteFact[];
+  photoUrls?: string[];
+};
+export type RouteBounds = {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+};
+export type RouteCluster = {
+  lat: number;
+  lng: number;
+  count: number;
+  routeId: string | null;
+  bounds: RouteBounds;
+};
+export type RouteMap = {
+  totalCount: number;
+  clusters: RouteCluster[];
+  routes: RouteSummary[];
+};
+export type RouteUpdate = {
+  title?: string | null;
+  description?: string | null;
+  region?: Region | null;
+  difficulty?: Difficulty | null;
+  ridingType?: RidingType | null;
+  visibility?: Visibility | null;
+  facts?: RouteFact[] | null;
+  photoUrls?: string[] | null;
+};
+export type RoutePreview = {
+  geometry: LineString | null;
+  segmentStartIndexes: number[];
+  distanceKm: number;
+  elevationM: number | null;
+  /** Altitudes in metres at equal distances along the line; may be empty. */
+  elevationProfile: number[];
+};
+export type RoutePreviewInput = {
+  trimsEndpoints?: boolean;
+  geometry: LineStringInput;
+  segmentStartIndexes?: number[];
+};
+export type TripSummary = {
+  id: string;
+  userId: string;
+  user: UserSummary;
+  routeId: string | null;
+  /** Null for other viewers. */
+  horseId: string | null;
+  title: string;
+  startedAt: string;
+  endedAt: string;
+  durationS: number;
+  distanceKm: number;
+  elevationM: number | null;
+  visibility: Visibility;
+  region: Region;
+  /** Trimmed for other viewers, and null if the whole ride is near an endpoint. */
+  geometry: LineString | null;
+  segmentStartIndexes: number[];
+  hiddenAt: string | null;
+  coverUrl: string | null;
+};
+export type PageTripSummary = {
+  items: TripSummary[];
+  nextCursor: string | null;
+};
+export type TripDetail = {
+  id: string;
+  userId: string;
+  user: UserSummary;
+  routeId: string | null;
+  /** Null for other viewers. */
+  horseId: string | null;
+  title: string;
+  startedAt: string;
+  endedAt: string;
+  durationS: number;
+  distanceKm: number;
+  elevationM: number | null;
+  visibility: Visibility;
+  region: Region;
+  /** Trimmed for other viewers, and null if the whole ride is near an endpoint. */
+  geometry: LineString | null;
+  segmentStartIndexes: number[];
+  hiddenAt: string | null;
+  photoUrls: string[];
+  /** Altitudes in metres at equal distances along the line; may be empty. */
+  elevationProfile: number[];
+  /** Null for other viewers. */
+  publishedRouteId: string | null;
+};
+export type TripCreate = {
+  geometry: LineStringInput;
+  segmentStartIndexes?: number[];
+  id: string;
+  title: string;
+  startedAt: string;
+  endedAt: string;
+  /** Excludes pauses. */
+  durationS: number;
+  visibility?: Visibility;
+  photoUrls?: string[];
+  routeId?: string | null;
+  horseId?: string | null;
+};
+export type TripTotals = {
+  tripCount: number;
+  distanceKm: number;
+  durationS: number;
+  elevationM: number;
+};
+export type TripUpdate = {
+  title?: string | null;
+  visibility?: Visibility | null;
+  photoUrls?: string[] | null;
+  horseId?: string | null;
 };
 export type SignInMethods = {
   email: boolean;
@@ -719,11 +922,6 @@ export type DistressEventInput = {
   lng?: number | null;
   accuracyM?: number | null;
   locatedAt?: string | null;
-};
-export type Region = 'north' | 'center' | 'jerusalem' | 'south' | 'arava';
-export type LineString = {
-  type: 'LineString';
-  coordinates: number[][];
 };
 export type ParsedGpx = {
   name: string | null;
@@ -941,204 +1139,6 @@ export type UploadedMedia = {
   url: string;
   thumbnailUrl: string;
 };
-export type Difficulty = 'easy' | 'medium' | 'hard';
-export type RidingType = 'trail' | 'endurance' | 'family' | 'night';
-export type Visibility = 'private' | 'friends' | 'public';
-export type RouteFact = 'water' | 'trailer_parking' | 'gates' | 'shade';
-export type RouteSummary = {
-  id: string;
-  authorId: string | null;
-  title: string;
-  titleEn: string | null;
-  region: Region;
-  difficulty: Difficulty;
-  ridingType: RidingType;
-  visibility: Visibility;
-  distanceKm: number;
-  elevationM: number | null;
-  estimatedDurationS: number;
-  facts: RouteFact[];
-  geometry: LineString;
-  segmentStartIndexes: number[];
-  hiddenAt: string | null;
-  createdAt: string;
-  coverUrl: string | null;
-  distanceToStartKm: number | null;
-};
-export type PageRouteSummary = {
-  items: RouteSummary[];
-  nextCursor: string | null;
-};
-export type UserSummary = {
-  id: string;
-  displayName: string;
-  avatarUrl: string | null;
-};
-export type RouteSource = {
-  url: string;
-  credit: string;
-};
-export type RouteDetail = {
-  id: string;
-  authorId: string | null;
-  title: string;
-  titleEn: string | null;
-  region: Region;
-  difficulty: Difficulty;
-  ridingType: RidingType;
-  visibility: Visibility;
-  distanceKm: number;
-  elevationM: number | null;
-  estimatedDurationS: number;
-  facts: RouteFact[];
-  geometry: LineString;
-  segmentStartIndexes: number[];
-  hiddenAt: string | null;
-  createdAt: string;
-  author: UserSummary | null;
-  description: string;
-  photoUrls: string[];
-  /** Altitudes in metres at equal distances along the line; may be empty. */
-  elevationProfile: number[];
-  source: RouteSource | null;
-  isHorseAccessUnverified: boolean;
-};
-export type LineStringInput = {
-  type: 'LineString';
-  coordinates: number[][];
-};
-export type RouteCreate = {
-  id: string;
-  tripId?: string | null;
-  geometry?: LineStringInput | null;
-  segmentStartIndexes?: number[];
-  trimsEndpoints?: boolean;
-  title: string;
-  description?: string;
-  region: Region;
-  difficulty: Difficulty;
-  ridingType: RidingType;
-  visibility: Visibility;
-  facts?: RouteFact[];
-  photoUrls?: string[];
-};
-export type RouteBounds = {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-};
-export type RouteCluster = {
-  lat: number;
-  lng: number;
-  count: number;
-  routeId: string | null;
-  bounds: RouteBounds;
-};
-export type RouteMap = {
-  totalCount: number;
-  clusters: RouteCluster[];
-  routes: RouteSummary[];
-};
-export type RouteUpdate = {
-  title?: string | null;
-  description?: string | null;
-  region?: Region | null;
-  difficulty?: Difficulty | null;
-  ridingType?: RidingType | null;
-  visibility?: Visibility | null;
-  facts?: RouteFact[] | null;
-  photoUrls?: string[] | null;
-};
-export type RoutePreview = {
-  geometry: LineString | null;
-  segmentStartIndexes: number[];
-  distanceKm: number;
-  elevationM: number | null;
-  /** Altitudes in metres at equal distances along the line; may be empty. */
-  elevationProfile: number[];
-};
-export type RoutePreviewInput = {
-  trimsEndpoints?: boolean;
-  geometry: LineStringInput;
-  segmentStartIndexes?: number[];
-};
-export type TripSummary = {
-  id: string;
-  userId: string;
-  user: UserSummary;
-  routeId: string | null;
-  /** Null for other viewers. */
-  horseId: string | null;
-  title: string;
-  startedAt: string;
-  endedAt: string;
-  durationS: number;
-  distanceKm: number;
-  elevationM: number | null;
-  visibility: Visibility;
-  region: Region;
-  /** Trimmed for other viewers, and null if the whole ride is near an endpoint. */
-  geometry: LineString | null;
-  segmentStartIndexes: number[];
-  hiddenAt: string | null;
-  coverUrl: string | null;
-};
-export type PageTripSummary = {
-  items: TripSummary[];
-  nextCursor: string | null;
-};
-export type TripDetail = {
-  id: string;
-  userId: string;
-  user: UserSummary;
-  routeId: string | null;
-  /** Null for other viewers. */
-  horseId: string | null;
-  title: string;
-  startedAt: string;
-  endedAt: string;
-  durationS: number;
-  distanceKm: number;
-  elevationM: number | null;
-  visibility: Visibility;
-  region: Region;
-  /** Trimmed for other viewers, and null if the whole ride is near an endpoint. */
-  geometry: LineString | null;
-  segmentStartIndexes: number[];
-  hiddenAt: string | null;
-  photoUrls: string[];
-  /** Altitudes in metres at equal distances along the line; may be empty. */
-  elevationProfile: number[];
-  /** Null for other viewers. */
-  publishedRouteId: string | null;
-};
-export type TripCreate = {
-  geometry: LineStringInput;
-  segmentStartIndexes?: number[];
-  id: string;
-  title: string;
-  startedAt: string;
-  endedAt: string;
-  /** Excludes pauses. */
-  durationS: number;
-  visibility?: Visibility;
-  photoUrls?: string[];
-  routeId?: string | null;
-  horseId?: string | null;
-};
-export type TripTotals = {
-  tripCount: number;
-  distanceKm: number;
-  durationS: number;
-  elevationM: number;
-};
-export type TripUpdate = {
-  title?: string | null;
-  visibility?: Visibility | null;
-  photoUrls?: string[] | null;
-  horseId?: string | null;
-};
 export type RiderLevel = 'beginner' | 'intermediate' | 'advanced' | 'pro';
 export type UserRole = 'rider' | 'owner' | 'trainer' | 'provider' | 'enthusiast';
 export type Me = {
@@ -1166,6 +1166,20 @@ export type MeUpdate = {
 export const {
   useGetHealthQuery,
   useGetReadinessQuery,
+  useListRoutesQuery,
+  useCreateRouteMutation,
+  useGetRouteMapQuery,
+  useGetRouteQuery,
+  useUpdateRouteMutation,
+  useDeleteRouteMutation,
+  usePreviewGeometryRouteMutation,
+  useListTripsQuery,
+  useCreateTripMutation,
+  useGetTripTotalsQuery,
+  useGetTripQuery,
+  useUpdateTripMutation,
+  useDeleteTripMutation,
+  usePreviewTripRouteQuery,
   useGetSignInMethodsQuery,
   useRequestCodeMutation,
   useVerifyCodeMutation,
@@ -1199,20 +1213,6 @@ export const {
   useUpdateCareRecordMutation,
   useDeleteCareRecordMutation,
   useUploadMediaMutation,
-  useListRoutesQuery,
-  useCreateRouteMutation,
-  useGetRouteMapQuery,
-  useGetRouteQuery,
-  useUpdateRouteMutation,
-  useDeleteRouteMutation,
-  usePreviewTripRouteQuery,
-  usePreviewGeometryRouteMutation,
-  useListTripsQuery,
-  useCreateTripMutation,
-  useGetTripTotalsQuery,
-  useGetTripQuery,
-  useUpdateTripMutation,
-  useDeleteTripMutation,
   useGetMeQuery,
   useUpdateMeMutation,
 } = injectedRtkApi;
