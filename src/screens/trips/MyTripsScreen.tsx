@@ -1,0 +1,82 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useGetTripTotalsQuery } from '../../api/generated/endpoints';
+import type { TripTotals } from '../../api/generated/endpoints';
+import IconButton from '../../components/IconButton';
+import List from '../../components/List';
+import Screen from '../../components/Screen';
+import StatisticsPanel from '../../components/StatisticsPanel';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import type { RootScreenProps } from '../../navigation/types';
+import { useOperations } from '../../outbox/useOperations';
+import { formatDuration, formatNumber } from '../../utils/format';
+import { mergeTotals, mergeTrips } from './pendingTrips';
+import TripCard from './TripCard';
+
+function TotalsPanel({ totals }: { totals: TripTotals }) {
+  const { t } = useTranslation();
+  const { tripCount, distanceKm, durationS, elevationM } = totals;
+  return (
+    <StatisticsPanel
+      statistics={[
+        {
+          value: formatNumber(tripCount),
+          label: t('trips.statistics.tripCount', { count: tripCount }),
+        },
+        {
+          value: formatNumber(distanceKm, distanceKm < 1000 ? 1 : 0),
+          label: t('trips.statistics.distance'),
+        },
+        { value: formatDuration(durationS), label: t('trips.statistics.hours') },
+        { value: formatNumber(elevationM), label: t('trips.statistics.ascent') },
+      ]}
+    />
+  );
+}
+
+export default function MyTripsScreen({ navigation }: RootScreenProps<'MyTrips'>) {
+  const { t } = useTranslation();
+  const stored = usePagedQuery('listTrips', {});
+  const totalsQuery = useGetTripTotalsQuery();
+  const creations = useOperations('createTrip');
+  const updates = useOperations('updateTrip');
+  const deletions = useOperations('deleteTrip');
+  const trips = useMemo(
+    () => mergeTrips(stored.items ?? [], { creations, updates, deletions }),
+    [creations, deletions, stored.items, updates],
+  );
+  const totals =
+    totalsQuery.currentData && stored.items && trips.length > 0
+      ? mergeTotals(totalsQuery.currentData, stored.items, trips)
+      : undefined;
+
+  const recordAction = {
+    label: t('trips.recorder.title'),
+    onPress: () => navigation.navigate('Recorder'),
+  };
+  return (
+    <Screen title={t('trips.list.title')} actions={<IconButton icon="add" {...recordAction} />}>
+      <List
+        source={{
+          ...stored,
+          items: stored.items || trips.length > 0 ? trips : undefined,
+          refetch: () => Promise.all([stored.refetch(), totalsQuery.refetch()]),
+        }}
+        header={totals && <TotalsPanel totals={totals} />}
+        renderItem={(trip) => (
+          <TripCard
+            trip={trip}
+            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+          />
+        )}
+        empty={{
+          icon: 'rider',
+          title: t('trips.list.empty'),
+          message: t('trips.list.emptyMessage'),
+          action: { ...recordAction, icon: 'play' },
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,116 @@
+import { useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import FormScreen from '../../components/form/FormScreen';
+import { useAppForm } from '../../components/form/useAppForm';
+import { useToast } from '../../components/overlays/ToastHost';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import StatisticsPanel from '../../components/StatisticsPanel';
+import TrackMap from '../../components/TrackMap';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import { measureTrip } from './pendingTrips';
+import { getTripStatistics } from './statistics';
+import StorageNotice from './StorageNotice';
+import TripFields, { tripSchema } from './TripFields';
+import { buildRecordedTrip, enqueueTripCreation, getDefaultTitle } from './tripWrites';
+import type { RecordedTrip } from './tripWrites';
+import { getRideDraftKey, useRideActions } from './useRideActions';
+
+interface SaveFormProps {
+  trip: RecordedTrip;
+  onSaved: () => void;
+  children: ReactNode;
+}
+
+function SaveForm({ trip, onSaved, children }: SaveFormProps) {
+  const { t } = useTranslation();
+  const { outbox, recorder } = useRuntime();
+  const toast = useToast();
+  const measurements = useMemo(() => measureTrip(trip), [trip]);
+  const defaultTitle = getDefaultTitle(trip.startedAt);
+  const form = useAppForm({
+    schema: tripSchema,
+    defaultValues: { title: defaultTitle, visibility: 'private', photoUrls: [] },
+    draftKey: getRideDraftKey(trip.id),
+    onSubmit: async (values) => {
+      // In this order, so that a kill or a full disk leaves the ride in at least one of the two.
+      await enqueueTripCreation(outbox, { ...trip, ...values });
+      await recorder.clearRide();
+      toast.show(t('trips.form.saved'));
+      onSaved();
+    },
+  });
+  return (
+    <FormScreen title={t('trips.form.saveTitle')} form={form}>
+      <StorageNotice />
+      <View style={styles.summary}>
+        <TrackMap track={trip} title={defaultTitle} style={styles.map} />
+        <StatisticsPanel statistics={getTripStatistics({ ...trip, ...measurements })} />
+      </View>
+      <TripFields control={form.control} />
+      {children}
+    </FormScreen>
+  );
+}
+
+export default function SaveTripScreen({ navigation }: RootScreenProps<'SaveTrip'>) {
+  const { t } = useTranslation();
+  const { recorder } = useRuntime();
+  const { resumeRide, discardRide } = useRideActions();
+  // Read once: saving clears the ride while this screen is still visible.
+  const [trip] = useState(() => {
+    const { ride } = recorder.getState();
+    return ride && buildRecordedTrip(ride, recorder.getSegments());
+  });
+
+  const handleResume = async () => {
+    await resumeRide();
+    navigation.replace('Recorder');
+  };
+  const handleDiscard = async () => {
+    if (await discardRide()) navigation.goBack();
+  };
+  const resumeAction = {
+    label: t('trips.form.resume'),
+    icon: 'play',
+    onPress: handleResume,
+  } as const;
+  const discardButton = (
+    <Button variant="dangerLink" label={t('trips.discard.action')} onPress={handleDiscard} />
+  );
+
+  if (!trip) {
+    return (
+      <Screen title={t('trips.form.saveTitle')} footer={discardButton}>
+        <ScrollContent>
+          <EmptyState
+            icon="horse"
+            title={t('trips.form.noMovement')}
+            message={t('trips.form.noMovementMessage')}
+            action={resumeAction}
+          />
+        </ScrollContent>
+      </Screen>
+    );
+  }
+  return (
+    <SaveForm trip={trip} onSaved={() => navigation.replace('TripDetail', { tripId: trip.id })}>
+      <View>
+        <Button variant="outline" {...resumeAction} />
+        {discardButton}
+      </View>
+    </SaveForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  map: { height: 160 },
+});

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import Card from '../../components/Card';
+import Metadata from '../../components/Metadata';
+import Photo from '../../components/Photo';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import TrackOutline from '../../components/TrackOutline';
+import { colors, radii, spacing } from '../../theme';
+import { formatDate, formatDay } from '../../utils/dates';
+import { formatDistance, formatDuration, joinDetails } from '../../utils/format';
+import type { ListedTrip } from './pendingTrips';
+import TripBadges from './TripBadges';
+
+export default function TripCard({ trip, onPress }: { trip: ListedTrip; onPress: () => void }) {
+  return (
+    <Card onPress={onPress}>
+      <Row gap={spacing.md}>
+        <View>
+          <Photo url={trip.coverUrl} region={trip.region} seed={trip.id} style={styles.photo} />
+          <View style={styles.outline}>
+            <TrackOutline track={trip} size={40} />
+          </View>
+        </View>
+        <View style={styles.details}>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {trip.title}
+          </Text>
+          <Text variant="metadata">
+            {joinDetails(formatDay(trip.startedAt), formatDate(trip.startedAt, 'time'))}
+          </Text>
+          <Row wraps gap={spacing.md} style={styles.measurements}>
+            <Metadata
+              icon="trail-sign-outline"
+              label={formatDistance(trip.distanceKm)}
+              color={colors.heading}
+            />
+            <Metadata
+              icon="time-outline"
+              label={formatDuration(trip.durationS)}
+              color={colors.heading}
+            />
+          </Row>
+          <TripBadges trip={trip} />
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 96, height: 96, borderRadius: radii.thumbnail },
+  outline: {
+    position: 'absolute',
+    bottom: spacing.xs,
+    end: spacing.xs,
+    padding: 2,
+    borderRadius: radii.thumbnail - 2,
+    backgroundColor: colors.card,
+  },
+  details: { flex: 1, gap: 2 },
+  measurements: { rowGap: 0, marginBottom: 2 },
+});

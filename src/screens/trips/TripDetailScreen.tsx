@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Avatar from '../../components/Avatar';
+import ElevationProfile from '../../components/ElevationProfile';
+import HeroScreen from '../../components/HeroScreen';
+import IconTile from '../../components/IconTile';
+import ListRow from '../../components/ListRow';
+import Notice from '../../components/Notice';
+import PhotoGallery from '../../components/PhotoGallery';
+import QueryScreen from '../../components/QueryScreen';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import StatisticsPanel from '../../components/StatisticsPanel';
+import Text from '../../components/Text';
+import TrackMap from '../../components/TrackMap';
+import { useRuntime } from '../../hooks/useRuntime';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../theme';
+import { formatDate, formatDay } from '../../utils/dates';
+import { isolateLtr, joinDetails } from '../../utils/format';
+import type { ViewedTrip } from './pendingTrips';
+import PublishFooter from './PublishFooter';
+import { getTripStatistics } from './statistics';
+import TripActions from './TripActions';
+import TripBadges from './TripBadges';
+import { useTrip } from './useTrip';
+
+function TripContent({ trip }: { trip: ViewedTrip }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { session } = useRuntime();
+  const { id, title, user, region, routeId, operation } = trip;
+  const isOwner = !user || user.id === session.accountId;
+  const times = `${formatDate(trip.startedAt, 'time')}–${formatDate(trip.endedAt, 'time')}`;
+  const hero = trip.geometry ? (
+    <TrackMap isHero track={trip} title={title} />
+  ) : (
+    <PhotoGallery isHero urls={[]} region={region} seed={id} />
+  );
+
+  return (
+    <HeroScreen
+      title={title}
+      hero={hero}
+      actions={<TripActions trip={trip} isOwner={isOwner} />}
+      footer={isOwner && <PublishFooter trip={trip} />}
+    >
+      <View style={styles.heading}>
+        {isOwner ? (
+          <TripBadges trip={trip} />
+        ) : (
+          <Row>
+            <Avatar user={user} size={32} />
+            <Text variant="cardTitle" style={styles.name}>
+              {user.displayName}
+            </Text>
+          </Row>
+        )}
+        <Text variant="title" role="heading">
+          {title}
+        </Text>
+        <Text variant="metadata">
+          {joinDetails(
+            formatDay(trip.startedAt),
+            isolateLtr(times),
+            region && t(`common.regions.${region}`),
+          )}
+        </Text>
+      </View>
+      {operation?.error && (
+        <Notice
+          tone="red"
+          title={t('common.notSent')}
+          message={getErrorMessage(operation.error)}
+          action={{
+            label: t('common.actions.edit'),
+            onPress: () => navigation.navigate('EditTrip', { tripId: id }),
+          }}
+        />
+      )}
+      {trip.hiddenAt && (
+        <Notice
+          icon="eye-off-outline"
+          title={t('trips.detail.hidden')}
+          message={t('trips.detail.hiddenMessage')}
+        />
+      )}
+      <StatisticsPanel statistics={getTripStatistics(trip)} />
+      {!isOwner && (
+        <Notice tone="slate" icon="shield-checkmark-outline" title={t('trips.detail.trimmed')} />
+      )}
+      <ElevationProfile altitudesM={trip.elevationProfile} distanceKm={trip.distanceKm} />
+      {trip.photoUrls.length > 0 && (
+        <Section title={t('trips.detail.photos')}>
+          <PhotoGallery urls={trip.photoUrls} region={region} />
+        </Section>
+      )}
+      {routeId && (
+        <ListRow
+          title={t('trips.detail.route')}
+          leading={<IconTile icon="map-outline" tone="amber" />}
+          onPress={() => navigation.navigate('RouteDetail', { routeId })}
+        />
+      )}
+    </HeroScreen>
+  );
+}
+
+export default function TripDetailScreen({ route }: RootScreenProps<'TripDetail'>) {
+  const { t } = useTranslation();
+  const query = useTrip(route.params.tripId);
+  return (
+    <QueryScreen query={query} title={t('trips.detail.title')}>
+      {(trip) => <TripContent trip={trip} />}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: spacing.xs },
+  name: { flex: 1 },
+});

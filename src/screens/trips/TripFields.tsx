@@ -1,0 +1,48 @@
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { zTripCreate, zVisibility } from '../../api/generated/schemas/zod.gen';
+import ChoiceField from '../../components/form/ChoiceField';
+import { getVisibilityChoices } from '../../components/form/commonChoices';
+import MediaField from '../../components/form/MediaField';
+import TextField from '../../components/form/TextField';
+
+const MAX_PHOTO_COUNT = 10;
+
+export const tripSchema = z.object({
+  title: z.string().trim().pipe(zTripCreate.shape.title),
+  visibility: zVisibility,
+  photoUrls: z.array(z.string()).max(MAX_PHOTO_COUNT),
+});
+
+export type TripValues = z.infer<typeof tripSchema>;
+
+export default function TripFields({
+  control,
+}: {
+  control: Control<TripValues, unknown, TripValues>;
+}) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField control={control} name="title" label={t('trips.form.name')} />
+      <ChoiceField
+        control={control}
+        name="visibility"
+        label={t('trips.form.visibility')}
+        hint={t('trips.form.visibilityHint')}
+        choices={getVisibilityChoices()}
+        tileColumnCount={3}
+      />
+      <MediaField
+        control={control}
+        name="photoUrls"
+        label={t('trips.form.photos')}
+        maxCount={MAX_PHOTO_COUNT}
+        isOptional
+        isOrdered
+      />
+    </>
+  );
+}

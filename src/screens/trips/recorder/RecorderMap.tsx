@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
+import { ISRAEL_BOUNDS } from '../../../config/map';
+import { useDevice } from '../../../hooks/useRuntime';
+import type { MapCamera, MapLine, MapMarker, MapViewport } from '../../../services/map';
+import { radii, sizes, spacing } from '../../../theme';
+import { getBounds, splitSegments, toLatLng } from '../../../utils/geo';
+import type { Track } from '../../../utils/geo';
+import { useRecorder } from '../useRecorder';
+import RecorderNotices from './RecorderNotices';
+import StatusPill from './StatusPill';
+import { useLivePosition } from './useLivePosition';
+
+const FOLLOW_ZOOM = 15;
+
+interface RecorderMapProps {
+  guide: Track | undefined;
+  /** Shown over the map, under the status. */
+  children?: ReactNode;
+}
+
+/** The live map with its top bar. It follows the rider until they move it. */
+export default function RecorderMap({ guide, children }: RecorderMapProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { Map } = useDevice().views;
+  const top = useSafeAreaInsets().top + spacing.sm;
+  const ride = useRecorder((state) => state.ride);
+  const { reception, lastTrustedFix } = useLivePosition();
+  const [cameraMode, setCameraMode] = useState<'automatic' | 'following' | MapCamera>('automatic');
+
+  const history = ride?.lineHistory;
+  const guideSegments = useMemo(() => (guide ? splitSegments(guide) : []), [guide]);
+  const guideBounds = useMemo(() => getBounds(guideSegments.flat()), [guideSegments]);
+  const lines = useMemo<MapLine[]>(
+    () => [
+      { id: 'guide', kind: 'guide', segments: guideSegments },
+      { id: 'track', kind: 'track', segments: history ?? [] },
+    ],
+    [guideSegments, history],
+  );
+  const start = history?.[0]?.[0] ?? ride?.lineTail[0] ?? guideSegments[0]?.[0];
+  const markers = useMemo<MapMarker[]>(
+    () => (start ? [{ id: 'start', kind: 'start', ...toLatLng(start) }] : []),
+    [start],
+  );
+
+  const getCamera = (): MapCamera => {
+    if (typeof cameraMode === 'object') return cameraMode;
+    const showsGuide = cameraMode === 'automatic' && !ride && guideBounds;
+    if (showsGuide || !lastTrustedFix) return { bounds: guideBounds ?? ISRAEL_BOUNDS };
+    return { center: { lat: lastTrustedFix.lat, lng: lastTrustedFix.lng }, zoom: FOLLOW_ZOOM };
+  };
+  const handleViewportChange = ({ center, zoom, isUserGesture }: MapViewport) => {
+    if (isUserGesture) setCameraMode({ center, zoom });
+  };
+
+  return (
+    <>
+      <Map
+        camera={getCamera()}
+        insets={{ top: top + sizes.largeTouchTarget, bottom: radii.sheet }}
+        lines={lines}
+        trackTail={ride?.lineTail}
+        markers={markers}
+        userPosition={lastTrustedFix}
+        accessibilityLabel={t('trips.recorder.map')}
+        onViewportChange={handleViewportChange}
+        style={styles.map}
+      />
+      <View style={[styles.overlay, { top }]}>
+        <Row style={styles.bar}>
+          <IconButton
+            isFloating
+            isLarge
+            icon="chevron-down"
+            label={t('trips.recorder.minimise')}
+            onPress={navigation.goBack}
+          />
+          <StatusPill reception={reception} />
+          <IconButton
+            isFloating
+            isLarge
+            icon="locate-outline"
+            label={t('trips.recorder.recentre')}
+            onPress={() => setCameraMode('following')}
+          />
+        </Row>
+        {children}
+        <RecorderNotices isGpsUnreliable={reception?.verdict === 'implausible'} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // It extends under the rounded corners of the panel.
+  map: { position: 'absolute', top: 0, start: 0, end: 0, bottom: -radii.sheet },
+  overlay: {
+    position: 'absolute',
+    start: spacing.gutter,
+    end: spacing.gutter,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  bar: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+});

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { RouteDetail } from '../../../api/generated/endpoints';
+import Button from '../../../components/Button';
+import Text from '../../../components/Text';
+import { colors } from '../../../theme';
+import { formatDistance, joinDetails } from '../../../utils/format';
+
+interface StartPanelProps {
+  route: RouteDetail | undefined;
+  onStart: () => void;
+}
+
+export default function StartPanel({ route, onStart }: StartPanelProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View>
+        <Text variant="title" role="heading" color={colors.onDark} isCentered>
+          {t('trips.recorder.ready')}
+        </Text>
+        {route && (
+          <Text variant="cardTitle" color={colors.accent} numberOfLines={2} isCentered>
+            {joinDetails(route.title, formatDistance(route.distanceKm))}
+          </Text>
+        )}
+        <Text variant="metadata" color={colors.secondaryOnDark} isCentered>
+          {t('trips.recorder.readyHint')}
+        </Text>
+      </View>
+      <Button icon="play" label={t('trips.recorder.start')} onPress={onStart} />
+    </>
+  );
+}
