@@ -9,6 +9,7 @@ import Icon from '../components/Icon';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import RideBar from '../screens/trips/recorder/RideBar';
 import { colors, radii, spacing } from '../theme';
 import type { TabParams } from './types';
 
@@ -26,6 +27,7 @@ export default function TabBar({ state, descriptors, navigation, insets }: Botto
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}>
+      {!isKeyboardVisible && <RideBar />}
       {!isKeyboardVisible && (
         <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
           {state.routes.map(({ key, name }, index) => {

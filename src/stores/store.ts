@@ -6,6 +6,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { api } from '../api/generated/endpoints';
 import { revalidationMiddleware } from '../api/revalidation';
+import { tripCachingMiddleware } from '../recording/tripCaching';
 import type { Runtime } from '../runtime';
 import { draftsSlice } from './drafts';
 import { networkSlice } from './network';
@@ -38,7 +39,7 @@ export function createStore(runtime: unknown) {
         // Both checks walk every coordinate of every loaded track on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, revalidationMiddleware),
+      }).concat(api.middleware, revalidationMiddleware, tripCachingMiddleware),
   });
 }
 

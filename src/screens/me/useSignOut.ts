@@ -7,11 +7,12 @@ import { signOut } from '../../stores/signOut';
 /** Asks first, and names the work that would be lost. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
-  const { outbox, store } = useRuntime();
+  const { outbox, recorder, store } = useRuntime();
   const confirm = useConfirm();
   return async () => {
     const unsentCount = outbox.getOperations().length;
     const warnings = [
+      recorder.getState().ride && t('trips.signOutWarning'),
       unsentCount > 0 && t('me.signOut.unsent', { count: unsentCount }),
       t('me.signOut.message'),
     ];
