@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
@@ -16,6 +17,8 @@ import PositionCard from './PositionCard';
 import ProgressRing from './ProgressRing';
 
 const RING_TO_WINDOW_RATIO = 0.2;
+/** Cancel can appear under the finger that held the button, and that finger may be shaking. */
+const CANCEL_DELAY_MS = 500;
 
 export function CountdownHero({ state }: { state: CountdownState }) {
   const { t } = useTranslation();
@@ -72,6 +75,25 @@ export function CountdownBody({ state: { number } }: { state: CountdownState }) 
         />
       </Card>
     </>
+  );
+}
+
+export function CancelButton() {
+  const { t } = useTranslation();
+  const { distress } = useRuntime();
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsEnabled(true), CANCEL_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    <Button
+      label={t('common.actions.cancel')}
+      icon="close"
+      variant="dark"
+      isDisabled={!isEnabled}
+      onPress={distress.close}
+    />
   );
 }
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -90,7 +90,7 @@ export function DialedBody({ state }: { state: DialedState }) {
   const { contacts } = useEmergencyContacts();
   const { number } = state.call;
   const textLines = TEXT_LINES.map(({ service, phone }) => ({
-    name: t('distress.dialed.textLine', { service: t(`distress.services.${service}`) }),
+    name: t(`distress.dialed.textLines.${service}`),
     phone,
   }));
 
@@ -124,37 +124,40 @@ export function DialedBody({ state }: { state: DialedState }) {
       <Text variant="metadata" isCentered>
         {t('distress.dialed.draftOnly')}
       </Text>
-      <Section title={t('distress.dialed.cannotSpeak')}>
-        <Text variant="metadata">{t('distress.dialed.textLinesHint', { number })}</Text>
-        <RecipientList recipients={textLines} />
-      </Section>
-      {contacts.length > 0 && (
-        <Section title={t('distress.dialed.oneRecipient')}>
-          <RecipientList
-            recipients={[...contacts, { name: t(`distress.services.${number}`), phone: number }]}
-          />
+      <View style={styles.sections}>
+        <Section title={t('distress.dialed.cannotSpeak')}>
+          <Text variant="metadata">{t('distress.dialed.textLinesHint', { number })}</Text>
+          <RecipientList recipients={textLines} />
         </Section>
-      )}
-      <Section title={t('distress.dialed.otherService')}>
-        <Row wraps>
-          {EMERGENCY_NUMBERS.filter((other) => other !== number).map((other) => (
-            <Button
-              key={other}
-              label={`${t(`distress.services.${other}`)} ${other}`}
-              icon="call-outline"
-              variant="outline"
-              style={styles.service}
-              onPress={() => distress.dial(other)}
+        {contacts.length > 0 && (
+          <Section title={t('distress.dialed.oneRecipient')}>
+            <RecipientList
+              recipients={[...contacts, { name: t(`distress.services.${number}`), phone: number }]}
             />
-          ))}
-        </Row>
-      </Section>
+          </Section>
+        )}
+        <Section title={t('distress.dialed.otherService')}>
+          <Row wraps>
+            {EMERGENCY_NUMBERS.filter((other) => other !== number).map((other) => (
+              <Button
+                key={other}
+                label={`${t(`distress.services.${other}`)} ${other}`}
+                icon="call-outline"
+                variant="outline"
+                style={styles.service}
+                onPress={() => distress.dial(other)}
+              />
+            ))}
+          </Row>
+        </Section>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  sections: { gap: spacing.section, marginTop: spacing.sm },
   recipients: { paddingVertical: spacing.xs },
   service: { flexGrow: 1 },
 });

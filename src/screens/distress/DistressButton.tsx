@@ -67,6 +67,8 @@ export default function DistressButton() {
         pressRetentionOffset={RETENTION_OFFSET}
         onPressIn={gesture.press}
         onPressOut={gesture.release}
+        // A click from a keyboard or a switch has no press-in.
+        onPress={() => setState((current) => (current === 'idle' ? 'explaining' : current))}
         style={styles.button}
       >
         {state === 'holding' && (

@@ -8,7 +8,7 @@ import type { CountdownState, DialedState } from '../../distress/DistressFlow';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useRuntime } from '../../hooks/useRuntime';
 import { colors, spacing } from '../../theme';
-import { CountdownBody, CountdownHero } from './Countdown';
+import { CancelButton, CountdownBody, CountdownHero } from './Countdown';
 import { DialedBody, DialedHero } from './Dialed';
 
 export default function DistressView({ state }: { state: CountdownState | DialedState }) {
@@ -37,18 +37,10 @@ export default function DistressView({ state }: { state: CountdownState | Dialed
         </View>
       </ScrollView>
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
-        {/* The keys keep a press that began on Cancel from ending on the next phase's button. */}
         {isCountdown ? (
-          <Button
-            key="cancel"
-            label={t('common.actions.cancel')}
-            icon="close"
-            variant="dark"
-            onPress={distress.close}
-          />
+          <CancelButton />
         ) : (
           <Button
-            key="dial"
             label={t('distress.dialed.callAgain', { number: state.call.number })}
             icon="call"
             variant="dark"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
@@ -29,6 +29,7 @@ export default function EmergencyContactFormScreen({
   const { contacts } = useEmergencyContacts();
   const [id] = useState(() => route.params.contactId ?? createUuid());
   const [editedContact] = useState(() => contacts.find((contact) => contact.id === id));
+  const [isDeleted, setIsDeleted] = useState(false);
   const operations = useOperations('saveEmergencyContact');
   const refusal = operations.find(({ entityId }) => entityId === id)?.error;
   const otherPhones = contacts.filter((other) => other.id !== id).map(({ phone }) => phone);
@@ -55,15 +56,18 @@ export default function EmergencyContactFormScreen({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    // Otherwise leaving would ask about unsaved changes to a deleted contact.
-    form.reset();
-    await emergencyContacts.deleteContact(contact).then(navigation.goBack, toast.showError);
+    await emergencyContacts.deleteContact(contact).then(() => setIsDeleted(true), toast.showError);
   };
+
+  // In an effect, so that the form has stopped guarding its unsaved changes by then.
+  useEffect(() => {
+    if (isDeleted) navigation.goBack();
+  }, [isDeleted, navigation]);
 
   return (
     <FormScreen
       title={t(editedContact ? 'distress.form.editTitle' : 'distress.form.addTitle')}
-      form={form}
+      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleted }}
     >
       {refusal && (
         <Notice tone="red" title={t('common.notSent')} message={getErrorMessage(refusal)} />

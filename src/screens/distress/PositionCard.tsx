@@ -27,7 +27,7 @@ function Coordinate({ label, degrees }: { label: string; degrees: number }) {
   );
 }
 
-function FixDetails({ fix, isFresh }: { fix: Fix; isFresh: boolean }) {
+function FixDetails({ fix, isCurrent }: { fix: Fix; isCurrent: boolean }) {
   const { t } = useTranslation();
   const [, refreshAge] = useReducer((renderCount: number) => renderCount + 1, 0);
   useEffect(() => {
@@ -38,13 +38,13 @@ function FixDetails({ fix, isFresh }: { fix: Fix; isFresh: boolean }) {
   return (
     <>
       <Text variant="cardTitle">
-        {t(isFresh ? 'distress.position.current' : 'distress.position.lastKnown')}
+        {t(isCurrent ? 'distress.position.current' : 'distress.position.lastKnown')}
       </Text>
       <Row wraps>
         <Coordinate label={t('distress.position.latitude')} degrees={fix.lat} />
         <Coordinate label={t('distress.position.longitude')} degrees={fix.lng} />
       </Row>
-      <Text variant="label" color={isFresh ? tones.green.text : tones.amber.text}>
+      <Text variant="label" color={isCurrent ? tones.green.text : tones.amber.text}>
         {joinDetails(formatAccuracy(fix), formatAge(fix.timestampMs))}
       </Text>
     </>
@@ -56,9 +56,12 @@ export default function PositionCard() {
   const { fix, isFresh, isSearching, isUnreliable, permission } = useObservable(
     useRuntime().distress.locator,
   );
+  const isCurrent = isFresh && !isUnreliable && !isLocationMissing(permission);
   return (
-    <Card style={[styles.card, { borderStartColor: isFresh ? colors.trackStart : colors.accent }]}>
-      {fix && <FixDetails fix={fix} isFresh={isFresh} />}
+    <Card
+      style={[styles.card, { borderStartColor: isCurrent ? colors.trackStart : colors.accent }]}
+    >
+      {fix && <FixDetails fix={fix} isCurrent={isCurrent} />}
       {!fix && !isSearching && (
         <>
           <Text variant="title">{t('distress.position.unavailable')}</Text>
