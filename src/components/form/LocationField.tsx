@@ -26,13 +26,11 @@ import { getPinCamera, roundPinPosition } from './pinCamera';
 const MAP_HEIGHT = 160;
 
 /** A required position whose default value is null. */
-export const locationSchema = z
-  .custom<LatLng | null>()
-  .pipe(
-    z.object(zHazardReportCreate.pick({ lat: true, lng: true }).shape, {
-      error: () => i18n.t('common.location.required'),
-    }),
-  );
+export const locationSchema = z.custom<LatLng | null>().pipe(
+  z.object(zHazardReportCreate.pick({ lat: true, lng: true }).shape, {
+    error: () => i18n.t('common.location.required'),
+  }),
+);
 
 interface LocationFieldProps<Values extends FieldValues, Output> extends BoundFieldProps<
   Values,

@@ -17,6 +17,8 @@ interface AppFormOptions<Input extends FieldValues, Output> {
   onSubmit: (values: Output) => Promise<unknown>;
   /** Keeps the values on the phone until they are submitted, across leaving and a kill. */
   draftKey?: string;
+  /** A stable function. Values for which it is false leave no draft. */
+  shouldKeepDraft?: (values: NoInfer<Input>) => boolean;
 }
 
 export interface FormStatus {
@@ -35,6 +37,7 @@ export function useAppForm<Input extends FieldValues, Output>({
   defaultValues,
   onSubmit,
   draftKey,
+  shouldKeepDraft,
 }: AppFormOptions<Input, Output>): AppForm<Input, Output> {
   const { session, store } = useRuntime();
   const accountId = session.accountId ?? '';
@@ -52,12 +55,15 @@ export function useAppForm<Input extends FieldValues, Output>({
     return subscribe({
       formState: { values: true },
       callback: ({ name, values }) => {
+        if (!name) return;
         // A copy, because the store freezes its state and the form mutates its own.
         const copy: unknown = JSON.parse(JSON.stringify(values));
-        if (name) store.dispatch(draftSaved({ accountId, draftKey, values: copy }));
+        if (shouldKeepDraft?.(values) === false)
+          store.dispatch(draftRemoved({ accountId, draftKey }));
+        else store.dispatch(draftSaved({ accountId, draftKey, values: copy }));
       },
     });
-  }, [accountId, draftKey, store, subscribe]);
+  }, [accountId, draftKey, shouldKeepDraft, store, subscribe]);
 
   const removeDraft = () => draftKey && store.dispatch(draftRemoved({ accountId, draftKey }));
 

@@ -17,7 +17,9 @@ export const MAX_DESCRIPTION_LENGTH = zHazardReportCreate.shape.description
 export const reportSchema = z.object({
   category: z
     .custom<HazardCategory | null>()
-    .pipe(z.enum(zHazardCategory.options, { error: () => i18n.t('hazards.form.categoryRequired') })),
+    .pipe(
+      z.enum(zHazardCategory.options, { error: () => i18n.t('hazards.form.categoryRequired') }),
+    ),
   position: locationSchema,
   description: zHazardReportCreate.shape.description.unwrap().unwrap(),
   mediaUrls: z.array(z.string()).max(MAX_MEDIA_COUNT),

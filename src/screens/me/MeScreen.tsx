@@ -9,6 +9,7 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { colors, spacing } from '../../theme';
 import EmergencyContactsRow from '../distress/EmergencyContactsRow';
+import MyReportsRow from '../hazards/MyReportsRow';
 import { MyTripsRow, UnsentItemsRow } from './menuRows';
 import ProfileBand from './ProfileBand';
 import { useSignOut } from './useSignOut';
@@ -28,6 +29,7 @@ export default function MeScreen() {
         <View style={styles.menu}>
           <UnsentItemsRow />
           <MyTripsRow />
+          <MyReportsRow />
           <EmergencyContactsRow />
           <MenuRow
             icon="settings-outline"
