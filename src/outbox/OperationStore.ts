@@ -1,5 +1,6 @@
 import type { FileStore } from '../services/files';
 import { getAccountDirectory } from '../utils/accountPaths';
+import { readJsonFiles } from '../utils/jsonFiles';
 import type { Operation } from './operations';
 
 /** One file per operation, so that no size limit applies and one bad file affects no other. */
@@ -14,16 +15,7 @@ export class OperationStore {
   }
 
   async readAll(): Promise<Operation[]> {
-    const operations: Operation[] = [];
-    for (const { name } of await this.files.listFiles(this.directory)) {
-      if (!name.endsWith('.json')) continue;
-      try {
-        const text = await this.files.readText(`${this.directory}/${name}`);
-        if (text !== null) operations.push(JSON.parse(text) as Operation);
-      } catch (error) {
-        console.warn(`Outbox file ${name} is unreadable and stays on disk`, error);
-      }
-    }
+    const operations = await readJsonFiles<Operation>(this.files, this.directory);
     return operations.sort((first, second) => first.sequence - second.sequence);
   }
 

@@ -4,9 +4,11 @@ import type { AppThunk } from './store';
 
 /** Removes everything that the phone holds for the signed-in account. */
 export function clearAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _, { device, session }) => {
+  return async (dispatch, _, { device, savedRoutes, session }) => {
     const { accountId } = session;
     if (!accountId) return;
+    // Map regions lie outside the account's directory.
+    await savedRoutes.removeAll();
     await session.end();
     dispatch(accountDraftsRemoved(accountId));
     const scheduledIds = await device.pushScheduler.listScheduledIds();

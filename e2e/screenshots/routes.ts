@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+
+import { createGpxFile } from '../support/gpxFiles';
+import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
+import type { Scene, SceneContext } from './harness/scene';
+
+async function openOwnRoute({ app, api, me }: SceneContext): Promise<string> {
+  const { items } = await api.get(`/routes?authorId=${me.id}`);
+  await app.navigate('RouteDetail', { routeId: items[0].id });
+  return items[0].id;
+}
+
+async function openPublishForm({ app, api }: SceneContext): Promise<void> {
+  const tripId = randomUUID();
+  const { items } = await api.get('/routes');
+  await api.post('/trips', {
+    id: tripId,
+    title: 'רכיבת בוקר',
+    startedAt: '2027-01-01T06:00:00Z',
+    endedAt: '2027-01-01T08:00:00Z',
+    durationS: 7200,
+    geometry: items[0].geometry,
+  });
+  await app.navigate('PublishRoute', { tripId });
+}
+
+async function pickGpxFile({ app, pressKey }: SceneContext, content?: string): Promise<void> {
+  await app.navigate('ImportGpx');
+  await app.pickFiles(() => pressKey('routes.import.pick'), createGpxFile(content));
+}
+
+async function openMap({ app, pressKey }: SceneContext): Promise<void> {
+  await app.navigate('Routes');
+  await pressKey('routes.showMap');
+}
+
+async function pressOnRoutesTab({ app, pressKey }: SceneContext, key: string): Promise<void> {
+  await app.navigate('Routes');
+  await pressKey(key);
+}
+
+async function pressOnOwnRoute(context: SceneContext, key: string): Promise<void> {
+  await openOwnRoute(context);
+  await context.pressKey(key);
+}
+
+export const scenes: Scene[] = [
+  { name: 'list', states: LIST_STATES, open: ({ app }) => app.navigate('Routes') },
+  { name: 'filters', open: (context) => pressOnRoutesTab(context, 'common.actions.filter') },
+  { name: 'add', open: (context) => pressOnRoutesTab(context, 'routes.add') },
+  { name: 'near-me', open: (context) => pressOnRoutesTab(context, 'common.nearMe.label') },
+  {
+    name: 'near-me-denied',
+    open: async (context) => {
+      await context.app.withDevice((device) => device.location.setPermission('blocked'));
+      await context.app.withDevice((device) => device.system.leaveAndReturn());
+      await pressOnRoutesTab(context, 'common.nearMe.label');
+    },
+  },
+  { name: 'map', states: ['loaded', 'failed'], open: openMap },
+  {
+    name: 'map-selection',
+    open: async (context) => {
+      const { app, api } = context;
+      const [route] = (await api.get('/routes')).items;
+      await openMap(context);
+      await app.page.getByRole('searchbox').fill(route.title);
+      await app.page.getByTestId(`map-marker-${route.id}`).click();
+    },
+  },
+  {
+    name: 'detail',
+    states: DETAIL_STATES,
+    open: async (context) => void (await openOwnRoute(context)),
+  },
+  {
+    name: 'detail-by-another',
+    states: ['loaded', 'scrolled'],
+    open: async ({ app, api }) => {
+      const { items } = await api.get('/routes?region=arava');
+      await app.navigate('RouteDetail', { routeId: items.at(-1).id });
+    },
+  },
+  { name: 'menu', open: (context) => pressOnOwnRoute(context, 'common.actions.more') },
+  { name: 'full-map', open: (context) => pressOnOwnRoute(context, 'common.track.expand') },
+  { name: 'navigate', open: (context) => pressOnOwnRoute(context, 'common.actions.navigate') },
+  {
+    name: 'photo-viewer',
+    open: async (context) => {
+      const { photoUrls } = await context.api.get(`/routes/${await openOwnRoute(context)}`);
+      await context.pressKey('common.gallery.photo', { position: 1, total: photoUrls.length });
+    },
+  },
+  {
+    name: 'edit',
+    open: async (context) =>
+      context.app.navigate('EditRoute', { routeId: await openOwnRoute(context) }),
+  },
+  { name: 'publish', account: 'new', states: FORM_STATES, open: openPublishForm },
+  { name: 'import', open: ({ app }) => app.navigate('ImportGpx') },
+  { name: 'import-refused', open: (context) => pickGpxFile(context, '<kml></kml>') },
+  { name: 'import-form', open: (context) => pickGpxFile(context) },
+  {
+    name: 'pending',
+    open: async (context) => {
+      await pickGpxFile(context);
+      await context.pressKey('routes.difficulties.easy');
+      await context.app.setOnline(false);
+      await context.pressKey('routes.import.submit');
+    },
+  },
+  { name: 'saved-detail', open: (context) => pressOnOwnRoute(context, 'routes.saved.save') },
+  { name: 'saved-empty', open: ({ app }) => app.navigate('SavedRoutes') },
+  {
+    name: 'saved-list',
+    open: async ({ app, api, pressKey }) => {
+      for (const { id } of (await api.get('/routes?limit=3')).items) {
+        await app.navigate('RouteDetail', { routeId: id });
+        await pressKey('routes.saved.save');
+        await pressKey('common.actions.back');
+        await app.withDevice((device) => {
+          device.offlineMaps.failsDownloads = device.offlineMaps.regions.size === 2;
+        });
+      }
+      await app.navigate('SavedRoutes');
+    },
+  },
+];

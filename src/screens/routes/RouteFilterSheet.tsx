@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Button from '../../components/Button';
+import Choices from '../../components/form/Choices';
+import type { Choice } from '../../components/form/Choices';
+import { getRegionChoices } from '../../components/form/commonChoices';
+import Sheet from '../../components/overlays/Sheet';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import { LENGTH_RANGES, toggleFilter } from './routeFilters';
+import type { RouteFilters, RouteLength } from './routeFilters';
+import { getDifficultyChoices, getRidingTypeChoices } from './routeLabels';
+
+interface RouteFilterSheetProps {
+  initialFilters: RouteFilters;
+  onClose: (filters?: RouteFilters) => void;
+}
+
+export default function RouteFilterSheet({ initialFilters, onClose }: RouteFilterSheetProps) {
+  const { t } = useTranslation();
+  const [filters, setFilters] = useState(initialFilters);
+  const lengthChoices = (Object.keys(LENGTH_RANGES) as RouteLength[]).map((value) => ({
+    value,
+    label: t(`routes.lengths.${value}`),
+  }));
+
+  const renderFilter = <Name extends keyof RouteFilters>(
+    name: Name,
+    label: string,
+    choices: Choice<NonNullable<RouteFilters[Name]>>[],
+  ) => (
+    <Section title={label}>
+      <Choices
+        label={label}
+        choices={choices}
+        selectedValues={[filters[name] ?? null]}
+        onPress={(value) => setFilters(toggleFilter(filters, name, value))}
+      />
+    </Section>
+  );
+
+  return (
+    <Sheet title={t('routes.filters.title')} onDismiss={onClose}>
+      {renderFilter('region', t('routes.fields.region'), getRegionChoices())}
+      {renderFilter('difficulty', t('routes.fields.difficulty'), getDifficultyChoices())}
+      {renderFilter('type', t('routes.fields.ridingType'), getRidingTypeChoices())}
+      {renderFilter('length', t('routes.fields.length'), lengthChoices)}
+      <Row>
+        <Button
+          label={t('routes.filters.apply')}
+          onPress={() => onClose(filters)}
+          style={styles.apply}
+        />
+        <Button variant="outline" label={t('common.actions.clear')} onPress={() => onClose({})} />
+      </Row>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  apply: { flex: 1 },
+});

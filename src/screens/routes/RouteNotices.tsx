@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Notice from '../../components/Notice';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import type { RouteView } from './pendingRoutes';
+import { useRouteOperation } from './useRoute';
+import type { RouteResult } from './useRoute';
+
+interface RouteNoticesProps extends Pick<RouteResult, 'creation' | 'isWithdrawn'> {
+  route: RouteView;
+}
+
+export default function RouteNotices({ route, creation, isWithdrawn }: RouteNoticesProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const error = useRouteOperation(route.id)?.error;
+  return (
+    <>
+      {error && (
+        <Notice
+          tone="red"
+          icon="alert-circle-outline"
+          title={t('common.notSent')}
+          message={getErrorMessage(error)}
+          action={{
+            label: t('common.actions.edit'),
+            onPress: () => navigation.navigate('EditRoute', { routeId: route.id }),
+          }}
+        />
+      )}
+      {creation && !error && (
+        <Notice
+          tone="blue"
+          icon="time-outline"
+          title={t('routes.detail.pendingTitle')}
+          message={
+            creation.args.routeCreate.trimsEndpoints ? t('routes.detail.pendingTrim') : undefined
+          }
+        />
+      )}
+      {route.hiddenAt && (
+        <Notice
+          tone="red"
+          icon="eye-off-outline"
+          title={t('routes.detail.hiddenTitle')}
+          message={t('routes.detail.hiddenMessage')}
+        />
+      )}
+      {isWithdrawn && (
+        <Notice
+          icon="archive-outline"
+          title={t('routes.saved.withdrawnTitle')}
+          message={t('routes.saved.withdrawnMessage')}
+        />
+      )}
+      {route.isHorseAccessUnverified && (
+        <Notice
+          icon="horseshoe"
+          title={t('routes.detail.unverifiedTitle')}
+          message={t('routes.detail.unverifiedMessage')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,109 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import Chip from '../../components/Chip';
+import ChipRow from '../../components/ChipRow';
+import { getRegionChoices } from '../../components/form/commonChoices';
+import { NearMeChip, NearMeNotice } from '../../components/NearMe';
+import { useOverlay } from '../../components/overlays/OverlayHost';
+import SearchField, { useSearchText } from '../../components/SearchField';
+import { useNearMe } from '../../hooks/useNearMe';
+import { useSavedRoutes } from '../../savedRoutes/useSavedRoutes';
+import { useAppSelector } from '../../stores/hooks';
+import { spacing } from '../../theme';
+import { buildRouteQuery, countFilters, toggleFilter } from './routeFilters';
+import type { RouteFilters } from './routeFilters';
+import RouteFilterSheet from './RouteFilterSheet';
+
+export type RouteSearch = ReturnType<typeof useRouteSearch>;
+
+/** What the rider is looking for. It is kept across the list and the map. */
+export function useRouteSearch() {
+  const accountId = useAppSelector((state) => state.session.accountId);
+  const searchText = useSearchText();
+  const nearMe = useNearMe();
+  const [filters, setFilters] = useState<RouteFilters>({});
+  const [isMineOnly, setIsMineOnly] = useState(false);
+  const authorId = isMineOnly && accountId ? accountId : undefined;
+  return {
+    searchText,
+    nearMe,
+    filters,
+    setFilters,
+    isMineOnly,
+    setIsMineOnly,
+    query: { ...buildRouteQuery(filters), q: searchText.query, authorId },
+    isFiltered: countFilters(filters) > 0 || !!searchText.query,
+    clearFilters: () => {
+      setFilters({});
+      searchText.setText('');
+    },
+  };
+}
+
+export default function RouteSearchControls({ search }: { search: RouteSearch }) {
+  const { searchText, nearMe, filters, setFilters, isMineOnly, setIsMineOnly } = search;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showOverlay = useOverlay();
+  const hasSavedRoutes = useSavedRoutes().length > 0;
+  const filterCount = countFilters(filters);
+
+  const handleFilterPress = async () => {
+    const chosenFilters = await showOverlay<RouteFilters>((close) => (
+      <RouteFilterSheet initialFilters={filters} onClose={close} />
+    ));
+    if (chosenFilters) setFilters(chosenFilters);
+  };
+
+  return (
+    <>
+      <SearchField
+        value={searchText.text}
+        onChange={searchText.setText}
+        placeholder={t('routes.search')}
+        style={styles.search}
+      />
+      <ChipRow>
+        <Chip
+          icon="options-outline"
+          label={
+            filterCount > 0
+              ? t('routes.filters.active', { total: filterCount })
+              : t('common.actions.filter')
+          }
+          isSelected={filterCount > 0}
+          onPress={handleFilterPress}
+        />
+        <NearMeChip nearMe={nearMe} />
+        <Chip
+          label={t('routes.mine')}
+          isSelected={isMineOnly}
+          onPress={() => setIsMineOnly(!isMineOnly)}
+        />
+        {hasSavedRoutes && (
+          <Chip
+            icon="download-outline"
+            label={t('routes.saved.chip')}
+            onPress={() => navigation.navigate('SavedRoutes')}
+          />
+        )}
+        {getRegionChoices().map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            isSelected={filters.region === value}
+            onPress={() => setFilters(toggleFilter(filters, 'region', value))}
+          />
+        ))}
+      </ChipRow>
+      <NearMeNotice nearMe={nearMe} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginTop: spacing.md, marginHorizontal: spacing.gutter },
+});
