@@ -14,6 +14,7 @@ import { removeUnreferencedMedia } from './media/localMedia';
 import { Outbox } from './outbox/Outbox';
 import { sendOperation } from './outbox/sendOperation';
 import { Recorder } from './recording/Recorder';
+import { SavedRouteStore } from './savedRoutes/SavedRouteStore';
 import type { Device } from './services/device';
 import { connectivityChanged } from './stores/network';
 import { sessionChanged } from './stores/session';
@@ -38,6 +39,7 @@ export class Runtime {
   readonly recorder: Recorder;
   readonly emergencyContacts: ContactBook;
   readonly distress: DistressFlow;
+  readonly savedRoutes: SavedRouteStore;
   readonly store: AppStore;
   /** Resolves when the preferences, the session, its outbox and its ride have been read. */
   readonly ready: Promise<void>;
@@ -53,6 +55,7 @@ export class Runtime {
     this.recorder = new Recorder(device);
     this.emergencyContacts = new ContactBook(this);
     this.distress = new DistressFlow(this);
+    this.savedRoutes = new SavedRouteStore(device);
     this.store = createStore(this) as AppStore;
     this.ready = this.start();
     device.location.setTrackingListener(async (fixes) => {
@@ -78,6 +81,7 @@ export class Runtime {
     await this.outbox.switchAccount(status.accountId);
     await this.emergencyContacts.switchAccount(status.accountId);
     await this.recorder.switchAccount(status.accountId);
+    await this.savedRoutes.switchAccount(status.accountId);
     if (status.isSignedIn && status.accountId !== previousAccountId) {
       this.store.dispatch(api.util.resetApiState());
     }

@@ -12,7 +12,10 @@ it('R1: draws no line across a segment gap', () => {
 });
 
 it('shortens a degree of longitude by the latitude', () => {
-  const coordinates = [[0, 59.5], [1, 60.5]];
+  const coordinates = [
+    [0, 59.5],
+    [1, 60.5],
+  ];
 
   expect(buildOutlinePath(createTrack(coordinates))).toBe('M30 90L70 10');
 });

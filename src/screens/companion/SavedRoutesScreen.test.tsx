@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { press, renderScreen } from '../../../dev/testing/renderScreen';
+import { press } from '../../../dev/testing/press';
+import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createRoute, ROUTE_ID } from '../../../dev/testing/routeFactories';
 import { startRuntime } from '../../../dev/testing/startRuntime';
 import SavedRoutesScreen from './SavedRoutesScreen';

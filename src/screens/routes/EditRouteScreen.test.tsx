@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
-import { press, renderScreen } from '../../../dev/testing/renderScreen';
+import { press } from '../../../dev/testing/press';
+import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createOwnRoute, createRouteFields, ROUTE_ID } from '../../../dev/testing/routeFactories';
 import { flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
 import EditRouteScreen from './EditRouteScreen';
@@ -30,6 +31,9 @@ it('sends a refused route again with its corrections', async () => {
   await press('Hide the start and the end', 'switch');
   await press('Save');
 
-  expect(api.getRequests('POST /routes').map(({ body }) => body.trimsEndpoints)).toEqual([true, false]);
+  expect(api.getRequests('POST /routes').map(({ body }) => body.trimsEndpoints)).toEqual([
+    true,
+    false,
+  ]);
   expect(app.runtime.outbox.getOperations()).toEqual([]);
 });

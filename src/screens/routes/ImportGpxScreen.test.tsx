@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
-import { press, renderScreen } from '../../../dev/testing/renderScreen';
+import { press } from '../../../dev/testing/press';
+import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createLine } from '../../../dev/testing/routeFactories';
 import ImportGpxScreen from './ImportGpxScreen';
 

@@ -2,7 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 
 import { FakeMap } from '../../../dev/fakes/fakeViews';
 import { FakeApi } from '../../../dev/testing/FakeApi';
-import { press, renderScreen } from '../../../dev/testing/renderScreen';
+import { press } from '../../../dev/testing/press';
+import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createLine } from '../../../dev/testing/routeFactories';
 import { flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
 import PublishRouteScreen from './PublishRouteScreen';

@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
-import { press, renderScreen } from '../../../dev/testing/renderScreen';
+import { press } from '../../../dev/testing/press';
+import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createOwnRoute, createRoute, ROUTE_ID } from '../../../dev/testing/routeFactories';
 import { ME, startRuntime } from '../../../dev/testing/startRuntime';
 import RouteDetailScreen from './RouteDetailScreen';
