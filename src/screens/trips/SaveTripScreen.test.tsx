@@ -1,0 +1,51 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createRideFixes } from '../../../dev/fakes/createRideFixes';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
+import SaveTripScreen from './SaveTripScreen';
+
+async function renderAfterRide(distanceM) {
+  const app = await startRuntime();
+  app.setOnline(false);
+  await app.runtime.recorder.startRide();
+  await app.device.location.emitFixes(createRideFixes({ distanceM }));
+  await app.runtime.recorder.stopRide();
+  return renderScreen(SaveTripScreen, { app });
+}
+
+async function pressSave() {
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await act(flushPromises);
+}
+
+it('moves the ride to the outbox as a private trip while offline', async () => {
+  const { runtime } = await renderAfterRide(500);
+  fireEvent.changeText(screen.getByLabelText('Title'), ' Carmel ');
+  await pressSave();
+  expect(runtime.outbox.getOperations()).toMatchObject([
+    { args: { tripCreate: { title: 'Carmel', visibility: 'private' } } },
+  ]);
+  expect(runtime.recorder.getState().ride).toBeNull();
+});
+
+it('keeps the ride when the outbox cannot be written', async () => {
+  const { runtime, device, navigations } = await renderAfterRide(500);
+  device.files.isFull = true;
+  await pressSave();
+  expect(runtime.recorder.getState().ride.status).toBe('stopped');
+  expect(navigations).toEqual([]);
+});
+
+it('refuses a blank title', async () => {
+  await renderAfterRide(500);
+  fireEvent.changeText(screen.getByLabelText('Title'), '  ');
+  await pressSave();
+  expect(screen.getByText('This field is required')).toBeOnTheScreen();
+});
+
+it('offers no saving for a ride without movement', async () => {
+  await renderAfterRide(0);
+  expect(screen.getByText('No movement was recorded')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});

@@ -1,0 +1,75 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { FakeApi } from '../../../dev/testing/FakeApi';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { createPage, flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
+import { createStoredTrip, createTripInput } from '../../../dev/testing/trips';
+import MyTripsScreen from './MyTripsScreen';
+import TripDetailScreen from './TripDetailScreen';
+import { enqueueTripCreation } from './tripWrites';
+
+const params = { tripId: 'trip-1' };
+
+function renderTrip(fields) {
+  const api = new FakeApi().on('GET /trips/trip-1', createStoredTrip(fields));
+  return renderScreen(TripDetailScreen, { params, api });
+}
+
+async function press(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await act(flushPromises);
+}
+
+it('opens publishing for a 200 m trip', async () => {
+  const { navigations } = await renderTrip({ distanceKm: 0.2 });
+  await press('Publish as route');
+  expect(navigations).toEqual([{ name: 'PublishRoute', params }]);
+});
+
+it('disables publishing for a 199 m trip and gives the reason', async () => {
+  await renderTrip({ distanceKm: 0.199 });
+  expect(screen.getByRole('button', { name: 'Publish as route' })).toBeDisabled();
+  expect(screen.getByText('A route must be at least 200 m long.')).toBeOnTheScreen();
+});
+
+it('offers another viewer no action of the owner', async () => {
+  await renderTrip({ user: { id: 'other', displayName: 'Yoav', avatarUrl: null } });
+  await press('More actions');
+  expect(screen.getByRole('button', { name: 'Export GPX' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Publish|Edit|Delete/ })).toBeNull();
+});
+
+it.each([
+  ['private', 'Morning ride: 222 m on horseback, recorded with Dahara'],
+  ['public', 'Morning ride: 222 m on horseback, recorded with Dahara\ndahara://trips/trip-1'],
+])('shares a %s trip', async (visibility, expectedText) => {
+  const { device } = await renderTrip({ visibility });
+  await press('Share');
+  expect(device.share.sharedTexts).toEqual([expectedText]);
+});
+
+it('R1: opens a queued trip without the server', async () => {
+  const app = await startRuntime();
+  app.setOnline(false);
+  await enqueueTripCreation(app.runtime.outbox, createTripInput());
+  await renderScreen(TripDetailScreen, { params, app });
+  expect(screen.getByLabelText('0.22 km')).toBeOnTheScreen();
+});
+
+it.each([
+  ['its detail', TripDetailScreen],
+  ['My Trips', MyTripsScreen],
+])('shows a trip that was sent in the background in %s while offline', async (_, Component) => {
+  const trip = createStoredTrip();
+  const api = new FakeApi()
+    .on('POST /trips', trip)
+    .on('GET /trips/trip-1', trip)
+    .on('GET /trips', createPage([trip]));
+  const app = await startRuntime({ api });
+  await enqueueTripCreation(app.runtime.outbox, createTripInput());
+  await flushPromises();
+  app.setOnline(false);
+  await renderScreen(Component, { params, app: await app.restart() });
+  expect(screen.getByText('Morning ride')).toBeOnTheScreen();
+  expect(screen.queryByText('Waiting to send')).toBeNull();
+});
