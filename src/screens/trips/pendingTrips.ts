@@ -43,6 +43,7 @@ export function toPendingTrip(operation: Operation<'createTrip'>): ViewedTrip & 
   const { tripCreate } = operation.args;
   return {
     routeId: null,
+    horseId: null,
     visibility: 'private',
     photoUrls: [],
     segmentStartIndexes: [0],
