@@ -1,10 +1,11 @@
+from datetime import date
 from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from dahara.core.models import Entity
+from dahara.core.models import Base, Entity
 
 
 class FriendshipStatus(StrEnum):
@@ -25,6 +26,18 @@ class Friendship(Entity):
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
     status: Mapped[FriendshipStatus]
+
+
+class FriendRequestQuota(Base):
+    """The requests that a user sent on `israel_date`. Separate, because cancelling refunds none."""
+
+    __tablename__ = "friend_request_quotas"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    israel_date: Mapped[date]
+    request_count: Mapped[int]
 
 
 class Block(Entity):

@@ -8,6 +8,8 @@ from sqlalchemy.orm import InstrumentedAttribute
 from dahara.core.enums import Visibility
 from dahara.core.statements import ViewerId
 from dahara.friends.models import Block, Friendship, FriendshipStatus
+from dahara.moderation.hiding import is_unhidden_for
+from dahara.users.models import User
 
 UserColumn = InstrumentedAttribute[UUID] | InstrumentedAttribute[UUID | None]
 
@@ -31,6 +33,16 @@ def select_blocked_ids(user_id: ViewerId) -> CompoundSelect[tuple[UUID]]:
 def is_unblocked_for(user_column: UserColumn, *, viewer_id: ViewerId) -> ColumnElement[bool]:
     """A null `user_column` is a deleted account or imported data, which nobody has blocked."""
     return or_(user_column.is_(None), user_column.not_in(select_blocked_ids(viewer_id)))
+
+
+def is_rider_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
+    """Match the users with a complete profile who are not suspended, hidden or blocked."""
+    return and_(
+        User.terms_accepted_at.is_not(None),
+        User.suspended_at.is_(None),
+        is_unhidden_for(User, owner_column=User.id, viewer_id=viewer_id),
+        is_unblocked_for(User.id, viewer_id=viewer_id),
+    )
 
 
 def is_shared_with(

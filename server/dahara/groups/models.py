@@ -57,3 +57,16 @@ class GroupMember(Base):
     is_admin: Mapped[bool] = mapped_column(default=False)
     # The time of the request while it is pending, then of its approval.
     joined_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class GroupRemoval(Base):
+    """A user whom an admin removed, and who needs approval to return even to a public group."""
+
+    __tablename__ = "group_removals"
+
+    group_id: Mapped[UUID] = mapped_column(
+        ForeignKey("groups.id", ondelete="CASCADE"), primary_key=True
+    )
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, index=True
+    )

@@ -1,6 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.schemas import ApiModel
@@ -30,3 +31,22 @@ def notify_users(
     )
     payload = NotificationEvent(kind=kind, target_id=target_id)
     emit_after_commit(session, user_ids=user_ids, event="notification:new", payload=payload)
+
+
+async def withdraw_notifications(
+    session: AsyncSession,
+    *,
+    target_id: UUID,
+    kind: NotificationKind | None = None,
+    user_ids: Collection[UUID] | None = None,
+    actor_id: UUID | None = None,
+) -> None:
+    """Delete the notifications about `target_id` that match every given argument."""
+    statement = delete(Notification).where(Notification.target_id == target_id)
+    if kind is not None:
+        statement = statement.where(Notification.kind == kind)
+    if user_ids is not None:
+        statement = statement.where(Notification.user_id.in_(user_ids))
+    if actor_id is not None:
+        statement = statement.where(Notification.actor_id == actor_id)
+    await session.execute(statement)
