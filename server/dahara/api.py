@@ -21,6 +21,7 @@ from dahara.live_rides.router import router as live_rides_router
 from dahara.media.router import router as media_router
 from dahara.moderation.router import router as moderation_router
 from dahara.notifications.router import router as notifications_router
+from dahara.participants.router import router as participants_router
 from dahara.proposals.router import router as proposals_router
 from dahara.routes.router import router as routes_router
 from dahara.trips.router import router as trips_router
@@ -51,6 +52,7 @@ ROUTERS: list[APIRouter] = [
     media_router,
     moderation_router,
     notifications_router,
+    participants_router,
     proposals_router,
     users_router,
 ]

@@ -17,11 +17,13 @@ from dahara.core.settings import Settings
 from dahara.core.sweeps import Sweep
 from dahara.hazards.tasks import SWEEPS as HAZARD_SWEEPS
 from dahara.media.tasks import SWEEPS as MEDIA_SWEEPS
+from dahara.notifications.tasks import SWEEPS as NOTIFICATION_SWEEPS
 
 SWEEPS: list[Sweep] = [
     *AUTH_SWEEPS,
     *HAZARD_SWEEPS,
     *MEDIA_SWEEPS,
+    *NOTIFICATION_SWEEPS,
 ]
 
 

@@ -56,6 +56,7 @@ def define_rider_list(condition: ColumnElement[bool]) -> PagedStatement:
         filters={"region": User.region == bindparam("region")},
         search_column=User.search_text,
         is_descending=False,
+        skips_orm=True,
     )
 
 

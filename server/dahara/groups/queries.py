@@ -64,6 +64,7 @@ def _define_group_list(condition: ColumnElement[bool]) -> PagedStatement:
         sort_keys=[Group.created_at, Group.id],
         filters={"region": Group.region == bindparam("region")},
         search_column=Group.search_text,
+        skips_orm=True,
     )
 
 
@@ -97,6 +98,7 @@ _MEMBERS = PagedStatement(
     sort_keys=[GroupMember.joined_at, GroupMember.user_id],
     filters={"is_filtered": is_rider_visible_to(VIEWER_ID)},
     is_descending=False,
+    skips_orm=True,
 )
 
 

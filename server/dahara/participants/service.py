@@ -27,7 +27,12 @@ async def set_participants(
         .where(is_of_trip, ~TripParticipant.has_left, TripParticipant.user_id.not_in(user_ids))
         .returning(TripParticipant.user_id)
     )
-    await withdraw_notifications(session, kind=NotificationKind.TRIP_PARTICIPANT, target_id=trip.id, user_ids=removed_ids.all())
+    await withdraw_notifications(
+        session,
+        kind=NotificationKind.TRIP_PARTICIPANT,
+        target_id=trip.id,
+        user_ids=removed_ids.all(),
+    )
 
     select_added_ids = select(User.id).where(
         User.id.in_(user_ids),

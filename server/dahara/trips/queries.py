@@ -5,12 +5,13 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, bindparam, case, func, select
+from sqlalchemy import ColumnElement, Row, Select, any_, bindparam, case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
 from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.participants.predicates import select_joined_trip_ids, select_shown_participant_ids
 from dahara.tracks.models import list_track_columns, read_track, unpack_outline
 from dahara.tracks.offloading import run_on_track
 from dahara.tracks.schemas import serialize_track
@@ -60,6 +61,7 @@ _SELECT_TRIP_DETAIL = _SELECT_COMMON_COLUMNS.add_columns(
     *list_track_columns(Trip),
     Trip.photo_urls,
     case((_IS_OWNER, Trip.published_route_id)).label("published_route_id"),
+    func.array(select_shown_participant_ids(VIEWER_ID).scalar_subquery()).label("participants"),
 ).where(Trip.id == bindparam("trip_id"))
 
 _SELECT_TOTALS = select(
@@ -79,7 +81,11 @@ def define_trip_list(
     )
 
 
-OWN_TRIPS = define_trip_list(_IS_OWNER, horse_id=Trip.horse_id == bindparam("horse_id"))
+# With `IN` in place of `= ANY(ARRAY(...))`, the `OR` would scan the whole table.
+_IS_PARTICIPANT = Trip.id == any_(func.array(select_joined_trip_ids(VIEWER_ID).scalar_subquery()))
+MY_TRIPS = define_trip_list(
+    or_(_IS_OWNER, _IS_PARTICIPANT), horse_id=Trip.horse_id == bindparam("horse_id")
+)
 
 
 def _read_trips(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:

@@ -26,7 +26,7 @@ router = APIRouter(tags=["trips"], route_class=TrackRoute)
 async def list_trips(
     session: Session, caller: CurrentCaller, query: Annotated[TripListQuery, Query()]
 ) -> Page[TripSummary]:
-    return await queries.list_trips(session, queries.OWN_TRIPS, viewer_id=caller.id, query=query)
+    return await queries.list_trips(session, queries.MY_TRIPS, viewer_id=caller.id, query=query)
 
 
 @router.get("/trips/totals")

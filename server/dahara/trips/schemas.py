@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Self
+from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import Field, model_validator
@@ -12,6 +12,8 @@ from dahara.users.schemas import UserSummary
 
 _MAX_DURATION_S = 365 * 24 * 3600
 
+ParticipantIds = Annotated[list[UUID], Field(max_length=30)]
+
 
 class TripCreate(TrackInput):
     id: UUID
@@ -23,6 +25,7 @@ class TripCreate(TrackInput):
     photo_urls: PhotoUrls = Field(default=[])
     route_id: UUID | None = None
     horse_id: UUID | None = None
+    participants: ParticipantIds = Field(default=[])
 
     @model_validator(mode="after")
     def check_time_order(self) -> Self:
@@ -37,6 +40,7 @@ class TripUpdate(ApiModel):
     title: Title | None = None
     visibility: Visibility | None = None
     photo_urls: PhotoUrls | None = None
+    participants: ParticipantIds | None = None
     horse_id: UUID | None = None
 
 
@@ -73,6 +77,7 @@ class TripSummary(_TripFields):
 
 class TripDetail(_TripFields):
     photo_urls: list[str]
+    participants: list[UUID] = Field(description="Empty unless the viewer took part.")
     elevation_profile: ElevationProfile
     published_route_id: UUID | None = Field(description="Null for other viewers.")
 

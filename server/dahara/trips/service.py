@@ -9,6 +9,8 @@ from dahara.core.errors import NotFoundError
 from dahara.core.idempotency import find_replayed_entity
 from dahara.horses.service import find_own_horse_id
 from dahara.media.attachments import delete_item_media, set_item_media
+from dahara.notifications.sending import withdraw_notifications
+from dahara.participants.service import set_participants
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
 from dahara.tracks.offloading import run_on_track
@@ -32,24 +34,23 @@ async def create_trip(session: AsyncSession, *, user_id: UUID, body: TripCreate)
     ):
         return
     columns = await run_on_track(build_trip_columns, body.build_track())
-    session.add(
-        Trip(
-            id=body.id,
-            user_id=user_id,
-            route_id=await _find_visible_route_id(
-                session, route_id=body.route_id, viewer_id=user_id
-            ),
-            horse_id=await find_own_horse_id(session, horse_id=body.horse_id, owner_id=user_id),
-            title=body.title,
-            started_at=body.started_at,
-            ended_at=body.ended_at,
-            duration_s=body.duration_s,
-            visibility=body.visibility,
-            photo_urls=body.photo_urls,
-            **columns,
-        )
+    trip = Trip(
+        id=body.id,
+        user_id=user_id,
+        route_id=await _find_visible_route_id(session, route_id=body.route_id, viewer_id=user_id),
+        horse_id=await find_own_horse_id(session, horse_id=body.horse_id, owner_id=user_id),
+        title=body.title,
+        started_at=body.started_at,
+        ended_at=body.ended_at,
+        duration_s=body.duration_s,
+        visibility=body.visibility,
+        photo_urls=body.photo_urls,
+        **columns,
     )
+    session.add(trip)
     await set_item_media(session, item_id=body.id, uploader_id=user_id, urls=body.photo_urls)
+    if body.participants:
+        await set_participants(session, trip, user_ids=body.participants)
 
 
 async def lock_own_trip(session: AsyncSession, *, trip_id: UUID, user_id: UUID) -> Trip:
@@ -69,11 +70,16 @@ async def update_trip(
         await set_item_media(session, item_id=trip_id, uploader_id=user_id, urls=update.photo_urls)
     if "horse_id" in update.model_fields_set:
         trip.horse_id = await find_own_horse_id(session, horse_id=update.horse_id, owner_id=user_id)
-    changes = update.model_dump(by_alias=False, exclude_none=True, exclude={"horse_id"})
+    changes = update.model_dump(
+        by_alias=False, exclude_none=True, exclude={"horse_id", "participants"}
+    )
     for name, value in changes.items():
         setattr(trip, name, value)
+    if update.participants is not None:
+        await set_participants(session, trip, user_ids=update.participants)
 
 
 async def delete_trip(session: AsyncSession, *, trip_id: UUID, user_id: UUID) -> None:
     await session.delete(await lock_own_trip(session, trip_id=trip_id, user_id=user_id))
     await delete_item_media(session, item_ids=[trip_id])
+    await withdraw_notifications(session, target_id=trip_id)

@@ -1,6 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dahara.core.enums import Region
@@ -26,7 +27,11 @@ class UserRole(StrEnum):
 
 class User(Hideable, Entity):
     __tablename__ = "users"
-    __table_args__ = (define_search_index("users"),)
+    __table_args__ = (
+        Index(None, "display_name", "id"),
+        Index(None, "region", "display_name", "id"),
+        define_search_index("users"),
+    )
 
     phone: Mapped[str | None] = mapped_column(unique=True)
     email: Mapped[str | None] = mapped_column(unique=True)

@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from dahara.core.context import AppContext
 from dahara.users.models import User
+from dev.demo.community import seed_community
 from dev.demo.context import Demo
 from dev.demo.distress import seed_distress
 from dev.demo.routes import seed_routes
@@ -16,6 +17,7 @@ SEEDERS: list[Callable[[Demo], Awaitable[None]]] = [
     seed_distress,
     seed_routes,
     seed_trips,
+    seed_community,
 ]
 
 
