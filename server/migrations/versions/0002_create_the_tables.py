@@ -155,6 +155,13 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
+    op.create_index(op.f("ix_users_display_name_id"), "users", ["display_name", "id"], unique=False)
+    op.create_index(
+        op.f("ix_users_region_display_name_id"),
+        "users",
+        ["region", "display_name", "id"],
+        unique=False,
+    )
     op.create_index(
         "ix_users_search_text",
         "users",
@@ -228,6 +235,19 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_emergency_contacts_user_id"), "emergency_contacts", ["user_id"], unique=False
+    )
+    op.create_table(
+        "friend_request_quotas",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("israel_date", sa.Date(), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_friend_request_quotas_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_friend_request_quotas")),
     )
     op.create_table(
         "friendships",
@@ -487,6 +507,7 @@ def upgrade() -> None:
                 "join_request",
                 "join_approved",
                 "ride_proposal",
+                "trip_participant",
                 "report_status",
                 "ad_expiring",
                 "claim_approved",
@@ -510,6 +531,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
     )
     op.create_index(op.f("ix_notifications_actor_id"), "notifications", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_notifications_created_at"), "notifications", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notifications_target_id"), "notifications", ["target_id"], unique=False
+    )
+    op.create_index(
+        "ix_notifications_unread",
+        "notifications",
+        ["user_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
     op.create_index(
         op.f("ix_notifications_user_id_created_at_id"),
         "notifications",
@@ -760,6 +794,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_group_members_user_id"), "group_members", ["user_id"], unique=False)
     op.create_table(
+        "group_removals",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_removals_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_group_removals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_group_removals")),
+    )
+    op.create_index(op.f("ix_group_removals_user_id"), "group_removals", ["user_id"], unique=False)
+    op.create_table(
         "hazard_answers",
         sa.Column("report_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -891,9 +938,27 @@ def upgrade() -> None:
         unique=False,
         postgresql_include=["distance_km", "duration_s", "elevation_m"],
     )
+    op.create_table(
+        "trip_participants",
+        sa.Column("trip_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("has_left", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_trip_participants_trip_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_trip_participants_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("trip_id", "user_id", name=op.f("pk_trip_participants")),
+    )
+    op.create_index(
+        op.f("ix_trip_participants_user_id"), "trip_participants", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_trip_participants_user_id"), table_name="trip_participants")
+    op.drop_table("trip_participants")
     op.drop_index(
         "ix_trips_user_id",
         table_name="trips",
@@ -907,6 +972,8 @@ def downgrade() -> None:
     op.drop_table("media_attachments")
     op.drop_index(op.f("ix_hazard_answers_user_id"), table_name="hazard_answers")
     op.drop_table("hazard_answers")
+    op.drop_index(op.f("ix_group_removals_user_id"), table_name="group_removals")
+    op.drop_table("group_removals")
     op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
     op.drop_index(
         op.f("ix_group_members_group_id_status_joined_at_user_id"), table_name="group_members"
@@ -951,6 +1018,13 @@ def downgrade() -> None:
     op.drop_index("ix_routes_author_id", table_name="routes")
     op.drop_geospatial_table("routes")
     op.drop_index(op.f("ix_notifications_user_id_created_at_id"), table_name="notifications")
+    op.drop_index(
+        "ix_notifications_unread",
+        table_name="notifications",
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.drop_index(op.f("ix_notifications_target_id"), table_name="notifications")
+    op.drop_index(op.f("ix_notifications_created_at"), table_name="notifications")
     op.drop_index(op.f("ix_notifications_actor_id"), table_name="notifications")
     op.drop_table("notifications")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
@@ -984,6 +1058,7 @@ def downgrade() -> None:
     op.drop_table("groups")
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
     op.drop_table("friendships")
+    op.drop_table("friend_request_quotas")
     op.drop_index(op.f("ix_emergency_contacts_user_id"), table_name="emergency_contacts")
     op.drop_table("emergency_contacts")
     op.drop_index(op.f("ix_distress_events_user_id_created_at_id"), table_name="distress_events")
@@ -996,6 +1071,8 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.drop_index(op.f("ix_users_region_display_name_id"), table_name="users")
+    op.drop_index(op.f("ix_users_display_name_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(
         op.f("ix_sign_in_codes_destination_digest_created_at"), table_name="sign_in_codes"

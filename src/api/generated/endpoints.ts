@@ -6,10 +6,13 @@ export const addTagTypes = [
   'auth',
   'authorities',
   'distress',
+  'friends',
   'gpx',
+  'groups',
   'hazards',
   'horses',
   'media',
+  'notifications',
   'users',
 ] as const;
 const injectedRtkApi = api
@@ -238,6 +241,133 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['distress'],
       }),
+      listRiders: build.query<ListRidersApiResponse, ListRidersApiArg>({
+        query: (queryArg) => ({
+          url: `/riders`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            region: queryArg.region,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      getRider: build.query<GetRiderApiResponse, GetRiderApiArg>({
+        query: (queryArg) => ({ url: `/riders/${encodeURIComponent(String(queryArg.riderId))}` }),
+        providesTags: ['friends'],
+      }),
+      listRiderTrips: build.query<ListRiderTripsApiResponse, ListRiderTripsApiArg>({
+        query: (queryArg) => ({
+          url: `/riders/${encodeURIComponent(String(queryArg.riderId))}/trips`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      listFriends: build.query<ListFriendsApiResponse, ListFriendsApiArg>({
+        query: (queryArg) => ({
+          url: `/friends`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            region: queryArg.region,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      listFriendTrips: build.query<ListFriendTripsApiResponse, ListFriendTripsApiArg>({
+        query: (queryArg) => ({
+          url: `/friends/trips`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      removeFriend: build.mutation<RemoveFriendApiResponse, RemoveFriendApiArg>({
+        query: (queryArg) => ({
+          url: `/friends/${encodeURIComponent(String(queryArg.riderId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      listFriendRequests: build.query<ListFriendRequestsApiResponse, ListFriendRequestsApiArg>({
+        query: (queryArg) => ({
+          url: `/friend-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            direction: queryArg.direction,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      sendFriendRequest: build.mutation<SendFriendRequestApiResponse, SendFriendRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      cancelFriendRequest: build.mutation<
+        CancelFriendRequestApiResponse,
+        CancelFriendRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      acceptFriendRequest: build.mutation<
+        AcceptFriendRequestApiResponse,
+        AcceptFriendRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}/accept`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      declineFriendRequest: build.mutation<
+        DeclineFriendRequestApiResponse,
+        DeclineFriendRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}/decline`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      blockRider: build.mutation<BlockRiderApiResponse, BlockRiderApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.riderId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      unblockRider: build.mutation<UnblockRiderApiResponse, UnblockRiderApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.riderId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['friends'],
+      }),
       parseGpxFile: build.mutation<ParseGpxFileApiResponse, ParseGpxFileApiArg>({
         query: (queryArg) => ({ url: `/gpx/parse`, method: 'POST', body: queryArg.body }),
         invalidatesTags: ['gpx'],
@@ -251,6 +381,96 @@ const injectedRtkApi = api
       exportTripGpx: build.query<ExportTripGpxApiResponse, ExportTripGpxApiArg>({
         query: (queryArg) => ({ url: `/trips/${encodeURIComponent(String(queryArg.tripId))}/gpx` }),
         providesTags: ['gpx'],
+      }),
+      listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
+        query: (queryArg) => ({
+          url: `/groups`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+            q: queryArg.q,
+            region: queryArg.region,
+          },
+        }),
+        providesTags: ['groups'],
+      }),
+      createGroup: build.mutation<CreateGroupApiResponse, CreateGroupApiArg>({
+        query: (queryArg) => ({ url: `/groups`, method: 'POST', body: queryArg.groupCreate }),
+        invalidatesTags: ['groups'],
+      }),
+      getGroup: build.query<GetGroupApiResponse, GetGroupApiArg>({
+        query: (queryArg) => ({ url: `/groups/${encodeURIComponent(String(queryArg.groupId))}` }),
+        providesTags: ['groups'],
+      }),
+      updateGroup: build.mutation<UpdateGroupApiResponse, UpdateGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+          method: 'PATCH',
+          body: queryArg.groupUpdate,
+        }),
+        invalidatesTags: ['groups'],
+      }),
+      deleteGroup: build.mutation<DeleteGroupApiResponse, DeleteGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['groups'],
+      }),
+      joinGroup: build.mutation<JoinGroupApiResponse, JoinGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/join`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['groups'],
+      }),
+      leaveGroup: build.mutation<LeaveGroupApiResponse, LeaveGroupApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/leave`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['groups'],
+      }),
+      listGroupMembers: build.query<ListGroupMembersApiResponse, ListGroupMembersApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['groups'],
+      }),
+      approveJoinRequest: build.mutation<ApproveJoinRequestApiResponse, ApproveJoinRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members/${encodeURIComponent(String(queryArg.userId))}/approve`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['groups'],
+      }),
+      rejectJoinRequest: build.mutation<RejectJoinRequestApiResponse, RejectJoinRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members/${encodeURIComponent(String(queryArg.userId))}/reject`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['groups'],
+      }),
+      updateGroupMember: build.mutation<UpdateGroupMemberApiResponse, UpdateGroupMemberApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'PATCH',
+          body: queryArg.groupMemberUpdate,
+        }),
+        invalidatesTags: ['groups'],
+      }),
+      removeGroupMember: build.mutation<RemoveGroupMemberApiResponse, RemoveGroupMemberApiArg>({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/members/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['groups'],
       }),
       createHazardReport: build.mutation<CreateHazardReportApiResponse, CreateHazardReportApiArg>({
         query: (queryArg) => ({
@@ -388,6 +608,56 @@ const injectedRtkApi = api
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.body }),
         invalidatesTags: ['media'],
+      }),
+      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['notifications'],
+      }),
+      getUnreadNotificationCount: build.query<
+        GetUnreadNotificationCountApiResponse,
+        GetUnreadNotificationCountApiArg
+      >({
+        query: () => ({ url: `/notifications/unread-count` }),
+        providesTags: ['notifications'],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: 'POST',
+          body: queryArg.notificationsRead,
+        }),
+        invalidatesTags: ['notifications'],
+      }),
+      listParticipantCandidates: build.query<
+        ListParticipantCandidatesApiResponse,
+        ListParticipantCandidatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/participant-candidates`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            region: queryArg.region,
+          },
+        }),
+        providesTags: ['trips'],
+      }),
+      leaveTrip: build.mutation<LeaveTripApiResponse, LeaveTripApiArg>({
+        query: (queryArg) => ({
+          url: `/trips/${encodeURIComponent(String(queryArg.tripId))}/leave`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['trips'],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
@@ -532,6 +802,74 @@ export type SaveDistressEventApiArg = {
   eventId: string;
   distressEventInput: DistressEventInput;
 };
+export type ListRidersApiResponse = /** status 200 Successful Response */ PageRider;
+export type ListRidersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+  region?: Region | null;
+};
+export type GetRiderApiResponse = /** status 200 Successful Response */ RiderProfile;
+export type GetRiderApiArg = {
+  riderId: string;
+};
+export type ListRiderTripsApiResponse = /** status 200 Successful Response */ PageTripSummary;
+export type ListRiderTripsApiArg = {
+  riderId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListFriendsApiResponse = /** status 200 Successful Response */ PageRider;
+export type ListFriendsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+  region?: Region | null;
+};
+export type ListFriendTripsApiResponse = /** status 200 Successful Response */ PageTripSummary;
+export type ListFriendTripsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RemoveFriendApiResponse = unknown;
+export type RemoveFriendApiArg = {
+  riderId: string;
+};
+export type ListFriendRequestsApiResponse = /** status 200 Successful Response */ PageRider;
+export type ListFriendRequestsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  direction?: RequestDirection;
+};
+export type SendFriendRequestApiResponse = unknown;
+export type SendFriendRequestApiArg = {
+  riderId: string;
+};
+export type CancelFriendRequestApiResponse = unknown;
+export type CancelFriendRequestApiArg = {
+  riderId: string;
+};
+export type AcceptFriendRequestApiResponse = unknown;
+export type AcceptFriendRequestApiArg = {
+  riderId: string;
+};
+export type DeclineFriendRequestApiResponse = unknown;
+export type DeclineFriendRequestApiArg = {
+  riderId: string;
+};
+export type ListBlockedUsersApiResponse = /** status 200 Successful Response */ PageUserSummary;
+export type ListBlockedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type BlockRiderApiResponse = unknown;
+export type BlockRiderApiArg = {
+  riderId: string;
+};
+export type UnblockRiderApiResponse = unknown;
+export type UnblockRiderApiArg = {
+  riderId: string;
+};
 export type ParseGpxFileApiResponse = /** status 200 Successful Response */ ParsedGpx;
 export type ParseGpxFileApiArg = {
   body: {
@@ -545,6 +883,68 @@ export type ExportRouteGpxApiArg = {
 export type ExportTripGpxApiResponse = unknown;
 export type ExportTripGpxApiArg = {
   tripId: string;
+};
+export type ListGroupsApiResponse = /** status 200 Successful Response */ PageGroupSummary;
+export type ListGroupsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  /** `mine` includes the groups with a pending request. */
+  scope?: GroupScope;
+  q?: string | null;
+  region?: Region | null;
+};
+export type CreateGroupApiResponse = /** status 201 Successful Response */ GroupDetail;
+export type CreateGroupApiArg = {
+  groupCreate: GroupCreate;
+};
+export type GetGroupApiResponse = /** status 200 Successful Response */ GroupDetail;
+export type GetGroupApiArg = {
+  groupId: string;
+};
+export type UpdateGroupApiResponse = /** status 200 Successful Response */ GroupDetail;
+export type UpdateGroupApiArg = {
+  groupId: string;
+  groupUpdate: GroupUpdate;
+};
+export type DeleteGroupApiResponse = unknown;
+export type DeleteGroupApiArg = {
+  groupId: string;
+};
+export type JoinGroupApiResponse = /** status 200 Successful Response */ GroupDetail;
+export type JoinGroupApiArg = {
+  groupId: string;
+};
+export type LeaveGroupApiResponse = unknown;
+export type LeaveGroupApiArg = {
+  groupId: string;
+};
+export type ListGroupMembersApiResponse = /** status 200 Successful Response */ PageGroupMemberItem;
+export type ListGroupMembersApiArg = {
+  groupId: string;
+  cursor?: string | null;
+  limit?: number;
+  status?: MemberStatus;
+};
+export type ApproveJoinRequestApiResponse = unknown;
+export type ApproveJoinRequestApiArg = {
+  groupId: string;
+  userId: string;
+};
+export type RejectJoinRequestApiResponse = unknown;
+export type RejectJoinRequestApiArg = {
+  groupId: string;
+  userId: string;
+};
+export type UpdateGroupMemberApiResponse = unknown;
+export type UpdateGroupMemberApiArg = {
+  groupId: string;
+  userId: string;
+  groupMemberUpdate: GroupMemberUpdate;
+};
+export type RemoveGroupMemberApiResponse = unknown;
+export type RemoveGroupMemberApiArg = {
+  groupId: string;
+  userId: string;
 };
 export type CreateHazardReportApiResponse =
   /** status 201 Successful Response */ HazardReportDetail;
@@ -634,6 +1034,30 @@ export type UploadMediaApiArg = {
   body: {
     file: Blob;
   };
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ PageNotificationItem;
+export type ListNotificationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetUnreadNotificationCountApiResponse =
+  /** status 200 Successful Response */ UnreadNotificationCount;
+export type GetUnreadNotificationCountApiArg = void;
+export type MarkNotificationsReadApiResponse = unknown;
+export type MarkNotificationsReadApiArg = {
+  notificationsRead: NotificationsRead;
+};
+export type ListParticipantCandidatesApiResponse = /** status 200 Successful Response */ PageRider;
+export type ListParticipantCandidatesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+  region?: Region | null;
+};
+export type LeaveTripApiResponse = unknown;
+export type LeaveTripApiArg = {
+  tripId: string;
 };
 export type GetMeApiResponse = /** status 200 Successful Response */ Me;
 export type GetMeApiArg = void;
@@ -823,6 +1247,8 @@ export type TripDetail = {
   segmentStartIndexes: number[];
   hiddenAt: string | null;
   photoUrls: string[];
+  /** Empty unless the viewer took part. */
+  participants: string[];
   /** Altitudes in metres at equal distances along the line; may be empty. */
   elevationProfile: number[];
   /** Null for other viewers. */
@@ -841,6 +1267,7 @@ export type TripCreate = {
   photoUrls?: string[];
   routeId?: string | null;
   horseId?: string | null;
+  participants?: string[];
 };
 export type TripTotals = {
   tripCount: number;
@@ -852,6 +1279,7 @@ export type TripUpdate = {
   title?: string | null;
   visibility?: Visibility | null;
   photoUrls?: string[] | null;
+  participants?: string[] | null;
   horseId?: string | null;
 };
 export type SignInMethods = {
@@ -923,6 +1351,39 @@ export type DistressEventInput = {
   accuracyM?: number | null;
   locatedAt?: string | null;
 };
+export type RiderLevel = 'beginner' | 'intermediate' | 'advanced' | 'pro';
+export type FriendshipState = 'none' | 'outgoing' | 'incoming' | 'friends';
+export type Rider = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  region: Region;
+  level: RiderLevel;
+  friendshipState: FriendshipState;
+};
+export type PageRider = {
+  items: Rider[];
+  nextCursor: string | null;
+};
+export type UserRole = 'rider' | 'owner' | 'trainer' | 'provider' | 'enthusiast';
+export type RiderProfile = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  region: Region;
+  level: RiderLevel;
+  friendshipState: FriendshipState;
+  roles: UserRole[];
+  createdAt: string;
+  tripCount: number;
+  distanceKm: number;
+  routeCount: number;
+};
+export type RequestDirection = 'incoming' | 'outgoing';
+export type PageUserSummary = {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
 export type ParsedGpx = {
   name: string | null;
   distanceKm: number;
@@ -934,6 +1395,78 @@ export type ParsedGpx = {
   segmentStartIndexes: number[];
   /** Altitudes in metres at equal distances along the line; may be empty. */
   elevationProfile: number[];
+};
+export type MemberStatus = 'pending' | 'member';
+export type GroupSummary = {
+  id: string;
+  conversationId: string;
+  name: string;
+  description: string;
+  region: Region;
+  isPrivate: boolean;
+  photoUrl: string | null;
+  memberCount: number;
+  /** The viewer's; null for an outsider. */
+  memberStatus: MemberStatus | null;
+  isAdmin: boolean;
+  /** 0 unless the viewer is an admin. */
+  pendingCount: number;
+  hiddenAt: string | null;
+  createdAt: string;
+};
+export type PageGroupSummary = {
+  items: GroupSummary[];
+  nextCursor: string | null;
+};
+export type GroupScope = 'all' | 'mine' | 'discover';
+export type GroupDetail = {
+  id: string;
+  conversationId: string;
+  name: string;
+  description: string;
+  region: Region;
+  isPrivate: boolean;
+  photoUrl: string | null;
+  memberCount: number;
+  /** The viewer's; null for an outsider. */
+  memberStatus: MemberStatus | null;
+  isAdmin: boolean;
+  /** 0 unless the viewer is an admin. */
+  pendingCount: number;
+  hiddenAt: string | null;
+  createdAt: string;
+  /** Empty for an outsider of a private group. */
+  adminIds: string[];
+};
+export type GroupCreate = {
+  id: string;
+  name: string;
+  description?: string;
+  region: Region;
+  isPrivate?: boolean;
+  photoUrl?: string | null;
+};
+export type GroupUpdate = {
+  name?: string | null;
+  description?: string | null;
+  region?: Region | null;
+  isPrivate?: boolean | null;
+  photoUrl?: string | null;
+};
+export type GroupMemberItem = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  region: Region | null;
+  isAdmin: boolean;
+  joinedAt: string;
+};
+export type PageGroupMemberItem = {
+  items: GroupMemberItem[];
+  nextCursor: string | null;
+};
+export type GroupMemberUpdate = {
+  isAdmin: boolean;
 };
 export type HazardStatus = 'submitted' | 'forwarded' | 'resolved' | 'rejected';
 export type HazardActor = 'reporter' | 'riders' | 'editor' | 'system';
@@ -1139,8 +1672,36 @@ export type UploadedMedia = {
   url: string;
   thumbnailUrl: string;
 };
-export type RiderLevel = 'beginner' | 'intermediate' | 'advanced' | 'pro';
-export type UserRole = 'rider' | 'owner' | 'trainer' | 'provider' | 'enthusiast';
+export type NotificationKind =
+  | 'friend_request'
+  | 'friend_accepted'
+  | 'join_request'
+  | 'join_approved'
+  | 'ride_proposal'
+  | 'trip_participant'
+  | 'report_status'
+  | 'ad_expiring'
+  | 'claim_approved'
+  | 'claim_rejected';
+export type NotificationItem = {
+  id: string;
+  kind: NotificationKind;
+  actor: UserSummary | null;
+  targetId: string;
+  subject: string;
+  createdAt: string;
+  readAt: string | null;
+};
+export type PageNotificationItem = {
+  items: NotificationItem[];
+  nextCursor: string | null;
+};
+export type UnreadNotificationCount = {
+  unreadCount: number;
+};
+export type NotificationsRead = {
+  until: string;
+};
 export type Me = {
   id: string;
   displayName: string;
@@ -1191,9 +1752,35 @@ export const {
   useDeleteEmergencyContactMutation,
   useListDistressEventsQuery,
   useSaveDistressEventMutation,
+  useListRidersQuery,
+  useGetRiderQuery,
+  useListRiderTripsQuery,
+  useListFriendsQuery,
+  useListFriendTripsQuery,
+  useRemoveFriendMutation,
+  useListFriendRequestsQuery,
+  useSendFriendRequestMutation,
+  useCancelFriendRequestMutation,
+  useAcceptFriendRequestMutation,
+  useDeclineFriendRequestMutation,
+  useListBlockedUsersQuery,
+  useBlockRiderMutation,
+  useUnblockRiderMutation,
   useParseGpxFileMutation,
   useExportRouteGpxQuery,
   useExportTripGpxQuery,
+  useListGroupsQuery,
+  useCreateGroupMutation,
+  useGetGroupQuery,
+  useUpdateGroupMutation,
+  useDeleteGroupMutation,
+  useJoinGroupMutation,
+  useLeaveGroupMutation,
+  useListGroupMembersQuery,
+  useApproveJoinRequestMutation,
+  useRejectJoinRequestMutation,
+  useUpdateGroupMemberMutation,
+  useRemoveGroupMemberMutation,
   useCreateHazardReportMutation,
   useListMyHazardReportsQuery,
   useGetHazardReportQuery,
@@ -1213,6 +1800,11 @@ export const {
   useUpdateCareRecordMutation,
   useDeleteCareRecordMutation,
   useUploadMediaMutation,
+  useListNotificationsQuery,
+  useGetUnreadNotificationCountQuery,
+  useMarkNotificationsReadMutation,
+  useListParticipantCandidatesQuery,
+  useLeaveTripMutation,
   useGetMeQuery,
   useUpdateMeMutation,
 } = injectedRtkApi;

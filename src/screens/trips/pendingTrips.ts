@@ -46,6 +46,7 @@ export function toPendingTrip(operation: Operation<'createTrip'>): ViewedTrip & 
     horseId: null,
     visibility: 'private',
     photoUrls: [],
+    participants: [],
     segmentStartIndexes: [0],
     ...tripCreate,
     ...measureTrip(tripCreate),
