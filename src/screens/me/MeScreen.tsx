@@ -8,6 +8,7 @@ import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { colors, spacing } from '../../theme';
+import SavedRoutesMenuRow from '../companion/SavedRoutesMenuRow';
 import EmergencyContactsRow from '../distress/EmergencyContactsRow';
 import MyReportsRow from '../hazards/MyReportsRow';
 import { MyTripsRow, UnsentItemsRow } from './menuRows';
@@ -29,6 +30,7 @@ export default function MeScreen() {
         <View style={styles.menu}>
           <UnsentItemsRow />
           <MyTripsRow />
+          <SavedRoutesMenuRow />
           <MyReportsRow />
           <EmergencyContactsRow />
           <MenuRow
