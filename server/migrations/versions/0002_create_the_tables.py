@@ -171,6 +171,137 @@ def upgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_table(
+        "ads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "board",
+            sa.Enum("horses", "equipment", name="adboard", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("category", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("price_ils", sa.Integer(), nullable=False),
+        sa.Column(
+            "region",
+            sa.Enum(
+                "north",
+                "center",
+                "jerusalem",
+                "south",
+                "arava",
+                name="region",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("photo_urls", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "sold",
+                "removed",
+                "expired",
+                name="adstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_expiry_notified", sa.Boolean(), nullable=False),
+        sa.Column("age_years", sa.Integer(), nullable=True),
+        sa.Column(
+            "sex",
+            sa.Enum("mare", "gelding", "stallion", name="horsesex", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("breed", sa.Text(), nullable=True),
+        sa.Column("height_cm", sa.Integer(), nullable=True),
+        sa.Column(
+            "rider_level",
+            sa.Enum(
+                "beginner",
+                "intermediate",
+                "advanced",
+                "pro",
+                name="riderlevel",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "normalize_search_text(coalesce(title, '') || ' ' || coalesce(breed, '') || ' ' || coalesce(description, ''))",
+            ),
+            nullable=False,
+        ),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ads_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ads")),
+    )
+    op.create_index(
+        "ix_ads_board",
+        "ads",
+        ["board", "expires_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_ads_category",
+        "ads",
+        ["board", "category", "expires_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index("ix_ads_created_at", "ads", ["created_at", "id"], unique=False)
+    op.create_index(
+        "ix_ads_expires_at",
+        "ads",
+        ["expires_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_ads_price",
+        "ads",
+        ["board", "price_ils", "expires_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_ads_region",
+        "ads",
+        ["board", "region", "expires_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_ads_region_category",
+        "ads",
+        ["board", "region", "category", "expires_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        "ix_ads_search_text",
+        "ads",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index("ix_ads_user_id", "ads", ["user_id", "created_at", "id"], unique=False)
+    op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -188,6 +319,90 @@ def upgrade() -> None:
         ),
     )
     op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_geospatial_table(
+        "businesses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "farrier",
+                "vet",
+                "trainer",
+                "boarding",
+                "shop",
+                "transport",
+                "other",
+                name="businesstype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column(
+            "point",
+            Geography(
+                geometry_type="POINT",
+                srid=4326,
+                dimension=2,
+                spatial_index=False,
+                from_text="ST_GeogFromText",
+                name="geography",
+                nullable=False,
+            ),
+            sa.Computed(
+                "ST_Point(lng, lat, 4326)::geography",
+            ),
+            nullable=False,
+        ),
+        sa.Column("service_area", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("verified", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "normalize_search_text(coalesce(name, '') || ' ' || coalesce(service_area, '') || ' ' || coalesce(description, ''))",
+            ),
+            nullable=False,
+        ),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_businesses_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_businesses")),
+    )
+    op.create_index(
+        "ix_businesses_map",
+        "businesses",
+        ["lat", "lng"],
+        unique=False,
+        postgresql_include=["id", "owner_id", "hidden_at", "type"],
+    )
+    op.create_index("ix_businesses_name", "businesses", ["name", "id"], unique=False)
+    op.create_index(op.f("ix_businesses_owner_id"), "businesses", ["owner_id"], unique=False)
+    op.create_geospatial_index(
+        "ix_businesses_point",
+        "businesses",
+        ["point"],
+        unique=False,
+        postgresql_using="gist",
+        postgresql_ops={},
+    )
+    op.create_index(
+        "ix_businesses_search_text",
+        "businesses",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.create_index("ix_businesses_type", "businesses", ["type", "name", "id"], unique=False)
     op.create_table(
         "distress_events",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -715,6 +930,57 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_token_families_user_id"), "token_families", ["user_id"], unique=False)
     op.create_table(
+        "ad_favorites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("ad_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ads.id"], name=op.f("fk_ad_favorites_ad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_ad_favorites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "ad_id", name=op.f("pk_ad_favorites")),
+    )
+    op.create_index(op.f("ix_ad_favorites_ad_id"), "ad_favorites", ["ad_id"], unique=False)
+    op.create_table(
+        "business_claims",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "approved", "rejected", name="claimstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_business_claims_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_business_claims_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_business_claims")),
+        sa.UniqueConstraint(
+            "business_id", "user_id", name=op.f("uq_business_claims_business_id_user_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_business_claims_status_created_at_id"),
+        "business_claims",
+        ["status", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_business_claims_user_id"), "business_claims", ["user_id"], unique=False
+    )
+    op.create_table(
         "care_records",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -981,6 +1247,11 @@ def downgrade() -> None:
     op.drop_table("group_members")
     op.drop_index(op.f("ix_care_records_horse_id_date_created_at_id"), table_name="care_records")
     op.drop_table("care_records")
+    op.drop_index(op.f("ix_business_claims_user_id"), table_name="business_claims")
+    op.drop_index(op.f("ix_business_claims_status_created_at_id"), table_name="business_claims")
+    op.drop_table("business_claims")
+    op.drop_index(op.f("ix_ad_favorites_ad_id"), table_name="ad_favorites")
+    op.drop_table("ad_favorites")
     op.drop_index(op.f("ix_token_families_user_id"), table_name="token_families")
     op.drop_index(op.f("ix_token_families_rotated_at"), table_name="token_families")
     op.drop_table("token_families")
@@ -1063,8 +1334,47 @@ def downgrade() -> None:
     op.drop_table("emergency_contacts")
     op.drop_index(op.f("ix_distress_events_user_id_created_at_id"), table_name="distress_events")
     op.drop_table("distress_events")
+    op.drop_index("ix_businesses_type", table_name="businesses")
+    op.drop_index(
+        "ix_businesses_search_text",
+        table_name="businesses",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_geospatial_index(
+        "ix_businesses_point", table_name="businesses", postgresql_using="gist", column_name="point"
+    )
+    op.drop_index(op.f("ix_businesses_owner_id"), table_name="businesses")
+    op.drop_index("ix_businesses_name", table_name="businesses")
+    op.drop_index(
+        "ix_businesses_map",
+        table_name="businesses",
+        postgresql_include=["id", "owner_id", "hidden_at", "type"],
+    )
+    op.drop_geospatial_table("businesses")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_index("ix_ads_user_id", table_name="ads")
+    op.drop_index(
+        "ix_ads_search_text",
+        table_name="ads",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+    )
+    op.drop_index(
+        "ix_ads_region_category", table_name="ads", postgresql_where=sa.text("status = 'active'")
+    )
+    op.drop_index("ix_ads_region", table_name="ads", postgresql_where=sa.text("status = 'active'"))
+    op.drop_index("ix_ads_price", table_name="ads", postgresql_where=sa.text("status = 'active'"))
+    op.drop_index(
+        "ix_ads_expires_at", table_name="ads", postgresql_where=sa.text("status = 'active'")
+    )
+    op.drop_index("ix_ads_created_at", table_name="ads")
+    op.drop_index(
+        "ix_ads_category", table_name="ads", postgresql_where=sa.text("status = 'active'")
+    )
+    op.drop_index("ix_ads_board", table_name="ads", postgresql_where=sa.text("status = 'active'"))
+    op.drop_table("ads")
     op.drop_index(
         "ix_users_search_text",
         table_name="users",
