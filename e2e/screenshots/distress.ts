@@ -34,6 +34,8 @@ export const scenes: Scene[] = [
     account: 'signedOut',
     open: async (context) => {
       await context.app.withDevice(({ location }) => location.setPermission('blocked'));
+      // The running app remembers the fix that it read at launch.
+      await context.app.launch();
       await dial(context);
     },
   },
@@ -58,6 +60,15 @@ export const scenes: Scene[] = [
     open: async ({ app }) => {
       await app.navigate('EmergencyContacts');
       await app.press(/אמא/);
+    },
+  },
+  {
+    name: 'holding-over-dialog',
+    open: async (context) => {
+      await context.app.navigate('EmergencyContacts');
+      await context.app.press(/אמא/);
+      await context.pressKey('distress.form.delete');
+      await pressDistressButton(context);
     },
   },
   {

@@ -104,6 +104,7 @@ export default function EmergencyContactsScreen({
     >
       <ScrollContent onRefresh={emergencyContacts.synchronize}>
         <LocationPermissionCard />
+        <ContactList onOpenForm={handleOpenForm} />
         <Section title={t('distress.numberLabel')}>
           <NumberPicker
             palette="onPage"
@@ -112,7 +113,6 @@ export default function EmergencyContactsScreen({
           />
           <Text variant="metadata">{t('distress.contacts.numberHint')}</Text>
         </Section>
-        <ContactList onOpenForm={handleOpenForm} />
       </ScrollContent>
     </Screen>
   );
