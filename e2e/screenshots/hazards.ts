@@ -1,0 +1,140 @@
+import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
+import type { Scene, SceneContext } from './harness/scene';
+
+interface Report {
+  id: string;
+  status: string;
+  lat: number;
+  lng: number;
+}
+
+async function listReports({ api }: SceneContext): Promise<Report[]> {
+  return (await api.get('/hazard-reports')).items;
+}
+
+function openOwnReport(status: string): Scene['open'] {
+  return async (context) => {
+    const report = (await listReports(context)).find((item) => item.status === status);
+    await context.app.navigate('HazardDetail', { reportId: report?.id ?? '' });
+  };
+}
+
+async function findCarmelRouteId({ api }: SceneContext): Promise<string> {
+  return (await api.get(`/routes?q=${encodeURIComponent('סובב רכס הכרמל')}`)).items[0].id;
+}
+
+async function findCarmelHazard(context: SceneContext): Promise<Report> {
+  const routeId = await findCarmelRouteId(context);
+  return (await context.api.get(`/routes/${routeId}/hazards`)).items.at(-1);
+}
+
+async function fillForm({ app, pressKey }: SceneContext) {
+  await app.navigate('ReportHazard');
+  await pressKey('hazards.tiles.fence');
+  await app.fill(await app.translate('hazards.form.description'), 'גדר תיל קרועה על השביל');
+}
+
+async function queueReport(context: SceneContext) {
+  await context.app.setOnline(false);
+  await fillForm(context);
+  await context.pressKey('hazards.form.submit');
+}
+
+async function openNewestEntry({ app }: SceneContext) {
+  await app.navigate('MyReports');
+  await app.press(/גדר תיל קרועה על השביל/);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'form',
+    states: FORM_STATES,
+    open: async (context) => {
+      await fillForm(context);
+      await context.app.pickPhoto(() => context.pressKey('common.media.gallery'));
+    },
+  },
+  {
+    name: 'form-offline',
+    open: async (context) => {
+      await context.app.setOnline(false);
+      await fillForm(context);
+    },
+  },
+  {
+    name: 'form-nearby',
+    open: async (context) => {
+      const { lat, lng } = await findCarmelHazard(context);
+      await context.app.emitFixes([{ lat: lat + 0.0008, lng }]);
+      await fillForm(context);
+    },
+  },
+  {
+    name: 'form-no-location',
+    open: async ({ app, pressKey }) => {
+      await app.withDevice(({ location }) => location.setPermission('blocked'));
+      await app.navigate('ReportHazard');
+      await pressKey('hazards.form.submit');
+    },
+  },
+  {
+    name: 'form-draft',
+    open: async (context) => {
+      await fillForm(context);
+      await context.pressKey('common.actions.back');
+      await context.app.navigate('ReportHazard');
+    },
+  },
+  {
+    name: 'picker',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('ReportHazard');
+      await pressKey('common.location.move');
+    },
+  },
+  { name: 'list', states: LIST_STATES, open: ({ app }) => app.navigate('MyReports') },
+  {
+    name: 'list-unsent',
+    open: async (context) => {
+      await context.app.navigate('MyReports');
+      await context.app.waitUntilIdle();
+      await queueReport(context);
+      await fillForm(context);
+      await context.pressKey('common.actions.back');
+    },
+  },
+  {
+    name: 'detail-queued',
+    open: async (context) => {
+      await queueReport(context);
+      await openNewestEntry(context);
+    },
+  },
+  {
+    name: 'detail-refused',
+    open: async (context) => {
+      await context.app.page.route('**/hazard-reports', (route) =>
+        route.request().method() === 'POST'
+          ? route.fulfill({ status: 422, json: { code: 'unsupported_media', message: '' } })
+          : route.fallback(),
+      );
+      await fillForm(context);
+      await context.pressKey('hazards.form.submit');
+      await openNewestEntry(context);
+    },
+  },
+  { name: 'detail-forwarded', states: DETAIL_STATES, open: openOwnReport('forwarded') },
+  { name: 'detail-no-address', states: ['scrolled'], open: openOwnReport('submitted') },
+  { name: 'detail-resolved', states: ['scrolled'], open: openOwnReport('resolved') },
+  { name: 'detail-rejected', states: ['scrolled'], open: openOwnReport('rejected') },
+  {
+    name: 'detail-other-rider',
+    open: async (context) =>
+      context.app.navigate('HazardDetail', { reportId: (await findCarmelHazard(context)).id }),
+  },
+  {
+    name: 'route-warnings',
+    open: async (context) =>
+      context.app.navigate('RouteDetail', { routeId: await findCarmelRouteId(context) }),
+  },
+];
