@@ -4,9 +4,11 @@ from sqlalchemy import select
 
 from dahara.core.context import AppContext
 from dahara.users.models import User
+from dev.demo.authorities import seed_authorities
 from dev.demo.community import seed_community
 from dev.demo.context import Demo
 from dev.demo.distress import seed_distress
+from dev.demo.hazards import seed_hazards
 from dev.demo.routes import seed_routes
 from dev.demo.trips import seed_trips
 from dev.demo.users import seed_users
@@ -17,6 +19,8 @@ SEEDERS: list[Callable[[Demo], Awaitable[None]]] = [
     seed_distress,
     seed_routes,
     seed_trips,
+    seed_authorities,
+    seed_hazards,
     seed_community,
 ]
 
