@@ -14,6 +14,7 @@ class NotificationKind(StrEnum):
     JOIN_REQUEST = "join_request"
     JOIN_APPROVED = "join_approved"
     RIDE_PROPOSAL = "ride_proposal"
+    RIDE_CANCELLED = "ride_cancelled"
     TRIP_PARTICIPANT = "trip_participant"
     REPORT_STATUS = "report_status"
     AD_EXPIRING = "ad_expiring"

@@ -17,12 +17,6 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("code", name=op.f("pk_authority_addresses")),
     )
     op.create_table(
-        "conversations",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
-    )
-    op.create_table(
         "municipalities",
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("name_he", sa.Text(), nullable=False),
@@ -404,6 +398,38 @@ def upgrade() -> None:
     )
     op.create_index("ix_businesses_type", "businesses", ["type", "name", "id"], unique=False)
     op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
+        sa.Column("last_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.CheckConstraint(
+            "first_user_id < second_user_id", name=op.f("ck_conversations_ordered_users")
+        ),
+        sa.ForeignKeyConstraint(
+            ["first_user_id"],
+            ["users.id"],
+            name=op.f("fk_conversations_first_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["second_user_id"],
+            ["users.id"],
+            name=op.f("fk_conversations_second_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+        sa.UniqueConstraint(
+            "first_user_id",
+            "second_user_id",
+            name=op.f("uq_conversations_first_user_id_second_user_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversations_second_user_id"), "conversations", ["second_user_id"], unique=False
+    )
+    op.create_table(
         "distress_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -504,67 +530,6 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_friendships_addressee_id"), "friendships", ["addressee_id"], unique=False
-    )
-    op.create_table(
-        "groups",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("creator_id", sa.Uuid(), nullable=True),
-        sa.Column("conversation_id", sa.Uuid(), nullable=False),
-        sa.Column("name", sa.Text(), nullable=False),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column(
-            "region",
-            sa.Enum(
-                "north",
-                "center",
-                "jerusalem",
-                "south",
-                "arava",
-                name="region",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("is_private", sa.Boolean(), nullable=False),
-        sa.Column("photo_url", sa.Text(), nullable=True),
-        sa.Column(
-            "search_text",
-            sa.Text(),
-            sa.Computed(
-                "normalize_search_text(coalesce(name, '') || ' ' || coalesce(description, ''))",
-            ),
-            nullable=False,
-        ),
-        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
-        sa.ForeignKeyConstraint(
-            ["conversation_id"],
-            ["conversations.id"],
-            name=op.f("fk_groups_conversation_id"),
-            ondelete="CASCADE",
-        ),
-        sa.ForeignKeyConstraint(
-            ["creator_id"], ["users.id"], name=op.f("fk_groups_creator_id"), ondelete="SET NULL"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
-        sa.UniqueConstraint("conversation_id", name=op.f("uq_groups_conversation_id")),
-    )
-    op.create_index(op.f("ix_groups_created_at_id"), "groups", ["created_at", "id"], unique=False)
-    op.create_index(op.f("ix_groups_creator_id"), "groups", ["creator_id"], unique=False)
-    op.create_index(
-        op.f("ix_groups_region_created_at_id"),
-        "groups",
-        ["region", "created_at", "id"],
-        unique=False,
-    )
-    op.create_index(
-        "ix_groups_search_text",
-        "groups",
-        ["search_text"],
-        unique=False,
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.create_geospatial_table(
         "hazard_reports",
@@ -722,6 +687,7 @@ def upgrade() -> None:
                 "join_request",
                 "join_approved",
                 "ride_proposal",
+                "ride_cancelled",
                 "trip_participant",
                 "report_status",
                 "ad_expiring",
@@ -913,6 +879,22 @@ def upgrade() -> None:
         postgresql_ops={},
     )
     op.create_table(
+        "socket_connections",
+        sa.Column("socket_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["users.id"],
+            name=op.f("fk_socket_connections_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("socket_id", name=op.f("pk_socket_connections")),
+    )
+    op.create_index(
+        op.f("ix_socket_connections_user_id"), "socket_connections", ["user_id"], unique=False
+    )
+    op.create_table(
         "token_families",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1031,47 +1013,66 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "group_members",
-        sa.Column("group_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
+        "groups",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("creator_id", sa.Uuid(), nullable=True),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
         sa.Column(
-            "status",
-            sa.Enum("pending", "member", name="memberstatus", native_enum=False, length=32),
+            "region",
+            sa.Enum(
+                "north",
+                "center",
+                "jerusalem",
+                "south",
+                "arava",
+                name="region",
+                native_enum=False,
+                length=32,
+            ),
             nullable=False,
         ),
-        sa.Column("is_admin", sa.Boolean(), nullable=False),
-        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint(
-            "status = 'member' OR NOT is_admin", name=op.f("ck_group_members_admin_is_member")
+        sa.Column("is_private", sa.Boolean(), nullable=False),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "normalize_search_text(coalesce(name, '') || ' ' || coalesce(description, ''))",
+            ),
+            nullable=False,
+        ),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_groups_conversation_id"),
+            ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
-            ["group_id"], ["groups.id"], name=op.f("fk_group_members_group_id"), ondelete="CASCADE"
+            ["creator_id"], ["users.id"], name=op.f("fk_groups_creator_id"), ondelete="SET NULL"
         ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_group_members_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_group_members")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+        sa.UniqueConstraint("conversation_id", name=op.f("uq_groups_conversation_id")),
     )
+    op.create_index(op.f("ix_groups_created_at_id"), "groups", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_groups_creator_id"), "groups", ["creator_id"], unique=False)
     op.create_index(
-        op.f("ix_group_members_group_id_status_joined_at_user_id"),
-        "group_members",
-        ["group_id", "status", "joined_at", "user_id"],
+        op.f("ix_groups_region_created_at_id"),
+        "groups",
+        ["region", "created_at", "id"],
         unique=False,
     )
-    op.create_index(op.f("ix_group_members_user_id"), "group_members", ["user_id"], unique=False)
-    op.create_table(
-        "group_removals",
-        sa.Column("group_id", sa.Uuid(), nullable=False),
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["group_id"], ["groups.id"], name=op.f("fk_group_removals_group_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_group_removals_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_group_removals")),
+    op.create_index(
+        "ix_groups_search_text",
+        "groups",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
-    op.create_index(op.f("ix_group_removals_user_id"), "group_removals", ["user_id"], unique=False)
     op.create_table(
         "hazard_answers",
         sa.Column("report_id", sa.Uuid(), nullable=False),
@@ -1111,6 +1112,23 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_media_attachments_media_id"), "media_attachments", ["media_id"], unique=False
     )
+    op.create_table(
+        "read_markers",
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_read_markers_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_read_markers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("conversation_id", "user_id", name=op.f("pk_read_markers")),
+    )
+    op.create_index(op.f("ix_read_markers_user_id"), "read_markers", ["user_id"], unique=False)
     op.create_geospatial_table(
         "trips",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1205,6 +1223,77 @@ def upgrade() -> None:
         postgresql_include=["distance_km", "duration_s", "elevation_m"],
     )
     op.create_table(
+        "group_members",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("pending", "member", name="memberstatus", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("is_admin", sa.Boolean(), nullable=False),
+        sa.Column("joined_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "status = 'member' OR NOT is_admin", name=op.f("ck_group_members_admin_is_member")
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_members_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_group_members_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_group_members")),
+    )
+    op.create_index(
+        op.f("ix_group_members_group_id_status_joined_at_user_id"),
+        "group_members",
+        ["group_id", "status", "joined_at", "user_id"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_group_members_user_id"), "group_members", ["user_id"], unique=False)
+    op.create_table(
+        "group_removals",
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_group_removals_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_group_removals_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("group_id", "user_id", name=op.f("pk_group_removals")),
+    )
+    op.create_index(op.f("ix_group_removals_user_id"), "group_removals", ["user_id"], unique=False)
+    op.create_table(
+        "ride_proposals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=False),
+        sa.Column("route_id", sa.Uuid(), nullable=True),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("meeting_point", sa.Text(), nullable=False),
+        sa.Column("cancelled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["group_id"], ["groups.id"], name=op.f("fk_ride_proposals_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id"],
+            ["routes.id"],
+            name=op.f("fk_ride_proposals_route_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ride_proposals")),
+    )
+    op.create_index(
+        op.f("ix_ride_proposals_group_id_starts_at_id"),
+        "ride_proposals",
+        ["group_id", "starts_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_ride_proposals_route_id"), "ride_proposals", ["route_id"], unique=False
+    )
+    op.create_table(
         "trip_participants",
         sa.Column("trip_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1220,11 +1309,95 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_trip_participants_user_id"), "trip_participants", ["user_id"], unique=False
     )
+    op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("text", sa.Text(), server_default="", nullable=False),
+        sa.Column("media_url", sa.Text(), nullable=True),
+        sa.Column("proposal_id", sa.Uuid(), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["proposal_id"],
+            ["ride_proposals.id"],
+            name=op.f("fk_messages_proposal_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+        sa.UniqueConstraint(
+            "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
+        ),
+    )
+    op.create_index(
+        op.f("ix_messages_proposal_id"),
+        "messages",
+        ["proposal_id"],
+        unique=False,
+        postgresql_where=sa.text("proposal_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_messages_sender_id_created_at"),
+        "messages",
+        ["sender_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "proposal_answers",
+        sa.Column("proposal_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("is_going", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["proposal_id"],
+            ["ride_proposals.id"],
+            name=op.f("fk_proposal_answers_proposal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_proposal_answers_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("proposal_id", "user_id", name=op.f("pk_proposal_answers")),
+    )
+    op.create_index(
+        op.f("ix_proposal_answers_user_id"), "proposal_answers", ["user_id"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_proposal_answers_user_id"), table_name="proposal_answers")
+    op.drop_table("proposal_answers")
+    op.drop_index(op.f("ix_messages_sender_id_created_at"), table_name="messages")
+    op.drop_index(
+        op.f("ix_messages_proposal_id"),
+        table_name="messages",
+        postgresql_where=sa.text("proposal_id IS NOT NULL"),
+    )
+    op.drop_table("messages")
     op.drop_index(op.f("ix_trip_participants_user_id"), table_name="trip_participants")
     op.drop_table("trip_participants")
+    op.drop_index(op.f("ix_ride_proposals_route_id"), table_name="ride_proposals")
+    op.drop_index(op.f("ix_ride_proposals_group_id_starts_at_id"), table_name="ride_proposals")
+    op.drop_table("ride_proposals")
+    op.drop_index(op.f("ix_group_removals_user_id"), table_name="group_removals")
+    op.drop_table("group_removals")
+    op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
+    op.drop_index(
+        op.f("ix_group_members_group_id_status_joined_at_user_id"), table_name="group_members"
+    )
+    op.drop_table("group_members")
     op.drop_index(
         "ix_trips_user_id",
         table_name="trips",
@@ -1234,17 +1407,22 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_trips_published_route_id"), table_name="trips")
     op.drop_index("ix_trips_horse_id", table_name="trips", postgresql_include=["distance_km"])
     op.drop_geospatial_table("trips")
+    op.drop_index(op.f("ix_read_markers_user_id"), table_name="read_markers")
+    op.drop_table("read_markers")
     op.drop_index(op.f("ix_media_attachments_media_id"), table_name="media_attachments")
     op.drop_table("media_attachments")
     op.drop_index(op.f("ix_hazard_answers_user_id"), table_name="hazard_answers")
     op.drop_table("hazard_answers")
-    op.drop_index(op.f("ix_group_removals_user_id"), table_name="group_removals")
-    op.drop_table("group_removals")
-    op.drop_index(op.f("ix_group_members_user_id"), table_name="group_members")
     op.drop_index(
-        op.f("ix_group_members_group_id_status_joined_at_user_id"), table_name="group_members"
+        "ix_groups_search_text",
+        table_name="groups",
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
     )
-    op.drop_table("group_members")
+    op.drop_index(op.f("ix_groups_region_created_at_id"), table_name="groups")
+    op.drop_index(op.f("ix_groups_creator_id"), table_name="groups")
+    op.drop_index(op.f("ix_groups_created_at_id"), table_name="groups")
+    op.drop_table("groups")
     op.drop_index(op.f("ix_care_records_horse_id_date_created_at_id"), table_name="care_records")
     op.drop_table("care_records")
     op.drop_index(op.f("ix_business_claims_user_id"), table_name="business_claims")
@@ -1255,6 +1433,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_token_families_user_id"), table_name="token_families")
     op.drop_index(op.f("ix_token_families_rotated_at"), table_name="token_families")
     op.drop_table("token_families")
+    op.drop_index(op.f("ix_socket_connections_user_id"), table_name="socket_connections")
+    op.drop_table("socket_connections")
     op.drop_geospatial_index(
         "ix_routes_start_point",
         table_name="routes",
@@ -1317,16 +1497,6 @@ def downgrade() -> None:
         postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.drop_geospatial_table("hazard_reports")
-    op.drop_index(
-        "ix_groups_search_text",
-        table_name="groups",
-        postgresql_using="gin",
-        postgresql_ops={"search_text": "gin_trgm_ops"},
-    )
-    op.drop_index(op.f("ix_groups_region_created_at_id"), table_name="groups")
-    op.drop_index(op.f("ix_groups_creator_id"), table_name="groups")
-    op.drop_index(op.f("ix_groups_created_at_id"), table_name="groups")
-    op.drop_table("groups")
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
     op.drop_table("friendships")
     op.drop_table("friend_request_quotas")
@@ -1334,6 +1504,8 @@ def downgrade() -> None:
     op.drop_table("emergency_contacts")
     op.drop_index(op.f("ix_distress_events_user_id_created_at_id"), table_name="distress_events")
     op.drop_table("distress_events")
+    op.drop_index(op.f("ix_conversations_second_user_id"), table_name="conversations")
+    op.drop_table("conversations")
     op.drop_index("ix_businesses_type", table_name="businesses")
     op.drop_index(
         "ix_businesses_search_text",
@@ -1404,5 +1576,4 @@ def downgrade() -> None:
     )
     op.drop_geospatial_table("municipality_parts")
     op.drop_table("municipalities")
-    op.drop_table("conversations")
     op.drop_table("authority_addresses")

@@ -5,6 +5,7 @@ export const addTagTypes = [
   'trips',
   'auth',
   'authorities',
+  'chat',
   'distress',
   'friends',
   'gpx',
@@ -13,6 +14,7 @@ export const addTagTypes = [
   'horses',
   'media',
   'notifications',
+  'proposals',
   'users',
 ] as const;
 const injectedRtkApi = api
@@ -194,6 +196,74 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['authorities'],
+      }),
+      listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['chat'],
+      }),
+      countUnreadMessages: build.query<CountUnreadMessagesApiResponse, CountUnreadMessagesApiArg>({
+        query: () => ({ url: `/conversations/unread-count` }),
+        providesTags: ['chat'],
+      }),
+      openDirectConversation: build.mutation<
+        OpenDirectConversationApiResponse,
+        OpenDirectConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/direct-conversations/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['chat'],
+      }),
+      getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+        }),
+        providesTags: ['chat'],
+      }),
+      markConversationRead: build.mutation<
+        MarkConversationReadApiResponse,
+        MarkConversationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read-marker`,
+          method: 'PUT',
+          body: queryArg.readMarkerInput,
+        }),
+        invalidatesTags: ['chat'],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            after: queryArg.after,
+            before: queryArg.before,
+          },
+        }),
+        providesTags: ['chat'],
+      }),
+      sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          method: 'POST',
+          body: queryArg.messageCreate,
+        }),
+        invalidatesTags: ['chat'],
+      }),
+      deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.messageId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['chat'],
       }),
       listEmergencyContacts: build.query<
         ListEmergencyContactsApiResponse,
@@ -659,6 +729,40 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['trips'],
       }),
+      listUpcomingProposals: build.query<
+        ListUpcomingProposalsApiResponse,
+        ListUpcomingProposalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/proposals`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['proposals'],
+      }),
+      getProposal: build.query<GetProposalApiResponse, GetProposalApiArg>({
+        query: (queryArg) => ({
+          url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}`,
+        }),
+        providesTags: ['proposals'],
+      }),
+      answerProposal: build.mutation<AnswerProposalApiResponse, AnswerProposalApiArg>({
+        query: (queryArg) => ({
+          url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/answer`,
+          method: 'PUT',
+          body: queryArg.proposalAnswerInput,
+        }),
+        invalidatesTags: ['proposals'],
+      }),
+      cancelProposal: build.mutation<CancelProposalApiResponse, CancelProposalApiArg>({
+        query: (queryArg) => ({
+          url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['proposals'],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ['users'],
@@ -777,6 +881,45 @@ export type LookUpAuthorityApiArg = {
   category: HazardCategory;
   lat: number;
   lng: number;
+};
+export type ListConversationsApiResponse = /** status 200 Successful Response */ PageInboxItem;
+export type ListConversationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CountUnreadMessagesApiResponse =
+  /** status 200 Successful Response */ UnreadMessageCount;
+export type CountUnreadMessagesApiArg = void;
+export type OpenDirectConversationApiResponse =
+  /** status 200 Successful Response */ ConversationDetail;
+export type OpenDirectConversationApiArg = {
+  userId: string;
+};
+export type GetConversationApiResponse = /** status 200 Successful Response */ ConversationDetail;
+export type GetConversationApiArg = {
+  conversationId: string;
+};
+export type MarkConversationReadApiResponse = unknown;
+export type MarkConversationReadApiArg = {
+  conversationId: string;
+  readMarkerInput: ReadMarkerInput;
+};
+export type ListMessagesApiResponse = /** status 200 Successful Response */ MessagePage;
+export type ListMessagesApiArg = {
+  conversationId: string;
+  cursor?: string | null;
+  limit?: number;
+  after?: number | null;
+  before?: number | null;
+};
+export type SendMessageApiResponse = /** status 201 Successful Response */ ChatMessage;
+export type SendMessageApiArg = {
+  conversationId: string;
+  messageCreate: MessageCreate;
+};
+export type DeleteMessageApiResponse = /** status 200 Successful Response */ ChatMessage;
+export type DeleteMessageApiArg = {
+  messageId: string;
 };
 export type ListEmergencyContactsApiResponse =
   /** status 200 Successful Response */ PageEmergencyContactItem;
@@ -1059,6 +1202,26 @@ export type LeaveTripApiResponse = unknown;
 export type LeaveTripApiArg = {
   tripId: string;
 };
+export type ListUpcomingProposalsApiResponse =
+  /** status 200 Successful Response */ PageProposalSummary;
+export type ListUpcomingProposalsApiArg = {
+  groupId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetProposalApiResponse = /** status 200 Successful Response */ ProposalDetail;
+export type GetProposalApiArg = {
+  proposalId: string;
+};
+export type AnswerProposalApiResponse = unknown;
+export type AnswerProposalApiArg = {
+  proposalId: string;
+  proposalAnswerInput: ProposalAnswerInput;
+};
+export type CancelProposalApiResponse = unknown;
+export type CancelProposalApiArg = {
+  proposalId: string;
+};
 export type GetMeApiResponse = /** status 200 Successful Response */ Me;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
@@ -1314,6 +1477,63 @@ export type Authority = {
   hasAddress: boolean;
 };
 export type HazardCategory = 'fence' | 'blocked' | 'waste' | 'danger' | 'other';
+export type ConversationGroup = {
+  id: string;
+  name: string;
+  region: Region;
+  photoUrl: string | null;
+};
+export type ChatMessage = {
+  id: string;
+  conversationId: string;
+  sequence: number;
+  senderId: string | null;
+  sender: UserSummary | null;
+  text: string;
+  mediaUrl: string | null;
+  proposalId: string | null;
+  sentAt: string;
+  deletedAt: string | null;
+  hiddenAt: string | null;
+};
+export type InboxItem = {
+  id: string;
+  group: ConversationGroup | null;
+  peer: UserSummary | null;
+  lastMessage: ChatMessage | null;
+  unreadCount: number;
+};
+export type PageInboxItem = {
+  items: InboxItem[];
+  nextCursor: string | null;
+};
+export type UnreadMessageCount = {
+  count: number;
+};
+export type ConversationDetail = {
+  id: string;
+  group: ConversationGroup | null;
+  peer: UserSummary | null;
+};
+export type ReadMarkerInput = {
+  sequence: number;
+};
+export type MessagePage = {
+  items: ChatMessage[];
+  nextCursor: string | null;
+  lastSequence: number;
+};
+export type RideProposalInput = {
+  startsAt: string;
+  meetingPoint: string;
+  routeId?: string | null;
+};
+export type MessageCreate = {
+  id: string;
+  text?: string;
+  mediaUrl?: string | null;
+  rideProposal?: RideProposalInput | null;
+};
 export type EmergencyContactItem = {
   id: string;
   name: string;
@@ -1678,6 +1898,7 @@ export type NotificationKind =
   | 'join_request'
   | 'join_approved'
   | 'ride_proposal'
+  | 'ride_cancelled'
   | 'trip_participant'
   | 'report_status'
   | 'ad_expiring'
@@ -1701,6 +1922,45 @@ export type UnreadNotificationCount = {
 };
 export type NotificationsRead = {
   until: string;
+};
+export type ProposalStatus = 'open' | 'cancelled' | 'ended';
+export type ProposalSummary = {
+  id: string;
+  groupId: string;
+  conversationId: string;
+  organizer: UserSummary | null;
+  startsAt: string;
+  meetingPoint: string;
+  note: string;
+  status: ProposalStatus;
+  route: RouteSummary | null;
+  isRouteHidden: boolean;
+  goingCount: number;
+  isGoing: boolean | null;
+};
+export type PageProposalSummary = {
+  items: ProposalSummary[];
+  nextCursor: string | null;
+};
+export type ProposalDetail = {
+  id: string;
+  groupId: string;
+  conversationId: string;
+  organizer: UserSummary | null;
+  startsAt: string;
+  meetingPoint: string;
+  note: string;
+  status: ProposalStatus;
+  route: RouteSummary | null;
+  isRouteHidden: boolean;
+  goingCount: number;
+  isGoing: boolean | null;
+  groupName: string;
+  canCancel: boolean;
+  riders: UserSummary[];
+};
+export type ProposalAnswerInput = {
+  isGoing: boolean;
 };
 export type Me = {
   id: string;
@@ -1747,6 +2007,14 @@ export const {
   useRefreshTokenPairMutation,
   useSignOutMutation,
   useLookUpAuthorityQuery,
+  useListConversationsQuery,
+  useCountUnreadMessagesQuery,
+  useOpenDirectConversationMutation,
+  useGetConversationQuery,
+  useMarkConversationReadMutation,
+  useListMessagesQuery,
+  useSendMessageMutation,
+  useDeleteMessageMutation,
   useListEmergencyContactsQuery,
   useSaveEmergencyContactMutation,
   useDeleteEmergencyContactMutation,
@@ -1805,6 +2073,10 @@ export const {
   useMarkNotificationsReadMutation,
   useListParticipantCandidatesQuery,
   useLeaveTripMutation,
+  useListUpcomingProposalsQuery,
+  useGetProposalQuery,
+  useAnswerProposalMutation,
+  useCancelProposalMutation,
   useGetMeQuery,
   useUpdateMeMutation,
 } = injectedRtkApi;
