@@ -5,6 +5,7 @@ from sqlalchemy import select
 from dahara.core.context import AppContext
 from dahara.users.models import User
 from dev.demo.authorities import seed_authorities
+from dev.demo.chat import seed_chat
 from dev.demo.community import seed_community
 from dev.demo.context import Demo
 from dev.demo.distress import seed_distress
@@ -22,6 +23,7 @@ SEEDERS: list[Callable[[Demo], Awaitable[None]]] = [
     seed_authorities,
     seed_hazards,
     seed_community,
+    seed_chat,
 ]
 
 
