@@ -9,6 +9,7 @@ from dahara.core.database import acquire_transaction_lock
 from dahara.core.errors import ConflictError, NotFoundError
 from dahara.core.idempotency import find_replayed_entity
 from dahara.horses.models import CareRecord, Horse
+from dahara.horses.professionals import find_listing
 from dahara.horses.schemas import CareRecordCreate, CareRecordUpdate
 
 MAX_RECORD_COUNT = 10_000
@@ -23,6 +24,17 @@ async def _check_record_limit(session: AsyncSession, *, owner_id: UUID) -> None:
         )
 
 
+async def _set_fields(
+    session: AsyncSession, record: CareRecord, *, body: CareRecordUpdate, owner_id: UUID
+) -> None:
+    listing = await find_listing(session, business_id=body.business_id, viewer_id=owner_id)
+    for name, value in body:
+        setattr(record, name, value)
+    record.business_id = listing.id if listing else None
+    if listing and body.performed_by is None:
+        record.performed_by = listing.name
+
+
 async def create_care_record(
     session: AsyncSession, *, horse: Horse, body: CareRecordCreate
 ) -> CareRecord:
@@ -31,7 +43,8 @@ async def create_care_record(
     ):
         return replayed_record
     await _check_record_limit(session, owner_id=horse.owner_id)
-    record = CareRecord(horse_id=horse.id, **dict(body))
+    record = CareRecord(horse_id=horse.id)
+    await _set_fields(session, record, body=body, owner_id=horse.owner_id)
     session.add(record)
     return record
 
@@ -47,8 +60,7 @@ async def update_care_record(
     session: AsyncSession, *, horse: Horse, record_id: UUID, update: CareRecordUpdate
 ) -> CareRecord:
     record = await _get_record(session, horse=horse, record_id=record_id)
-    for name, value in update:
-        setattr(record, name, value)
+    await _set_fields(session, record, body=update, owner_id=horse.owner_id)
     return record
 
 

@@ -2,9 +2,10 @@ import datetime as dt
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
+from dahara.businesses.models import BusinessType
 from dahara.core.models import Entity
 
 
@@ -58,3 +59,22 @@ class CareRecord(Entity):
     notes: Mapped[str] = mapped_column(default="")
     # A name, so that the history outlives the listing or the private contact.
     performed_by: Mapped[str | None]
+    business_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("businesses.id", ondelete="SET NULL"), index=True
+    )
+
+
+class HorseProfessional(Entity):
+    """A linked listing, or without `business_id` a private contact."""
+
+    __tablename__ = "horse_professionals"
+    __table_args__ = (UniqueConstraint("horse_id", "business_id"),)
+
+    horse_id: Mapped[UUID] = mapped_column(ForeignKey("horses.id", ondelete="CASCADE"))
+    business_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("businesses.id", ondelete="SET NULL"), index=True
+    )
+    role: Mapped[BusinessType]
+    # For a link, copied from the listing and shown only if the listing is deleted or hidden.
+    name: Mapped[str]
+    phone: Mapped[str]

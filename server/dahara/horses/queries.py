@@ -3,13 +3,15 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, func, select, true
+from sqlalchemy import Select, and_, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dahara.businesses.models import Business
+from dahara.businesses.predicates import is_business_visible_to
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
 from dahara.core.statements import VIEWER_ID, convert_to_dicts
-from dahara.horses.models import CareRecord, Horse
+from dahara.horses.models import CareRecord, Horse, HorseProfessional
 from dahara.horses.schemas import CareRecordDetail, DueCareItem, HorseDetail, Stable
 from dahara.trips.models import Trip
 
@@ -45,6 +47,24 @@ _SELECT_RECORDS = (
 _SELECT_ALL_RECORDS = _SELECT_RECORDS.order_by(CareRecord.created_at, CareRecord.id)
 _HORSE_RECORDS = PagedStatement(
     _SELECT_RECORDS.where(_IS_REQUESTED_HORSE), sort_keys=_RECORD_SORT_KEYS
+)
+
+_SELECT_PROFESSIONALS = (
+    select(
+        HorseProfessional.id,
+        HorseProfessional.horse_id,
+        HorseProfessional.role,
+        Business.id.label("business_id"),
+        func.coalesce(Business.name, HorseProfessional.name).label("name"),
+        func.coalesce(Business.phone, HorseProfessional.phone).label("phone"),
+    )
+    .join_from(HorseProfessional, Horse)
+    .outerjoin(
+        Business,
+        and_(Business.id == HorseProfessional.business_id, is_business_visible_to(VIEWER_ID)),
+    )
+    .where(_IS_OWNER)
+    .order_by(HorseProfessional.created_at, HorseProfessional.id)
 )
 
 _RECENT_RIDES = (
@@ -89,6 +109,7 @@ async def get_stable(session: AsyncSession, *, owner_id: UUID) -> Stable:
     statements = {
         "horses": _SELECT_HORSES,
         "care_records": _SELECT_ALL_RECORDS,
+        "professionals": _SELECT_PROFESSIONALS,
         "recent_rides": _SELECT_RECENT_RIDES,
     }
     lists = {

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends, Query
 from dahara.auth.dependencies import CurrentCaller
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page
-from dahara.horses import care, queries, service
+from dahara.horses import care, professionals, queries, service
 from dahara.horses.intervals import DEFAULT_INTERVALS, CareIntervals
 from dahara.horses.models import Horse
 from dahara.horses.schemas import (
@@ -18,6 +18,9 @@ from dahara.horses.schemas import (
     HorseCreate,
     HorseDetail,
     HorseUpdate,
+    ProfessionalCreate,
+    ProfessionalDetail,
+    ProfessionalUpdate,
     Stable,
 )
 
@@ -31,8 +34,8 @@ async def _lock_callers_horse(session: Session, caller: CurrentCaller, horse_id:
 OwnHorse = Annotated[Horse, Depends(_lock_callers_horse)]
 
 
-# The extra tag makes the app refetch the stable after a ride changes.
-@router.get("/stable", tags=["trips"])
+# The extra tags make the app refetch the stable after a ride or a listing changes.
+@router.get("/stable", tags=["trips", "businesses"])
 async def get_stable(session: Session, caller: CurrentCaller) -> Stable:
     return await queries.get_stable(session, owner_id=caller.id)
 
@@ -102,3 +105,26 @@ async def update_care_record(
 @router.delete("/horses/{horse_id}/care-records/{record_id}", status_code=204)
 async def delete_care_record(session: Session, horse: OwnHorse, record_id: UUID) -> None:
     await care.delete_care_record(session, horse=horse, record_id=record_id)
+
+
+@router.post("/horses/{horse_id}/professionals", status_code=201)
+async def link_professional(
+    session: Session, horse: OwnHorse, body: ProfessionalCreate
+) -> ProfessionalDetail:
+    link = await professionals.link_professional(session, horse=horse, body=body)
+    return ProfessionalDetail.model_validate(link)
+
+
+@router.put("/horses/{horse_id}/professionals/{professional_id}")
+async def update_professional(
+    session: Session, horse: OwnHorse, professional_id: UUID, update: ProfessionalUpdate
+) -> ProfessionalDetail:
+    link = await professionals.update_professional(
+        session, horse=horse, link_id=professional_id, update=update
+    )
+    return ProfessionalDetail.model_validate(link)
+
+
+@router.delete("/horses/{horse_id}/professionals/{professional_id}", status_code=204)
+async def unlink_professional(session: Session, horse: OwnHorse, professional_id: UUID) -> None:
+    await professionals.unlink_professional(session, horse=horse, link_id=professional_id)

@@ -4,6 +4,8 @@ from uuid import UUID
 
 from pydantic import Field, field_validator, model_validator
 
+from dahara.businesses.models import BusinessType
+from dahara.businesses.phones import BusinessPhone
 from dahara.core.clock import get_israel_date
 from dahara.core.pagination import PageQuery
 from dahara.core.schemas import NO_NUL, ApiModel, Name, Title, limit_text
@@ -63,6 +65,7 @@ class CareRecordUpdate(ApiModel):
     )
     notes: Annotated[str, limit_text(1000), NO_NUL] = ""
     performed_by: Title | None = None
+    business_id: UUID | None = None
 
     @field_validator("date")
     @classmethod
@@ -99,6 +102,38 @@ class CareRecordDetail(ApiModel):
     next_due: dt.date | None
     notes: str
     performed_by: str | None
+    business_id: UUID | None
+
+
+class ProfessionalUpdate(ApiModel):
+    role: BusinessType
+    name: Title
+    phone: BusinessPhone
+
+
+class ProfessionalCreate(ApiModel):
+    """`name` and `phone` make a private contact when there is no such listing."""
+
+    id: UUID
+    role: BusinessType
+    business_id: UUID | None = None
+    name: Title | None = None
+    phone: BusinessPhone | None = None
+
+    @model_validator(mode="after")
+    def require_listing_or_contact(self) -> Self:
+        if self.business_id is None and (self.name is None or self.phone is None):
+            raise ValueError("businessId, or both name and phone, is required")
+        return self
+
+
+class ProfessionalDetail(ApiModel):
+    id: UUID
+    horse_id: UUID
+    business_id: UUID | None
+    role: BusinessType
+    name: str
+    phone: str
 
 
 class DueCareItem(ApiModel):
@@ -130,4 +165,5 @@ class Stable(ApiModel):
 
     horses: list[HorseDetail]
     care_records: list[CareRecordDetail]
+    professionals: list[ProfessionalDetail]
     recent_rides: list[HorseRide]

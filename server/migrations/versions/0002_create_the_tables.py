@@ -1001,10 +1001,20 @@ def upgrade() -> None:
         sa.Column("next_due", sa.Date(), nullable=True),
         sa.Column("notes", sa.Text(), nullable=False),
         sa.Column("performed_by", sa.Text(), nullable=True),
+        sa.Column("business_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_care_records_business_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["horse_id"], ["horses.id"], name=op.f("fk_care_records_horse_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_care_records")),
+    )
+    op.create_index(
+        op.f("ix_care_records_business_id"), "care_records", ["business_id"], unique=False
     )
     op.create_index(
         op.f("ix_care_records_horse_id_date_created_at_id"),
@@ -1097,6 +1107,53 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("report_id", "user_id", name=op.f("pk_hazard_answers")),
     )
     op.create_index(op.f("ix_hazard_answers_user_id"), "hazard_answers", ["user_id"], unique=False)
+    op.create_table(
+        "horse_professionals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("horse_id", sa.Uuid(), nullable=False),
+        sa.Column("business_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "farrier",
+                "vet",
+                "trainer",
+                "boarding",
+                "shop",
+                "transport",
+                "other",
+                name="businesstype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_horse_professionals_business_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["horse_id"],
+            ["horses.id"],
+            name=op.f("fk_horse_professionals_horse_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_horse_professionals")),
+        sa.UniqueConstraint(
+            "horse_id", "business_id", name=op.f("uq_horse_professionals_horse_id_business_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_horse_professionals_business_id"),
+        "horse_professionals",
+        ["business_id"],
+        unique=False,
+    )
     op.create_table(
         "media_attachments",
         sa.Column("item_id", sa.Uuid(), nullable=False),
@@ -1411,6 +1468,8 @@ def downgrade() -> None:
     op.drop_table("read_markers")
     op.drop_index(op.f("ix_media_attachments_media_id"), table_name="media_attachments")
     op.drop_table("media_attachments")
+    op.drop_index(op.f("ix_horse_professionals_business_id"), table_name="horse_professionals")
+    op.drop_table("horse_professionals")
     op.drop_index(op.f("ix_hazard_answers_user_id"), table_name="hazard_answers")
     op.drop_table("hazard_answers")
     op.drop_index(
@@ -1424,6 +1483,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_groups_created_at_id"), table_name="groups")
     op.drop_table("groups")
     op.drop_index(op.f("ix_care_records_horse_id_date_created_at_id"), table_name="care_records")
+    op.drop_index(op.f("ix_care_records_business_id"), table_name="care_records")
     op.drop_table("care_records")
     op.drop_index(op.f("ix_business_claims_user_id"), table_name="business_claims")
     op.drop_index(op.f("ix_business_claims_status_created_at_id"), table_name="business_claims")

@@ -1,7 +1,8 @@
 from datetime import date
 from uuid import uuid4
 
-from dahara.horses.models import CareRecord, CareType, Horse, HorseSex
+from dahara.businesses.models import BusinessType
+from dahara.horses.models import CareRecord, CareType, Horse, HorseProfessional, HorseSex
 
 
 def build_horse(owner, **fields):
@@ -26,3 +27,13 @@ def build_care_record(horse, **fields):
 
 def build_care_body(**fields):
     return {"id": str(uuid4()), "type": "shoeing", "date": "2026-11-26"} | fields
+
+
+def build_contact(horse):
+    return HorseProfessional(
+        id=uuid4(), horse_id=horse.id, role=BusinessType.VET, name="עמית", phone="+972502345678"
+    )
+
+
+def build_contact_body(**fields):
+    return {"id": str(uuid4()), "role": "farrier", "name": "אבי", "phone": "050-234-5678"} | fields

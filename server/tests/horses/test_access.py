@@ -3,6 +3,8 @@ import pytest
 from tests.factories.horses import (
     build_care_body,
     build_care_record,
+    build_contact,
+    build_contact_body,
     build_horse,
     build_horse_body,
 )
@@ -18,29 +20,39 @@ from tests.factories.horses import (
         ("POST", "/care-records", build_care_body()),
         ("PUT", "/care-records/{record.id}", build_care_body()),
         ("DELETE", "/care-records/{record.id}", None),
+        ("POST", "/professionals", build_contact_body()),
+        ("PUT", "/professionals/{contact.id}", build_contact_body()),
+        ("DELETE", "/professionals/{contact.id}", None),
     ],
 )
 async def test_another_account_gets_404(stranger, horse, save, method, suffix, body):
     record = await save(build_care_record(horse))
-    path = f"/horses/{horse.id}" + suffix.format(record=record)
+    contact = await save(build_contact(horse))
+    path = f"/horses/{horse.id}" + suffix.format(record=record, contact=contact)
 
     response = await stranger.request(method, path, json=body)
 
     assert (response.status_code, response.json()["code"]) == (404, "not_found")
 
 
-async def test_record_is_not_reachable_through_another_accounts_horse(stranger, horse, save):
-    record = await save(build_care_record(horse))
+@pytest.mark.parametrize(
+    ("collection", "build_item"),
+    [("care-records", build_care_record), ("professionals", build_contact)],
+)
+async def test_item_is_not_reachable_through_another_accounts_horse(
+    stranger, horse, save, collection, build_item
+):
+    item = await save(build_item(horse))
     other_horse = await save(build_horse(stranger.user))
 
-    response = await stranger.delete(f"/horses/{other_horse.id}/care-records/{record.id}")
+    response = await stranger.delete(f"/horses/{other_horse.id}/{collection}/{item.id}")
 
     assert response.status_code == 404
 
 
 @pytest.mark.parametrize("path", ["/stable", "/stable/due"])
 async def test_lists_hold_nothing_of_another_account(stranger, horse, save, path):
-    await save(build_care_record(horse))
+    await save(build_care_record(horse), build_contact(horse))
 
     response = await stranger.get(path)
 

@@ -81,7 +81,7 @@ async def test_photo_of_another_account_is_refused(rider, stranger, save):
     assert response.json()["code"] == "media_not_found"
 
 
-@pytest.mark.parametrize(("path", "expected_count"), [("/stable", 3), ("/stable/due", 1)])
+@pytest.mark.parametrize(("path", "expected_count"), [("/stable", 4), ("/stable/due", 1)])
 async def test_40_horses_with_2000_records_take_a_fixed_query_count(
     rider, context, executed_statements, path, expected_count
 ):

@@ -12,6 +12,7 @@ export const addTagTypes = [
   'groups',
   'hazards',
   'horses',
+  'businesses',
   'media',
   'notifications',
   'proposals',
@@ -604,7 +605,7 @@ const injectedRtkApi = api
       }),
       getStable: build.query<GetStableApiResponse, GetStableApiArg>({
         query: () => ({ url: `/stable` }),
-        providesTags: ['horses', 'trips'],
+        providesTags: ['horses', 'trips', 'businesses'],
       }),
       listDueCare: build.query<ListDueCareApiResponse, ListDueCareApiArg>({
         query: (queryArg) => ({
@@ -671,6 +672,29 @@ const injectedRtkApi = api
       deleteCareRecord: build.mutation<DeleteCareRecordApiResponse, DeleteCareRecordApiArg>({
         query: (queryArg) => ({
           url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records/${encodeURIComponent(String(queryArg.recordId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      linkProfessional: build.mutation<LinkProfessionalApiResponse, LinkProfessionalApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/professionals`,
+          method: 'POST',
+          body: queryArg.professionalCreate,
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      updateProfessional: build.mutation<UpdateProfessionalApiResponse, UpdateProfessionalApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/professionals/${encodeURIComponent(String(queryArg.professionalId))}`,
+          method: 'PUT',
+          body: queryArg.professionalUpdate,
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      unlinkProfessional: build.mutation<UnlinkProfessionalApiResponse, UnlinkProfessionalApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/professionals/${encodeURIComponent(String(queryArg.professionalId))}`,
           method: 'DELETE',
         }),
         invalidatesTags: ['horses'],
@@ -1170,6 +1194,23 @@ export type UpdateCareRecordApiArg = {
 export type DeleteCareRecordApiResponse = unknown;
 export type DeleteCareRecordApiArg = {
   recordId: string;
+  horseId: string;
+};
+export type LinkProfessionalApiResponse = /** status 201 Successful Response */ ProfessionalDetail;
+export type LinkProfessionalApiArg = {
+  horseId: string;
+  professionalCreate: ProfessionalCreate;
+};
+export type UpdateProfessionalApiResponse =
+  /** status 200 Successful Response */ ProfessionalDetail;
+export type UpdateProfessionalApiArg = {
+  professionalId: string;
+  horseId: string;
+  professionalUpdate: ProfessionalUpdate;
+};
+export type UnlinkProfessionalApiResponse = unknown;
+export type UnlinkProfessionalApiArg = {
+  professionalId: string;
   horseId: string;
 };
 export type UploadMediaApiResponse = /** status 201 Successful Response */ UploadedMedia;
@@ -1812,6 +1853,17 @@ export type CareRecordDetail = {
   nextDue: string | null;
   notes: string;
   performedBy: string | null;
+  businessId: string | null;
+};
+export type BusinessType =
+  'farrier' | 'vet' | 'trainer' | 'boarding' | 'shop' | 'transport' | 'other';
+export type ProfessionalDetail = {
+  id: string;
+  horseId: string;
+  businessId: string | null;
+  role: BusinessType;
+  name: string;
+  phone: string;
 };
 export type HorseRide = {
   id: string;
@@ -1823,6 +1875,7 @@ export type HorseRide = {
 export type Stable = {
   horses: HorseDetail[];
   careRecords: CareRecordDetail[];
+  professionals: ProfessionalDetail[];
   recentRides: HorseRide[];
 };
 export type DueCareItem = {
@@ -1876,6 +1929,7 @@ export type CareRecordCreate = {
   nextDue?: string | null;
   notes?: string;
   performedBy?: string | null;
+  businessId?: string | null;
   id: string;
 };
 export type CareRecordUpdate = {
@@ -1887,6 +1941,19 @@ export type CareRecordUpdate = {
   nextDue?: string | null;
   notes?: string;
   performedBy?: string | null;
+  businessId?: string | null;
+};
+export type ProfessionalCreate = {
+  id: string;
+  role: BusinessType;
+  businessId?: string | null;
+  name?: string | null;
+  phone?: string | null;
+};
+export type ProfessionalUpdate = {
+  role: BusinessType;
+  name: string;
+  phone: string;
 };
 export type UploadedMedia = {
   url: string;
@@ -2067,6 +2134,9 @@ export const {
   useCreateCareRecordMutation,
   useUpdateCareRecordMutation,
   useDeleteCareRecordMutation,
+  useLinkProfessionalMutation,
+  useUpdateProfessionalMutation,
+  useUnlinkProfessionalMutation,
   useUploadMediaMutation,
   useListNotificationsQuery,
   useGetUnreadNotificationCountQuery,
