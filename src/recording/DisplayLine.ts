@@ -1,6 +1,6 @@
 import type { Position } from '../services/map';
 
-const MAX_TAIL_POINT_COUNT = 64;
+const MAX_TAIL_POINT_COUNT = 32;
 const MAX_HISTORY_POINT_COUNT = 2_000;
 
 function dropAlternatePoints(segment: Position[]): Position[] {

@@ -5,6 +5,7 @@ import { useGetTripTotalsQuery } from '../../api/generated/endpoints';
 import type { TripTotals } from '../../api/generated/endpoints';
 import IconButton from '../../components/IconButton';
 import List from '../../components/List';
+import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import StatisticsPanel from '../../components/StatisticsPanel';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -51,6 +52,13 @@ export default function MyTripsScreen({ navigation }: RootScreenProps<'MyTrips'>
       ? mergeTotals(totalsQuery.currentData, stored.items, trips)
       : undefined;
 
+  const refetch = () => Promise.all([stored.refetch(), totalsQuery.refetch()]);
+  const renderHeader = () => {
+    if (totals) return <TotalsPanel totals={totals} />;
+    if (stored.items || !stored.error || trips.length === 0) return undefined;
+    const action = { label: t('common.actions.retry'), onPress: refetch };
+    return <Notice tone="slate" title={t('trips.list.partial')} action={action} />;
+  };
   const recordAction = {
     label: t('trips.recorder.title'),
     onPress: () => navigation.navigate('Recorder'),
@@ -61,9 +69,9 @@ export default function MyTripsScreen({ navigation }: RootScreenProps<'MyTrips'>
         source={{
           ...stored,
           items: stored.items || trips.length > 0 ? trips : undefined,
-          refetch: () => Promise.all([stored.refetch(), totalsQuery.refetch()]),
+          refetch,
         }}
-        header={totals && <TotalsPanel totals={totals} />}
+        header={renderHeader()}
         renderItem={(trip) => (
           <TripCard
             trip={trip}

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import Button from '../../components/Button';
 import Text from '../../components/Text';
+import { MIN_ROUTE_DISTANCE_KM } from '../routes/routeCreation';
 import type { ViewedTrip } from './pendingTrips';
-
-/** The server enforces the same minimum. */
-const MIN_ROUTE_DISTANCE_M = 200;
 
 export default function PublishFooter({ trip }: { trip: ViewedTrip }) {
   const { t } = useTranslation();
@@ -23,25 +21,18 @@ export default function PublishFooter({ trip }: { trip: ViewedTrip }) {
     );
   }
 
-  const getObstacle = () => {
-    if (trip.distanceKm < MIN_ROUTE_DISTANCE_M / 1000) {
-      return t('trips.detail.tooShort', { minimum: MIN_ROUTE_DISTANCE_M });
-    }
-    // The server computes the preview of the public line.
-    return trip.operation?.endpoint === 'createTrip' ? t('trips.detail.unsent') : null;
-  };
-  const obstacle = getObstacle();
+  const isTooShort = trip.distanceKm < MIN_ROUTE_DISTANCE_KM;
   return (
     <>
-      {obstacle && (
+      {isTooShort && (
         <Text variant="metadata" isCentered>
-          {obstacle}
+          {t('trips.detail.tooShort', { minimum: MIN_ROUTE_DISTANCE_KM * 1000 })}
         </Text>
       )}
       <Button
         icon="map-outline"
         label={t('trips.detail.publish')}
-        isDisabled={obstacle !== null}
+        isDisabled={isTooShort}
         onPress={() => navigation.navigate('PublishRoute', { tripId: trip.id })}
       />
     </>

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createRideFixes } from '../../../dev/fakes/createRideFixes';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
+import { navigationRef } from '../../navigation/navigationRef';
 import SaveTripScreen from './SaveTripScreen';
 
 async function renderAfterRide(distanceM) {
@@ -48,4 +49,18 @@ it('offers no saving for a ride without movement', async () => {
   await renderAfterRide(0);
   expect(screen.getByText('No movement was recorded')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
+});
+
+it('saves the distance that was ridden while another screen covered the form', async () => {
+  const { runtime, device } = await renderAfterRide(500);
+  act(() => navigationRef.navigate('Previous'));
+  await act(async () => {
+    await runtime.recorder.resumeRide();
+    await device.location.emitFixes(createRideFixes({ distanceM: 1000 }).slice(21));
+    await runtime.recorder.stopRide();
+  });
+  act(() => navigationRef.goBack());
+  await pressSave();
+  const { tripCreate } = runtime.outbox.getOperations()[0].args;
+  expect(tripCreate.segmentStartIndexes).toEqual([0, 21]);
 });

@@ -1,4 +1,5 @@
-import { useMemo, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -64,11 +65,21 @@ export default function SaveTripScreen({ navigation }: RootScreenProps<'SaveTrip
   const { t } = useTranslation();
   const { recorder } = useRuntime();
   const { resumeRide, discardRide } = useRideActions();
-  // Read once: saving clears the ride while this screen is still visible.
-  const [trip] = useState(() => {
-    const { ride } = recorder.getState();
-    return ride && buildRecordedTrip(ride, recorder.getSegments());
-  });
+  // Not a subscription: saving clears the ride while this screen is still visible.
+  const [ride, setRide] = useState(recorder.getState().ride);
+  const trip = useMemo(
+    () => ride && buildRecordedTrip(ride, recorder.getSegments()),
+    [recorder, ride],
+  );
+
+  // A screen opened above this one can resume, extend or save the ride.
+  useFocusEffect(
+    useCallback(() => {
+      const currentRide = recorder.getState().ride;
+      if (currentRide?.status === 'stopped') setRide(currentRide);
+      else navigation.goBack();
+    }, [navigation, recorder]),
+  );
 
   const handleResume = async () => {
     await resumeRide();
@@ -101,7 +112,11 @@ export default function SaveTripScreen({ navigation }: RootScreenProps<'SaveTrip
     );
   }
   return (
-    <SaveForm trip={trip} onSaved={() => navigation.replace('TripDetail', { tripId: trip.id })}>
+    <SaveForm
+      key={trip.id}
+      trip={trip}
+      onSaved={() => navigation.replace('TripDetail', { tripId: trip.id })}
+    >
       <View>
         <Button variant="outline" {...resumeAction} />
         {discardButton}

@@ -22,7 +22,7 @@ export function getTripStatistics({
     { value: formatDuration(durationS), label: i18n.t('trips.statistics.hours') },
     {
       value: formatAverageSpeed(distanceKm, durationS),
-      label: i18n.t('trips.statistics.averageSpeed'),
+      label: i18n.t('trips.statistics.speed'),
     },
   ];
   if (elevationM === null) return statistics;

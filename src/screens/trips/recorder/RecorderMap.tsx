@@ -18,7 +18,7 @@ import RecorderNotices from './RecorderNotices';
 import StatusPill from './StatusPill';
 import { useLivePosition } from './useLivePosition';
 
-const FOLLOW_ZOOM = 15;
+const FOLLOW_ZOOM = 14.5;
 
 interface RecorderMapProps {
   guide: Track | undefined;

@@ -1,9 +1,7 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useGetRouteQuery } from '../../../api/generated/endpoints';
 import EmptyState from '../../../components/EmptyState';
 import Notice from '../../../components/Notice';
 import { useToast } from '../../../components/overlays/ToastHost';
@@ -13,6 +11,7 @@ import { useLocationPermission } from '../../../hooks/useLocationPermission';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { RootScreenProps } from '../../../navigation/types';
 import { colors, radii, spacing } from '../../../theme';
+import { useRoute } from '../../routes/useRoute';
 import { useRecorder } from '../useRecorder';
 import { useRideActions } from '../useRideActions';
 import RecorderMap from './RecorderMap';
@@ -44,7 +43,7 @@ export default function RecorderScreen({ route, navigation }: RootScreenProps<'R
   const status = useRecorder(({ ride }) => ride?.status);
   const requestedRouteId = route.params?.routeId;
   const routeId = useRecorder(({ ride }) => (ride ? ride.routeId : requestedRouteId));
-  const { currentData: guideRoute } = useGetRouteQuery(routeId ? { routeId } : skipToken);
+  const guideRoute = useRoute(routeId ?? undefined).currentData;
 
   // Opening another route during a ride changes only the guide line.
   useEffect(() => {

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { RouteDetail } from '../../../api/generated/endpoints';
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';
 import { colors } from '../../../theme';
 import { formatDistance, joinDetails } from '../../../utils/format';
+import type { RouteView } from '../../routes/pendingRoutes';
+import { getRouteTitle } from '../../routes/routeLabels';
 
 interface StartPanelProps {
-  route: RouteDetail | undefined;
+  route: RouteView | undefined;
   onStart: () => void;
 }
 
@@ -22,7 +23,7 @@ export default function StartPanel({ route, onStart }: StartPanelProps) {
         </Text>
         {route && (
           <Text variant="cardTitle" color={colors.accent} numberOfLines={2} isCentered>
-            {joinDetails(route.title, formatDistance(route.distanceKm))}
+            {joinDetails(getRouteTitle(route), formatDistance(route.distanceKm))}
           </Text>
         )}
         <Text variant="metadata" color={colors.secondaryOnDark} isCentered>
