@@ -22,6 +22,7 @@ export const SOURCE_IDS = {
   lines: 'dahara-lines',
   tail: 'dahara-tail',
   endpoints: 'dahara-endpoints',
+  hazards: 'dahara-hazards',
   markers: 'dahara-markers',
   selection: 'dahara-selection',
   position: 'dahara-position',
@@ -129,6 +130,12 @@ export const MAP_LAYERS: MapLayer[] = [
     paint: { 'circle-color': colors.trackStart, 'circle-radius': 6, ...WHITE_RING },
   },
   {
+    id: 'dahara-hazard',
+    type: 'symbol',
+    source: SOURCE_IDS.hazards,
+    layout: { 'icon-image': KIND_IMAGE, ...ALWAYS_VISIBLE },
+  },
+  {
     id: 'dahara-marker',
     type: 'symbol',
     source: SOURCE_IDS.markers,
@@ -191,22 +198,25 @@ export function buildTailData(tail: Position[] = []): FeatureCollection {
   return buildLineData([{ id: 'tail', kind: 'track', segments: [tail] }]);
 }
 
-/** Endpoints and the selected marker have their own sources, so that no cluster absorbs them. */
+/** Endpoints, hazards and the selected marker have their own sources, so no cluster absorbs them. */
 export function buildMarkerData(
   markers: MapMarker[] = [],
   selectedMarkerId?: string,
-): Record<'endpoints' | 'markers' | 'selection', FeatureCollection> {
+): Record<'endpoints' | 'hazards' | 'markers' | 'selection', FeatureCollection> {
   const endpoints: Feature[] = [];
+  const hazards: Feature[] = [];
   const unselected: Feature[] = [];
   const selection: Feature[] = [];
   for (const marker of markers) {
     const feature = createMarkerFeature(marker);
     if (marker.kind === 'start' || marker.kind === 'end') endpoints.push(feature);
     else if (marker.id === selectedMarkerId) selection.push(feature);
+    else if (marker.kind === 'hazard') hazards.push(feature);
     else unselected.push(feature);
   }
   return {
     endpoints: createCollection(endpoints),
+    hazards: createCollection(hazards),
     markers: createCollection(unselected),
     selection: createCollection(selection),
   };

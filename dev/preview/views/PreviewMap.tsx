@@ -128,6 +128,7 @@ export default function PreviewMap(props: MapProps) {
   useEffect(() => {
     const data = buildMarkerData(markers, selectedMarkerId);
     setSourceData(map, 'endpoints', data.endpoints);
+    setSourceData(map, 'hazards', data.hazards);
     setSourceData(map, 'markers', data.markers);
     setSourceData(map, 'selection', data.selection);
   }, [map, markers, selectedMarkerId]);

@@ -29,16 +29,33 @@ _INSERT_MUNICIPALITY_PARTS = insert(MunicipalityPart).from_select(
 _INSERT_PROTECTED_AREA_PARTS = insert(ProtectedAreaPart).from_select(["geometry"], select(_PARTS))
 
 
+# The official layer has bare names, which do not read as the name of an authority.
+_NAME_FORMATS_BY_KIND = {
+    "city": ("עיריית {}", "{} Municipality"),
+    "local_council": ("מועצה מקומית {}", "{} Local Council"),
+    "regional_council": ("מועצה אזורית {}", "{} Regional Council"),
+    "industrial_council": ("מועצה תעשייתית {}", "{} Industrial Council"),
+}
+
+
 class BoundaryProperties(BaseModel):
     code: Annotated[int, Field(ge=1, le=9999)]
     name_he: Title
     name_en: Title | None = None
+    kind: str | None = None
 
 
 class ProtectedAreaProperties(BaseModel):
     """Routing needs only the polygon. Requiring the name keeps out an unrelated layer."""
 
     name_he: Title
+
+
+def _build_municipality(properties: BoundaryProperties) -> Municipality:
+    format_he, format_en = _NAME_FORMATS_BY_KIND.get(properties.kind or "", ("{}", "{}"))
+    name_he = format_he.format(properties.name_he)
+    name_en = format_en.format(properties.name_en) if properties.name_en else name_he
+    return Municipality(code=str(properties.code), name_he=name_he, name_en=name_en)
 
 
 async def replace_boundaries(
@@ -50,10 +67,7 @@ async def replace_boundaries(
     await session.execute(delete(MunicipalityPart))
     await session.execute(delete(Municipality))
     properties_by_code = {properties.code: properties for properties, _ in features}
-    session.add_all(
-        Municipality(code=str(code), name_he=item.name_he, name_en=item.name_en or item.name_he)
-        for code, item in properties_by_code.items()
-    )
+    session.add_all(map(_build_municipality, properties_by_code.values()))
     connection = await session.connection()
     for properties, polygon in features:
         values = {"municipality_code": str(properties.code), "wkb": shapely.to_wkb(polygon)}

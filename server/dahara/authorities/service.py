@@ -20,7 +20,7 @@ PARKS_CODE = "parks"
 EDITORS = Authority(
     kind=AuthorityKind.EDITORS,
     code=None,
-    name_he="מערכת דהרה",
+    name_he="צוות דהרה",
     name_en="Dahara's editors",
     has_address=False,
 )
@@ -35,8 +35,7 @@ _SELECT_MUNICIPALITIES = select(
     exists().where(AuthorityAddress.code == Municipality.code).label("has_address"),
 )
 
-# Always one row; its municipality columns are null outside every municipality.
-_PROTECTION = select(
+_POINT_FACTS = select(
     exists().where(func.ST_Intersects(ProtectedAreaPart.geometry, _POINT)).label("is_protected"),
     _PARKS_HAS_ADDRESS.label("parks_has_address"),
     # Overlapping boundaries give several codes, and therefore no municipality.
@@ -47,8 +46,9 @@ _PROTECTION = select(
     .label("municipality_code"),
 ).subquery()
 _MUNICIPALITIES = _SELECT_MUNICIPALITIES.subquery()
-_SELECT_JURISDICTION = select(_PROTECTION, _MUNICIPALITIES).outerjoin_from(
-    _PROTECTION, _MUNICIPALITIES, _MUNICIPALITIES.c.code == _PROTECTION.c.municipality_code
+# Always one row; its municipality columns are null outside every municipality.
+_SELECT_JURISDICTION = select(_POINT_FACTS, _MUNICIPALITIES).outerjoin_from(
+    _POINT_FACTS, _MUNICIPALITIES, _MUNICIPALITIES.c.code == _POINT_FACTS.c.municipality_code
 )
 
 

@@ -3,6 +3,7 @@
 from functools import partial
 from uuid import UUID
 
+import shapely
 from sqlalchemy import Float, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,8 +17,9 @@ from dahara.hazards.schemas import HazardMap, HazardPosition, NearbyHazards, Rou
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
 from dahara.routes.schemas import RouteBounds
-from dahara.tracks.models import WGS84_SRID, list_track_columns, read_track
+from dahara.tracks.models import WGS84_SRID
 from dahara.tracks.offloading import run_on_track
+from dahara.tracks.track import Track
 
 MAX_MARKER_COUNT = 100
 NEARBY_DISTANCE_M = 150
@@ -61,7 +63,9 @@ _SELECT_ROUTE_CANDIDATES = (
     .outerjoin_from(Route, HazardReport, and_(_IS_ROUTE_CANDIDATE, _IS_OPEN))
     .where(_IS_ROUTE, is_route_visible_to(VIEWER_ID))
 )
-_SELECT_ROUTE_TRACK = select(*list_track_columns(Route)).where(_IS_ROUTE)
+_SELECT_ROUTE_TRACK = select(
+    func.ST_AsBinary(Route.geometry).label("wkb"), Route.segment_start_indexes
+).where(_IS_ROUTE)
 
 
 async def get_hazard_map(
@@ -93,7 +97,8 @@ async def list_route_hazards(
         raise NotFoundError("Route", route_id)
 
     find_passes = partial(find_closest_passes, [(row.lat, row.lng) for row in rows])
-    passes = await run_on_track(find_passes, read_track(track_row._asdict()))
+    points = shapely.get_coordinates(shapely.from_wkb(track_row.wkb))
+    passes = await run_on_track(find_passes, Track(points, track_row.segment_start_indexes))
     items = [
         hazard
         | {

@@ -11,11 +11,11 @@ from dahara.core.imports import ImportFileError, ImportResult
 from tests.factories.hazards import store_layers
 
 
-def build_feature(code, geometry=None):
+def build_feature(code, geometry=None, **properties):
     geometry = shapely.box(35, 32, 36, 33) if geometry is None else geometry
     return {
         "type": "Feature",
-        "properties": {"code": code, "name_he": "רשות"},
+        "properties": {"code": code, "name_he": "רשות"} | properties,
         "geometry": shapely.geometry.mapping(geometry),
     }
 
@@ -60,6 +60,12 @@ async def test_only_codes_99xx_have_no_municipality(import_features, read_column
     await import_features(build_feature("0099"), build_feature(998), build_feature("9936"))
 
     assert await read_column(Municipality.code) == ["99", "998"]
+
+
+async def test_kind_completes_name(import_features, read_column):
+    await import_features(build_feature("5513", name_he="מגידו", kind="regional_council"))
+
+    assert await read_column(Municipality.name_he) == ["מועצה אזורית מגידו"]
 
 
 async def test_rejected_features_are_named_with_their_cause(import_features):

@@ -170,8 +170,8 @@ export default defineMessages({
       deferred: 'הרשות תיקבע בעת השליחה',
       deferredMessage: 'אפשר לדווח כבר עכשיו, גם בלי קליטה',
       forwards: 'הדיווח יועבר לרשות הזו בדוא״ל',
-      noAddress: 'אין לנו כתובת של הרשות הזו, ולכן הדיווח ימתין לטיפול המערכת',
-      editors: 'לא מצאנו רשות שאחראית למקום הזה, ולכן המערכת תבדוק את הדיווח',
+      noAddress: 'אין לנו כתובת של הרשות הזו, ולכן הדיווח ימתין לטיפול של צוות דהרה',
+      editors: 'לא מצאנו רשות שאחראית למקום הזה, ולכן צוות דהרה יבדוק את הדיווח',
     },
     mine: {
       title: 'הדיווחים שלי',
@@ -193,7 +193,7 @@ export default defineMessages({
       progress: 'מצב הטיפול',
       location: 'מיקום',
       hidden: 'מוסתר מרוכבים אחרים',
-      hiddenMessage: 'הדיווח לא יוצג ולא יועבר עד שהמערכת תאשר אותו.',
+      hiddenMessage: 'הדיווח לא יוצג ולא יועבר עד שצוות דהרה יאשר אותו.',
       closed: 'המפגע הזה סומן כמטופל',
       question: 'עברת שם? המפגע עדיין קיים?',
       still_there: 'עדיין שם',
@@ -221,7 +221,7 @@ export default defineMessages({
       forwardingLater: 'העברה לרשות',
       forwardingMessage: 'הדוא״ל ייצא בקרוב.',
       delayedMessage: 'הדוא״ל עדיין לא יצא. אנחנו ממשיכים לנסות.',
-      withEditors: 'ממתין לטיפול המערכת',
+      withEditors: 'ממתין לטיפול של צוות דהרה',
       noAddressMessage:
         'אין לנו כתובת של {{authority}}, ולכן הדיווח עוד לא הגיע לשם. אם זה דחוף, כדאי לפנות לרשות ישירות.',
       noAuthorityMessage: 'לא מצאנו רשות שאחראית למקום הזה, ולכן הדיווח עוד לא הועבר.',
@@ -230,10 +230,10 @@ export default defineMessages({
       resolved: {
         reporter: 'המפגע סומן כמטופל',
         riders: 'רוכבים עדכנו שהמפגע טופל',
-        editor: 'המערכת סימנה שהמפגע טופל',
+        editor: 'צוות דהרה סימן שהמפגע טופל',
         system: 'המפגע טופל',
       },
-      rejected: 'המערכת דחתה את הדיווח',
+      rejected: 'צוות דהרה דחה את הדיווח',
       states: { done: 'הושלם', current: 'בהמתנה', future: 'טרם', stopped: 'נעצר' },
     },
     route: {

@@ -10,6 +10,7 @@ import ListRow from '../../components/ListRow';
 import Metadata from '../../components/Metadata';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import { useRouteHazards } from '../../savedRoutes/useSavedRoutes';
 import { colors, radii, spacing, tones } from '../../theme';
 import { formatDistance, joinDetails } from '../../utils/format';
 import { CATEGORY_ICONS, describeLastSighting } from './presentation';
@@ -20,13 +21,13 @@ const MIN_SHOWN_OFFSET_M = 30;
 export default function RouteHazardWarnings({ routeId }: { routeId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currentData, isError } = useListRouteHazardsQuery({ routeId });
+  const hazards = useRouteHazards(routeId);
+  const { isError } = useListRouteHazardsQuery({ routeId });
   // Silence would read as "no hazards".
-  if (!currentData && isError) {
+  if (!hazards && isError) {
     return <Metadata icon="warning-outline" label={t('hazards.route.unchecked')} />;
   }
-  const hazards = currentData?.items ?? [];
-  if (hazards.length === 0) return null;
+  if (!hazards?.length) return null;
 
   const describePosition = ({ distanceAlongKm, distanceFromRouteM }: RouteHazard) =>
     joinDetails(

@@ -5,7 +5,7 @@ import { createPortal } from 'react-dom';
 import { parseRenderedMarker, type RenderedMarker } from '../../../../src/services/mapLayers';
 import { sizes } from '../../../../src/theme';
 
-const PRESSABLE_LAYER_IDS = ['dahara-marker', 'dahara-selection'];
+const PRESSABLE_LAYER_IDS = ['dahara-hazard', 'dahara-marker', 'dahara-selection'];
 
 interface MarkerButtonsProps {
   map: MapLibreMap;

@@ -168,6 +168,7 @@ export default function MapboxMap(props: MapProps & { accessToken: string }) {
           <Source name="lines" data={lineData} />
           <Source name="tail" data={buildTailData(props.trackTail)} />
           <Source name="endpoints" data={markerData.endpoints} />
+          <Source name="hazards" data={markerData.hazards} onPress={handleMarkerPress} />
           <Source
             name="markers"
             data={markerData.markers}
