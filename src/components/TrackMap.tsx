@@ -80,7 +80,7 @@ export default function TrackMap(props: TrackMapProps) {
         {...layers}
         isInteractive={false}
         accessibilityLabel={accessibilityLabel}
-        insets={isHero ? { top: safeArea.top + spacing.xl, bottom: spacing.md } : undefined}
+        insets={isHero ? { top: safeArea.top + spacing.xl, bottom: HERO_OVERLAP } : undefined}
         style={StyleSheet.absoluteFill}
       />
       <Pressable

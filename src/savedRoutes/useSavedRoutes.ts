@@ -38,9 +38,12 @@ export function useSavedCopy<Name extends 'route' | 'hazards'>(
   return savedValue;
 }
 
-/** The open hazards along a route, fetched or saved. Undefined while they are unknown. */
-export function useRouteHazards(routeId: string | undefined): RouteHazard[] | undefined {
-  const fetched = useListRouteHazardsQuery(routeId ? { routeId } : skipToken).currentData?.items;
-  const saved = useSavedCopy(routeId, 'hazards', fetched);
-  return fetched ?? saved ?? undefined;
+/** The open hazards along a route, fetched or saved. `hazards` is undefined while unknown. */
+export function useRouteHazards(routeId: string | undefined): {
+  hazards: RouteHazard[] | undefined;
+  isError: boolean;
+} {
+  const { currentData, isError } = useListRouteHazardsQuery(routeId ? { routeId } : skipToken);
+  const saved = useSavedCopy(routeId, 'hazards', currentData?.items);
+  return { hazards: currentData?.items ?? saved ?? undefined, isError };
 }

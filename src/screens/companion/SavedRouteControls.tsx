@@ -89,7 +89,7 @@ function SavedRouteNotice({ savedRoute }: { savedRoute: SavedRoute }) {
     label: t('routes.saved.downloadMap'),
     onPress: () => savedRoutes.downloadMap(savedRoute.id),
   };
-  const hazards = useRouteHazards(savedRoute.id);
+  const { hazards } = useRouteHazards(savedRoute.id);
   const lines = [
     label,
     t(hazards ? 'routes.saved.hazardsSaved' : 'routes.saved.hazardsMissing'),

@@ -22,7 +22,7 @@ function SavedRouteRow({ savedRoute }: { savedRoute: SavedRoute }) {
   const { savedRoutes } = useRuntime();
   const removeSavedRoute = useRemoveSavedRoute();
   const { label, tone, icon, canRetry } = useMapStatus(savedRoute);
-  const hazardCount = useRouteHazards(savedRoute.id)?.length ?? 0;
+  const hazardCount = useRouteHazards(savedRoute.id).hazards?.length ?? 0;
   const buttons = (
     <Row gap={0}>
       {canRetry && (

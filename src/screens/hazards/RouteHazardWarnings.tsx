@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useListRouteHazardsQuery } from '../../api/generated/endpoints';
 import type { RouteHazard } from '../../api/generated/endpoints';
 import Icon from '../../components/Icon';
 import IconTile from '../../components/IconTile';
@@ -21,8 +20,7 @@ const MIN_SHOWN_OFFSET_M = 30;
 export default function RouteHazardWarnings({ routeId }: { routeId: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hazards = useRouteHazards(routeId);
-  const { isError } = useListRouteHazardsQuery({ routeId });
+  const { hazards, isError } = useRouteHazards(routeId);
   // Silence would read as "no hazards".
   if (!hazards && isError) {
     return <Metadata icon="warning-outline" label={t('hazards.route.unchecked')} />;

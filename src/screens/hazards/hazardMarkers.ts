@@ -11,7 +11,7 @@ const MAX_VIEW_SPAN_DEGREES = 0.75;
 
 /** A marker's id is its report's id. */
 export function useRouteHazardMarkers(routeId: string | undefined): MapMarker[] {
-  const hazards = useRouteHazards(routeId);
+  const { hazards } = useRouteHazards(routeId);
   return useMemo(() => hazards?.map(toHazardMarker) ?? [], [hazards]);
 }
 

@@ -7,9 +7,8 @@ import TrackMap from '../../components/TrackMap';
 import { getErrorMessage, translateErrorCode } from '../../i18n/errorMessages';
 import { colors } from '../../theme';
 import { formatDistance } from '../../utils/format';
-import { getSourceDistanceKm } from './routeCreation';
+import type { RouteSource } from './routeCreation';
 import { useTrimmedPreview } from './useTrimmedPreview';
-import type { RouteSource } from './useTripSource';
 
 interface PublicLinePreviewProps {
   source: RouteSource;
@@ -23,7 +22,7 @@ export default function PublicLinePreview({ source, trimsEndpoints }: PublicLine
 
   const renderCaption = () => {
     if (!trimsEndpoints) {
-      const distance = formatDistance(getSourceDistanceKm(source));
+      const distance = formatDistance(source.distanceKm);
       return (
         <Notice
           icon="eye-outline"

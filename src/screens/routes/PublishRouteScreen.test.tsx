@@ -15,6 +15,7 @@ const TRIP = {
   startedAt: '2027-01-01T06:00:00Z',
   endedAt: '2027-01-01T07:00:00Z',
   durationS: 3600,
+  distanceKm: 1,
   geometry: createLine(1000),
   segmentStartIndexes: [0],
 };
@@ -91,7 +92,7 @@ it('requires a difficulty', async () => {
 });
 
 it('acceptance 6: offers no form for a 150 m trip', async () => {
-  await renderSentTrip({ trip: { ...TRIP, geometry: createLine(150) } });
+  await renderSentTrip({ trip: { ...TRIP, distanceKm: 0.15 } });
 
   expect(screen.getByText('A route must be at least 200 m long.')).toBeOnTheScreen();
 });

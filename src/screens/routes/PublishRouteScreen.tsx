@@ -8,16 +8,16 @@ import ScrollContent from '../../components/ScrollContent';
 import { translateErrorCode } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
 import { useOperations } from '../../outbox/useOperations';
-import { getSourceDistanceKm, MIN_ROUTE_DISTANCE_KM } from './routeCreation';
+import type { ViewedTrip } from '../trips/pendingTrips';
+import { useTrip } from '../trips/useTrip';
+import { MIN_ROUTE_DISTANCE_KM } from './routeCreation';
 import RouteForm from './RouteForm';
 import { useCreateRoute } from './useCreateRoute';
-import { useTripSource } from './useTripSource';
-import type { RouteSource } from './useTripSource';
 
 export default function PublishRouteScreen({ route, navigation }: RootScreenProps<'PublishRoute'>) {
   const { tripId } = route.params;
   const { t } = useTranslation();
-  const query = useTripSource(tripId);
+  const query = useTrip(tripId);
   const { routeId: newRouteId, createRoute } = useCreateRoute();
   const creation = useOperations('createRoute').find(
     ({ args }) => args.routeCreate.tripId === tripId,
@@ -36,8 +36,8 @@ export default function PublishRouteScreen({ route, navigation }: RootScreenProp
       />
     );
 
-  const renderForm = (trip: RouteSource) =>
-    getSourceDistanceKm(trip) < MIN_ROUTE_DISTANCE_KM ? (
+  const renderForm = (trip: ViewedTrip) =>
+    trip.distanceKm < MIN_ROUTE_DISTANCE_KM ? (
       <Screen title={title}>
         <ScrollContent>
           <EmptyState
@@ -52,7 +52,10 @@ export default function PublishRouteScreen({ route, navigation }: RootScreenProp
       <RouteForm
         title={title}
         submitLabel={t('routes.publish.submit')}
-        source={trip}
+        source={{
+          ...trip,
+          sentTripId: trip.operation?.endpoint === 'createTrip' ? undefined : tripId,
+        }}
         notice={renderPublishedNotice(creation?.entityId ?? trip.publishedRouteId)}
         defaultValues={{ title: trip.title, region: trip.region, visibility: 'public' }}
         onSubmit={(values) => createRoute({ ...values, tripId })}

@@ -82,7 +82,7 @@ it('warns about horse access and credits the source of an imported route', async
   await renderDetail(createRoute({ author: null, source, isHorseAccessUnverified: true }));
 
   expect(screen.getByText('Horse access is not verified')).toBeOnTheScreen();
-  expect(screen.getByText('© Trail mappers')).toBeOnTheScreen();
+  expect(screen.getByText(/© Trail mappers/)).toBeOnTheScreen();
 });
 
 it('tells the author that the route is hidden', async () => {
@@ -129,6 +129,25 @@ it('opens a saved route after a restart, with no connection and no cache', async
 
   expect(screen.getByRole('heading', { name: 'Carmel ridge' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Start trip' })).toBeEnabled();
+});
+
+it('warns of the saved hazards with no connection and no cache', async () => {
+  const app = await startWithSavedRoute();
+  const hazard = {
+    id: 'gate',
+    category: 'fence',
+    lat: 32,
+    lng: 35,
+    distanceAlongKm: 4.2,
+    observedAt: '2027-01-01T00:00:00Z',
+  };
+  await app.runtime.savedRoutes.update(ROUTE_ID, { hazards: [hazard] });
+  app.setOnline(false);
+
+  await renderScreen(RouteDetailScreen, { params, app });
+
+  expect(screen.getByText(/4\.2 km/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('hazard marker gate')).toBeOnTheScreen();
 });
 
 it('keeps the saved copy of a route that the server no longer shows', async () => {

@@ -16,6 +16,8 @@ import { useNavigateToPlace } from '../../hooks/useNavigateToPlace';
 import type { RootScreenProps } from '../../navigation/types';
 import { toLatLng } from '../../utils/geo';
 import { SavedRouteStatus, SaveRouteButton } from '../companion/SavedRouteControls';
+import { useRouteHazardMarkers } from '../hazards/hazardMarkers';
+import RouteHazardWarnings from '../hazards/RouteHazardWarnings';
 import type { RouteView } from './pendingRoutes';
 import { getRouteTitle } from './routeLabels';
 import RouteNotices from './RouteNotices';
@@ -29,6 +31,7 @@ function RouteDetailContent({ route, result }: { route: RouteView; result: Route
   const navigation = useNavigation();
   const navigateToPlace = useNavigateToPlace();
   const { shareRoute, openMenu } = useRouteActions(route, result);
+  const hazardMarkers = useRouteHazardMarkers(result.creation ? undefined : route.id);
   const title = getRouteTitle(route);
   const start = route.geometry?.coordinates[0];
 
@@ -73,12 +76,21 @@ function RouteDetailContent({ route, result }: { route: RouteView; result: Route
   return (
     <HeroScreen
       title={title}
-      hero={<TrackMap isHero track={route} title={title} />}
+      hero={
+        <TrackMap
+          isHero
+          track={route}
+          title={title}
+          markers={hazardMarkers}
+          onMarkerPress={(reportId) => navigation.navigate('HazardDetail', { reportId })}
+        />
+      }
       actions={actions}
       footer={footer}
       onRefresh={result.refetch}
     >
       <RouteHeading route={route} />
+      {!result.creation && <RouteHazardWarnings routeId={route.id} />}
       <RouteNotices route={route} creation={result.creation} isWithdrawn={result.isWithdrawn} />
       <SavedRouteStatus routeId={route.id} />
       <ElevationProfile altitudesM={route.elevationProfile} distanceKm={route.distanceKm} />

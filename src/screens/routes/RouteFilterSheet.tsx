@@ -35,6 +35,7 @@ export default function RouteFilterSheet({ initialFilters, onClose }: RouteFilte
       <Choices
         label={label}
         choices={choices}
+        tileColumnCount={name === 'type' ? choices.length : undefined}
         selectedValues={[filters[name] ?? null]}
         onPress={(value) => setFilters(toggleFilter(filters, name, value))}
       />

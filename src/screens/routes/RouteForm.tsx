@@ -14,7 +14,7 @@ import { useAppForm } from '../../components/form/useAppForm';
 import Section from '../../components/Section';
 import PublicLinePreview from './PublicLinePreview';
 import { getDifficultyChoices, getFactChoices, getRidingTypeChoices } from './routeLabels';
-import type { RouteSource } from './useTripSource';
+import type { RouteSource } from './routeCreation';
 
 const MAX_PHOTO_COUNT = 10;
 

@@ -62,7 +62,7 @@ export default function RouteList({ search }: { search: RouteSearch }) {
       empty={empty}
       renderItem={(item) =>
         'creation' in item ? (
-          <PendingRouteCard creation={item.creation} />
+          <PendingRouteCard key={item.id} creation={item.creation} />
         ) : (
           <RouteCard route={item} />
         )

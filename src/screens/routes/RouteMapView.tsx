@@ -18,7 +18,7 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import type { MapLine } from '../../services/map';
 import { colors, shadows, sizes, spacing } from '../../theme';
 import { splitSegments } from '../../utils/geo';
-import { buildClusterMarkers, getClusterBounds, snapBounds } from './routeMapLayers';
+import { buildClusterMarkers, getResultBounds, snapBounds } from './routeMapLayers';
 import RouteRow from './RouteRow';
 import type { RouteSearch } from './RouteSearchControls';
 import { useRoute } from './useRoute';
@@ -61,7 +61,7 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
   const { position } = search.nearMe;
   const camera = position
     ? { center: position, zoom: NEAR_ME_ZOOM }
-    : { bounds: getClusterBounds(allMatches?.clusters ?? []) };
+    : { bounds: allMatches ? getResultBounds(allMatches) : ISRAEL_BOUNDS };
 
   const selectedRoute = selected.currentData ?? data?.routes.find(({ id }) => id === selectedId);
   const markers = useMemo(() => buildClusterMarkers(data?.clusters ?? []), [data]);

@@ -15,7 +15,7 @@ import Text from '../../components/Text';
 import { useDevice } from '../../hooks/useRuntime';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
-import { formatDuration, formatNumber } from '../../utils/format';
+import { formatDuration, formatNumber, isolateLtr } from '../../utils/format';
 import type { RouteView } from './pendingRoutes';
 import { DIFFICULTY_TONES, FACT_ICONS, getRouteTitle } from './routeLabels';
 import { useRouteOperation } from './useRoute';
@@ -89,7 +89,7 @@ export function RouteCredit({ route: { author, source, createdAt } }: { route: R
     return (
       <ListRow
         title={t('routes.detail.source')}
-        subtitle={source.credit}
+        subtitle={isolateLtr(source.credit)}
         leading={<IconTile icon="globe-outline" />}
         hasDivider={false}
         onPress={() => links.openUrl(source.url)}
@@ -99,7 +99,7 @@ export function RouteCredit({ route: { author, source, createdAt } }: { route: R
   return (
     <ListRow
       title={author?.displayName ?? t('common.deletedUser')}
-      subtitle={t('routes.detail.published', { day: formatDay(createdAt) })}
+      subtitle={t('routes.detail.added', { day: formatDay(createdAt) })}
       leading={<Avatar user={author} />}
       hasDivider={false}
       onPress={

@@ -6,6 +6,7 @@ import type {
   UserSummary,
 } from '../../api/generated/endpoints';
 import type { Operation } from '../../outbox/operations';
+import { computeAscentM } from '../../recording/ascent';
 import { getTrackLengthM, splitSegments } from '../../utils/geo';
 import type { Track } from '../../utils/geo';
 
@@ -23,6 +24,7 @@ export function buildPendingRoute(
 ): RouteView {
   const fields: RouteCreate = args.routeCreate;
   const track = sourceTrack ?? { geometry: null };
+  const segments = splitSegments(track);
   return {
     ...fields,
     author: author ?? null,
@@ -33,8 +35,8 @@ export function buildPendingRoute(
     photoUrls: fields.photoUrls ?? [],
     geometry: track.geometry,
     segmentStartIndexes: track.segmentStartIndexes ?? [0],
-    distanceKm: getTrackLengthM(splitSegments(track)) / 1000,
-    elevationM: null,
+    distanceKm: getTrackLengthM(segments) / 1000,
+    elevationM: computeAscentM(segments),
     elevationProfile: [],
     estimatedDurationS: null,
     source: null,

@@ -1,14 +1,17 @@
 import type { RouteCreate } from '../../api/generated/endpoints';
 import { i18n } from '../../i18n';
 import type { OperationRequest } from '../../outbox/operations';
-import { getTrackLengthM, splitSegments } from '../../utils/geo';
 import type { Track } from '../../utils/geo';
 
+/** The server enforces the same minimum. */
 export const MIN_ROUTE_DISTANCE_KM = 0.2;
 
-/** Rounded to a metre, as on the server. */
-export function getSourceDistanceKm(track: Track): number {
-  return Math.round(getTrackLengthM(splitSegments(track))) / 1000;
+/** The untrimmed track that a route is made from. */
+export interface RouteSource extends Track {
+  title: string;
+  distanceKm: number;
+  /** Set when the server already holds the track. */
+  sentTripId?: string;
 }
 
 export function buildRouteCreation(routeCreate: RouteCreate): OperationRequest<'createRoute'> {
@@ -19,6 +22,6 @@ export function buildRouteCreation(routeCreate: RouteCreate): OperationRequest<'
     title: i18n.t('routes.operations.create', { title: routeCreate.title }),
     dependsOn: routeCreate.tripId ? [routeCreate.tripId] : [],
     mediaUrls: routeCreate.photoUrls,
-    invalidates: ['trips'],
+    invalidates: ['trips', 'hazards'],
   };
 }

@@ -1,4 +1,4 @@
-import type { RouteCluster } from '../../api/generated/endpoints';
+import type { RouteCluster, RouteMap } from '../../api/generated/endpoints';
 import { ISRAEL_BOUNDS } from '../../config/map';
 import type { Bounds, MapMarker } from '../../services/map';
 import { getBounds } from '../../utils/geo';
@@ -19,12 +19,14 @@ export function snapBounds({ west, south, east, north }: Bounds): Bounds {
   };
 }
 
-export function getClusterBounds(clusters: readonly RouteCluster[]): Bounds {
+/** Frames every start, and the whole of each line that the response holds. */
+export function getResultBounds({ clusters, routes }: RouteMap): Bounds {
   const corners = clusters.flatMap(({ bounds }) => [
     [bounds.west, bounds.south],
     [bounds.east, bounds.north],
   ]);
-  return snapBounds(getBounds(corners) ?? ISRAEL_BOUNDS);
+  const linePositions = routes.flatMap(({ geometry }) => geometry.coordinates);
+  return getBounds([...corners, ...linePositions]) ?? ISRAEL_BOUNDS;
 }
 
 /** The marker of a single route has that route's id. */

@@ -9,9 +9,9 @@ import { useMe } from '../../hooks/useMe';
 import type { Operation } from '../../outbox/operations';
 import { useOperations } from '../../outbox/useOperations';
 import { useSavedCopy } from '../../savedRoutes/useSavedRoutes';
+import { useTrip } from '../trips/useTrip';
 import { applyRouteUpdates, buildPendingRoute } from './pendingRoutes';
 import type { RouteView } from './pendingRoutes';
-import { useTripSource } from './useTripSource';
 
 export interface RouteResult extends QueryResult<RouteView> {
   /** The server's current copy, without unsent edits. */
@@ -25,7 +25,7 @@ export interface RouteResult extends QueryResult<RouteView> {
 export function usePendingRoute(creation: Operation<'createRoute'> | undefined) {
   const me = useMe();
   const fields = creation?.args.routeCreate;
-  const trip = useTripSource(fields?.tripId).currentData;
+  const trip = useTrip(fields?.tripId ?? undefined).currentData;
   return useMemo(() => {
     const track = fields?.geometry ? { ...fields, geometry: fields.geometry } : trip;
     return creation && buildPendingRoute(creation, track, me);
@@ -45,7 +45,8 @@ export function useRoute(routeId: string | undefined): RouteResult {
   const currentData = useMemo(() => route && applyRouteUpdates(route, updates), [route, updates]);
   return {
     currentData,
-    error: currentData ? undefined : query.error,
+    // A route that was just sent has a 404 from before, until its refetch ends.
+    error: currentData || query.isFetching ? undefined : query.error,
     isUninitialized: query.isUninitialized,
     refetch: query.refetch,
     fetchedRoute,

@@ -8,7 +8,7 @@ import {
 import type { RoutePreview } from '../../api/generated/endpoints';
 import type { QueryResult } from '../../components/QueryScreen';
 import { useAppSelector } from '../../stores/hooks';
-import type { RouteSource } from './useTripSource';
+import type { RouteSource } from './routeCreation';
 
 /** Asks the server for the trimmed line, by trip id or by sending the track itself. */
 export function useTrimmedPreview(source: RouteSource): QueryResult<RoutePreview> {

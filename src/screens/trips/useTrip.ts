@@ -1,3 +1,4 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo, useState } from 'react';
 
 import { useGetTripQuery } from '../../api/generated/endpoints';
@@ -7,10 +8,10 @@ import { applyUpdates, toPendingTrip } from './pendingTrips';
 import type { ViewedTrip } from './pendingTrips';
 
 /** A trip with its unsent edits. One that is still in the outbox needs no request. */
-export function useTrip(tripId: string): QueryResult<ViewedTrip> {
+export function useTrip(tripId: string | undefined): QueryResult<ViewedTrip> {
   const creation = useOperations('createTrip').find(({ entityId }) => entityId === tripId);
   const updates = useOperations('updateTrip');
-  const query = useGetTripQuery({ tripId }, { skip: creation !== undefined });
+  const query = useGetTripQuery(tripId && !creation ? { tripId } : skipToken);
   // Shown between the upload and the first response, so that an open form keeps its values.
   const [lastCreation, setLastCreation] = useState(creation);
   if (creation && creation !== lastCreation) setLastCreation(creation);
