@@ -1,7 +1,9 @@
 import { useContactSynchronization } from '../screens/distress/hooks';
+import { useStableSync } from '../screens/stable/useStableSync';
 
 /** Mounted while a user is signed in, for work that no single screen owns. */
 export default function SignedInTasks() {
   useContactSynchronization();
+  useStableSync();
   return null;
 }

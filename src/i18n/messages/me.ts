@@ -4,7 +4,6 @@ export default defineMessages({
   en: {
     rideCount: 'Rides',
     kilometers: 'km',
-    hours: 'Hours',
     trips: { title: 'My Trips', last: 'Latest: {{day}}', none: 'Your first ride is waiting' },
     profile: {
       edit: 'Edit profile',
@@ -74,7 +73,6 @@ export default defineMessages({
   he: {
     rideCount: 'רכיבות',
     kilometers: 'ק״מ',
-    hours: 'שעות',
     trips: { title: 'הרכיבות שלי', last: 'האחרונה: {{day}}', none: 'הרכיבה הראשונה מחכה לך' },
     profile: {
       edit: 'עריכת הפרופיל',

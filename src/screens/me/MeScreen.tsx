@@ -11,6 +11,7 @@ import { colors, spacing } from '../../theme';
 import SavedRoutesMenuRow from '../companion/SavedRoutesMenuRow';
 import EmergencyContactsRow from '../distress/EmergencyContactsRow';
 import MyReportsRow from '../hazards/MyReportsRow';
+import MyStableRow from '../stable/MyStableRow';
 import { MyTripsRow, UnsentItemsRow } from './menuRows';
 import ProfileBand from './ProfileBand';
 import { useSignOut } from './useSignOut';
@@ -29,6 +30,7 @@ export default function MeScreen() {
         {/* Each area supplies its own row, with a live subtitle. */}
         <View style={styles.menu}>
           <UnsentItemsRow />
+          <MyStableRow />
           <MyTripsRow />
           <SavedRoutesMenuRow />
           <MyReportsRow />

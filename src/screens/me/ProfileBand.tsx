@@ -10,6 +10,7 @@ import Text from '../../components/Text';
 import { useMe } from '../../hooks/useMe';
 import { colors, radii, spacing } from '../../theme';
 import { formatNumber, joinDetails } from '../../utils/format';
+import { useStable } from '../stable/useStable';
 
 function formatTotal(value: number | undefined): string {
   return value === undefined ? '–' : formatNumber(value);
@@ -20,6 +21,7 @@ export default function ProfileBand() {
   const navigation = useNavigation();
   const me = useMe();
   const totals = useGetTripTotalsQuery().currentData;
+  const horseCount = useStable().currentData?.horses.length;
   return (
     <View style={styles.band}>
       <View style={styles.ring}>
@@ -38,7 +40,10 @@ export default function ProfileBand() {
         statistics={[
           { value: formatTotal(totals?.tripCount), label: t('me.rideCount') },
           { value: formatTotal(totals?.distanceKm), label: t('me.kilometers') },
-          { value: formatTotal(totals && totals.durationS / 3600), label: t('me.hours') },
+          {
+            value: formatTotal(horseCount),
+            label: t('stable.horseCount', { count: horseCount ?? 0 }),
+          },
         ]}
       />
       <View style={styles.edit}>

@@ -17,7 +17,12 @@ function EditForm({ trip, onSaved }: { trip: ViewedTrip; onSaved: () => void }) 
   const toast = useToast();
   const form = useAppForm({
     schema: tripSchema,
-    defaultValues: { title: trip.title, visibility: trip.visibility, photoUrls: trip.photoUrls },
+    defaultValues: {
+      title: trip.title,
+      horseId: trip.horseId,
+      visibility: trip.visibility,
+      photoUrls: trip.photoUrls,
+    },
     onSubmit: async (values) => {
       await enqueueTripUpdate(outbox, trip, values);
       toast.show(t('common.saved'));

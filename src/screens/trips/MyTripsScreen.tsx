@@ -10,10 +10,10 @@ import Screen from '../../components/Screen';
 import StatisticsPanel from '../../components/StatisticsPanel';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { RootScreenProps } from '../../navigation/types';
-import { useOperations } from '../../outbox/useOperations';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { mergeTotals, mergeTrips } from './pendingTrips';
 import TripCard from './TripCard';
+import { useTripOperations } from './useTripOperations';
 
 function TotalsPanel({ totals }: { totals: TripTotals }) {
   const { t } = useTranslation();
@@ -40,12 +40,10 @@ export default function MyTripsScreen({ navigation }: RootScreenProps<'MyTrips'>
   const { t } = useTranslation();
   const stored = usePagedQuery('listTrips', {});
   const totalsQuery = useGetTripTotalsQuery();
-  const creations = useOperations('createTrip');
-  const updates = useOperations('updateTrip');
-  const deletions = useOperations('deleteTrip');
+  const operations = useTripOperations();
   const trips = useMemo(
-    () => mergeTrips(stored.items ?? [], { creations, updates, deletions }),
-    [creations, deletions, stored.items, updates],
+    () => mergeTrips(stored.items ?? [], operations),
+    [operations, stored.items],
   );
   const totals =
     totalsQuery.currentData && stored.items && trips.length > 0

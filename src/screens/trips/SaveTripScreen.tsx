@@ -38,7 +38,7 @@ function SaveForm({ trip, onSaved, children }: SaveFormProps) {
   const defaultTitle = getDefaultTitle(trip.startedAt);
   const form = useAppForm({
     schema: tripSchema,
-    defaultValues: { title: defaultTitle, visibility: 'private', photoUrls: [] },
+    defaultValues: { title: defaultTitle, horseId: null, visibility: 'private', photoUrls: [] },
     draftKey: getRideDraftKey(trip.id),
     onSubmit: async (values) => {
       // In this order, so that a kill or a full disk leaves the ride in at least one of the two.

@@ -7,11 +7,13 @@ import ChoiceField from '../../components/form/ChoiceField';
 import { getVisibilityChoices } from '../../components/form/commonChoices';
 import MediaField from '../../components/form/MediaField';
 import TextField from '../../components/form/TextField';
+import { useStable } from '../stable/useStable';
 
 const MAX_PHOTO_COUNT = 10;
 
 export const tripSchema = z.object({
   title: z.string().trim().pipe(zTripCreate.shape.title),
+  horseId: z.string().nullable(),
   visibility: zVisibility,
   photoUrls: z.array(z.string()).max(MAX_PHOTO_COUNT),
 });
@@ -24,9 +26,19 @@ export default function TripFields({
   control: Control<TripValues, unknown, TripValues>;
 }) {
   const { t } = useTranslation();
+  const horses = useStable().currentData?.horses ?? [];
   return (
     <>
       <TextField control={control} name="title" label={t('trips.form.name')} />
+      {horses.length > 0 && (
+        <ChoiceField
+          control={control}
+          name="horseId"
+          label={t('stable.rides.horse')}
+          choices={horses.map(({ id, name }) => ({ value: id, label: name, icon: 'horse-head' }))}
+          isOptional
+        />
+      )}
       <ChoiceField
         control={control}
         name="visibility"

@@ -31,6 +31,8 @@ type WithUnsentState<Trip extends TripDetail | TripSummary> = Omit<
 export type ListedTrip = WithUnsentState<TripSummary>;
 export type ViewedTrip = WithUnsentState<TripDetail>;
 
+type EditableTrip = Pick<ListedTrip, 'id' | 'title' | 'startedAt' | 'horseId' | 'operation'>;
+
 export function measureTrip(trip: Pick<TripCreate, 'geometry' | 'segmentStartIndexes'>) {
   const segments = splitSegments(trip);
   return {
@@ -58,17 +60,18 @@ export function toPendingTrip(operation: Operation<'createTrip'>): ViewedTrip & 
   };
 }
 
-function applyUpdate<Trip extends ListedTrip | ViewedTrip>(trip: Trip, update: TripUpdate): Trip {
-  const { title, visibility, photoUrls } = update;
+function applyUpdate<Trip extends EditableTrip>(trip: Trip, update: TripUpdate): Trip {
+  const { title, visibility, photoUrls, horseId } = update;
   return {
     ...trip,
     title: title ?? trip.title,
-    visibility: visibility ?? trip.visibility,
+    ...(visibility && { visibility }),
+    ...(horseId !== undefined && { horseId }),
     ...(photoUrls && { photoUrls, coverUrl: photoUrls[0] ?? null }),
   };
 }
 
-export function applyUpdates<Trip extends ListedTrip | ViewedTrip>(
+export function applyUpdates<Trip extends EditableTrip>(
   trip: Trip,
   updates: TripOperations['updates'],
 ): Trip {
@@ -84,16 +87,16 @@ export function applyUpdates<Trip extends ListedTrip | ViewedTrip>(
 }
 
 /** A trip whose deletion the server refused is shown again. */
-function isBeingDeleted({ id }: ListedTrip, { deletions }: TripOperations): boolean {
+function isBeingDeleted({ id }: EditableTrip, { deletions }: TripOperations): boolean {
   return deletions.some(({ entityId, error }) => entityId === id && !error);
 }
 
 /** Newest first. */
-export function mergeTrips(
-  storedTrips: readonly ListedTrip[],
+export function mergeTrips<Trip extends EditableTrip>(
+  storedTrips: readonly Trip[],
   operations: TripOperations,
-): ListedTrip[] {
-  return dedupeById([...operations.creations.map(toPendingTrip), ...storedTrips])
+): (Trip | ListedTrip)[] {
+  return dedupeById<Trip | ListedTrip>([...operations.creations.map(toPendingTrip), ...storedTrips])
     .filter((trip) => !isBeingDeleted(trip, operations))
     .map((trip) => applyUpdates(trip, operations.updates))
     .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));

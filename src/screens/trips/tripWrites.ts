@@ -36,23 +36,33 @@ export function buildRecordedTrip(ride: RideSummary, segments: Position[][]): Re
   };
 }
 
-function findOperations<Name extends 'createTrip' | 'updateTrip'>(
+function findOperations<Name extends 'createTrip' | 'updateTrip' | 'createHorse'>(
   outbox: Outbox,
   name: Name,
-  tripId: string,
+  id: string,
 ): Operation<Name>[] {
   return outbox
     .getOperations()
-    .filter(
-      ({ endpoint, entityId }) => endpoint === name && entityId === tripId,
-    ) as Operation<Name>[];
+    .filter(({ endpoint, entityId }) => endpoint === name && entityId === id) as Operation<Name>[];
+}
+
+/** The server drops a horse that it does not know, so a trip waits for a new horse. */
+function listDependencies(outbox: Outbox, horseId: string | null | undefined): string[] {
+  return horseId && findOperations(outbox, 'createHorse', horseId).length > 0 ? [horseId] : [];
 }
 
 /** Replaces the trip's queued creation, if it has one. */
 export function enqueueTripCreation(outbox: Outbox, tripCreate: TripCreate): Promise<void> {
   const { id, title, photoUrls } = tripCreate;
   return outbox.enqueue(
-    { endpoint: 'createTrip', args: { tripCreate }, entityId: id, title, mediaUrls: photoUrls },
+    {
+      endpoint: 'createTrip',
+      args: { tripCreate },
+      entityId: id,
+      title,
+      mediaUrls: photoUrls,
+      dependsOn: listDependencies(outbox, tripCreate.horseId),
+    },
     findOperations(outbox, 'createTrip', id)[0]?.id,
   );
 }
@@ -78,6 +88,7 @@ export async function enqueueTripUpdate(
       entityId: trip.id,
       title: values.title,
       mediaUrls: tripUpdate.photoUrls ?? [],
+      dependsOn: listDependencies(outbox, values.horseId),
     },
     refused?.id,
   );

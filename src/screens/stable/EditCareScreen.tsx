@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import type { CareRecordDetail } from '../../api/generated/endpoints';
+import IconButton from '../../components/IconButton';
+import QueryScreen from '../../components/QueryScreen';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { RootScreenProps } from '../../navigation/types';
+import CareForm from './CareForm';
+import { useConfirmedDeletion } from './useConfirmedDeletion';
+import { useStablePart } from './useStable';
+import { deleteCareRecord } from './writes';
+
+export default function EditCareScreen({ route, navigation }: RootScreenProps<'EditCare'>) {
+  const { t } = useTranslation();
+  const { outbox } = useRuntime();
+  const confirmDeletion = useConfirmedDeletion();
+  const query = useStablePart((stable) => {
+    const record = stable.careRecords.find(({ id }) => id === route.params.recordId);
+    return record && { stable, record };
+  });
+
+  const handleDelete = (record: CareRecordDetail) =>
+    confirmDeletion({
+      title: t('stable.care.deleteTitle'),
+      message: t('stable.care.deleteMessage'),
+      onDelete: async () => {
+        await deleteCareRecord(outbox, record);
+        navigation.goBack();
+      },
+    });
+
+  return (
+    <QueryScreen query={query} title={t('stable.care.edit')} skeleton="rows">
+      {({ stable, record }) => (
+        <CareForm
+          title={t('stable.care.edit')}
+          stable={stable}
+          record={record}
+          defaultValues={{ ...record, horseIds: [record.horseId] }}
+          actions={
+            <IconButton
+              icon="trash-outline"
+              label={t('stable.care.delete')}
+              onPress={() => handleDelete(record)}
+            />
+          }
+        />
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,124 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { createCareRecord, createStableApi, freezeDate, HORSE } from '../../../dev/testing/stable';
+import { flushPromises } from '../../../dev/testing/startRuntime';
+import AddCareScreen from './AddCareScreen';
+import HorseDetailScreen from './HorseDetailScreen';
+import HorseFormScreen from './HorseFormScreen';
+import MyStableScreen from './MyStableScreen';
+
+const params = { horseId: HORSE.id };
+
+async function press(name) {
+  fireEvent.press(screen.queryAllByLabelText(name)[0] ?? screen.getByText(name));
+  await act(flushPromises);
+}
+
+async function renderOffline(Screen, stableFields, options = {}) {
+  const app = await renderScreen(Screen, {
+    params,
+    api: createStableApi(stableFields),
+    ...options,
+  });
+  await act(async () => app.setOnline(false));
+  const listQueuedArgs = () => app.runtime.outbox.getOperations().map(({ args }) => args);
+  return { ...app, listQueuedArgs };
+}
+
+function createDeviceWithPermission(permission) {
+  const device = createFakeDevice();
+  device.pushScheduler.permission = permission;
+  return device;
+}
+
+beforeEach(() => freezeDate('2027-01-10T10:00:00Z'));
+afterEach(() => jest.useRealTimers());
+
+it('acceptance 12: offers the first horse on a new account', async () => {
+  await renderOffline(MyStableScreen, { horses: [] });
+
+  expect(screen.getByText('Add your first horse')).toBeOnTheScreen();
+});
+
+it('acceptance 9: asks for notifications with the first shoeing and schedules it', async () => {
+  const device = createDeviceWithPermission('undetermined');
+  await renderOffline(AddCareScreen, {}, { device });
+
+  await press('Save');
+
+  expect(device.pushScheduler.permissionRequestCount).toBe(1);
+  expect(device.pushScheduler.scheduled.map(({ date }) => date.toISOString())).toEqual([
+    '2027-02-18T07:00:00.000Z',
+    '2027-02-21T07:00:00.000Z',
+  ]);
+});
+
+it('records one entry for every chosen horse', async () => {
+  const other = { ...HORSE, id: 'luna', name: 'Luna' };
+  const { listQueuedArgs } = await renderOffline(AddCareScreen, { horses: [HORSE, other] });
+
+  await press('All horses');
+  await press('Deworming');
+  await press('Save');
+
+  const careRecordCreate = { type: 'deworming', date: '2027-01-10', nextDue: '2027-04-10' };
+  expect(listQueuedArgs()).toMatchObject([
+    { horseId: HORSE.id, careRecordCreate },
+    { horseId: 'luna', careRecordCreate },
+  ]);
+});
+
+it('requires the vaccine of a vaccination', async () => {
+  await renderOffline(AddCareScreen);
+
+  await press('Vaccination');
+  await press('Save');
+
+  expect(screen.getByText('Choose the vaccine')).toBeOnTheScreen();
+});
+
+it.each(['9', '2028', '20x8'])('refuses %s as a year of birth', async (text) => {
+  await renderOffline(HorseFormScreen);
+
+  fireEvent.changeText(screen.getByLabelText('Year of birth'), text);
+  await press('Save');
+
+  expect(screen.getByText(/Enter a four-digit year/)).toBeOnTheScreen();
+});
+
+it('says in words that care is overdue', async () => {
+  const careRecords = [createCareRecord({ nextDue: '2027-01-07' })];
+  await renderOffline(HorseDetailScreen, { careRecords });
+
+  expect(screen.getByText('3 days overdue')).toHaveStyle({ color: '#B91C1C' });
+});
+
+it('links to Settings when notifications are denied', async () => {
+  const device = createDeviceWithPermission('blocked');
+  const openSettings = jest.spyOn(device.links, 'openSettings');
+  await renderOffline(HorseDetailScreen, { careRecords: [createCareRecord()] }, { device });
+
+  await press('Open Settings');
+
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('shares the care history as text', async () => {
+  const record = createCareRecord({ performedBy: 'Avi', notes: 'Front only\nNew pads' });
+  const { device } = await renderOffline(HorseDetailScreen, { careRecords: [record] });
+
+  await press('Share the care history');
+
+  expect(device.share.sharedTexts).toEqual([
+    'Care history of Caramel\nGelding\n\nNext due\n• Shoeing: 11 February 2027\n\n' +
+      'Care log\n• 31 December 2026 · Shoeing · Avi\n   Front only\n   New pads',
+  ]);
+});
+
+it('says that a deleted horse is no longer available', async () => {
+  await renderOffline(HorseDetailScreen, { horses: [] });
+
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
+});
