@@ -114,6 +114,14 @@ describe('distance and time', () => {
     expect(getMeters()).toBe(100);
   });
 
+  it('keeps the first fix of a batch that arrives late', async () => {
+    const { device, getMeters } = await startRide();
+    const fixes = createRideFixes({ distanceM: 250 });
+    setClock(100);
+    await device.location.emitFixes(fixes);
+    expect(getMeters()).toBe(250);
+  });
+
   it('reports a speed of 0 after 15 s without movement', async () => {
     const { rideNorth, getRide } = await startRide();
     await rideNorth(100);

@@ -160,7 +160,7 @@ export class Recorder {
     const atMs = Date.now();
     // The first fix can come from the system's cache, and lie wherever the phone was then.
     const isCached =
-      !this.reception && fix.timestampMs < ride.summary.lastActiveAtMs - MAX_FIRST_FIX_AGE_MS;
+      !this.reception && fix.timestampMs < ride.summary.startedAtMs - MAX_FIRST_FIX_AGE_MS;
     const verdict = isCached ? 'outOfOrder' : this.filter.classifyFix(fix);
     this.reception = { verdict, accuracyM: fix.accuracyM, receivedAtMs: atMs };
     if (verdict !== 'trusted' && verdict !== 'relocated') return false;
