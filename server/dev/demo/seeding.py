@@ -10,6 +10,7 @@ from dev.demo.community import seed_community
 from dev.demo.context import Demo
 from dev.demo.distress import seed_distress
 from dev.demo.hazards import seed_hazards
+from dev.demo.horses import seed_horses
 from dev.demo.routes import seed_routes
 from dev.demo.trips import seed_trips
 from dev.demo.users import seed_users
@@ -24,6 +25,7 @@ SEEDERS: list[Callable[[Demo], Awaitable[None]]] = [
     seed_hazards,
     seed_community,
     seed_chat,
+    seed_horses,
 ]
 
 
