@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import Notice from '../../../components/Notice';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import type { GroupView } from './pendingGroups';
+
+export default function GroupNotices({ group }: { group: GroupView }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: groupId, operation, memberStatus, pendingCount } = group;
+  return (
+    <>
+      {operation?.error && (
+        <Notice
+          tone="red"
+          title={t('common.notSent')}
+          message={getErrorMessage(operation.error)}
+          action={{
+            label: t('common.actions.edit'),
+            onPress: () => navigation.navigate('GroupForm', { groupId }),
+          }}
+        />
+      )}
+      {group.hiddenAt && (
+        <Notice
+          icon="eye-off-outline"
+          title={t('community.groups.hidden')}
+          message={t('community.groups.hiddenMessage')}
+        />
+      )}
+      {pendingCount > 0 && (
+        <Notice
+          icon="person-add-outline"
+          title={t('community.groups.pendingCount', { count: pendingCount })}
+          action={{
+            label: t('community.groups.review'),
+            onPress: () => navigation.navigate('GroupMembers', { groupId, status: 'pending' }),
+          }}
+        />
+      )}
+      {memberStatus === 'pending' && (
+        <Notice
+          icon="hourglass-outline"
+          title={t('community.friends.requestSent')}
+          message={t('community.groups.pendingMessage')}
+        />
+      )}
+      {group.isPrivate && memberStatus !== 'member' && (
+        <Notice
+          tone="slate"
+          icon="lock-closed-outline"
+          title={t('community.groups.locked')}
+          message={t('community.groups.lockedMessage')}
+        />
+      )}
+    </>
+  );
+}
