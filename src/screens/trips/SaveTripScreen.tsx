@@ -88,24 +88,26 @@ export default function SaveTripScreen({ navigation }: RootScreenProps<'SaveTrip
   const handleDiscard = async () => {
     if (await discardRide()) navigation.goBack();
   };
-  const resumeAction = {
-    label: t('trips.form.resume'),
-    icon: 'play',
-    onPress: handleResume,
-  } as const;
-  const discardButton = (
-    <Button variant="dangerLink" label={t('trips.discard.action')} onPress={handleDiscard} />
+  const rideActions = (
+    <View>
+      <Button
+        variant={trip ? 'outline' : 'primary'}
+        icon="play"
+        label={t('trips.form.resume')}
+        onPress={handleResume}
+      />
+      <Button variant="dangerLink" label={t('trips.discard.action')} onPress={handleDiscard} />
+    </View>
   );
 
   if (!trip) {
     return (
-      <Screen title={t('trips.form.saveTitle')} footer={discardButton}>
+      <Screen title={t('trips.form.saveTitle')} footer={rideActions}>
         <ScrollContent>
           <EmptyState
             icon="horse"
             title={t('trips.form.noMovement')}
             message={t('trips.form.noMovementMessage')}
-            action={resumeAction}
           />
         </ScrollContent>
       </Screen>
@@ -117,10 +119,7 @@ export default function SaveTripScreen({ navigation }: RootScreenProps<'SaveTrip
       trip={trip}
       onSaved={() => navigation.replace('TripDetail', { tripId: trip.id })}
     >
-      <View>
-        <Button variant="outline" {...resumeAction} />
-        {discardButton}
-      </View>
+      {rideActions}
     </SaveForm>
   );
 }

@@ -4,15 +4,16 @@ import { FakeApi } from '../../../dev/testing/FakeApi';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createPage, flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
 import { createStoredTrip, createTripInput } from '../../../dev/testing/trips';
+import EditTripScreen from './EditTripScreen';
 import MyTripsScreen from './MyTripsScreen';
 import TripDetailScreen from './TripDetailScreen';
 import { enqueueTripCreation } from './tripWrites';
 
 const params = { tripId: 'trip-1' };
 
-function renderTrip(fields) {
+function renderTrip(fields, Component = TripDetailScreen) {
   const api = new FakeApi().on('GET /trips/trip-1', createStoredTrip(fields));
-  return renderScreen(TripDetailScreen, { params, api });
+  return renderScreen(Component, { params, api });
 }
 
 async function press(name) {
@@ -46,6 +47,23 @@ it.each([
   const { device } = await renderTrip({ visibility });
   await press('Share');
   expect(device.share.sharedTexts).toEqual([expectedText]);
+});
+
+it('deletes a trip after confirmation', async () => {
+  const { api, hasGoneBack } = await renderTrip();
+  await press('More actions');
+  await press('Delete');
+  expect(api.getRequests('DELETE /trips/trip-1')).toHaveLength(0);
+  await press('Delete');
+  expect([api.getRequests('DELETE /trips/trip-1').length, hasGoneBack()]).toEqual([1, true]);
+});
+
+it('sends an edited title and leaves the form', async () => {
+  const { api, hasGoneBack } = await renderTrip({}, EditTripScreen);
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Carmel');
+  await press('Save');
+  expect(api.getRequests('PATCH /trips/trip-1')).toMatchObject([{ body: { title: 'Carmel' } }]);
+  expect(hasGoneBack()).toBe(true);
 });
 
 it('R1: opens a queued trip without the server', async () => {

@@ -23,7 +23,7 @@ export default function StartPanel({ route, onStart }: StartPanelProps) {
         </Text>
         {route && (
           <Text variant="cardTitle" color={colors.accent} numberOfLines={2} isCentered>
-            {joinDetails(getRouteTitle(route), formatDistance(route.distanceKm))}
+            {joinDetails(formatDistance(route.distanceKm), getRouteTitle(route))}
           </Text>
         )}
         <Text variant="metadata" color={colors.secondaryOnDark} isCentered>
