@@ -25,6 +25,7 @@ export function createStoredTrip(fields = {}) {
     userId: ME.id,
     user: { id: ME.id, displayName: ME.displayName, avatarUrl: null },
     routeId: null,
+    horseId: null,
     distanceKm: 0.222,
     elevationM: null,
     region: 'center',
