@@ -296,6 +296,53 @@ def upgrade() -> None:
     )
     op.create_index("ix_ads_user_id", "ads", ["user_id", "created_at", "id"], unique=False)
     op.create_table(
+        "articles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "riding",
+                "grooming",
+                "competition",
+                "news",
+                "interview",
+                name="articlecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("blocks", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("body_html", sa.Text(), nullable=False),
+        sa.Column("reading_minutes", sa.Integer(), nullable=False),
+        sa.Column("cover_url", sa.Text(), nullable=True),
+        sa.Column("video_id", sa.Text(), nullable=True),
+        sa.Column("is_lead", sa.Boolean(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_articles_author_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_articles")),
+    )
+    op.create_index(op.f("ix_articles_author_id"), "articles", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_articles_is_lead_published_at_id"),
+        "articles",
+        ["is_lead", "published_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_articles_published_at_id"), "articles", ["published_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_articles_updated_at_id"), "articles", ["updated_at", "id"], unique=False
+    )
+    op.create_table(
         "blocks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -459,6 +506,31 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "editor_actions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("editor_id", sa.Uuid(), nullable=True),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=True),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["editor_id"],
+            ["users.id"],
+            name=op.f("fk_editor_actions_editor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_editor_actions")),
+    )
+    op.create_index(
+        op.f("ix_editor_actions_created_at_id"),
+        "editor_actions",
+        ["created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_editor_actions_editor_id"), "editor_actions", ["editor_id"], unique=False
+    )
+    op.create_table(
         "emergency_contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -477,6 +549,56 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_emergency_contacts_user_id"), "emergency_contacts", ["user_id"], unique=False
     )
+    op.create_table(
+        "events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "competition",
+                "show",
+                "funday",
+                "workshop",
+                name="eventtype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "region",
+            sa.Enum(
+                "north",
+                "center",
+                "jerusalem",
+                "south",
+                "arava",
+                name="region",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("venue", sa.Text(), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("image_url", sa.Text(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_events_author_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_events")),
+    )
+    op.create_index(op.f("ix_events_author_id"), "events", ["author_id"], unique=False)
+    op.create_index(op.f("ix_events_starts_at_id"), "events", ["starts_at", "id"], unique=False)
+    op.create_index(op.f("ix_events_updated_at_id"), "events", ["updated_at", "id"], unique=False)
     op.create_table(
         "friend_request_quotas",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1023,6 +1145,24 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "event_interests",
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_event_interests_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_event_interests_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("event_id", "user_id", name=op.f("pk_event_interests")),
+    )
+    op.create_index(
+        op.f("ix_event_interests_user_id"), "event_interests", ["user_id"], unique=False
+    )
+    op.create_table(
         "groups",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1482,6 +1622,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_groups_creator_id"), table_name="groups")
     op.drop_index(op.f("ix_groups_created_at_id"), table_name="groups")
     op.drop_table("groups")
+    op.drop_index(op.f("ix_event_interests_user_id"), table_name="event_interests")
+    op.drop_table("event_interests")
     op.drop_index(op.f("ix_care_records_horse_id_date_created_at_id"), table_name="care_records")
     op.drop_index(op.f("ix_care_records_business_id"), table_name="care_records")
     op.drop_table("care_records")
@@ -1560,8 +1702,15 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_friendships_addressee_id"), table_name="friendships")
     op.drop_table("friendships")
     op.drop_table("friend_request_quotas")
+    op.drop_index(op.f("ix_events_updated_at_id"), table_name="events")
+    op.drop_index(op.f("ix_events_starts_at_id"), table_name="events")
+    op.drop_index(op.f("ix_events_author_id"), table_name="events")
+    op.drop_table("events")
     op.drop_index(op.f("ix_emergency_contacts_user_id"), table_name="emergency_contacts")
     op.drop_table("emergency_contacts")
+    op.drop_index(op.f("ix_editor_actions_editor_id"), table_name="editor_actions")
+    op.drop_index(op.f("ix_editor_actions_created_at_id"), table_name="editor_actions")
+    op.drop_table("editor_actions")
     op.drop_index(op.f("ix_distress_events_user_id_created_at_id"), table_name="distress_events")
     op.drop_table("distress_events")
     op.drop_index(op.f("ix_conversations_second_user_id"), table_name="conversations")
@@ -1586,6 +1735,11 @@ def downgrade() -> None:
     op.drop_geospatial_table("businesses")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
+    op.drop_index(op.f("ix_articles_updated_at_id"), table_name="articles")
+    op.drop_index(op.f("ix_articles_published_at_id"), table_name="articles")
+    op.drop_index(op.f("ix_articles_is_lead_published_at_id"), table_name="articles")
+    op.drop_index(op.f("ix_articles_author_id"), table_name="articles")
+    op.drop_table("articles")
     op.drop_index("ix_ads_user_id", table_name="ads")
     op.drop_index(
         "ix_ads_search_text",

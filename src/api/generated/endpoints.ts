@@ -3,10 +3,12 @@ export const addTagTypes = [
   'health',
   'routes',
   'trips',
+  'articles',
   'auth',
   'authorities',
   'chat',
   'distress',
+  'events',
   'friends',
   'gpx',
   'groups',
@@ -150,6 +152,70 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['trips'],
+      }),
+      listArticles: build.query<ListArticlesApiResponse, ListArticlesApiArg>({
+        query: (queryArg) => ({
+          url: `/articles`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            category: queryArg.category,
+          },
+        }),
+        providesTags: ['articles'],
+      }),
+      getArticle: build.query<GetArticleApiResponse, GetArticleApiArg>({
+        query: (queryArg) => ({
+          url: `/articles/${encodeURIComponent(String(queryArg.articleId))}`,
+        }),
+        providesTags: ['articles'],
+      }),
+      listEditorArticles: build.query<ListEditorArticlesApiResponse, ListEditorArticlesApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/articles`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['articles'],
+      }),
+      createArticle: build.mutation<CreateArticleApiResponse, CreateArticleApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/articles`,
+          method: 'POST',
+          body: queryArg.articleCreate,
+        }),
+        invalidatesTags: ['articles'],
+      }),
+      getArticleSource: build.query<GetArticleSourceApiResponse, GetArticleSourceApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/articles/${encodeURIComponent(String(queryArg.articleId))}`,
+        }),
+        providesTags: ['articles'],
+      }),
+      updateArticle: build.mutation<UpdateArticleApiResponse, UpdateArticleApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/articles/${encodeURIComponent(String(queryArg.articleId))}`,
+          method: 'PUT',
+          body: queryArg.articleUpdate,
+        }),
+        invalidatesTags: ['articles'],
+      }),
+      deleteArticle: build.mutation<DeleteArticleApiResponse, DeleteArticleApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/articles/${encodeURIComponent(String(queryArg.articleId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['articles'],
+      }),
+      previewArticle: build.mutation<PreviewArticleApiResponse, PreviewArticleApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/articles/preview`,
+          method: 'POST',
+          body: queryArg.articleContent,
+        }),
+        invalidatesTags: ['articles'],
       }),
       getSignInMethods: build.query<GetSignInMethodsApiResponse, GetSignInMethodsApiArg>({
         query: () => ({ url: `/auth/methods` }),
@@ -311,6 +377,66 @@ const injectedRtkApi = api
           body: queryArg.distressEventInput,
         }),
         invalidatesTags: ['distress'],
+      }),
+      listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            type: queryArg['type'],
+            region: queryArg.region,
+            fromDate: queryArg.fromDate,
+            toDate: queryArg.toDate,
+            onlyInterested: queryArg.onlyInterested,
+          },
+        }),
+        providesTags: ['events'],
+      }),
+      getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+        query: (queryArg) => ({ url: `/events/${encodeURIComponent(String(queryArg.eventId))}` }),
+        providesTags: ['events'],
+      }),
+      setEventInterest: build.mutation<SetEventInterestApiResponse, SetEventInterestApiArg>({
+        query: (queryArg) => ({
+          url: `/events/${encodeURIComponent(String(queryArg.eventId))}/interest`,
+          method: 'PUT',
+          body: queryArg.eventInterestUpdate,
+        }),
+        invalidatesTags: ['events'],
+      }),
+      listEditorEvents: build.query<ListEditorEventsApiResponse, ListEditorEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/events`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['events'],
+      }),
+      createEvent: build.mutation<CreateEventApiResponse, CreateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/events`,
+          method: 'POST',
+          body: queryArg.eventCreate,
+        }),
+        invalidatesTags: ['events'],
+      }),
+      updateEvent: build.mutation<UpdateEventApiResponse, UpdateEventApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/events/${encodeURIComponent(String(queryArg.eventId))}`,
+          method: 'PUT',
+          body: queryArg.eventUpdate,
+        }),
+        invalidatesTags: ['events'],
+      }),
+      deleteEvent: build.mutation<DeleteEventApiResponse, DeleteEventApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/events/${encodeURIComponent(String(queryArg.eventId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['events'],
       }),
       listRiders: build.query<ListRidersApiResponse, ListRidersApiArg>({
         query: (queryArg) => ({
@@ -882,6 +1008,43 @@ export type PreviewTripRouteApiArg = {
   tripId: string;
   trimsEndpoints?: boolean;
 };
+export type ListArticlesApiResponse = /** status 200 Successful Response */ PageArticleSummary;
+export type ListArticlesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  category?: ArticleCategory | null;
+};
+export type GetArticleApiResponse = /** status 200 Successful Response */ ArticleDetail;
+export type GetArticleApiArg = {
+  articleId: string;
+};
+export type ListEditorArticlesApiResponse =
+  /** status 200 Successful Response */ PageArticleSummary;
+export type ListEditorArticlesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateArticleApiResponse = /** status 201 Successful Response */ ArticleSource;
+export type CreateArticleApiArg = {
+  articleCreate: ArticleCreate;
+};
+export type GetArticleSourceApiResponse = /** status 200 Successful Response */ ArticleSource;
+export type GetArticleSourceApiArg = {
+  articleId: string;
+};
+export type UpdateArticleApiResponse = /** status 200 Successful Response */ ArticleSource;
+export type UpdateArticleApiArg = {
+  articleId: string;
+  articleUpdate: ArticleUpdate;
+};
+export type DeleteArticleApiResponse = unknown;
+export type DeleteArticleApiArg = {
+  articleId: string;
+};
+export type PreviewArticleApiResponse = /** status 200 Successful Response */ RenderedArticle;
+export type PreviewArticleApiArg = {
+  articleContent: ArticleContent;
+};
 export type GetSignInMethodsApiResponse = /** status 200 Successful Response */ SignInMethods;
 export type GetSignInMethodsApiArg = void;
 export type RequestCodeApiResponse = /** status 200 Successful Response */ SentCode;
@@ -968,6 +1131,43 @@ export type SaveDistressEventApiResponse = /** status 200 Successful Response */
 export type SaveDistressEventApiArg = {
   eventId: string;
   distressEventInput: DistressEventInput;
+};
+export type ListEventsApiResponse = /** status 200 Successful Response */ PageEventSummary;
+export type ListEventsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  type?: EventType | null;
+  region?: Region | null;
+  fromDate?: string | null;
+  toDate?: string | null;
+  onlyInterested?: boolean;
+};
+export type GetEventApiResponse = /** status 200 Successful Response */ EventDetail;
+export type GetEventApiArg = {
+  eventId: string;
+};
+export type SetEventInterestApiResponse = unknown;
+export type SetEventInterestApiArg = {
+  eventId: string;
+  eventInterestUpdate: EventInterestUpdate;
+};
+export type ListEditorEventsApiResponse = /** status 200 Successful Response */ PageEventSummary;
+export type ListEditorEventsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateEventApiResponse = /** status 201 Successful Response */ EventDetail;
+export type CreateEventApiArg = {
+  eventCreate: EventCreate;
+};
+export type UpdateEventApiResponse = /** status 200 Successful Response */ EventDetail;
+export type UpdateEventApiArg = {
+  eventId: string;
+  eventUpdate: EventUpdate;
+};
+export type DeleteEventApiResponse = unknown;
+export type DeleteEventApiArg = {
+  eventId: string;
 };
 export type ListRidersApiResponse = /** status 200 Successful Response */ PageRider;
 export type ListRidersApiArg = {
@@ -1486,6 +1686,81 @@ export type TripUpdate = {
   participants?: string[] | null;
   horseId?: string | null;
 };
+export type ArticleCategory = 'riding' | 'grooming' | 'competition' | 'news' | 'interview';
+export type ArticleSummary = {
+  id: string;
+  title: string;
+  category: ArticleCategory;
+  coverUrl: string | null;
+  videoId: string | null;
+  readingMinutes: number;
+  isLead: boolean;
+  publishedAt: string | null;
+};
+export type PageArticleSummary = {
+  items: ArticleSummary[];
+  nextCursor: string | null;
+};
+export type ArticleDetail = {
+  id: string;
+  title: string;
+  category: ArticleCategory;
+  coverUrl: string | null;
+  videoId: string | null;
+  readingMinutes: number;
+  isLead: boolean;
+  publishedAt: string | null;
+  summary: string;
+  bodyHtml: string;
+};
+export type ArticleBlockKind = 'paragraph' | 'heading' | 'list' | 'quote' | 'image';
+export type ArticleBlock = {
+  kind: ArticleBlockKind;
+  text: string;
+  imageUrl: string | null;
+};
+export type ArticleSource = {
+  id: string;
+  title: string;
+  category: ArticleCategory;
+  coverUrl: string | null;
+  videoId: string | null;
+  readingMinutes: number;
+  isLead: boolean;
+  publishedAt: string | null;
+  summary: string;
+  blocks: ArticleBlock[];
+};
+export type ArticleCreate = {
+  blocks: ArticleBlock[];
+  videoLink?: string | null;
+  title: string;
+  category: ArticleCategory;
+  summary?: string;
+  coverUrl?: string | null;
+  isLead?: boolean;
+  isPublished: boolean;
+  id: string;
+};
+export type ArticleUpdate = {
+  blocks: ArticleBlock[];
+  videoLink?: string | null;
+  title: string;
+  category: ArticleCategory;
+  summary?: string;
+  coverUrl?: string | null;
+  isLead?: boolean;
+  isPublished: boolean;
+};
+export type RenderedArticle = {
+  bodyHtml: string;
+  videoId: string | null;
+  readingMinutes: number;
+};
+export type ArticleContent = {
+  blocks: ArticleBlock[];
+  videoLink?: string | null;
+};
 export type SignInMethods = {
   email: boolean;
   phone: boolean;
@@ -1611,6 +1886,69 @@ export type DistressEventInput = {
   lng?: number | null;
   accuracyM?: number | null;
   locatedAt?: string | null;
+};
+export type EventType = 'competition' | 'show' | 'funday' | 'workshop';
+export type EventSummary = {
+  id: string;
+  title: string;
+  type: EventType;
+  startsAt: string;
+  endsAt: string;
+  region: Region;
+  venue: string;
+  imageUrl: string | null;
+  publishedAt: string | null;
+  isInterested: boolean;
+};
+export type PageEventSummary = {
+  items: EventSummary[];
+  nextCursor: string | null;
+};
+export type EventDetail = {
+  id: string;
+  title: string;
+  type: EventType;
+  startsAt: string;
+  endsAt: string;
+  region: Region;
+  venue: string;
+  imageUrl: string | null;
+  publishedAt: string | null;
+  isInterested: boolean;
+  lat: number;
+  lng: number;
+  description: string;
+  interestedCount: number;
+};
+export type EventInterestUpdate = {
+  isInterested: boolean;
+};
+export type EventCreate = {
+  title: string;
+  type: EventType;
+  startsAt: string;
+  endsAt: string;
+  region: Region;
+  venue: string;
+  lat: number;
+  lng: number;
+  description?: string;
+  imageUrl?: string | null;
+  isPublished: boolean;
+  id: string;
+};
+export type EventUpdate = {
+  title: string;
+  type: EventType;
+  startsAt: string;
+  endsAt: string;
+  region: Region;
+  venue: string;
+  lat: number;
+  lng: number;
+  description?: string;
+  imageUrl?: string | null;
+  isPublished: boolean;
 };
 export type RiderLevel = 'beginner' | 'intermediate' | 'advanced' | 'pro';
 export type FriendshipState = 'none' | 'outgoing' | 'incoming' | 'friends';
@@ -2068,6 +2406,14 @@ export const {
   useUpdateTripMutation,
   useDeleteTripMutation,
   usePreviewTripRouteQuery,
+  useListArticlesQuery,
+  useGetArticleQuery,
+  useListEditorArticlesQuery,
+  useCreateArticleMutation,
+  useGetArticleSourceQuery,
+  useUpdateArticleMutation,
+  useDeleteArticleMutation,
+  usePreviewArticleMutation,
   useGetSignInMethodsQuery,
   useRequestCodeMutation,
   useVerifyCodeMutation,
@@ -2087,6 +2433,13 @@ export const {
   useDeleteEmergencyContactMutation,
   useListDistressEventsQuery,
   useSaveDistressEventMutation,
+  useListEventsQuery,
+  useGetEventQuery,
+  useSetEventInterestMutation,
+  useListEditorEventsQuery,
+  useCreateEventMutation,
+  useUpdateEventMutation,
+  useDeleteEventMutation,
   useListRidersQuery,
   useGetRiderQuery,
   useListRiderTripsQuery,

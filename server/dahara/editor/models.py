@@ -1,0 +1,23 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from dahara.core.models import Entity
+
+
+class EditorAction(Entity):
+    """One entry of the append-only log of what editors changed."""
+
+    __tablename__ = "editor_actions"
+    __table_args__ = (Index(None, "created_at", "id"),)
+
+    editor_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )
+    # A snake_case verb and noun, such as publish_article.
+    action: Mapped[str]
+    # The id of a row of any table, so it has no foreign key.
+    target_id: Mapped[UUID | None]
+    # Names the target after it is deleted.
+    summary: Mapped[str]
