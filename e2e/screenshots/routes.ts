@@ -74,7 +74,7 @@ export const scenes: Scene[] = [
     open: async (context) => void (await openOwnRoute(context)),
   },
   {
-    name: 'detail-by-another',
+    name: 'detail-imported',
     states: ['loaded', 'scrolled'],
     open: async ({ app, api }) => {
       const { items } = await api.get('/routes?region=arava');
@@ -97,6 +97,24 @@ export const scenes: Scene[] = [
       context.app.navigate('EditRoute', { routeId: await openOwnRoute(context) }),
   },
   { name: 'publish', account: 'new', states: FORM_STATES, open: openPublishForm },
+  {
+    name: 'publish-untrimmed',
+    account: 'new',
+    open: async (context) => {
+      await openPublishForm(context);
+      await context.pressKey('routes.preview.trim');
+    },
+  },
+  {
+    name: 'publish-without-preview',
+    account: 'new',
+    open: async (context) => {
+      await context.app.page.route('**/route-preview*', (request) => request.abort());
+      await openPublishForm(context);
+      await context.app.waitUntilIdle();
+      await context.app.page.unroute('**/route-preview*');
+    },
+  },
   { name: 'import', open: ({ app }) => app.navigate('ImportGpx') },
   { name: 'import-refused', open: (context) => pickGpxFile(context, '<kml></kml>') },
   { name: 'import-form', open: (context) => pickGpxFile(context) },

@@ -73,7 +73,7 @@ export default defineMessages({
     statistics: {
       distance: 'km',
       ascent: 'm of ascent',
-      duration: 'hours, about',
+      duration: 'hours (est.)',
     },
     detail: {
       title: 'Route',
@@ -124,7 +124,7 @@ export default defineMessages({
     },
     import: {
       title: 'Import GPX file',
-      heading: 'Bring a route from anywhere',
+      heading: 'Bring your own route',
       message:
         'Choose a GPX file from a watch, a GPS unit or another app, up to 20 MB. You see the track before it is saved.',
       pick: 'Choose a file',

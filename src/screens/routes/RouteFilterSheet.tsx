@@ -15,12 +15,22 @@ import { getDifficultyChoices, getRidingTypeChoices } from './routeLabels';
 
 interface RouteFilterSheetProps {
   initialFilters: RouteFilters;
-  onClose: (filters?: RouteFilters) => void;
+  /** Called at each choice, so that dismissing the sheet loses none. */
+  onChange: (filters: RouteFilters) => void;
+  onClose: () => void;
 }
 
-export default function RouteFilterSheet({ initialFilters, onClose }: RouteFilterSheetProps) {
+export default function RouteFilterSheet({
+  initialFilters,
+  onChange,
+  onClose,
+}: RouteFilterSheetProps) {
   const { t } = useTranslation();
   const [filters, setFilters] = useState(initialFilters);
+  const handleChange = (nextFilters: RouteFilters) => {
+    setFilters(nextFilters);
+    onChange(nextFilters);
+  };
   const lengthChoices = (Object.keys(LENGTH_RANGES) as RouteLength[]).map((value) => ({
     value,
     label: t(`routes.lengths.${value}`),
@@ -37,7 +47,7 @@ export default function RouteFilterSheet({ initialFilters, onClose }: RouteFilte
         choices={choices}
         tileColumnCount={name === 'type' ? choices.length : undefined}
         selectedValues={[filters[name] ?? null]}
-        onPress={(value) => setFilters(toggleFilter(filters, name, value))}
+        onPress={(value) => handleChange(toggleFilter(filters, name, value))}
       />
     </Section>
   );
@@ -49,12 +59,12 @@ export default function RouteFilterSheet({ initialFilters, onClose }: RouteFilte
       {renderFilter('type', t('routes.fields.ridingType'), getRidingTypeChoices())}
       {renderFilter('length', t('routes.fields.length'), lengthChoices)}
       <Row>
+        <Button label={t('routes.filters.apply')} onPress={onClose} style={styles.apply} />
         <Button
-          label={t('routes.filters.apply')}
-          onPress={() => onClose(filters)}
-          style={styles.apply}
+          variant="outline"
+          label={t('common.actions.clear')}
+          onPress={() => handleChange({})}
         />
-        <Button variant="outline" label={t('common.actions.clear')} onPress={() => onClose({})} />
       </Row>
     </Sheet>
   );

@@ -51,12 +51,10 @@ export default function RouteSearchControls({ search }: { search: RouteSearch })
   const hasSavedRoutes = useSavedRoutes().length > 0;
   const filterCount = countFilters(filters);
 
-  const handleFilterPress = async () => {
-    const chosenFilters = await showOverlay<RouteFilters>((close) => (
-      <RouteFilterSheet initialFilters={filters} onClose={close} />
+  const handleFilterPress = () =>
+    showOverlay((close) => (
+      <RouteFilterSheet initialFilters={filters} onChange={setFilters} onClose={close} />
     ));
-    if (chosenFilters) setFilters(chosenFilters);
-  };
 
   return (
     <>

@@ -53,6 +53,16 @@ it('requests the filters that were chosen in the sheet', async () => {
   });
 });
 
+it('keeps a choice when the filter sheet is dismissed', async () => {
+  const { api } = await renderRoutes();
+  await press('Filter');
+  await press('Hard', 'radio');
+
+  await press('Close');
+
+  expect(getLastParams(api)).toEqual({ difficulty: 'hard' });
+});
+
 it('requests only the routes of the rider under My routes', async () => {
   const { api } = await renderRoutes();
 
