@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 import shapely
 from pydantic import BaseModel, Field
@@ -46,9 +46,10 @@ class BoundaryProperties(BaseModel):
 
 
 class ProtectedAreaProperties(BaseModel):
-    """Routing needs only the polygon. Requiring the name keeps out an unrelated layer."""
+    """Routing needs only the polygon. These fields keep out an unrelated layer."""
 
     name_he: Title
+    kind: Literal["nature_reserve", "national_park"] | None = None
 
 
 def _build_municipality(properties: BoundaryProperties) -> Municipality:

@@ -5,7 +5,7 @@ import shapely
 from sqlalchemy import select
 
 from dahara.authorities.addresses import delete_authority_address, import_authority_addresses
-from dahara.authorities.boundaries import import_boundaries
+from dahara.authorities.boundaries import import_boundaries, import_protected_areas
 from dahara.authorities.models import AuthorityAddress, Municipality, MunicipalityPart
 from dahara.core.imports import ImportFileError, ImportResult
 from tests.factories.hazards import store_layers
@@ -94,6 +94,13 @@ async def test_file_without_usable_polygon_keeps_boundaries(import_features, rea
         await import_features(build_feature(None))
 
     assert await read_column(Municipality.code) == ["26"]
+
+
+async def test_boundaries_are_refused_as_protected_areas(run_import):
+    collection = {"type": "FeatureCollection", "features": [build_feature("26", kind="city")]}
+
+    with pytest.raises(ImportFileError, match="Feature 1: kind 'city'"):
+        await run_import(import_protected_areas, json.dumps(collection))
 
 
 async def test_addresses_are_imported_for_known_codes(context, run_import, read_column):
