@@ -13,6 +13,7 @@ import type { MapCamera, MapLine, MapMarker, MapViewport } from '../../../servic
 import { radii, sizes, spacing } from '../../../theme';
 import { getBounds, splitSegments, toLatLng } from '../../../utils/geo';
 import type { Track } from '../../../utils/geo';
+import { useRouteHazardMarkers } from '../../hazards/hazardMarkers';
 import { useRecorder } from '../useRecorder';
 import RecorderNotices from './RecorderNotices';
 import StatusPill from './StatusPill';
@@ -21,7 +22,7 @@ import { useLivePosition } from './useLivePosition';
 const FOLLOW_ZOOM = 14.5;
 
 interface RecorderMapProps {
-  guide: Track | undefined;
+  guide: (Track & { id: string }) | undefined;
   /** Shown over the map, under the status. */
   children?: ReactNode;
 }
@@ -47,9 +48,10 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
     [guideSegments, history],
   );
   const start = history?.[0]?.[0] ?? ride?.lineTail[0] ?? guideSegments[0]?.[0];
+  const hazardMarkers = useRouteHazardMarkers(guide?.id);
   const markers = useMemo<MapMarker[]>(
-    () => (start ? [{ id: 'start', kind: 'start', ...toLatLng(start) }] : []),
-    [start],
+    () => (start ? [{ id: 'start', kind: 'start', ...toLatLng(start) }, ...hazardMarkers] : []),
+    [hazardMarkers, start],
   );
 
   const getCamera = (): MapCamera => {
@@ -72,9 +74,22 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
         markers={markers}
         userPosition={lastTrustedFix}
         accessibilityLabel={t('trips.recorder.map')}
+        onMarkerPress={(reportId) =>
+          hazardMarkers.some(({ id }) => id === reportId) &&
+          navigation.navigate('HazardDetail', { reportId })
+        }
         onViewportChange={handleViewportChange}
         style={styles.map}
       />
+      <View style={styles.report}>
+        <IconButton
+          isFloating
+          isLarge
+          icon="warning-outline"
+          label={t('hazards.report')}
+          onPress={() => navigation.navigate('ReportHazard')}
+        />
+      </View>
       <View style={[styles.overlay, { top }]}>
         <Row style={styles.bar}>
           <IconButton
@@ -110,5 +125,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     pointerEvents: 'box-none',
   },
+  // Opposite the distress button.
+  report: { position: 'absolute', bottom: spacing.gutter, start: spacing.gutter },
   bar: { justifyContent: 'space-between', pointerEvents: 'box-none' },
 });
