@@ -32,6 +32,7 @@ export function createStoredTrip(fields = {}) {
     hiddenAt: null,
     coverUrl: null,
     elevationProfile: [],
+    participants: [],
     publishedRouteId: null,
     ...fields,
   });

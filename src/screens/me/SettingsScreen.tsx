@@ -71,6 +71,11 @@ export default function SettingsScreen({ navigation }: RootScreenProps<'Settings
               onPress={() => navigation.navigate('EditProfile')}
             />
             <MenuRow
+              icon="ban-outline"
+              title={t('community.blocks.title')}
+              onPress={() => navigation.navigate('BlockedUsers')}
+            />
+            <MenuRow
               icon="document-text-outline"
               title={t('me.terms.title')}
               onPress={() => navigation.navigate('About')}

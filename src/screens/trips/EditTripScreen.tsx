@@ -22,6 +22,7 @@ function EditForm({ trip, onSaved }: { trip: ViewedTrip; onSaved: () => void }) 
       horseId: trip.horseId,
       visibility: trip.visibility,
       photoUrls: trip.photoUrls,
+      participants: trip.participants,
     },
     onSubmit: async (values) => {
       await enqueueTripUpdate(outbox, trip, values);

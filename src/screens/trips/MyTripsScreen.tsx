@@ -9,6 +9,7 @@ import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import StatisticsPanel from '../../components/StatisticsPanel';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { mergeTotals, mergeTrips } from './pendingTrips';
@@ -38,6 +39,7 @@ function TotalsPanel({ totals }: { totals: TripTotals }) {
 
 export default function MyTripsScreen({ navigation }: RootScreenProps<'MyTrips'>) {
   const { t } = useTranslation();
+  const { accountId } = useRuntime().session;
   const stored = usePagedQuery('listTrips', {});
   const totalsQuery = useGetTripTotalsQuery();
   const operations = useTripOperations();
@@ -73,6 +75,7 @@ export default function MyTripsScreen({ navigation }: RootScreenProps<'MyTrips'>
         renderItem={(trip) => (
           <TripCard
             trip={trip}
+            ownerName={trip.user?.id === accountId ? undefined : trip.user?.displayName}
             onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
           />
         )}

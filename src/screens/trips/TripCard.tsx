@@ -1,5 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import Badge from '../../components/Badge';
 import Card from '../../components/Card';
 import Metadata from '../../components/Metadata';
 import Photo from '../../components/Photo';
@@ -12,7 +14,15 @@ import { formatDistance, formatDuration, joinDetails } from '../../utils/format'
 import type { ListedTrip } from './pendingTrips';
 import TripBadges from './TripBadges';
 
-export default function TripCard({ trip, onPress }: { trip: ListedTrip; onPress: () => void }) {
+interface TripCardProps {
+  trip: ListedTrip;
+  /** The owner of a trip in which the viewer only took part. */
+  ownerName?: string;
+  onPress: () => void;
+}
+
+export default function TripCard({ trip, ownerName, onPress }: TripCardProps) {
+  const { t } = useTranslation();
   return (
     <Card onPress={onPress}>
       <Row gap={spacing.md}>
@@ -41,7 +51,15 @@ export default function TripCard({ trip, onPress }: { trip: ListedTrip; onPress:
               color={colors.heading}
             />
           </Row>
-          <TripBadges trip={trip} />
+          {ownerName ? (
+            <Badge
+              tone="amber"
+              icon="people-outline"
+              label={t('community.participants.rodeWith', { name: ownerName })}
+            />
+          ) : (
+            <TripBadges trip={trip} />
+          )}
         </View>
       </Row>
     </Card>

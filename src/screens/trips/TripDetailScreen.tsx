@@ -21,6 +21,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { formatDate, formatDay } from '../../utils/dates';
 import { isolateLtr, joinDetails } from '../../utils/format';
+import ParticipantsSection from '../community/participants/ParticipantsSection';
 import TripHorseRow from '../stable/TripHorseRow';
 import type { ViewedTrip } from './pendingTrips';
 import PublishFooter from './PublishFooter';
@@ -94,6 +95,7 @@ function TripContent({ trip }: { trip: ViewedTrip }) {
         <Notice tone="slate" icon="shield-checkmark-outline" title={t('trips.detail.trimmed')} />
       )}
       {trip.horseId && <TripHorseRow horseId={trip.horseId} />}
+      <ParticipantsSection tripId={id} participantIds={trip.participants} />
       <ElevationProfile altitudesM={trip.elevationProfile} distanceKm={trip.distanceKm} />
       {trip.photoUrls.length > 0 && (
         <Section title={t('trips.detail.photos')}>

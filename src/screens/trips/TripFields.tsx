@@ -7,6 +7,7 @@ import ChoiceField from '../../components/form/ChoiceField';
 import { getVisibilityChoices } from '../../components/form/commonChoices';
 import MediaField from '../../components/form/MediaField';
 import TextField from '../../components/form/TextField';
+import ParticipantsField from '../community/participants/ParticipantsField';
 import { useStable } from '../stable/useStable';
 
 const MAX_PHOTO_COUNT = 10;
@@ -16,6 +17,7 @@ export const tripSchema = z.object({
   horseId: z.string().nullable(),
   visibility: zVisibility,
   photoUrls: z.array(z.string()).max(MAX_PHOTO_COUNT),
+  participants: zTripCreate.shape.participants.unwrap(),
 });
 
 export type TripValues = z.infer<typeof tripSchema>;
@@ -54,6 +56,11 @@ export default function TripFields({
         maxCount={MAX_PHOTO_COUNT}
         isOptional
         isOrdered
+      />
+      <ParticipantsField
+        control={control}
+        name="participants"
+        label={t('community.participants.label')}
       />
     </>
   );

@@ -61,12 +61,13 @@ export function toPendingTrip(operation: Operation<'createTrip'>): ViewedTrip & 
 }
 
 function applyUpdate<Trip extends EditableTrip>(trip: Trip, update: TripUpdate): Trip {
-  const { title, visibility, photoUrls, horseId } = update;
+  const { title, visibility, photoUrls, horseId, participants } = update;
   return {
     ...trip,
     title: title ?? trip.title,
     ...(visibility && { visibility }),
     ...(horseId !== undefined && { horseId }),
+    ...(participants && { participants }),
     ...(photoUrls && { photoUrls, coverUrl: photoUrls[0] ?? null }),
   };
 }

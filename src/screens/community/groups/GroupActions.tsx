@@ -32,7 +32,7 @@ export default function GroupActions({ group }: { group: GroupView }) {
       'leaveGroup',
       { groupId },
       {
-        successMessage: t('community.groups.left'),
+        successMessage: t('community.groups.hasLeft'),
         confirmation: {
           title: t('community.groups.leaveTitle', { name }),
           message: t('community.groups.leaveMessage'),

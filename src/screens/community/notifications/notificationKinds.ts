@@ -16,6 +16,10 @@ interface KindDefinition {
 }
 
 const getProfile = (userId: string): Destination => ({ name: 'RiderProfile', params: { userId } });
+const getProposal = (proposalId: string): Destination => ({
+  name: 'ProposalDetail',
+  params: { proposalId },
+});
 const getBusiness = (businessId: string): Destination => ({
   name: 'BusinessDetail',
   params: { businessId },
@@ -34,11 +38,8 @@ export const NOTIFICATION_KINDS: Record<NotificationKind, KindDefinition> = {
     tone: 'green',
     getDestination: (groupId) => ({ name: 'GroupDetail', params: { groupId } }),
   },
-  ride_proposal: {
-    icon: 'calendar',
-    tone: 'amber',
-    getDestination: (proposalId) => ({ name: 'ProposalDetail', params: { proposalId } }),
-  },
+  ride_proposal: { icon: 'calendar', tone: 'amber', getDestination: getProposal },
+  ride_cancelled: { icon: 'close-circle', tone: 'red', getDestination: getProposal },
   trip_participant: {
     icon: 'rider',
     tone: 'amber',

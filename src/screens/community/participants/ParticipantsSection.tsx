@@ -32,7 +32,7 @@ export default function ParticipantsSection({ tripId, participantIds }: Particip
       { tripId },
       {
         onSuccess: navigation.goBack,
-        successMessage: t('community.participants.left'),
+        successMessage: t('community.participants.hasLeft'),
         confirmation: {
           title: t('community.participants.leaveTitle'),
           message: t('community.participants.leaveMessage'),
