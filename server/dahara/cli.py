@@ -3,6 +3,7 @@
 import typer
 
 from dahara.authorities import commands as authority_commands
+from dahara.businesses import commands as business_commands
 from dahara.core.settings import DatabaseSettings, Settings
 from dahara.gateways import create_gateways
 from dahara.routes import commands as route_commands
@@ -13,6 +14,7 @@ from dahara.worker import run_worker
 # Local variables in a traceback would print secrets.
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 app.add_typer(authority_commands.app)
+app.add_typer(business_commands.app)
 app.add_typer(route_commands.app)
 
 

@@ -7,6 +7,7 @@ from celery import Celery
 from kombu import Connection, Queue
 from sqlalchemy import NullPool, func, select, text
 
+from dahara.ads.tasks import SWEEPS as AD_SWEEPS
 from dahara.auth.tasks import SWEEPS as AUTH_SWEEPS
 from dahara.command_runner import run_with_context
 from dahara.core.clock import get_now
@@ -20,6 +21,7 @@ from dahara.media.tasks import SWEEPS as MEDIA_SWEEPS
 from dahara.notifications.tasks import SWEEPS as NOTIFICATION_SWEEPS
 
 SWEEPS: list[Sweep] = [
+    *AD_SWEEPS,
     *AUTH_SWEEPS,
     *HAZARD_SWEEPS,
     *MEDIA_SWEEPS,

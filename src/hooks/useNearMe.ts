@@ -25,13 +25,17 @@ function roundPosition({ lat, lng }: LatLng): LatLng {
   };
 }
 
-/** The rider's position for a list that sorts by distance. See NearMeChip and NearMeNotice. */
-export function useNearMe(): NearMe {
+/**
+ * The rider's position for a list that sorts by distance. See NearMeChip and NearMeNotice.
+ * With `startsWhenAllowed`, it is on from the start if the permission is already granted.
+ */
+export function useNearMe({ startsWhenAllowed = false } = {}): NearMe {
   const { location } = useDevice();
   const { isAllowed, requestPermission } = useLocationPermission();
   // `unavailable` after a timeout; null until the first result.
   const [result, setResult] = useState<LatLng | 'unavailable' | null>(null);
-  const [isEnabled, setIsEnabled] = useState(false);
+  const [isChosen, setIsChosen] = useState<boolean>();
+  const isEnabled = isChosen ?? (startsWhenAllowed && isAllowed);
   const isLocating = isEnabled && isAllowed && result === null;
 
   useEffect(() => {
@@ -64,8 +68,8 @@ export function useNearMe(): NearMe {
     enable: async () => {
       if (!isAllowed) await requestPermission();
       setResult(null);
-      setIsEnabled(true);
+      setIsChosen(true);
     },
-    disable: () => setIsEnabled(false),
+    disable: () => setIsChosen(false),
   };
 }

@@ -8,8 +8,17 @@ export function isolateLtr(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** Numbers that are copied from contacts or from Hebrew text carry invisible bidi marks. */
+export function removeFormatCharacters(text: string): string {
+  return text.replace(/\p{Cf}/gu, '');
+}
+
 export function formatNumber(value: number, maxFractionDigits: 0 | 1 | 2 = 0): string {
   return numberFormat.format(Number(value.toFixed(maxFractionDigits)));
+}
+
+export function formatPrice(priceIls: number): string {
+  return isolateLtr(`₪${formatNumber(priceIls)}`);
 }
 
 /** Metres below one kilometre. */

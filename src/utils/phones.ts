@@ -1,11 +1,10 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
-import { isolateLtr } from './format';
+import { isolateLtr, removeFormatCharacters } from './format';
 
 /** E.164, or null if `text` is not a phone number. A number with no country code is Israeli. */
 export function normalizePhone(text: string): string | null {
-  // Contacts apps paste numbers with invisible bidi marks.
-  const number = parsePhoneNumberFromString(text.replace(/\p{Cf}/gu, ''), 'IL');
+  const number = parsePhoneNumberFromString(removeFormatCharacters(text), 'IL');
   return number?.isValid() ? number.number : null;
 }
 

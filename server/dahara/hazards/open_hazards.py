@@ -8,6 +8,7 @@ from sqlalchemy import Float, and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
+from dahara.core.positions import MapBounds
 from dahara.core.statements import VIEWER_ID, convert_to_dicts
 from dahara.hazards.models import HazardReport
 from dahara.hazards.predicates import is_hazard_open_for
@@ -16,7 +17,6 @@ from dahara.hazards.queries import MARKER_COLUMNS, PUBLIC_COLUMNS
 from dahara.hazards.schemas import HazardMap, HazardPosition, NearbyHazards, RouteHazards
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
-from dahara.routes.schemas import RouteBounds
 from dahara.tracks.models import WGS84_SRID
 from dahara.tracks.offloading import run_on_track
 from dahara.tracks.track import Track
@@ -68,9 +68,7 @@ _SELECT_ROUTE_TRACK = select(
 ).where(_IS_ROUTE)
 
 
-async def get_hazard_map(
-    session: AsyncSession, *, viewer_id: UUID, bounds: RouteBounds
-) -> HazardMap:
+async def get_hazard_map(session: AsyncSession, *, viewer_id: UUID, bounds: MapBounds) -> HazardMap:
     rows = (await session.execute(_SELECT_MARKERS, vars(bounds) | {"viewer_id": viewer_id})).all()
     items = convert_to_dicts(rows[:MAX_MARKER_COUNT])
     return HazardMap.model_validate({"items": items, "is_truncated": len(rows) > len(items)})

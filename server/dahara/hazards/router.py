@@ -6,6 +6,7 @@ from fastapi import APIRouter, Query
 from dahara.auth.dependencies import CurrentCaller
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page, PageQuery
+from dahara.core.positions import MapBounds
 from dahara.hazards import answers, open_hazards, queries, service
 from dahara.hazards.schemas import (
     HazardAnswerUpdate,
@@ -17,7 +18,6 @@ from dahara.hazards.schemas import (
     NearbyHazards,
     RouteHazards,
 )
-from dahara.routes.schemas import RouteBounds
 
 router = APIRouter(tags=["hazards"])
 
@@ -53,7 +53,7 @@ async def set_hazard_answer(
 
 @router.get("/hazards/map")
 async def get_hazard_map(
-    session: Session, caller: CurrentCaller, bounds: Annotated[RouteBounds, Query()]
+    session: Session, caller: CurrentCaller, bounds: Annotated[MapBounds, Query()]
 ) -> HazardMap:
     return await open_hazards.get_hazard_map(session, viewer_id=caller.id, bounds=bounds)
 

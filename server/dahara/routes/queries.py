@@ -5,17 +5,18 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Float, Row, Select, bindparam, func, select
+from sqlalchemy import Row, Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement
+from dahara.core.positions import build_distance_m
 from dahara.core.statements import VIEWER_ID, convert_to_dicts
 from dahara.routes.duration import estimate_duration_s
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
 from dahara.routes.schemas import RouteDetail, RouteListQuery, RouteSummary
-from dahara.tracks.models import WGS84_SRID, list_track_columns, read_track, unpack_outline
+from dahara.tracks.models import list_track_columns, read_track, unpack_outline
 from dahara.tracks.offloading import run_on_track
 from dahara.tracks.schemas import serialize_track
 from dahara.users.models import User
@@ -66,9 +67,7 @@ _NEWEST_ROUTES = PagedStatement(
     skips_orm=True,
 )
 
-_DISTANCE_TO_START_M = Route.start_point.op("<->", return_type=Float)(
-    func.geography(func.ST_Point(bindparam("lng"), bindparam("lat"), WGS84_SRID))
-)
+_DISTANCE_TO_START_M = build_distance_m(Route.start_point)
 _NEAREST_ROUTES = PagedStatement(
     SELECT_ROUTE_SUMMARIES.add_columns(_DISTANCE_TO_START_M.label("distance_to_start_m")),
     sort_keys=[_DISTANCE_TO_START_M, Route.id],

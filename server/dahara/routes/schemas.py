@@ -6,7 +6,8 @@ from pydantic import Field, model_validator
 
 from dahara.core.enums import Region, Visibility
 from dahara.core.pagination import PageQuery
-from dahara.core.schemas import ApiModel, Description, Latitude, Longitude, SearchQuery, Title
+from dahara.core.positions import MapCluster, MapQuery, PositionQuery
+from dahara.core.schemas import ApiModel, Description, SearchQuery, Title
 from dahara.routes.models import Difficulty, RidingType, RouteFact
 from dahara.tracks.schemas import (
     ElevationProfile,
@@ -32,32 +33,12 @@ class RouteFilters(ApiModel):
     author_id: UUID | None = None
 
 
-class RouteListQuery(RouteFilters, PageQuery):
+class RouteListQuery(PositionQuery, RouteFilters, PageQuery):
     """Newest first; nearest start first when `lat` and `lng` are given."""
 
-    lat: Latitude | None = None
-    lng: Longitude | None = None
 
-    @model_validator(mode="after")
-    def check_position(self) -> Self:
-        if (self.lat is None) != (self.lng is None):
-            raise ValueError("lat and lng must be given together")
-        return self
-
-
-class RouteBounds(ApiModel):
-    south: Latitude
-    west: Longitude
-    north: Latitude
-    east: Longitude
-
-
-class RouteMapQuery(RouteFilters, RouteBounds):
-    @model_validator(mode="after")
-    def check_bounds(self) -> Self:
-        if self.south > self.north or self.west > self.east:
-            raise ValueError("south must not exceed north, and west must not exceed east")
-        return self
+class RouteMapQuery(RouteFilters, MapQuery):
+    pass
 
 
 class _RouteFields(ApiModel):
@@ -100,21 +81,11 @@ class RouteDetail(_RouteFields):
     is_horse_access_unverified: bool
 
 
-class RouteCluster(ApiModel):
-    """The routes that start in one grid cell. `routeId` is set when `count` is 1."""
-
-    lat: float
-    lng: float
-    count: int
-    route_id: UUID | None
-    bounds: RouteBounds
-
-
 class RouteMap(ApiModel):
     """`routes` holds the lines in view when at most 20 routes start there; otherwise none."""
 
     total_count: int
-    clusters: list[RouteCluster]
+    clusters: list[MapCluster]
     routes: list[RouteSummary]
 
 

@@ -138,7 +138,7 @@ async def test_map_counts_the_routes_of_a_cell_and_names_a_single_one(rider, sav
 
     route_map = await get_map(rider)
 
-    clusters = {(item["lat"], item["count"], item["routeId"]) for item in route_map["clusters"]}
+    clusters = {(item["lat"], item["count"], item["itemId"]) for item in route_map["clusters"]}
     assert clusters == {(30, 1, str(single.id)), (32.7, 21, None)}
     assert route_map["routes"] == []
 

@@ -3,9 +3,11 @@ export const addTagTypes = [
   'health',
   'routes',
   'trips',
+  'ads',
   'articles',
   'auth',
   'authorities',
+  'businesses',
   'chat',
   'distress',
   'events',
@@ -14,7 +16,6 @@ export const addTagTypes = [
   'groups',
   'hazards',
   'horses',
-  'businesses',
   'media',
   'notifications',
   'proposals',
@@ -153,6 +154,81 @@ const injectedRtkApi = api
         }),
         providesTags: ['trips'],
       }),
+      listAds: build.query<ListAdsApiResponse, ListAdsApiArg>({
+        query: (queryArg) => ({
+          url: `/ads`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            board: queryArg.board,
+            region: queryArg.region,
+            category: queryArg.category,
+            minPrice: queryArg.minPrice,
+            maxPrice: queryArg.maxPrice,
+          },
+        }),
+        providesTags: ['ads'],
+      }),
+      createAd: build.mutation<CreateAdApiResponse, CreateAdApiArg>({
+        query: (queryArg) => ({ url: `/ads`, method: 'POST', body: queryArg.adCreate }),
+        invalidatesTags: ['ads'],
+      }),
+      listMyAds: build.query<ListMyAdsApiResponse, ListMyAdsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/ads`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['ads'],
+      }),
+      listFavoriteAds: build.query<ListFavoriteAdsApiResponse, ListFavoriteAdsApiArg>({
+        query: (queryArg) => ({
+          url: `/me/favorite-ads`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['ads'],
+      }),
+      getAd: build.query<GetAdApiResponse, GetAdApiArg>({
+        query: (queryArg) => ({ url: `/ads/${encodeURIComponent(String(queryArg.adId))}` }),
+        providesTags: ['ads'],
+      }),
+      updateAd: build.mutation<UpdateAdApiResponse, UpdateAdApiArg>({
+        query: (queryArg) => ({
+          url: `/ads/${encodeURIComponent(String(queryArg.adId))}`,
+          method: 'PUT',
+          body: queryArg.adUpdate,
+        }),
+        invalidatesTags: ['ads'],
+      }),
+      deleteAd: build.mutation<DeleteAdApiResponse, DeleteAdApiArg>({
+        query: (queryArg) => ({
+          url: `/ads/${encodeURIComponent(String(queryArg.adId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['ads'],
+      }),
+      setAdStatus: build.mutation<SetAdStatusApiResponse, SetAdStatusApiArg>({
+        query: (queryArg) => ({
+          url: `/ads/${encodeURIComponent(String(queryArg.adId))}/status`,
+          method: 'PUT',
+          body: queryArg.adStatusUpdate,
+        }),
+        invalidatesTags: ['ads'],
+      }),
+      setAdFavorite: build.mutation<SetAdFavoriteApiResponse, SetAdFavoriteApiArg>({
+        query: (queryArg) => ({
+          url: `/ads/${encodeURIComponent(String(queryArg.adId))}/favorite`,
+          method: 'PUT',
+          body: queryArg.adFavoriteUpdate,
+        }),
+        invalidatesTags: ['ads'],
+      }),
       listArticles: build.query<ListArticlesApiResponse, ListArticlesApiArg>({
         query: (queryArg) => ({
           url: `/articles`,
@@ -263,6 +339,91 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['authorities'],
+      }),
+      listBusinesses: build.query<ListBusinessesApiResponse, ListBusinessesApiArg>({
+        query: (queryArg) => ({
+          url: `/businesses`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            type: queryArg['type'],
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ['businesses'],
+      }),
+      createBusiness: build.mutation<CreateBusinessApiResponse, CreateBusinessApiArg>({
+        query: (queryArg) => ({
+          url: `/businesses`,
+          method: 'POST',
+          body: queryArg.businessCreate,
+        }),
+        invalidatesTags: ['businesses'],
+      }),
+      getBusinessMap: build.query<GetBusinessMapApiResponse, GetBusinessMapApiArg>({
+        query: (queryArg) => ({
+          url: `/businesses/map`,
+          params: {
+            south: queryArg.south,
+            west: queryArg.west,
+            north: queryArg.north,
+            east: queryArg.east,
+            q: queryArg.q,
+            type: queryArg['type'],
+          },
+        }),
+        providesTags: ['businesses'],
+      }),
+      listMyBusinesses: build.query<ListMyBusinessesApiResponse, ListMyBusinessesApiArg>({
+        query: (queryArg) => ({
+          url: `/me/businesses`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['businesses'],
+      }),
+      getBusiness: build.query<GetBusinessApiResponse, GetBusinessApiArg>({
+        query: (queryArg) => ({
+          url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}`,
+        }),
+        providesTags: ['businesses'],
+      }),
+      updateBusiness: build.mutation<UpdateBusinessApiResponse, UpdateBusinessApiArg>({
+        query: (queryArg) => ({
+          url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}`,
+          method: 'PUT',
+          body: queryArg.businessUpdate,
+        }),
+        invalidatesTags: ['businesses'],
+      }),
+      deleteBusiness: build.mutation<DeleteBusinessApiResponse, DeleteBusinessApiArg>({
+        query: (queryArg) => ({
+          url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['businesses'],
+      }),
+      claimBusiness: build.mutation<ClaimBusinessApiResponse, ClaimBusinessApiArg>({
+        query: (queryArg) => ({
+          url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}/claim`,
+          method: 'PUT',
+          body: queryArg.businessClaimInput,
+        }),
+        invalidatesTags: ['businesses'],
+      }),
+      withdrawBusinessClaim: build.mutation<
+        WithdrawBusinessClaimApiResponse,
+        WithdrawBusinessClaimApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/businesses/${encodeURIComponent(String(queryArg.businessId))}/claim`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['businesses'],
       }),
       listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
         query: (queryArg) => ({
@@ -1008,6 +1169,54 @@ export type PreviewTripRouteApiArg = {
   tripId: string;
   trimsEndpoints?: boolean;
 };
+export type ListAdsApiResponse = /** status 200 Successful Response */ PageAdSummary;
+export type ListAdsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+  board?: AdBoard | null;
+  region?: Region | null;
+  category?: string | null;
+  minPrice?: number | null;
+  maxPrice?: number | null;
+};
+export type CreateAdApiResponse = /** status 201 Successful Response */ AdDetail;
+export type CreateAdApiArg = {
+  adCreate: AdCreate;
+};
+export type ListMyAdsApiResponse = /** status 200 Successful Response */ MyAdPage;
+export type ListMyAdsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListFavoriteAdsApiResponse = /** status 200 Successful Response */ PageAdSummary;
+export type ListFavoriteAdsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetAdApiResponse = /** status 200 Successful Response */ AdDetail;
+export type GetAdApiArg = {
+  adId: string;
+};
+export type UpdateAdApiResponse = /** status 200 Successful Response */ AdDetail;
+export type UpdateAdApiArg = {
+  adId: string;
+  adUpdate: AdUpdate;
+};
+export type DeleteAdApiResponse = unknown;
+export type DeleteAdApiArg = {
+  adId: string;
+};
+export type SetAdStatusApiResponse = /** status 200 Successful Response */ AdDetail;
+export type SetAdStatusApiArg = {
+  adId: string;
+  adStatusUpdate: AdStatusUpdate;
+};
+export type SetAdFavoriteApiResponse = unknown;
+export type SetAdFavoriteApiArg = {
+  adId: string;
+  adFavoriteUpdate: AdFavoriteUpdate;
+};
 export type ListArticlesApiResponse = /** status 200 Successful Response */ PageArticleSummary;
 export type ListArticlesApiArg = {
   cursor?: string | null;
@@ -1068,6 +1277,55 @@ export type LookUpAuthorityApiArg = {
   category: HazardCategory;
   lat: number;
   lng: number;
+};
+export type ListBusinessesApiResponse = /** status 200 Successful Response */ PageBusinessSummary;
+export type ListBusinessesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+  type?: BusinessType | null;
+  lat?: number | null;
+  lng?: number | null;
+};
+export type CreateBusinessApiResponse = /** status 201 Successful Response */ BusinessDetail;
+export type CreateBusinessApiArg = {
+  businessCreate: BusinessCreate;
+};
+export type GetBusinessMapApiResponse = /** status 200 Successful Response */ BusinessMap;
+export type GetBusinessMapApiArg = {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+  q?: string | null;
+  type?: BusinessType | null;
+};
+export type ListMyBusinessesApiResponse = /** status 200 Successful Response */ PageBusinessDetail;
+export type ListMyBusinessesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetBusinessApiResponse = /** status 200 Successful Response */ BusinessDetail;
+export type GetBusinessApiArg = {
+  businessId: string;
+};
+export type UpdateBusinessApiResponse = /** status 200 Successful Response */ BusinessDetail;
+export type UpdateBusinessApiArg = {
+  businessId: string;
+  businessUpdate: BusinessUpdate;
+};
+export type DeleteBusinessApiResponse = unknown;
+export type DeleteBusinessApiArg = {
+  businessId: string;
+};
+export type ClaimBusinessApiResponse = /** status 200 Successful Response */ BusinessDetail;
+export type ClaimBusinessApiArg = {
+  businessId: string;
+  businessClaimInput: BusinessClaimInput;
+};
+export type WithdrawBusinessClaimApiResponse = unknown;
+export type WithdrawBusinessClaimApiArg = {
+  businessId: string;
 };
 export type ListConversationsApiResponse = /** status 200 Successful Response */ PageInboxItem;
 export type ListConversationsApiArg = {
@@ -1565,22 +1823,22 @@ export type RouteCreate = {
   facts?: RouteFact[];
   photoUrls?: string[];
 };
-export type RouteBounds = {
+export type MapBounds = {
   south: number;
   west: number;
   north: number;
   east: number;
 };
-export type RouteCluster = {
+export type MapCluster = {
   lat: number;
   lng: number;
   count: number;
-  routeId: string | null;
-  bounds: RouteBounds;
+  itemId: string | null;
+  bounds: MapBounds;
 };
 export type RouteMap = {
   totalCount: number;
-  clusters: RouteCluster[];
+  clusters: MapCluster[];
   routes: RouteSummary[];
 };
 export type RouteUpdate = {
@@ -1685,6 +1943,92 @@ export type TripUpdate = {
   photoUrls?: string[] | null;
   participants?: string[] | null;
   horseId?: string | null;
+};
+export type AdBoard = 'horses' | 'equipment';
+export type HorseSex = 'mare' | 'gelding' | 'stallion';
+export type AdStatus = 'active' | 'sold' | 'removed' | 'expired';
+export type AdSummary = {
+  id: string;
+  userId: string;
+  board: AdBoard;
+  category: string;
+  title: string;
+  priceIls: number;
+  region: Region;
+  ageYears: number | null;
+  sex: HorseSex | null;
+  status: AdStatus;
+  hiddenAt: string | null;
+  createdAt: string;
+  expiresAt: string;
+  coverUrl: string | null;
+};
+export type PageAdSummary = {
+  items: AdSummary[];
+  nextCursor: string | null;
+};
+export type RiderLevel = 'beginner' | 'intermediate' | 'advanced' | 'pro';
+export type AdDetail = {
+  id: string;
+  userId: string;
+  board: AdBoard;
+  category: string;
+  title: string;
+  priceIls: number;
+  region: Region;
+  ageYears: number | null;
+  sex: HorseSex | null;
+  status: AdStatus;
+  hiddenAt: string | null;
+  createdAt: string;
+  expiresAt: string;
+  seller: UserSummary;
+  description: string;
+  photoUrls: string[];
+  breed: string | null;
+  heightCm: number | null;
+  riderLevel: RiderLevel | null;
+  isFavorite: boolean;
+};
+export type AdCreate = {
+  ageYears?: number | null;
+  sex?: HorseSex | null;
+  breed?: string | null;
+  heightCm?: number | null;
+  riderLevel?: RiderLevel | null;
+  board: AdBoard;
+  category: string;
+  title: string;
+  description?: string;
+  priceIls: number;
+  region: Region;
+  photoUrls?: string[];
+  id: string;
+};
+export type MyAdPage = {
+  items: AdSummary[];
+  nextCursor: string | null;
+  activeCount: number;
+};
+export type AdUpdate = {
+  ageYears?: number | null;
+  sex?: HorseSex | null;
+  breed?: string | null;
+  heightCm?: number | null;
+  riderLevel?: RiderLevel | null;
+  board: AdBoard;
+  category: string;
+  title: string;
+  description?: string;
+  priceIls: number;
+  region: Region;
+  photoUrls?: string[];
+};
+export type AdStatusUpdate = {
+  status: 'active' | 'sold' | 'removed';
+};
+export type AdFavoriteUpdate = {
+  isFavorite: boolean;
 };
 export type ArticleCategory = 'riding' | 'grooming' | 'competition' | 'news' | 'interview';
 export type ArticleSummary = {
@@ -1793,6 +2137,72 @@ export type Authority = {
   hasAddress: boolean;
 };
 export type HazardCategory = 'fence' | 'blocked' | 'waste' | 'danger' | 'other';
+export type BusinessType =
+  'farrier' | 'vet' | 'trainer' | 'boarding' | 'shop' | 'transport' | 'other';
+export type BusinessSummary = {
+  id: string;
+  name: string;
+  type: BusinessType;
+  phone: string;
+  lat: number;
+  lng: number;
+  serviceArea: string;
+  verified: boolean;
+  hiddenAt: string | null;
+  distanceKm: number | null;
+};
+export type PageBusinessSummary = {
+  items: BusinessSummary[];
+  nextCursor: string | null;
+};
+export type ClaimStatus = 'pending' | 'approved' | 'rejected';
+export type BusinessDetail = {
+  id: string;
+  name: string;
+  type: BusinessType;
+  phone: string;
+  lat: number;
+  lng: number;
+  serviceArea: string;
+  verified: boolean;
+  hiddenAt: string | null;
+  description: string;
+  hasMobilePhone: boolean;
+  isMine: boolean;
+  isClaimable: boolean;
+  claimStatus: ClaimStatus | null;
+};
+export type BusinessCreate = {
+  name: string;
+  type: BusinessType;
+  phone: string;
+  lat: number;
+  lng: number;
+  serviceArea?: string;
+  description?: string;
+  id: string;
+};
+export type BusinessMap = {
+  totalCount: number;
+  clusters: MapCluster[];
+  businesses: BusinessSummary[];
+};
+export type PageBusinessDetail = {
+  items: BusinessDetail[];
+  nextCursor: string | null;
+};
+export type BusinessUpdate = {
+  name: string;
+  type: BusinessType;
+  phone: string;
+  lat: number;
+  lng: number;
+  serviceArea?: string;
+  description?: string;
+};
+export type BusinessClaimInput = {
+  note?: string;
+};
 export type ConversationGroup = {
   id: string;
   name: string;
@@ -1950,7 +2360,6 @@ export type EventUpdate = {
   imageUrl?: string | null;
   isPublished: boolean;
 };
-export type RiderLevel = 'beginner' | 'intermediate' | 'advanced' | 'pro';
 export type FriendshipState = 'none' | 'outgoing' | 'incoming' | 'friends';
 export type Rider = {
   id: string;
@@ -2168,7 +2577,6 @@ export type RouteHazard = {
 export type RouteHazards = {
   items: RouteHazard[];
 };
-export type HorseSex = 'mare' | 'gelding' | 'stallion';
 export type HorseDetail = {
   id: string;
   name: string;
@@ -2193,8 +2601,6 @@ export type CareRecordDetail = {
   performedBy: string | null;
   businessId: string | null;
 };
-export type BusinessType =
-  'farrier' | 'vet' | 'trainer' | 'boarding' | 'shop' | 'transport' | 'other';
 export type ProfessionalDetail = {
   id: string;
   horseId: string;
@@ -2406,6 +2812,15 @@ export const {
   useUpdateTripMutation,
   useDeleteTripMutation,
   usePreviewTripRouteQuery,
+  useListAdsQuery,
+  useCreateAdMutation,
+  useListMyAdsQuery,
+  useListFavoriteAdsQuery,
+  useGetAdQuery,
+  useUpdateAdMutation,
+  useDeleteAdMutation,
+  useSetAdStatusMutation,
+  useSetAdFavoriteMutation,
   useListArticlesQuery,
   useGetArticleQuery,
   useListEditorArticlesQuery,
@@ -2420,6 +2835,15 @@ export const {
   useRefreshTokenPairMutation,
   useSignOutMutation,
   useLookUpAuthorityQuery,
+  useListBusinessesQuery,
+  useCreateBusinessMutation,
+  useGetBusinessMapQuery,
+  useListMyBusinessesQuery,
+  useGetBusinessQuery,
+  useUpdateBusinessMutation,
+  useDeleteBusinessMutation,
+  useClaimBusinessMutation,
+  useWithdrawBusinessClaimMutation,
   useListConversationsQuery,
   useCountUnreadMessagesQuery,
   useOpenDirectConversationMutation,

@@ -1,48 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useGetRouteMapQuery } from '../../api/generated/endpoints';
 import type { RouteSummary } from '../../api/generated/endpoints';
-import Button from '../../components/Button';
-import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
+import MapCard, { MAP_CARD_INSETS, MapStatus } from '../../components/MapCard';
 import { useOverlay } from '../../components/overlays/OverlayHost';
 import Sheet from '../../components/overlays/Sheet';
-import Row from '../../components/Row';
-import Text from '../../components/Text';
 import { ISRAEL_BOUNDS } from '../../config/map';
 import { useDevice } from '../../hooks/useRuntime';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { MapLine } from '../../services/map';
-import { colors, shadows, sizes, spacing } from '../../theme';
 import { splitSegments } from '../../utils/geo';
-import { buildClusterMarkers, getResultBounds, snapBounds } from './routeMapLayers';
+import { buildClusterMarkers, getClusterCamera, snapBounds } from '../../utils/mapClusters';
 import RouteRow from './RouteRow';
 import type { RouteSearch } from './RouteSearchControls';
 import { useRoute } from './useRoute';
-
-const NEAR_ME_ZOOM = 10;
-const MAP_INSETS = { top: sizes.distressClearance - spacing.gutter, bottom: 0 };
-
-interface MapStatusProps {
-  message: string;
-  isLoading?: boolean;
-  action?: { label: string; onPress: () => void };
-}
-
-function MapStatus({ message, isLoading, action }: MapStatusProps) {
-  return (
-    <Row style={styles.status}>
-      {isLoading && <ActivityIndicator color={colors.accentText} />}
-      <Text variant="label" aria-live="polite" style={styles.fill}>
-        {message}
-      </Text>
-      {action && <Button isCompact variant="link" {...action} />}
-    </Row>
-  );
-}
 
 export default function RouteMapView({ search }: { search: RouteSearch }) {
   const { t } = useTranslation();
@@ -58,13 +33,14 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
   // `data`, not `currentData`: the markers stay while the next area loads.
   const { data, error, refetch } = useGetRouteMapQuery({ ...search.query, ...bounds });
   const allMatches = useGetRouteMapQuery({ ...search.query, ...ISRAEL_BOUNDS }).data;
-  const { position } = search.nearMe;
-  const camera = position
-    ? { center: position, zoom: NEAR_ME_ZOOM }
-    : { bounds: allMatches ? getResultBounds(allMatches) : ISRAEL_BOUNDS };
+  const camera = getClusterCamera(
+    search.nearMe.position,
+    allMatches?.clusters,
+    allMatches?.routes.flatMap(({ geometry }) => geometry.coordinates),
+  );
 
   const selectedRoute = selected.currentData ?? data?.routes.find(({ id }) => id === selectedId);
-  const markers = useMemo(() => buildClusterMarkers(data?.clusters ?? []), [data]);
+  const markers = useMemo(() => buildClusterMarkers('route', data?.clusters), [data]);
   const lines = useMemo(() => {
     const otherRoutes = data?.routes.filter(({ id }) => id !== selectedRoute?.id) ?? [];
     return [...otherRoutes, ...(selectedRoute ? [selectedRoute] : [])].map((route): MapLine => ({
@@ -120,7 +96,7 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
       <Map
         clustersMarkers
         camera={camera}
-        insets={MAP_INSETS}
+        insets={MAP_CARD_INSETS}
         lines={lines}
         markers={markers}
         selectedMarkerId={selectedId}
@@ -129,22 +105,11 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
         onViewportChange={(viewport) => setBounds(snapBounds(viewport.bounds))}
         style={StyleSheet.absoluteFill}
       />
-      <Card isFlush style={styles.card}>
-        {renderCardContent()}
-      </Card>
+      <MapCard>{renderCardContent()}</MapCard>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // At the top, because the distress button and the map's credit take the bottom corners.
-  card: {
-    marginTop: spacing.md,
-    marginHorizontal: spacing.gutter,
-    paddingStart: spacing.md,
-    paddingEnd: spacing.xs,
-    boxShadow: shadows.floating,
-  },
-  status: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
 });

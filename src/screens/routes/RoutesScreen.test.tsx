@@ -11,7 +11,7 @@ import RoutesScreen from './RoutesScreen';
 
 function renderRoutes(routes = [createRoute()]) {
   const bounds = { west: 35, south: 32, east: 35, north: 32 };
-  const cluster = { lat: 32, lng: 35, count: 1, routeId: ROUTE_ID, bounds };
+  const cluster = { lat: 32, lng: 35, count: 1, itemId: ROUTE_ID, bounds };
   const api = new FakeApi()
     .on('GET /routes', createPage(routes))
     .on('GET /routes/map', { totalCount: 1, clusters: [cluster], routes: [] })

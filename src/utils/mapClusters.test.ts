@@ -1,4 +1,4 @@
-import { snapBounds } from './routeMapLayers';
+import { snapBounds } from './mapClusters';
 
 it('rounds a viewport outwards', () => {
   const bounds = { west: 34.987, south: 32.019, east: 35.001, north: 32.101 };
