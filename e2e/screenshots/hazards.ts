@@ -1,4 +1,4 @@
-import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
+import { DETAIL_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
 interface Report {
@@ -34,10 +34,16 @@ async function fillForm({ app, pressKey }: SceneContext) {
   await app.fill(await app.translate('hazards.form.description'), 'גדר תיל קרועה על השביל');
 }
 
+async function submitReport(context: SceneContext) {
+  await fillForm(context);
+  const label = await context.app.translate('hazards.form.submit');
+  await context.app.press(label);
+  await context.app.getControl(label).waitFor({ state: 'hidden' });
+}
+
 async function queueReport(context: SceneContext) {
   await context.app.setOnline(false);
-  await fillForm(context);
-  await context.pressKey('hazards.form.submit');
+  await submitReport(context);
 }
 
 async function openNewestEntry({ app }: SceneContext) {
@@ -46,9 +52,9 @@ async function openNewestEntry({ app }: SceneContext) {
 }
 
 export const scenes: Scene[] = [
+  { name: 'form', open: fillForm },
   {
-    name: 'form',
-    states: FORM_STATES,
+    name: 'form-media',
     open: async (context) => {
       await fillForm(context);
       await context.app.pickPhoto(() => context.pressKey('common.media.gallery'));
@@ -118,8 +124,7 @@ export const scenes: Scene[] = [
           ? route.fulfill({ status: 422, json: { code: 'unsupported_media', message: '' } })
           : route.fallback(),
       );
-      await fillForm(context);
-      await context.pressKey('hazards.form.submit');
+      await submitReport(context);
       await openNewestEntry(context);
     },
   },
@@ -136,5 +141,10 @@ export const scenes: Scene[] = [
     name: 'route-warnings',
     open: async (context) =>
       context.app.navigate('RouteDetail', { routeId: await findCarmelRouteId(context) }),
+  },
+  {
+    name: 'recorder',
+    open: async (context) =>
+      context.app.navigate('Recorder', { routeId: await findCarmelRouteId(context) }),
   },
 ];
