@@ -97,7 +97,9 @@ function RouteDetailContent({ route, result }: { route: RouteView; result: Route
       <RouteFacts facts={route.facts} />
       {route.description !== '' && (
         <Section title={t('routes.detail.about')}>
-          <Text selectable>{route.description}</Text>
+          <Text selectable style={styles.description}>
+            {route.description}
+          </Text>
         </Section>
       )}
       {route.photoUrls.length > 0 && (
@@ -121,5 +123,7 @@ export default function RouteDetailScreen({ route: { params } }: RootScreenProps
 }
 
 const styles = StyleSheet.create({
+  // The author's language can differ from the reader's.
+  description: { writingDirection: 'auto' },
   startButton: { flex: 1 },
 });
