@@ -147,4 +147,13 @@ export const scenes: Scene[] = [
     open: async (context) =>
       context.app.navigate('Recorder', { routeId: await findCarmelRouteId(context) }),
   },
+  {
+    name: 'routes-map',
+    open: async ({ app, pressKey }) => {
+      await app.emitFixes([{ lat: 32.68, lng: 35.04 }]);
+      await app.navigate('Routes');
+      await pressKey('common.nearMe.label');
+      await pressKey('routes.showMap');
+    },
+  },
 ];

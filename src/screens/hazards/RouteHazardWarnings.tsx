@@ -48,10 +48,12 @@ export default function RouteHazardWarnings({ routeId }: { routeId: string }) {
             key={hazard.id}
             leading={<IconTile icon={CATEGORY_ICONS[hazard.category]} tone="amber" />}
             title={t(`hazards.categories.${hazard.category}`)}
-            subtitle={joinDetails(describePosition(hazard), describeLastSighting(hazard))}
+            subtitle={describePosition(hazard)}
             hasDivider={index < hazards.length - 1}
             onPress={() => navigation.navigate('HazardDetail', { reportId: hazard.id })}
-          />
+          >
+            <Text variant="metadata">{describeLastSighting(hazard)}</Text>
+          </ListRow>
         ))}
       </View>
     </View>

@@ -15,6 +15,7 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import type { MapLine } from '../../services/map';
 import { splitSegments } from '../../utils/geo';
 import { buildClusterMarkers, getClusterCamera, snapBounds } from '../../utils/mapClusters';
+import { useMapHazardMarkers } from '../hazards/hazardMarkers';
 import RouteRow from './RouteRow';
 import type { RouteSearch } from './RouteSearchControls';
 import { useRoute } from './useRoute';
@@ -40,7 +41,11 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
   );
 
   const selectedRoute = selected.currentData ?? data?.routes.find(({ id }) => id === selectedId);
-  const markers = useMemo(() => buildClusterMarkers('route', data?.clusters), [data]);
+  const hazardMarkers = useMapHazardMarkers(bounds);
+  const markers = useMemo(
+    () => [...buildClusterMarkers('route', data?.clusters), ...hazardMarkers],
+    [data, hazardMarkers],
+  );
   const lines = useMemo(() => {
     const otherRoutes = data?.routes.filter(({ id }) => id !== selectedRoute?.id) ?? [];
     return [...otherRoutes, ...(selectedRoute ? [selectedRoute] : [])].map((route): MapLine => ({
@@ -49,6 +54,12 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
       segments: splitSegments(route),
     }));
   }, [data, selectedRoute]);
+
+  const handleMarkerPress = (markerId: string) => {
+    if (hazardMarkers.some(({ id }) => id === markerId)) {
+      navigation.navigate('HazardDetail', { reportId: markerId });
+    } else setSelection({ routeId: markerId, queryKey });
+  };
 
   // Routes that share a trailhead never separate on the map, so they are offered as a list too.
   const showRouteList = async (routes: RouteSummary[]) => {
@@ -101,7 +112,7 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
         markers={markers}
         selectedMarkerId={selectedId}
         accessibilityLabel={t('routes.map.label')}
-        onMarkerPress={(routeId) => setSelection({ routeId, queryKey })}
+        onMarkerPress={handleMarkerPress}
         onViewportChange={(viewport) => setBounds(snapBounds(viewport.bounds))}
         style={StyleSheet.absoluteFill}
       />
