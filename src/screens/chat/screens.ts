@@ -1,8 +1,20 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
+import ConversationScreen from './ConversationScreen';
+import DirectChatScreen from './DirectChatScreen';
+import ProposalFormScreen from './ProposalFormScreen';
+import RideProposalScreen from './RideProposalScreen';
 
 export type ChatParams = {
   Conversation: { conversationId: string };
   DirectChat: { userId: string; adId?: string };
+  RideProposal: { proposalId: string };
+  /** `operationId` is a refused proposal to correct. */
+  ProposalForm: { conversationId: string; operationId?: string };
 };
 
-export const chatScreens: ScreenDefinitions<ChatParams> = {};
+export const chatScreens: ScreenDefinitions<ChatParams> = {
+  Conversation: { getComponent: () => ConversationScreen, path: 'conversations/:conversationId' },
+  DirectChat: { getComponent: () => DirectChatScreen },
+  RideProposal: { getComponent: () => RideProposalScreen, path: 'proposals/:proposalId' },
+  ProposalForm: { getComponent: () => ProposalFormScreen },
+};

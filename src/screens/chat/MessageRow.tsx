@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../components/Button';
+import { FieldError } from '../../components/form/Field';
+import Text from '../../components/Text';
+import { getErrorMessage } from '../../i18n/errorMessages';
+import { spacing } from '../../theme';
+import { formatDay } from '../../utils/dates';
+import { getUserName } from './chatLabels';
+import MessageBubble from './MessageBubble';
+import ProposalCard from './ProposalCard';
+import type { TimelineRow } from './timeline';
+import { useMessageActions } from './useMessageActions';
+
+export default function MessageRow({ row, isGroup }: { row: TimelineRow; isGroup: boolean }) {
+  const { t } = useTranslation();
+  const { message, isOwn, startsDay, startsRun } = row;
+  const { openMenu, retry } = useMessageActions(row);
+  const senderName = isGroup && !isOwn && startsRun ? getUserName(message.sender) : undefined;
+  const error = message.operation?.error;
+
+  return (
+    <View style={startsRun ? styles.runStart : styles.continuation}>
+      {startsDay && (
+        <Text variant="metadata" role="heading" isCentered style={styles.day}>
+          {formatDay(message.sentAt)}
+        </Text>
+      )}
+      <View style={[styles.content, isOwn ? styles.own : styles.received]}>
+        {message.proposalId ? (
+          <ProposalCard proposalId={message.proposalId} onLongPress={openMenu} />
+        ) : (
+          <MessageBubble
+            message={message}
+            isOwn={isOwn}
+            senderName={senderName}
+            onLongPress={openMenu}
+          />
+        )}
+        {error && (
+          <>
+            <FieldError message={getErrorMessage(error)} />
+            <Button
+              isCompact
+              variant="link"
+              icon="refresh"
+              label={t('common.actions.retry')}
+              onPress={retry}
+            />
+          </>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  runStart: { paddingTop: spacing.md },
+  continuation: { paddingTop: spacing.xs },
+  day: { paddingBottom: spacing.md },
+  content: { width: '84%', gap: spacing.xs },
+  own: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  received: { alignSelf: 'flex-start', alignItems: 'flex-start' },
+});

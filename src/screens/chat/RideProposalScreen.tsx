@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useCancelProposalMutation, useGetProposalQuery } from '../../api/generated/endpoints';
+import type { ProposalDetail } from '../../api/generated/endpoints';
+import Avatar from '../../components/Avatar';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
+import ListRow from '../../components/ListRow';
+import { useToast } from '../../components/overlays/ToastHost';
+import { useConfirm } from '../../components/overlays/useConfirm';
+import QueryScreen from '../../components/QueryScreen';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import TrackMap from '../../components/TrackMap';
+import type { RootScreenProps } from '../../navigation/types';
+import { useOperations } from '../../outbox/useOperations';
+import { colors, spacing } from '../../theme';
+import { joinDetails } from '../../utils/format';
+import RouteRow from '../routes/RouteRow';
+import { getProposalTitle, getUserName } from './chatLabels';
+import { applyUnsentAnswers } from './proposalAnswers';
+import { AnswerButtons, ProposalBadge, RideFacts } from './ProposalParts';
+
+function CancelButton({ proposalId }: { proposalId: string }) {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const [cancelProposal, { isLoading }] = useCancelProposalMutation();
+
+  const handlePress = async () => {
+    const isConfirmed = await confirm({
+      title: t('chat.proposal.cancelTitle'),
+      message: t('chat.proposal.cancelMessage'),
+      confirmLabel: t('chat.proposal.cancelConfirm'),
+      cancelLabel: t('chat.proposal.keep'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await cancelProposal({ proposalId }).unwrap().catch(toast.showError);
+  };
+
+  return (
+    <Button
+      variant="dangerLink"
+      label={t('chat.proposal.cancel')}
+      isBusy={isLoading}
+      onPress={handlePress}
+    />
+  );
+}
+
+function ProposalView({ proposal, onRefresh }: { proposal: ProposalDetail; onRefresh(): unknown }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { conversationId, route, riders } = proposal;
+  const title = getProposalTitle(proposal);
+  const isOpen = proposal.status === 'open';
+  const organizerLabel = t('chat.proposal.organizer', { name: getUserName(proposal.organizer) });
+
+  const actions = (
+    <IconButton
+      icon="chatbubbles-outline"
+      label={t('chat.openChat')}
+      onPress={() => navigation.navigate('Conversation', { conversationId }, { pop: true })}
+    />
+  );
+  const footer = isOpen && (
+    <Button
+      icon="play"
+      label={t('chat.proposal.startRide')}
+      onPress={() => navigation.navigate('Recorder', { routeId: route?.id })}
+    />
+  );
+
+  return (
+    <Screen title={t('chat.proposal.title')} actions={actions} footer={footer}>
+      <ScrollContent onRefresh={onRefresh}>
+        <Card style={styles.summary}>
+          <View>
+            {!isOpen && <ProposalBadge status={proposal.status} />}
+            <Text variant="title">{title}</Text>
+            <Text variant="metadata">{joinDetails(proposal.groupName, organizerLabel)}</Text>
+          </View>
+          {!!proposal.note && <Text>{proposal.note}</Text>}
+          <RideFacts ride={proposal} color={colors.body} />
+          {isOpen && <AnswerButtons proposal={proposal} />}
+        </Card>
+        {route && (
+          <Section title={t('chat.form.route')}>
+            <TrackMap track={route} title={title} style={styles.map} />
+            <RouteRow route={route} hasDivider={false} />
+          </Section>
+        )}
+        {riders.length > 0 && (
+          <Section title={t('chat.proposal.riders')}>
+            <View>
+              {riders.map((rider) => (
+                <ListRow
+                  key={rider.id}
+                  title={rider.displayName}
+                  leading={<Avatar user={rider} />}
+                  onPress={() => navigation.navigate('RiderProfile', { userId: rider.id })}
+                />
+              ))}
+            </View>
+          </Section>
+        )}
+        {isOpen && proposal.canCancel && <CancelButton proposalId={proposal.id} />}
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+export default function RideProposalScreen({ route }: RootScreenProps<'RideProposal'>) {
+  const { t } = useTranslation();
+  const query = useGetProposalQuery({ proposalId: route.params.proposalId });
+  const answers = useOperations('answerProposal');
+  return (
+    <QueryScreen query={query} title={t('chat.proposal.title')}>
+      {(proposal) => (
+        <ProposalView proposal={applyUnsentAnswers(proposal, answers)} onRefresh={query.refetch} />
+      )}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, padding: spacing.gutter },
+  map: { height: 180 },
+});

@@ -1,0 +1,61 @@
+import { useRef, useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+
+import { zMessageCreate } from '../../api/generated/schemas/zod.gen';
+import { useToast } from '../../components/overlays/ToastHost';
+import { useRuntime } from '../../hooks/useRuntime';
+import { draftRemoved, draftSaved } from '../../stores/drafts';
+import { buildSendRequest } from './chatOperations';
+
+export const MAX_TEXT_LENGTH = zMessageCreate.shape.text.unwrap().unwrap().maxLength ?? Infinity;
+
+interface Draft {
+  text: string;
+  photoUrls: string[];
+}
+
+const EMPTY_DRAFT: Draft = { text: '', photoUrls: [] };
+
+/** The message being written, which is kept on the phone until it is queued. */
+export function useComposer(conversationId: string) {
+  const { outbox, session, store } = useRuntime();
+  const toast = useToast();
+  const draftId = { accountId: session.accountId ?? '', draftKey: `message:${conversationId}` };
+  const readDraft = () =>
+    (store.getState().drafts[draftId.accountId]?.[draftId.draftKey] as Draft | undefined) ??
+    EMPTY_DRAFT;
+  const [draft, setDraft] = useState(readDraft);
+  const queueing = useRef(Promise.resolve());
+
+  const updateDraft = (changes: Partial<Draft>) => {
+    const values = { ...readDraft(), ...changes };
+    const isEmpty = values.text === '' && values.photoUrls.length === 0;
+    setDraft(values);
+    store.dispatch(isEmpty ? draftRemoved(draftId) : draftSaved({ ...draftId, values }));
+  };
+
+  /** Each photo is a message, and the text goes with the first. A failure restores the rest. */
+  const queueDraft = async ({ text, photoUrls }: Draft): Promise<void> => {
+    const [mediaUrl, ...laterUrls] = photoUrls;
+    if (!text && !mediaUrl) return;
+    try {
+      await outbox.enqueue(buildSendRequest(conversationId, { id: createUuid(), text, mediaUrl }));
+    } catch (cause) {
+      updateDraft({ text: [text, readDraft().text].filter(Boolean).join('\n'), photoUrls });
+      return toast.showError(cause);
+    }
+    return queueDraft({ text: '', photoUrls: laterUrls });
+  };
+
+  const send = () => {
+    const { text, photoUrls } = readDraft();
+    updateDraft(EMPTY_DRAFT);
+    // One at a time: the outbox sends an operation as soon as its own write finishes.
+    queueing.current = queueing.current.then(() => queueDraft({ text: text.trim(), photoUrls }));
+  };
+
+  const textLength = draft.text.trim().length;
+  const isTooLong = textLength > MAX_TEXT_LENGTH;
+  const canSend = !isTooLong && (textLength > 0 || draft.photoUrls.length > 0);
+  return { ...draft, updateDraft, send, canSend, isTooLong };
+}

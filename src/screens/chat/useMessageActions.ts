@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useToast } from '../../components/overlays/ToastHost';
+import { useActionMenu } from '../../components/overlays/useActionMenu';
+import { useConfirm } from '../../components/overlays/useConfirm';
+import { useRuntime } from '../../hooks/useRuntime';
+import { getUserName } from './chatLabels';
+import { buildDeleteRequest } from './chatOperations';
+import type { TimelineRow } from './timeline';
+
+export function useMessageActions({ message, isOwn }: TimelineRow) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { device, outbox } = useRuntime();
+  const showMenu = useActionMenu();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { operation, sender } = message;
+
+  /** A refused proposal opens in its form, since its time or its route needs a correction. */
+  const retry = () => {
+    if (!operation) return;
+    const { conversationId, messageCreate } = operation.args;
+    if (!messageCreate.rideProposal) return void outbox.retry(operation.id);
+    navigation.navigate('ProposalForm', { conversationId, operationId: operation.id });
+  };
+
+  const copyText = async () => {
+    await device.share.copyText(message.text);
+    toast.show(t('chat.copied'));
+  };
+
+  const deleteMessage = async () => {
+    const isConfirmed = await confirm({
+      title: t('chat.deleteTitle'),
+      message: t('chat.deleteMessage'),
+      confirmLabel: t('common.actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await outbox.enqueue(buildDeleteRequest(message.id)).catch(toast.showError);
+  };
+
+  const openMenu = ({ isDeletable = true } = {}) => {
+    const actions = [
+      message.text !== '' && {
+        label: t('chat.copy'),
+        icon: 'copy-outline' as const,
+        onPress: copyText,
+      },
+      !isOwn &&
+        sender !== null && {
+          label: t('chat.viewProfile'),
+          icon: 'person-outline' as const,
+          onPress: () => navigation.navigate('RiderProfile', { userId: sender.id }),
+        },
+      isOwn &&
+        isDeletable &&
+        !message.deletedAt && {
+          label: t('common.actions.delete'),
+          icon: 'trash-outline' as const,
+          isDestructive: true,
+          onPress: deleteMessage,
+        },
+    ];
+    if (actions.some(Boolean)) void showMenu(getUserName(sender), actions);
+  };
+
+  return { openMenu, retry };
+}
