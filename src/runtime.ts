@@ -7,6 +7,10 @@ import { createAxios, HttpClient } from './api/HttpClient';
 import { ResponseCache } from './api/ResponseCache';
 import { Session } from './api/Session';
 import type { SessionStatus } from './api/Session';
+import { SocketConnection } from './api/socket/SocketConnection';
+import { createSocketTransport } from './api/socket/transport';
+import type { SocketTransport } from './api/socket/transport';
+import { MessageStore } from './chat/MessageStore';
 import { ContactBook } from './distress/ContactBook';
 import { DistressFlow } from './distress/DistressFlow';
 import { getDirection, i18n } from './i18n';
@@ -26,6 +30,7 @@ interface RuntimeOptions {
   apiUrl: string;
   /** Replaces the HTTP transport. */
   httpAdapter?: AxiosAdapter;
+  socketTransport?: SocketTransport;
 }
 
 /** The objects that live as long as the process, with or without a UI. */
@@ -35,6 +40,8 @@ export class Runtime {
   readonly session: Session;
   readonly http: HttpClient;
   readonly responseCache: ResponseCache;
+  readonly socket: SocketConnection;
+  readonly messages: MessageStore;
   readonly outbox: Outbox;
   readonly recorder: Recorder;
   readonly emergencyContacts: ContactBook;
@@ -44,19 +51,24 @@ export class Runtime {
   /** Resolves when the preferences, the session, its outbox and its ride have been read. */
   readonly ready: Promise<void>;
 
-  constructor({ device, apiUrl, httpAdapter }: RuntimeOptions) {
+  constructor({ device, apiUrl, httpAdapter, socketTransport }: RuntimeOptions) {
     const axios = createAxios(apiUrl, httpAdapter);
     this.device = device;
     this.apiUrl = apiUrl;
     this.session = new Session(device.secureStorage, axios, (status) => this.applySession(status));
     this.http = new HttpClient(axios, this.session);
     this.responseCache = new ResponseCache(device.files);
+    this.socket = new SocketConnection(
+      socketTransport ?? createSocketTransport(apiUrl),
+      this.session,
+    );
+    this.messages = new MessageStore(this.http, this.responseCache);
     this.outbox = new Outbox(device.files, (...args) => sendOperation(this, ...args));
     this.recorder = new Recorder(device);
     this.emergencyContacts = new ContactBook(this);
     this.distress = new DistressFlow(this);
     this.savedRoutes = new SavedRouteStore(device);
-    this.store = createStore(this) as AppStore;
+    this.store = createStore(this, this.messages) as AppStore;
     this.ready = this.start();
     device.location.setTrackingListener(async (fixes) => {
       // In a background launch, fixes arrive before the ride has been restored.
@@ -78,6 +90,7 @@ export class Runtime {
   private async applySession(status: SessionStatus): Promise<void> {
     const previousAccountId = this.store.getState().session.accountId;
     this.outbox.setSendingEnabled(false);
+    this.messages.switchAccount(status.accountId);
     await this.outbox.switchAccount(status.accountId);
     await this.emergencyContacts.switchAccount(status.accountId);
     await this.recorder.switchAccount(status.accountId);

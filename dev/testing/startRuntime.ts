@@ -4,6 +4,7 @@ import { api as generatedApi } from '../../src/api/generated/endpoints';
 import { createRuntime } from '../../src/runtime';
 import { languageChanged } from '../../src/stores/preferences';
 import { createFakeDevice } from '../fakes/createFakeDevice';
+import { FakeSocketServer } from '../fakes/FakeSocketServer';
 import { FakeApi } from './FakeApi';
 
 export const ME = {
@@ -41,7 +42,13 @@ export async function startRuntime({
   language = 'en',
 } = {}) {
   api.on('GET /me', me);
-  const runtime = createRuntime({ device, apiUrl: 'https://api.test', httpAdapter: api.adapter });
+  const socketServer = new FakeSocketServer();
+  const runtime = createRuntime({
+    device,
+    apiUrl: 'https://api.test',
+    httpAdapter: api.adapter,
+    socketTransport: socketServer.transport,
+  });
   runtimes.push(runtime);
   await runtime.ready;
   runtime.store.dispatch(languageChanged(language));
@@ -59,7 +66,7 @@ export async function startRuntime({
     nextDevice.network.setOnline(device.network.isOnline);
     return startRuntime({ device: nextDevice, api, me, isSignedIn: false, language });
   };
-  return { runtime, device, api, setOnline, restart };
+  return { runtime, device, api, socketServer, setOnline, restart };
 }
 
 /** Lets every promise that waits for no timer settle. It works with fake timers too. */

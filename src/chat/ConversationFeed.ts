@@ -2,7 +2,7 @@ import { isGone } from '../api/errors';
 import type { ChatMessage } from '../api/generated/endpoints';
 import type { HttpClient } from '../api/HttpClient';
 import type { ResponseCache } from '../api/ResponseCache';
-import { Observable } from '../distress/Observable';
+import { Observable } from '../utils/Observable';
 import { fetchRangeAfter, fetchRangeBefore, HISTORY_PAGE_SIZE } from './fetchRanges';
 import { dropBefore, getLastSequence, keepNewest, mergeMessage, mergeRange } from './messageLog';
 import type { MessageLog, MessageRange } from './messageLog';

@@ -25,7 +25,8 @@ export class MessageStore {
   getFeed(conversationId: string): ConversationFeed {
     const { accountId, cache, http } = this;
     const feed =
-      this.feeds.get(conversationId) ?? new ConversationFeed(conversationId, accountId, http, cache);
+      this.feeds.get(conversationId) ??
+      new ConversationFeed(conversationId, accountId, http, cache);
     this.feeds.set(conversationId, feed);
     return feed;
   }

@@ -4,7 +4,7 @@ import type { EmergencyContactItem, PageEmergencyContactItem } from '../api/gene
 import type { Operation } from '../outbox/operations';
 import type { Runtime } from '../runtime';
 import { getAccountDirectory } from '../utils/accountPaths';
-import { Observable } from './Observable';
+import { Observable } from '../utils/Observable';
 
 export type Contact = EmergencyContactItem;
 

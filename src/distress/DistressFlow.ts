@@ -7,7 +7,7 @@ import { CallStore, enqueueDistressEvent } from './distressCall';
 import type { DistressCall } from './distressCall';
 import { DistressLocator } from './DistressLocator';
 import { buildDistressMessage } from './distressMessage';
-import { Observable } from './Observable';
+import { Observable } from '../utils/Observable';
 
 export const COUNTDOWN_MS = 5000;
 

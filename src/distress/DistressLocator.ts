@@ -1,7 +1,7 @@
 import { isPlausibleFix } from '../recording/plausibility';
 import type { Unsubscribe } from '../services/common';
 import type { Fix, LocationPermission, LocationService } from '../services/location';
-import { Observable } from './Observable';
+import { Observable } from '../utils/Observable';
 
 export const SEARCH_TIMEOUT_MS = 10_000;
 /** A fix from this long before the press still counts as the current position. */

@@ -1,3 +1,4 @@
+import { useSocketConnection } from '../api/socket/useSocketConnection';
 import { useContactSynchronization } from '../screens/distress/hooks';
 import { useStableSync } from '../screens/stable/useStableSync';
 
@@ -5,5 +6,6 @@ import { useStableSync } from '../screens/stable/useStableSync';
 export default function SignedInTasks() {
   useContactSynchronization();
   useStableSync();
+  useSocketConnection();
   return null;
 }

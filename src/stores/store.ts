@@ -6,6 +6,8 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import { api } from '../api/generated/endpoints';
 import { revalidationMiddleware } from '../api/revalidation';
+import type { MessageStore } from '../chat/MessageStore';
+import { createSentMessagesMiddleware } from '../chat/sentMessagesMiddleware';
 import { tripCachingMiddleware } from '../recording/tripCaching';
 import type { Runtime } from '../runtime';
 import { draftsSlice } from './drafts';
@@ -30,7 +32,7 @@ const persistedReducer = persistReducer<ReturnType<typeof rootReducer>>(
 );
 
 /** `runtime` is untyped here because its type includes the store's. */
-export function createStore(runtime: unknown) {
+export function createStore(runtime: unknown, messages: MessageStore) {
   return configureStore({
     reducer: persistedReducer,
     middleware: (getDefaultMiddleware) =>
@@ -39,7 +41,12 @@ export function createStore(runtime: unknown) {
         // Both checks walk every coordinate of every loaded track on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware, revalidationMiddleware, tripCachingMiddleware),
+      }).concat(
+        api.middleware,
+        revalidationMiddleware,
+        tripCachingMiddleware,
+        createSentMessagesMiddleware(messages),
+      ),
   });
 }
 

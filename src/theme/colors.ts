@@ -3,6 +3,7 @@ export const colors = {
   accentText: '#B45309',
   accentTint: '#FFFBEB',
   accentTintStrong: '#FEF3C7',
+  accentBorder: '#FDE68A',
 
   heading: '#0F172A',
   body: '#334155',

@@ -41,6 +41,7 @@ async def delete_message(
         await delete_item_media(session, item_ids=[message_id])
     message.text = ""
     message.media_url = None
+    message.ad_id = None
     message.deleted_at = message.deleted_at or get_now()
     await session.flush()
 

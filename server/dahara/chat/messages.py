@@ -21,6 +21,7 @@ SELECT_MESSAGES: Select[Any] = select(
     Message.text,
     Message.media_url,
     Message.proposal_id,
+    Message.ad_id,
     Message.created_at.label("sent_at"),
     Message.deleted_at,
     Message.hidden_at,

@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from dahara.ads.models import Ad
 from dahara.core.models import Base, Entity
 from dahara.moderation.hiding import Hideable
 from dahara.proposals.models import RideProposal
@@ -32,6 +33,7 @@ class Message(Hideable, Entity):
         UniqueConstraint("conversation_id", "sequence"),
         Index(None, "sender_id", "created_at"),
         Index(None, "proposal_id", postgresql_where=text("proposal_id IS NOT NULL")),
+        Index(None, "ad_id", postgresql_where=text("ad_id IS NOT NULL")),
     )
 
     conversation_id: Mapped[UUID] = mapped_column(
@@ -45,6 +47,7 @@ class Message(Hideable, Entity):
     proposal_id: Mapped[UUID | None] = mapped_column(
         ForeignKey(RideProposal.id, ondelete="SET NULL")
     )
+    ad_id: Mapped[UUID | None] = mapped_column(ForeignKey(Ad.id, ondelete="SET NULL"))
     # A deleted message loses its content but keeps its row, and so its sequence number.
     deleted_at: Mapped[datetime | None]
 

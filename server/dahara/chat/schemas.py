@@ -18,6 +18,7 @@ class MessageCreate(ApiModel):
     id: UUID
     text: Description = ""
     media_url: MediaUrl | None = None
+    ad_id: UUID | None = None
     ride_proposal: RideProposalInput | None = None
 
     @model_validator(mode="after")
@@ -38,6 +39,7 @@ class ChatMessage(ApiModel):
     text: str
     media_url: str | None
     proposal_id: UUID | None
+    ad_id: UUID | None
     sent_at: datetime
     deleted_at: datetime | None
     hidden_at: datetime | None

@@ -1,15 +1,17 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import bindparam, update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dahara.chat.access import list_reader_ids, require_open_conversation
+from dahara.ads.models import Ad
+from dahara.ads.predicates import is_ad_visible_to
+from dahara.chat.access import OpenConversation, list_reader_ids, require_open_conversation
 from dahara.chat.messages import fetch_message
 from dahara.chat.models import Conversation, Message
 from dahara.chat.schemas import ChatMessage, MessageCreate
 from dahara.core.database import acquire_transaction_lock
-from dahara.core.errors import ConflictError, RateLimitError
+from dahara.core.errors import ConflictError, InvalidInputError, RateLimitError
 from dahara.core.idempotency import find_replayed_entity
 from dahara.core.rate_limits import get_retry_delay
 from dahara.media.attachments import set_item_media
@@ -43,6 +45,19 @@ async def _enforce_rate_limit(session: AsyncSession, *, sender_id: UUID) -> None
         raise RateLimitError("message_rate_limited", message, retry_after=retry_after)
 
 
+async def _check_ad(
+    session: AsyncSession, *, ad_id: UUID, conversation: OpenConversation, sender_id: UUID
+) -> None:
+    statement = select(Ad.id).where(
+        Ad.id == ad_id,
+        Ad.user_id.in_([sender_id, conversation.peer_id]),
+        is_ad_visible_to(sender_id),
+    )
+    if conversation.group_id or not await session.scalar(statement):
+        message = f"adId {ad_id} is not an ad of either user of a direct conversation"
+        raise InvalidInputError("message_ad_not_found", message)
+
+
 async def send_message(
     session: AsyncSession, *, conversation_id: UUID, sender_id: UUID, body: MessageCreate
 ) -> ChatMessage:
@@ -58,6 +73,8 @@ async def send_message(
         raise ConflictError("recipient_deleted", "The other account no longer exists")
     await _enforce_rate_limit(session, sender_id=sender_id)
 
+    if body.ad_id:
+        await _check_ad(session, ad_id=body.ad_id, conversation=conversation, sender_id=sender_id)
     if body.media_url:
         await set_item_media(session, item_id=body.id, uploader_id=sender_id, urls=[body.media_url])
     proposal_id = body.ride_proposal and await create_proposal(
@@ -72,6 +89,7 @@ async def send_message(
             text=body.text,
             media_url=body.media_url,
             proposal_id=proposal_id,
+            ad_id=body.ad_id,
         )
     )
     await session.flush()

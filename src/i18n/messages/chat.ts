@@ -23,12 +23,18 @@ export default defineMessages({
     viewProfile: 'View profile',
     accountDeleted: 'The account was deleted',
     nextRide: 'Next ride: {{title}}',
+    ad: {
+      title: 'Ad',
+      inactive: 'No longer on the board',
+      remove: 'Remove the ad from the message',
+    },
     empty: {
       title: 'No messages yet',
       group: 'Say hello, share a photo or propose a ride.',
       direct: 'Write the first message below.',
     },
     inbox: {
+      title: 'Chats',
       me: 'You',
       noMessages: 'No messages yet',
       unread_one: 'One unread message',
@@ -90,6 +96,7 @@ export default defineMessages({
     },
     errors: {
       message_rate_limited: 'That is many messages in a short time.',
+      message_ad_not_found: 'The ad was removed. Trying again sends the message without it.',
       recipient_deleted: 'This account was deleted and cannot receive messages.',
       proposal_time_invalid: 'The ride must start within the coming year.',
       proposal_route_not_found: 'The route was deleted or is no longer shared with you.',
@@ -120,12 +127,14 @@ export default defineMessages({
     viewProfile: 'צפייה בפרופיל',
     accountDeleted: 'החשבון נמחק',
     nextRide: 'הרכיבה הבאה: {{title}}',
+    ad: { title: 'מודעה', inactive: 'כבר לא בלוח', remove: 'הסרת המודעה מההודעה' },
     empty: {
       title: 'עוד אין כאן הודעות',
       group: 'אפשר להגיד שלום, לשתף תמונה או להציע רכיבה.',
       direct: 'אפשר לכתוב למטה את ההודעה הראשונה.',
     },
     inbox: {
+      title: 'שיחות',
       me: 'אני',
       noMessages: 'עוד אין הודעות',
       unread_one: 'הודעה אחת שלא נקראה',
@@ -189,6 +198,7 @@ export default defineMessages({
     },
     errors: {
       message_rate_limited: 'נשלחו הרבה הודעות בזמן קצר.',
+      message_ad_not_found: 'המודעה הוסרה. ניסיון נוסף ישלח את ההודעה בלעדיה.',
       recipient_deleted: 'החשבון הזה נמחק, ואי אפשר לשלוח אליו הודעות.',
       proposal_time_invalid: 'מועד הרכיבה צריך להיות בשנה הקרובה.',
       proposal_route_not_found: 'המסלול נמחק או שאינו משותף איתך עוד.',

@@ -13,6 +13,7 @@ import Row from '../../components/Row';
 import Touchable from '../../components/Touchable';
 import { useMediaPicker } from '../../media/useMediaPicker';
 import { colors, radii, sizes, spacing } from '../../theme';
+import AdCard from './AdCard';
 import { MAX_TEXT_LENGTH, useComposer } from './useComposer';
 
 const MAX_PHOTO_COUNT = 4;
@@ -21,14 +22,18 @@ const MAX_INPUT_HEIGHT = 120;
 interface ComposerProps {
   conversationId: string;
   allowsProposals: boolean;
+  initialAdId?: string;
 }
 
-export default function Composer({ conversationId, allowsProposals }: ComposerProps) {
+export default function Composer({ conversationId, allowsProposals, initialAdId }: ComposerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const showMenu = useActionMenu();
   const toast = useToast();
-  const { text, photoUrls, updateDraft, send, canSend, isTooLong } = useComposer(conversationId);
+  const { text, photoUrls, adId, updateDraft, send, canSend, isTooLong } = useComposer(
+    conversationId,
+    initialAdId,
+  );
   const { pickMedia, isPreparing } = useMediaPicker({
     maxCount: MAX_PHOTO_COUNT,
     currentCount: photoUrls.length,
@@ -76,6 +81,18 @@ export default function Composer({ conversationId, allowsProposals }: ComposerPr
 
   return (
     <>
+      {!!adId && (
+        <Row>
+          <View style={styles.ad}>
+            <AdCard adId={adId} />
+          </View>
+          <IconButton
+            icon="close"
+            label={t('chat.ad.remove')}
+            onPress={() => updateDraft({ adId: null })}
+          />
+        </Row>
+      )}
       {(photoUrls.length > 0 || isPreparing) && (
         <Row>
           {photoUrls.map(renderPhoto)}
@@ -116,6 +133,7 @@ export default function Composer({ conversationId, allowsProposals }: ComposerPr
 }
 
 const styles = StyleSheet.create({
+  ad: { flex: 1 },
   row: { alignItems: 'flex-end' },
   inputFrame: {
     flex: 1,

@@ -14,7 +14,13 @@ import Composer from './Composer';
 import MessageList from './MessageList';
 import PinnedBar, { PINNED_BAR_PADDING } from './PinnedBar';
 
-export default function ConversationView({ conversation }: { conversation: ConversationDetail }) {
+interface ConversationViewProps {
+  conversation: ConversationDetail;
+  /** An ad to attach to the next message. */
+  adId?: string;
+}
+
+export default function ConversationView({ conversation, adId }: ConversationViewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
@@ -32,7 +38,12 @@ export default function ConversationView({ conversation }: { conversation: Conve
   );
   const footer =
     group || peer ? (
-      <Composer conversationId={id} allowsProposals={group !== null} />
+      <Composer
+        key={adId}
+        conversationId={id}
+        initialAdId={adId}
+        allowsProposals={group !== null}
+      />
     ) : (
       <Text isCentered>{t('chat.errors.recipient_deleted')}</Text>
     );

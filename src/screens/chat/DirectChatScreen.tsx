@@ -10,7 +10,7 @@ import { useInboxItem } from './useInboxItem';
 
 export default function DirectChatScreen({ route }: RootScreenProps<'DirectChat'>) {
   const { t } = useTranslation();
-  const { userId } = route.params;
+  const { userId, adId } = route.params;
   const [openConversation, { data, error }] = useOpenDirectConversationMutation();
   const refetch = useCallback(() => openConversation({ userId }), [openConversation, userId]);
   useEffect(() => void refetch(), [refetch]);
@@ -19,7 +19,9 @@ export default function DirectChatScreen({ route }: RootScreenProps<'DirectChat'
   const currentData: ConversationDetail | undefined = data?.peer?.id === userId ? data : inboxItem;
   return (
     <QueryScreen query={{ currentData, error, refetch }} title={t('chat.title')} skeleton="rows">
-      {(conversation) => <ConversationView key={conversation.id} conversation={conversation} />}
+      {(conversation) => (
+        <ConversationView key={conversation.id} conversation={conversation} adId={adId} />
+      )}
     </QueryScreen>
   );
 }

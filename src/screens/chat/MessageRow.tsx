@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
+import AdCard from './AdCard';
 import { getUserName } from './chatLabels';
 import MessageBubble from './MessageBubble';
 import ProposalCard from './ProposalCard';
@@ -28,6 +29,7 @@ export default function MessageRow({ row, isGroup }: { row: TimelineRow; isGroup
         </Text>
       )}
       <View style={[styles.content, isOwn ? styles.own : styles.received]}>
+        {!!message.adId && <AdCard adId={message.adId} />}
         {message.proposalId ? (
           <ProposalCard proposalId={message.proposalId} onLongPress={openMenu} />
         ) : (

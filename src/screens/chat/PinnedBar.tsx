@@ -46,7 +46,7 @@ function NextRideLink({ groupId, conversationId }: { groupId: string; conversati
       leading={<IconTile icon="calendar-outline" tone="amber" />}
       title={t('chat.nextRide', { title: getProposalTitle(nextRide) })}
       subtitle={formatRideStart(nextRide.startsAt)}
-      onPress={() => navigation.navigate('RideProposal', { proposalId: nextRide.id })}
+      onPress={() => navigation.navigate('ProposalDetail', { proposalId: nextRide.id })}
     />
   ) : (
     <PinnedLink

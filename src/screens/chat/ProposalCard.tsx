@@ -56,7 +56,7 @@ export default function ProposalCard({ proposalId, onLongPress }: ProposalCardPr
       )}
       <View style={styles.body}>
         <Touchable
-          onPress={() => navigation.navigate('RideProposal', { proposalId })}
+          onPress={() => navigation.navigate('ProposalDetail', { proposalId })}
           onLongPress={() => onLongPress({ isDeletable: !isOpen })}
           style={styles.summary}
         >

@@ -1,9 +1,7 @@
-import { skipToken } from '@reduxjs/toolkit/query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useGetRouteQuery } from '../../api/generated/endpoints';
 import type { RouteSummary } from '../../api/generated/endpoints';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -13,6 +11,7 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import { useOverlay } from '../../components/overlays/OverlayHost';
 import RouteRow from '../routes/RouteRow';
+import { useRoute } from '../routes/useRoute';
 import RoutePickerSheet from './RoutePickerSheet';
 
 interface RouteFieldProps {
@@ -25,7 +24,7 @@ export default function RouteField({ routeId, onChange }: RouteFieldProps) {
   const showOverlay = useOverlay();
   const [picked, setPicked] = useState<RouteSummary>();
   // A proposal that is being corrected holds only its route's id.
-  const { currentData } = useGetRouteQuery(routeId && !picked ? { routeId } : skipToken);
+  const { currentData } = useRoute(routeId && !picked ? routeId : undefined);
   const route = routeId ? (picked ?? currentData) : undefined;
 
   const handlePick = async () => {

@@ -30,7 +30,11 @@ export default function RoutePickerSheet({ onClose }: { onClose(route?: RouteSum
     <Sheet title={t('chat.form.chooseRoute')} onDismiss={() => onClose()}>
       <SearchField value={text} onChange={setText} placeholder={t('chat.form.searchRoutes')} />
       <View style={styles.results}>{renderResults()}</View>
-      {!!currentData?.nextCursor && (<Text variant="metadata" isCentered>{t('chat.form.moreRoutes')}</Text>)}
+      {!!currentData?.nextCursor && (
+        <Text variant="metadata" isCentered>
+          {t('chat.form.moreRoutes')}
+        </Text>
+      )}
     </Sheet>
   );
 }

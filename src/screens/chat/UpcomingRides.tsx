@@ -28,7 +28,7 @@ function UpcomingRide({ proposal }: { proposal: ProposalSummary }) {
   const navigation = useNavigation();
   return (
     <Card
-      onPress={() => navigation.navigate('RideProposal', { proposalId: proposal.id })}
+      onPress={() => navigation.navigate('ProposalDetail', { proposalId: proposal.id })}
       style={styles.card}
     >
       <Row>
@@ -60,7 +60,9 @@ export default function UpcomingRides({ groupId, conversationId }: UpcomingRides
     }
     if (!error) return <Skeleton shape="rows" count={1} />;
     const action = { label: t('common.actions.retry'), onPress: refetch };
-    return <Notice title={t('common.loadFailed')} message={getErrorMessage(error)} action={action} />;
+    return (
+      <Notice title={t('common.loadFailed')} message={getErrorMessage(error)} action={action} />
+    );
   };
 
   const action = {

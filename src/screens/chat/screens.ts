@@ -2,12 +2,12 @@ import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
 import ConversationScreen from './ConversationScreen';
 import DirectChatScreen from './DirectChatScreen';
 import ProposalFormScreen from './ProposalFormScreen';
-import RideProposalScreen from './RideProposalScreen';
+import ProposalDetailScreen from './ProposalDetailScreen';
 
 export type ChatParams = {
   Conversation: { conversationId: string };
   DirectChat: { userId: string; adId?: string };
-  RideProposal: { proposalId: string };
+  ProposalDetail: { proposalId: string };
   /** `operationId` is a refused proposal to correct. */
   ProposalForm: { conversationId: string; operationId?: string };
 };
@@ -15,6 +15,6 @@ export type ChatParams = {
 export const chatScreens: ScreenDefinitions<ChatParams> = {
   Conversation: { getComponent: () => ConversationScreen, path: 'conversations/:conversationId' },
   DirectChat: { getComponent: () => DirectChatScreen },
-  RideProposal: { getComponent: () => RideProposalScreen, path: 'proposals/:proposalId' },
+  ProposalDetail: { getComponent: () => ProposalDetailScreen, path: 'proposals/:proposalId' },
   ProposalForm: { getComponent: () => ProposalFormScreen },
 };

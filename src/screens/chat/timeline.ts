@@ -25,11 +25,12 @@ interface TimelineSources {
 }
 
 function toPendingMessage(operation: Operation<'sendMessage'>, me: UserSummary): TimelineMessage {
-  const { id, text = '', mediaUrl = null } = operation.args.messageCreate;
+  const { id, text = '', mediaUrl = null, adId = null } = operation.args.messageCreate;
   return {
     id,
     text,
     mediaUrl,
+    adId,
     senderId: me.id,
     sender: me,
     proposalId: null,
@@ -46,7 +47,8 @@ function applyDeletion(
 ): TimelineMessage {
   const deletion = deletions.find(({ entityId, error }) => entityId === message.id && !error);
   if (!deletion) return message;
-  return { ...message, text: '', mediaUrl: null, proposalId: null, deletedAt: deletion.createdAt };
+  const erased = { text: '', mediaUrl: null, proposalId: null, adId: null };
+  return { ...message, ...erased, deletedAt: deletion.createdAt };
 }
 
 // Converting to Israel time is slow, and every new message rebuilds the timeline.

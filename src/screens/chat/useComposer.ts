@@ -12,46 +12,57 @@ export const MAX_TEXT_LENGTH = zMessageCreate.shape.text.unwrap().unwrap().maxLe
 interface Draft {
   text: string;
   photoUrls: string[];
+  adId: string | null;
 }
 
-const EMPTY_DRAFT: Draft = { text: '', photoUrls: [] };
+const EMPTY_DRAFT: Draft = { text: '', photoUrls: [], adId: null };
 
 /** The message being written, which is kept on the phone until it is queued. */
-export function useComposer(conversationId: string) {
+export function useComposer(conversationId: string, initialAdId?: string) {
   const { outbox, session, store } = useRuntime();
   const toast = useToast();
   const draftId = { accountId: session.accountId ?? '', draftKey: `message:${conversationId}` };
-  const readDraft = () =>
-    (store.getState().drafts[draftId.accountId]?.[draftId.draftKey] as Draft | undefined) ??
-    EMPTY_DRAFT;
-  const [draft, setDraft] = useState(readDraft);
+  const [draft, setDraft] = useState<Draft>(() => {
+    const saved = store.getState().drafts[draftId.accountId]?.[draftId.draftKey] as
+      Draft | undefined;
+    return { ...EMPTY_DRAFT, ...saved, ...(initialAdId && { adId: initialAdId }) };
+  });
+  // Current between renders too, so that a double tap on Send finds it empty.
+  const latestDraft = useRef(draft);
   const queueing = useRef(Promise.resolve());
 
   const updateDraft = (changes: Partial<Draft>) => {
-    const values = { ...readDraft(), ...changes };
+    const values = { ...latestDraft.current, ...changes };
+    latestDraft.current = values;
     const isEmpty = values.text === '' && values.photoUrls.length === 0;
     setDraft(values);
     store.dispatch(isEmpty ? draftRemoved(draftId) : draftSaved({ ...draftId, values }));
   };
 
   /** Each photo is a message, and the text goes with the first. A failure restores the rest. */
-  const queueDraft = async ({ text, photoUrls }: Draft): Promise<void> => {
+  const queueDraft = async ({ text, photoUrls, adId }: Draft): Promise<void> => {
     const [mediaUrl, ...laterUrls] = photoUrls;
     if (!text && !mediaUrl) return;
     try {
-      await outbox.enqueue(buildSendRequest(conversationId, { id: createUuid(), text, mediaUrl }));
+      await outbox.enqueue(
+        buildSendRequest(conversationId, { id: createUuid(), text, mediaUrl, adId }),
+      );
     } catch (cause) {
-      updateDraft({ text: [text, readDraft().text].filter(Boolean).join('\n'), photoUrls });
+      updateDraft({
+        text: [text, latestDraft.current.text].filter(Boolean).join('\n'),
+        photoUrls,
+        adId,
+      });
       return toast.showError(cause);
     }
-    return queueDraft({ text: '', photoUrls: laterUrls });
+    return queueDraft({ ...EMPTY_DRAFT, photoUrls: laterUrls });
   };
 
   const send = () => {
-    const { text, photoUrls } = readDraft();
+    const sent = { ...latestDraft.current, text: latestDraft.current.text.trim() };
     updateDraft(EMPTY_DRAFT);
     // One at a time: the outbox sends an operation as soon as its own write finishes.
-    queueing.current = queueing.current.then(() => queueDraft({ text: text.trim(), photoUrls }));
+    queueing.current = queueing.current.then(() => queueDraft(sent));
   };
 
   const textLength = draft.text.trim().length;

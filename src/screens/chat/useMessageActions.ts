@@ -6,7 +6,7 @@ import { useActionMenu } from '../../components/overlays/useActionMenu';
 import { useConfirm } from '../../components/overlays/useConfirm';
 import { useRuntime } from '../../hooks/useRuntime';
 import { getUserName } from './chatLabels';
-import { buildDeleteRequest } from './chatOperations';
+import { buildDeleteRequest, buildSendRequest } from './chatOperations';
 import type { TimelineRow } from './timeline';
 
 export function useMessageActions({ message, isOwn }: TimelineRow) {
@@ -22,8 +22,14 @@ export function useMessageActions({ message, isOwn }: TimelineRow) {
   const retry = () => {
     if (!operation) return;
     const { conversationId, messageCreate } = operation.args;
-    if (!messageCreate.rideProposal) return void outbox.retry(operation.id);
-    navigation.navigate('ProposalForm', { conversationId, operationId: operation.id });
+    if (messageCreate.rideProposal) {
+      navigation.navigate('ProposalForm', { conversationId, operationId: operation.id });
+    } else if (operation.error?.code === 'message_ad_not_found') {
+      const request = buildSendRequest(conversationId, { ...messageCreate, adId: null });
+      outbox.enqueue(request, operation.id).catch(toast.showError);
+    } else {
+      void outbox.retry(operation.id);
+    }
   };
 
   const copyText = async () => {

@@ -4,10 +4,10 @@ import { useEffect, useMemo } from 'react';
 import { useMarkConversationReadMutation } from '../../api/generated/endpoints';
 import { getLastSequence } from '../../chat/messageLog';
 import { useMe } from '../../hooks/useMe';
+import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useOperations } from '../../outbox/useOperations';
 import { useAppSelector } from '../../stores/hooks';
-import { useObservable } from '../distress/hooks';
 import { buildTimeline } from './timeline';
 
 /** While the screen is focused, keeps the conversation current and marks it as read. */

@@ -8,18 +8,21 @@ import SegmentedTabs from '../../components/SegmentedTabs';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { colors } from '../../theme';
+import Inbox from '../chat/Inbox';
+import { useUnreadMessageCount } from '../chat/useUnreadMessageCount';
 import FeedTab from './friends/FeedTab';
 import FriendsTab from './friends/FriendsTab';
 import GroupsTab from './groups/GroupsTab';
 import NotificationBell from './notifications/NotificationBell';
 import { useDirectoryFilter } from './useDirectoryFilter';
 
-type Tab = 'groups' | 'friends' | 'feed';
+type Tab = 'chats' | 'groups' | 'friends' | 'feed';
 
 export default function CommunityScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [tab, setTab] = useState<Tab>('groups');
+  const unreadCount = useUnreadMessageCount();
+  const [tab, setTab] = useState<Tab>(unreadCount > 0 ? 'chats' : 'groups');
   const friendFilter = useDirectoryFilter();
   const requests = usePagedQuery('listFriendRequests', { direction: 'incoming' });
   useRefetchOnReturn(requests.refetch);
@@ -32,7 +35,7 @@ export default function CommunityScreen() {
   return (
     <Screen
       title={t('common.tabs.Community')}
-      background={tab === 'groups' || tab === 'feed' ? colors.page : colors.card}
+      background={tab === 'friends' ? colors.card : colors.page}
       actions={
         <>
           {tab === 'groups' && (
@@ -50,6 +53,7 @@ export default function CommunityScreen() {
         value={tab}
         onChange={setTab}
         tabs={[
+          { value: 'chats', label: t('chat.inbox.title'), badgeCount: unreadCount },
           { value: 'groups', label: t('community.tabs.groups') },
           {
             value: 'friends',
@@ -59,6 +63,7 @@ export default function CommunityScreen() {
           { value: 'feed', label: t('community.tabs.feed') },
         ]}
       />
+      {tab === 'chats' && <Inbox onFindGroups={() => setTab('groups')} />}
       {tab === 'groups' && <GroupsTab />}
       {tab === 'friends' && <FriendsTab filter={friendFilter} requests={requests} />}
       {tab === 'feed' && <FeedTab onFindRiders={handleFindRiders} />}

@@ -11,10 +11,11 @@ import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { EMERGENCY_NUMBERS, TEXT_LINES } from '../../config/emergency';
 import type { DialedState } from '../../distress/DistressFlow';
+import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
 import { colors, spacing } from '../../theme';
 import { formatPhone } from '../../utils/phones';
-import { useEmergencyContacts, useObservable } from './hooks';
+import { useEmergencyContacts } from './hooks';
 import PositionCard from './PositionCard';
 
 interface Recipient {

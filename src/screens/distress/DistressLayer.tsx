@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import ErrorBoundary from '../../components/ErrorBoundary';
+import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
 import { colors } from '../../theme';
 import DistressButton from './DistressButton';
 import DistressView from './DistressView';
-import { useObservable } from './hooks';
 
 /** Draws above the whole app, and needs neither the session nor the navigator. */
 export default function DistressLayer({ children }: { children: ReactNode }) {

@@ -7,12 +7,12 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { isLocationMissing } from '../../distress/DistressLocator';
 import { formatAccuracy, formatCoordinate } from '../../distress/distressMessage';
+import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Fix } from '../../services/location';
 import { colors, spacing, tones } from '../../theme';
 import { formatAge } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-import { useObservable } from './hooks';
 
 const AGE_REFRESH_INTERVAL_MS = 10_000;
 

@@ -1,12 +1,8 @@
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
-import type { Observable } from '../../distress/Observable';
+import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useAppSelector } from '../../stores/hooks';
-
-export function useObservable<State>(observable: Observable<State>): State {
-  return useSyncExternalStore(observable.subscribe, observable.getState);
-}
 
 export function useEmergencyContacts() {
   return useObservable(useRuntime().emergencyContacts);

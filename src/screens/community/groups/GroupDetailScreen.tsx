@@ -14,6 +14,7 @@ import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
+import UpcomingRides from '../../chat/UpcomingRides';
 import GroupActions from './GroupActions';
 import GroupBadges from './GroupBadges';
 import GroupFacts from './GroupFacts';
@@ -83,6 +84,9 @@ function GroupContent({ group, onRefresh }: { group: GroupView; onRefresh: () =>
         {!!group.description && <Text style={styles.description}>{group.description}</Text>}
       </View>
       <GroupNotices group={group} />
+      {isMember && group.conversationId && (
+        <UpcomingRides groupId={group.id} conversationId={group.conversationId} />
+      )}
       {isOnServer && (isMember || !group.isPrivate) && <MembersPreview groupId={group.id} />}
     </HeroScreen>
   );

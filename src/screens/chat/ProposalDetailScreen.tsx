@@ -115,7 +115,7 @@ function ProposalView({ proposal, onRefresh }: { proposal: ProposalDetail; onRef
   );
 }
 
-export default function RideProposalScreen({ route }: RootScreenProps<'RideProposal'>) {
+export default function ProposalDetailScreen({ route }: RootScreenProps<'ProposalDetail'>) {
   const { t } = useTranslation();
   const query = useGetProposalQuery({ proposalId: route.params.proposalId });
   const answers = useOperations('answerProposal');

@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from 'react';
+
+import type { Observable } from '../utils/Observable';
+
+export function useObservable<State>(observable: Observable<State>): State {
+  return useSyncExternalStore(observable.subscribe, observable.getState);
+}
