@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+
+import type { AppDriver } from './support/AppDriver';
+import { expect, test } from './support/fixtures';
+
+async function sendMessage(app: AppDriver, text: string): Promise<void> {
+  await app.fill('הודעה', text);
+  await app.press('שליחה');
+}
+
+test('acceptance 10: the chat of a private group opens on approval, and is then live', async ({
+  rider: admin,
+  openRider,
+}) => {
+  const group = { id: randomUUID(), name: 'רוכבי הגליל', region: 'north', isPrivate: true };
+  const { conversationId } = await admin.api.post('/groups', group);
+  const { app, me } = await openRider();
+
+  await test.step('the chat stays hidden while the request is pending', async () => {
+    await admin.app.navigate('Conversation', { conversationId });
+    await sendMessage(admin.app, 'לפני האישור');
+    await app.navigate('GroupDetail', { groupId: group.id });
+    await app.press('@JOIN');
+    await expect(app.getText('@PENDING')).toBeVisible();
+    await app.navigate('Conversation', { conversationId });
+    await expect(app.getText(await app.translate('common.goneTitle'))).toBeVisible();
+    await app.press(await app.translate('common.actions.back'));
+  });
+
+  await test.step('the approval opens it without a reload', async () => {
+    await admin.app.navigate('GroupMembers', { groupId: group.id, status: 'pending' });
+    await admin.app.press(/@APPROVE/);
+    await admin.app.press(await admin.app.translate('common.actions.back'));
+    await app.press('@OPEN');
+    await expect(app.getText('לפני האישור')).toBeVisible();
+  });
+
+  await test.step('messages arrive live', async () => {
+    await sendMessage(admin.app, 'ברוכים הבאים');
+    await expect(app.getText('ברוכים הבאים')).toBeVisible();
+  });
+
+  await test.step('messages written offline arrive once and in order', async () => {
+    await app.setOnline(false);
+    await sendMessage(app, 'מהשטח 1');
+    await sendMessage(app, 'מהשטח 2');
+    await sendMessage(admin.app, 'בזמן הניתוק');
+    await expect(app.page.getByText('תישלח כשתחזור הקליטה')).toHaveCount(2);
+    await app.setOnline(true);
+    await expect(app.getText('בזמן הניתוק')).toBeVisible();
+    await expect(admin.app.getText('מהשטח 2')).toBeVisible();
+    const { items } = await admin.api.get(`/conversations/${conversationId}/messages?after=0`);
+    const texts = items.map(({ text }: { text: string }) => text);
+    expect(texts.filter((text: string) => text.startsWith('מהשטח'))).toEqual([
+      'מהשטח 1',
+      'מהשטח 2',
+    ]);
+  });
+
+  await test.step('removal closes the chat at once', async () => {
+    await admin.api.delete(`/groups/${group.id}/members/${me.id}`);
+    await expect(app.getText(await app.translate('common.goneTitle'))).toBeVisible();
+    await expect(app.getText('ברוכים הבאים')).toBeHidden();
+  });
+});

@@ -1,0 +1,147 @@
+import { randomUUID } from 'node:crypto';
+
+import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
+import type { Scene, SceneContext } from './harness/scene';
+
+interface Conversation {
+  id: string;
+  group: { id: string; name: string } | null;
+  peer: { id: string } | null;
+}
+
+async function findConversation(
+  { api }: SceneContext,
+  matches: (conversation: Conversation) => boolean = ({ group }) => group?.name === 'רוכבי הכרמל',
+): Promise<Conversation> {
+  return (await api.get('/conversations')).items.find(matches);
+}
+
+async function openGroupChat(context: SceneContext): Promise<void> {
+  const { id } = await findConversation(context);
+  await context.app.navigate('Conversation', { conversationId: id });
+}
+
+async function openProposalForm(context: SceneContext): Promise<void> {
+  const { id } = await findConversation(context);
+  await context.app.navigate('ProposalForm', { conversationId: id });
+}
+
+async function openNewGroupChat({ app, api }: SceneContext): Promise<string> {
+  const group = { id: randomUUID(), name: 'רוכבי הגליל', region: 'north', isPrivate: true };
+  const { conversationId } = await api.post('/groups', group);
+  await app.navigate('Conversation', { conversationId });
+  return conversationId;
+}
+
+async function sendMessage({ app, pressKey }: SceneContext, text: string): Promise<void> {
+  await app.fill(await app.translate('chat.message'), text);
+  await pressKey('chat.send');
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'inbox',
+    states: LIST_STATES,
+    open: async ({ app }) => {
+      await app.navigate('Community');
+      const name = new RegExp(await app.translate('chat.inbox.title'));
+      await app.page.getByRole('tab', { name }).click();
+    },
+  },
+  {
+    name: 'conversation',
+    states: ['loaded', 'scrolled', 'loading', 'failed'],
+    open: openGroupChat,
+  },
+  {
+    name: 'pending',
+    open: async (context) => {
+      await openGroupChat(context);
+      await context.app.waitUntilIdle();
+      await context.app.setOnline(false);
+      await sendMessage(context, 'יש מקום לעוד סוס בקרון');
+    },
+  },
+  {
+    name: 'no-messages',
+    account: 'new',
+    open: async (context) => void (await openNewGroupChat(context)),
+  },
+  {
+    name: 'refused',
+    account: 'new',
+    open: async (context) => {
+      const { app, api } = context;
+      const path = `/conversations/${await openNewGroupChat(context)}/messages`;
+      const { id } = await api.post(path, { id: randomUUID(), text: 'טעות' });
+      await api.delete(`/messages/${id}`);
+      await app.waitUntilIdle();
+      const json = { code: 'invalid_input', message: 'refused' };
+      await app.page.route(`**${path}`, (route) => route.fulfill({ status: 422, json }));
+      await sendMessage(context, 'נפגשים בשבע ליד השער');
+    },
+  },
+  {
+    name: 'attach',
+    open: async (context) => {
+      await openGroupChat(context);
+      await context.pressKey('chat.attach');
+    },
+  },
+  {
+    name: 'photo-draft',
+    open: async (context) => {
+      const { app, pressKey } = context;
+      await openGroupChat(context);
+      await pressKey('chat.attach');
+      await app.pickPhoto(() => pressKey('common.media.gallery'));
+      await app.fill(await app.translate('chat.message'), 'ככה נראה השביל אחרי הגשם');
+    },
+  },
+  {
+    name: 'message-menu',
+    open: async (context) => {
+      await openGroupChat(context);
+      await context.app.getText('מגיעה עם קרמל!').click({ delay: 700 });
+    },
+  },
+  {
+    name: 'direct-with-ad',
+    open: async ({ app, api, me }) => {
+      const ads: { id: string; userId: string }[] = (await api.get('/ads')).items;
+      const ad = ads.find(({ userId }) => userId !== me.id);
+      await app.navigate('DirectChat', { userId: ad?.userId, adId: ad?.id });
+    },
+  },
+  {
+    name: 'direct',
+    open: async (context) => {
+      const { peer } = await findConversation(context, ({ group }) => !group);
+      await context.app.navigate('DirectChat', { userId: peer?.id });
+    },
+  },
+  {
+    name: 'proposal',
+    states: DETAIL_STATES,
+    open: async (context) => {
+      const { group } = await findConversation(context);
+      const [proposal] = (await context.api.get(`/groups/${group?.id}/proposals`)).items;
+      await context.app.navigate('ProposalDetail', { proposalId: proposal.id });
+    },
+  },
+  { name: 'proposal-form', states: FORM_STATES, open: openProposalForm },
+  {
+    name: 'route-picker',
+    open: async (context) => {
+      await openProposalForm(context);
+      await context.pressKey('chat.form.chooseRoute');
+    },
+  },
+  {
+    name: 'upcoming-rides',
+    open: async (context) => {
+      const { group } = await findConversation(context);
+      await context.app.navigate('GroupDetail', { groupId: group?.id });
+    },
+  },
+];

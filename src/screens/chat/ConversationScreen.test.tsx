@@ -1,0 +1,178 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createMessage,
+  createProposal,
+  FakeChatApi,
+  YOAV,
+} from '../../../dev/testing/chatFixtures';
+import { replyWithError } from '../../../dev/testing/FakeApi';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { createPage, flushPromises, ME } from '../../../dev/testing/startRuntime';
+import { useSocketConnection } from '../../api/socket/useSocketConnection';
+import ConversationScreen from './ConversationScreen';
+import DirectChatScreen from './DirectChatScreen';
+import Inbox from './Inbox';
+
+function ConnectedConversation(props) {
+  useSocketConnection();
+  return <ConversationScreen {...props} />;
+}
+
+function renderConversation(api = new FakeChatApi()) {
+  return renderScreen(ConnectedConversation, { api, params: { conversationId: 'chat' } });
+}
+
+function runAndFlush(action) {
+  return act(async () => {
+    action();
+    await flushPromises();
+  });
+}
+
+async function press(name) {
+  const control = await screen.findByRole('button', { name });
+  await runAndFlush(() => fireEvent.press(control));
+}
+
+async function sendText(text) {
+  fireEvent.changeText(await screen.findByLabelText('Message'), text);
+  await press('Send');
+}
+
+it('shows a live message with its sender and marks it as read', async () => {
+  const { api, socketServer } = await renderConversation();
+  await screen.findByText('No messages yet');
+
+  await runAndFlush(() => socketServer.emit({ name: 'message:new', payload: createMessage(1) }));
+
+  expect(screen.getByText('Text 1')).toBeTruthy();
+  expect(screen.getByText('Yoav')).toBeTruthy();
+  expect(api.getRequests('PUT /conversations/chat/read-marker')[0].body).toEqual({ sequence: 1 });
+});
+
+it('shows an offline message as pending, then as sent', async () => {
+  const { setOnline } = await renderConversation();
+  await runAndFlush(() => setOnline(false));
+
+  await sendText('See you at seven');
+  expect(screen.getByText('Will be sent when the signal returns')).toBeTruthy();
+  await runAndFlush(() => setOnline(true));
+
+  expect(await screen.findByLabelText('Sent at 08:12')).toBeTruthy();
+  expect(screen.getAllByText('See you at seven')).toHaveLength(1);
+});
+
+it('retries a refused message', async () => {
+  const { api } = await renderConversation();
+  api.refusalCode = 'invalid_input';
+  await sendText('Hello');
+  await screen.findByText('Not sent');
+
+  api.refusalCode = null;
+  await press('Try again');
+
+  expect(await screen.findByLabelText('Sent at 08:12')).toBeTruthy();
+});
+
+it('keeps a text of 2,001 characters unsent and says why', async () => {
+  const { api } = await renderConversation();
+
+  await sendText('a'.repeat(2001));
+
+  expect(screen.getByText('At most 2000 characters')).toBeTruthy();
+  expect(screen.getByLabelText('Message').props.value).toHaveLength(2001);
+  expect(api.messages).toEqual([]);
+});
+
+it('restores the draft when the conversation is opened again', async () => {
+  const app = await renderConversation();
+  fireEvent.changeText(await screen.findByLabelText('Message'), 'Half a thought');
+  screen.unmount();
+
+  await renderScreen(ConversationScreen, { app, params: { conversationId: 'chat' } });
+
+  expect(screen.getByLabelText('Message').props.value).toBe('Half a thought');
+});
+
+it('copies the message of another rider, and offers no deletion', async () => {
+  const { device } = await renderConversation(new FakeChatApi().addMessages(1));
+  const copyText = jest.spyOn(device.share, 'copyText');
+
+  fireEvent(await screen.findByText('Text 1'), 'longPress');
+  await screen.findByText('Copy');
+  expect(screen.queryByText('Delete')).toBeNull();
+  await press('Copy');
+
+  expect(copyText).toHaveBeenCalledWith('Text 1');
+});
+
+it('deletes an own message after a confirmation', async () => {
+  const api = new FakeChatApi();
+  const message = api.addMessage({ sender: ME });
+  api.on('DELETE /messages/message-1', { ...message, text: '', deletedAt: message.sentAt });
+  await renderConversation(api);
+
+  fireEvent(await screen.findByText('Text 1'), 'longPress');
+  await press('Delete');
+  await press('Delete');
+
+  expect(await screen.findByText('This message was deleted')).toBeTruthy();
+  expect(api.getRequests('DELETE /messages/message-1')).toHaveLength(1);
+});
+
+it('closes the conversation when the member is removed', async () => {
+  const { api, socketServer } = await renderConversation(new FakeChatApi().addMessages(1));
+  await screen.findByText('Text 1');
+  api.on('GET /conversations/chat', replyWithError(404, 'not_found'));
+
+  const payload = { groupId: 'group', conversationId: 'chat' };
+  await runAndFlush(() => socketServer.emit({ name: 'member:removed', payload }));
+
+  expect(await screen.findByText('No longer available')).toBeTruthy();
+  expect(screen.queryByText('Text 1')).toBeNull();
+});
+
+it('counts an answer to a proposal that is given offline', async () => {
+  const api = new FakeChatApi().on('GET /proposals/proposal', createProposal());
+  api.addMessage({ text: '', proposalId: 'proposal' });
+  const { setOnline } = await renderConversation(api);
+  await screen.findByText('4 going');
+  await runAndFlush(() => setOnline(false));
+
+  await runAndFlush(() => fireEvent.press(screen.getByRole('radio', { name: 'I’m in' })));
+
+  expect(screen.getByText('5 going')).toBeTruthy();
+});
+
+it('closes the socket in the background', async () => {
+  const { device, socketServer } = await renderConversation();
+  expect(socketServer.hasClient).toBe(true);
+
+  await runAndFlush(() => device.system.setForeground(false));
+
+  expect(socketServer.hasClient).toBe(false);
+});
+
+it('attaches the ad to the first direct message only', async () => {
+  const api = new FakeChatApi();
+  api.on('PUT /direct-conversations/user-yoav', { id: 'chat', group: null, peer: YOAV });
+  await renderScreen(DirectChatScreen, { api, params: { userId: YOAV.id, adId: 'ad' } });
+
+  await sendText('Is it still for sale?');
+  await sendText('I can come tomorrow');
+
+  const requests = api.getRequests('POST /conversations/chat/messages');
+  expect(requests.map(({ body }) => body.adId)).toEqual(['ad', null]);
+});
+
+it('lists a conversation in the inbox with its last message and unread count', async () => {
+  const item = { id: 'chat', group: null, peer: YOAV, lastMessage: createMessage(3) };
+  const api = new FakeChatApi().on('GET /conversations', createPage([{ ...item, unreadCount: 3 }]));
+  const { navigations } = await renderScreen(Inbox, { api });
+
+  fireEvent.press(await screen.findByText('Text 3'));
+
+  expect(screen.getByLabelText('3 unread messages')).toBeTruthy();
+  expect(navigations).toEqual([{ name: 'Conversation', params: { conversationId: 'chat' } }]);
+});
