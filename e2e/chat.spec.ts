@@ -20,8 +20,8 @@ test('acceptance 10: the chat of a private group opens on approval, and is then 
     await admin.app.navigate('Conversation', { conversationId });
     await sendMessage(admin.app, 'לפני האישור');
     await app.navigate('GroupDetail', { groupId: group.id });
-    await app.press('@JOIN');
-    await expect(app.getText('@PENDING')).toBeVisible();
+    await app.press(await app.translate('community.groups.requestToJoin'));
+    await expect(app.getText('בהמתנה לאישור')).toBeVisible();
     await app.navigate('Conversation', { conversationId });
     await expect(app.getText(await app.translate('common.goneTitle'))).toBeVisible();
     await app.press(await app.translate('common.actions.back'));
@@ -29,9 +29,9 @@ test('acceptance 10: the chat of a private group opens on approval, and is then 
 
   await test.step('the approval opens it without a reload', async () => {
     await admin.app.navigate('GroupMembers', { groupId: group.id, status: 'pending' });
-    await admin.app.press(/@APPROVE/);
+    await admin.app.press(await admin.app.translate('community.members.approve'));
     await admin.app.press(await admin.app.translate('common.actions.back'));
-    await app.press('@OPEN');
+    await app.press(await app.translate('community.groups.openChat'));
     await expect(app.getText('לפני האישור')).toBeVisible();
   });
 

@@ -1516,8 +1516,12 @@ def upgrade() -> None:
         sa.Column("text", sa.Text(), server_default="", nullable=False),
         sa.Column("media_url", sa.Text(), nullable=True),
         sa.Column("proposal_id", sa.Uuid(), nullable=True),
+        sa.Column("ad_id", sa.Uuid(), nullable=True),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ads.id"], name=op.f("fk_messages_ad_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(
             ["conversation_id"],
             ["conversations.id"],
@@ -1537,6 +1541,13 @@ def upgrade() -> None:
         sa.UniqueConstraint(
             "conversation_id", "sequence", name=op.f("uq_messages_conversation_id_sequence")
         ),
+    )
+    op.create_index(
+        op.f("ix_messages_ad_id"),
+        "messages",
+        ["ad_id"],
+        unique=False,
+        postgresql_where=sa.text("ad_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_messages_proposal_id"),
@@ -1581,6 +1592,11 @@ def downgrade() -> None:
         op.f("ix_messages_proposal_id"),
         table_name="messages",
         postgresql_where=sa.text("proposal_id IS NOT NULL"),
+    )
+    op.drop_index(
+        op.f("ix_messages_ad_id"),
+        table_name="messages",
+        postgresql_where=sa.text("ad_id IS NOT NULL"),
     )
     op.drop_table("messages")
     op.drop_index(op.f("ix_trip_participants_user_id"), table_name="trip_participants")

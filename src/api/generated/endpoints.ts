@@ -2218,6 +2218,7 @@ export type ChatMessage = {
   text: string;
   mediaUrl: string | null;
   proposalId: string | null;
+  adId: string | null;
   sentAt: string;
   deletedAt: string | null;
   hiddenAt: string | null;
@@ -2258,6 +2259,7 @@ export type MessageCreate = {
   id: string;
   text?: string;
   mediaUrl?: string | null;
+  adId?: string | null;
   rideProposal?: RideProposalInput | null;
 };
 export type EmergencyContactItem = {
