@@ -133,7 +133,12 @@ export const MAP_LAYERS: MapLayer[] = [
     id: 'dahara-hazard',
     type: 'symbol',
     source: SOURCE_IDS.hazards,
-    layout: { 'icon-image': KIND_IMAGE, ...ALWAYS_VISIBLE },
+    layout: {
+      'icon-image': KIND_IMAGE,
+      // Smaller in a wide view, where it would cover its route.
+      'icon-size': ['interpolate', ['linear'], ['zoom'], 9, 0.55, 13, 1],
+      ...ALWAYS_VISIBLE,
+    },
   },
   {
     id: 'dahara-marker',

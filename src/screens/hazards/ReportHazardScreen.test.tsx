@@ -132,6 +132,15 @@ it('keeps the position of a restored draft when the rider is elsewhere', async (
   expect(app.api.getRequests('POST /hazard-reports')[0].body.lat).toBe(32.73);
 });
 
+it('does not pin a restored draft that had no position to where the rider is now', async () => {
+  const app = await renderScreen(ReportHazardScreen, { api: createApi() });
+  await pressControl('Fence', 'radio');
+  screen.unmount();
+  await renderScreen(ReportHazardScreen, { app });
+  await act(() => app.device.location.emitFix({ lat: 31, lng: 35 }));
+  expect(getDraft(app).position).toBeNull();
+});
+
 it('sends an edited refused report under its original id', async () => {
   const api = createApi().on('POST /hazard-reports', replyWithError(422, 'invalid_input'));
   const app = await startRuntime({ api });

@@ -105,7 +105,8 @@ export default function ReportHazardScreen({ route, navigation }: RootScreenProp
           name="position"
           label={t('hazards.form.where')}
           isLabelHidden
-          locatesAutomatically
+          // The rider may have left the hazard since starting the draft.
+          locatesAutomatically={!form.hasRestoredDraft}
           markers={nearby.map(toHazardMarker)}
         />
         {likelyDuplicate && <NearbyHazardNotice hazard={likelyDuplicate} />}
