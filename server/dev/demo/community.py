@@ -14,6 +14,7 @@ from dahara.groups import membership
 from dahara.groups.models import Group, GroupMember, MemberStatus
 from dahara.groups.schemas import GroupCreate
 from dahara.groups.service import create_group
+from dahara.notifications.models import Notification
 from dahara.participants.service import set_participants
 from dahara.trips.models import Trip
 from dev.demo.context import Demo
@@ -75,6 +76,7 @@ DEMO_GROUPS = {
     ),
 }
 
+_UNREAD_NOTIFICATION_COUNT = 2
 _FRIEND_PAIRS = [("noa", "samir"), ("tamar", "noa"), ("yoav", "samir"), ("omer", "shira")]
 _FRIEND_REQUESTS = [("omer", "noa"), ("dana", "noa"), ("noa", "shira"), ("noa", "vet")]
 _PARTICIPANTS_BY_TRIP_TITLE = {"בוקר בכרמל": ["yoav", "samir"], "הסיבוב של שישי": ["noa"]}
@@ -127,6 +129,19 @@ async def _seed_group(demo: Demo, group_id: UUID, group: DemoGroup) -> None:
         await membership.join_group(demo.session, group_id=group_id, user_id=demo.users[key].id)
 
 
+async def _backdate_notifications(demo: Demo) -> None:
+    """Spread the main rider's notifications over the last days, and mark the older ones read."""
+    notifications = await demo.session.scalars(
+        select(Notification)
+        .where(Notification.user_id == demo.users["noa"].id)
+        .order_by(Notification.created_at.desc())
+    )
+    for index, notification in enumerate(notifications, start=1):
+        notification.created_at -= timedelta(hours=2 * index**2)
+        if index > _UNREAD_NOTIFICATION_COUNT:
+            notification.read_at = get_now()
+
+
 async def seed_community(demo: Demo) -> None:
     await _seed_friends(demo)
     for key, group in DEMO_GROUPS.items():
@@ -134,3 +149,4 @@ async def seed_community(demo: Demo) -> None:
     for title, keys in _PARTICIPANTS_BY_TRIP_TITLE.items():
         trip = (await demo.session.scalars(select(Trip).where(Trip.title == title))).one()
         await set_participants(demo.session, trip, user_ids=[demo.users[key].id for key in keys])
+    await _backdate_notifications(demo)

@@ -81,9 +81,15 @@ export default function ProfileHeader({ rider, isMe }: { rider: RiderProfile; is
     <RiderBand
       rider={rider}
       statistics={[
-        { value: formatNumber(rider.tripCount), label: t('community.profile.trips') },
+        {
+          value: formatNumber(rider.tripCount),
+          label: t('trips.statistics.tripCount', { count: rider.tripCount }),
+        },
         { value: formatNumber(rider.distanceKm), label: t('me.kilometers') },
-        { value: formatNumber(rider.routeCount), label: t('community.profile.routes') },
+        {
+          value: formatNumber(rider.routeCount),
+          label: t('community.profile.routeCount', { count: rider.routeCount }),
+        },
       ]}
     >
       <Row wraps gap={spacing.xs} style={styles.badges}>

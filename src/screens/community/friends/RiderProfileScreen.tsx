@@ -76,6 +76,8 @@ function ProfileContent({ rider }: { rider: RiderProfile }) {
           'startedAt' in item ? (
             <TripCard
               trip={item}
+              // Only a participant sees another rider's private trip.
+              ownerName={!isMe && item.visibility === 'private' ? rider.displayName : undefined}
               onPress={() => navigation.navigate('TripDetail', { tripId: item.id })}
             />
           ) : (
