@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, bindparam, case, func, select, true
+from sqlalchemy import ColumnElement, and_, any_, bindparam, case, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -61,7 +61,10 @@ def define_rider_list(condition: ColumnElement[bool]) -> PagedStatement:
 
 
 ALL_RIDERS = define_rider_list(true())
-FRIENDS = define_rider_list(User.id.in_(select_friend_ids(VIEWER_ID)))
+# With `IN`, the planner walks the index of all names until it has met enough friends.
+FRIENDS = define_rider_list(
+    User.id == any_(func.array(select_friend_ids(VIEWER_ID).scalar_subquery()))
+)
 REQUESTS_BY_DIRECTION = {
     RequestDirection.INCOMING: PagedStatement(
         _SELECT_RIDERS.where(_Received.status == FriendshipStatus.PENDING),

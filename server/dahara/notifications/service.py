@@ -31,7 +31,7 @@ _SELECT_NOTIFICATIONS = (
     )
 )
 _NOTIFICATIONS = PagedStatement(
-    _SELECT_NOTIFICATIONS, sort_keys=[Notification.created_at, Notification.id]
+    _SELECT_NOTIFICATIONS, sort_keys=[Notification.created_at, Notification.id], skips_orm=True
 )
 _COUNT_UNREAD = _SELECT_NOTIFICATIONS.with_only_columns(func.count(Notification.id)).where(
     Notification.read_at.is_(None)
