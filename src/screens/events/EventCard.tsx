@@ -1,0 +1,72 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { EventSummary } from '../../api/generated/endpoints';
+import Badge from '../../components/Badge';
+import Card from '../../components/Card';
+import Metadata from '../../components/Metadata';
+import Photo from '../../components/Photo';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { useOperations } from '../../outbox/useOperations';
+import { colors, radii, spacing } from '../../theme';
+import { formatDate } from '../../utils/dates';
+import EventBadges from './EventBadges';
+import { applyInterest } from './interest';
+import { describeDates } from './presentation';
+
+interface EventCardProps {
+  event: EventSummary;
+  /** Opens the event by default. */
+  onPress?: () => void;
+}
+
+export default function EventCard({ event, onPress }: EventCardProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isInterested } = applyInterest(event, useOperations('setEventInterest'));
+  return (
+    <Card onPress={onPress ?? (() => navigation.navigate('EventDetail', { eventId: event.id }))}>
+      <Row gap={spacing.md}>
+        <View aria-hidden>
+          <Photo url={event.imageUrl} region={event.region} seed={event.id} style={styles.photo} />
+          <View style={styles.date}>
+            <Text variant="section" maxFontSizeMultiplier={1} style={styles.day}>
+              {formatDate(event.startsAt, 'day')}
+            </Text>
+            <Text variant="badge" maxFontSizeMultiplier={1}>
+              {formatDate(event.startsAt, 'shortMonth')}
+            </Text>
+          </View>
+        </View>
+        <View style={styles.texts}>
+          <EventBadges event={event}>
+            {isInterested && <Badge icon="star" label={t('events.interested')} />}
+          </EventBadges>
+          <Text variant="cardTitle" numberOfLines={2}>
+            {event.title}
+          </Text>
+          <Metadata icon="time-outline" label={describeDates(event)} />
+          <Metadata icon="location-outline" label={event.venue} />
+        </View>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 92, height: 92, borderRadius: radii.thumbnail },
+  date: {
+    position: 'absolute',
+    top: spacing.xs,
+    start: spacing.xs,
+    minWidth: 34,
+    alignItems: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.thumbnail - 2,
+    backgroundColor: colors.card,
+  },
+  day: { marginBottom: -6 },
+  texts: { flex: 1, gap: 2 },
+});
