@@ -14,6 +14,7 @@ import home from './messages/home';
 import magazine from './messages/magazine';
 import me from './messages/me';
 import moderation from './messages/moderation';
+import publishing from './messages/publishing';
 import routes from './messages/routes';
 import stable from './messages/stable';
 import trips from './messages/trips';
@@ -35,6 +36,7 @@ export const AREAS = {
   magazine,
   me,
   moderation,
+  publishing,
   routes,
   stable,
   trips,
