@@ -4,11 +4,13 @@ from sqlalchemy import select
 
 from dahara.core.context import AppContext
 from dahara.users.models import User
+from dev.demo.articles import seed_articles
 from dev.demo.authorities import seed_authorities
 from dev.demo.chat import seed_chat
 from dev.demo.community import seed_community
 from dev.demo.context import Demo
 from dev.demo.distress import seed_distress
+from dev.demo.events import seed_events
 from dev.demo.hazards import seed_hazards
 from dev.demo.horses import seed_horses
 from dev.demo.routes import seed_routes
@@ -26,6 +28,8 @@ SEEDERS: list[Callable[[Demo], Awaitable[None]]] = [
     seed_community,
     seed_chat,
     seed_horses,
+    seed_events,
+    seed_articles,
 ]
 
 

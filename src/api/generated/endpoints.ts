@@ -15,6 +15,7 @@ export const addTagTypes = [
   'gpx',
   'groups',
   'hazards',
+  'home',
   'horses',
   'media',
   'notifications',
@@ -890,6 +891,19 @@ const injectedRtkApi = api
         }),
         providesTags: ['hazards'],
       }),
+      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+        query: () => ({ url: `/home` }),
+        providesTags: ['home', 'events', 'articles', 'horses'],
+      }),
+      searchDomains: build.query<SearchDomainsApiResponse, SearchDomainsApiArg>({
+        query: (queryArg) => ({
+          url: `/search`,
+          params: {
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ['home', 'routes', 'friends', 'businesses', 'ads'],
+      }),
       getStable: build.query<GetStableApiResponse, GetStableApiArg>({
         query: () => ({ url: `/stable` }),
         providesTags: ['horses', 'trips', 'businesses'],
@@ -1606,6 +1620,12 @@ export type ListNearbyHazardsApiArg = {
 export type ListRouteHazardsApiResponse = /** status 200 Successful Response */ RouteHazards;
 export type ListRouteHazardsApiArg = {
   routeId: string;
+};
+export type GetHomeApiResponse = /** status 200 Successful Response */ Home;
+export type GetHomeApiArg = void;
+export type SearchDomainsApiResponse = /** status 200 Successful Response */ SearchResults;
+export type SearchDomainsApiArg = {
+  q: string;
 };
 export type GetStableApiResponse = /** status 200 Successful Response */ Stable;
 export type GetStableApiArg = void;
@@ -2579,6 +2599,28 @@ export type RouteHazard = {
 export type RouteHazards = {
   items: RouteHazard[];
 };
+export type CareType = 'shoeing' | 'deworming' | 'vaccination' | 'vet' | 'dental' | 'other';
+export type Vaccine = 'influenza' | 'tetanus' | 'rabies' | 'west_nile' | 'herpes' | 'other';
+export type DueCareItem = {
+  id: string;
+  horseId: string;
+  horseName: string;
+  horsePhotoUrl: string | null;
+  type: CareType;
+  vaccine: Vaccine | null;
+  nextDue: string;
+};
+export type Home = {
+  events: EventSummary[];
+  articles: ArticleSummary[];
+  dueCare: DueCareItem[];
+};
+export type SearchResults = {
+  routes: PageRouteSummary;
+  riders: PageRider;
+  businesses: PageBusinessSummary;
+  ads: PageAdSummary;
+};
 export type HorseDetail = {
   id: string;
   name: string;
@@ -2590,8 +2632,6 @@ export type HorseDetail = {
   rideCount: number;
   distanceKm: number;
 };
-export type CareType = 'shoeing' | 'deworming' | 'vaccination' | 'vet' | 'dental' | 'other';
-export type Vaccine = 'influenza' | 'tetanus' | 'rabies' | 'west_nile' | 'herpes' | 'other';
 export type CareRecordDetail = {
   id: string;
   horseId: string;
@@ -2623,15 +2663,6 @@ export type Stable = {
   careRecords: CareRecordDetail[];
   professionals: ProfessionalDetail[];
   recentRides: HorseRide[];
-};
-export type DueCareItem = {
-  id: string;
-  horseId: string;
-  horseName: string;
-  horsePhotoUrl: string | null;
-  type: CareType;
-  vaccine: Vaccine | null;
-  nextDue: string;
 };
 export type DueCareList = {
   items: DueCareItem[];
@@ -2902,6 +2933,8 @@ export const {
   useGetHazardMapQuery,
   useListNearbyHazardsQuery,
   useListRouteHazardsQuery,
+  useGetHomeQuery,
+  useSearchDomainsQuery,
   useGetStableQuery,
   useListDueCareQuery,
   useGetCareIntervalsQuery,

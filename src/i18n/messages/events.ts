@@ -22,7 +22,15 @@ export default defineMessages({
     calendar: {
       previous: 'Previous month',
       next: 'Next month',
-      weekdays: { sun: 'Sun', mon: 'Mon', tue: 'Tue', wed: 'Wed', thu: 'Thu', fri: 'Fri', sat: 'Sat' },
+      weekdays: {
+        sun: 'Sun',
+        mon: 'Mon',
+        tue: 'Tue',
+        wed: 'Wed',
+        thu: 'Thu',
+        fri: 'Fri',
+        sat: 'Sat',
+      },
       day_one: '{{date}}, one event',
       day_other: '{{date}}, {{count}} events',
       monthEvents: 'Events of the month',

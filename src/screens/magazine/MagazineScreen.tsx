@@ -24,7 +24,10 @@ export default function MagazineScreen({ navigation }: RootScreenProps<'Magazine
   const getEmptyAction = () => {
     if (category) return { label: t('magazine.seeAll'), onPress: () => setCategory(undefined) };
     if (!isEditor) return undefined;
-    return { label: t('magazine.editor.create'), onPress: () => navigation.navigate('ArticleForm') };
+    return {
+      label: t('magazine.editor.create'),
+      onPress: () => navigation.navigate('ArticleForm'),
+    };
   };
 
   return (

@@ -113,7 +113,12 @@ function EventForm({ event }: { event?: EventDetail }) {
           minimum={startDate}
           isOptional
         />
-        <DateField control={control} name="endTime" mode="time" label={t('events.fields.endTime')} />
+        <DateField
+          control={control}
+          name="endTime"
+          mode="time"
+          label={t('events.fields.endTime')}
+        />
       </Section>
       <Section title={t('events.editor.where')}>
         <TextField control={control} name="venue" label={t('events.fields.venue')} />

@@ -67,7 +67,10 @@ function ArticleForm({ article }: { article?: ArticleSource }) {
   const { control } = form;
 
   const handlePreview = form.handleSubmit(async (values) => {
-    const articleContent = { blocks: await uploadImages(values.blocks), videoLink: values.videoLink };
+    const articleContent = {
+      blocks: await uploadImages(values.blocks),
+      videoLink: values.videoLink,
+    };
     const rendered = await previewArticle({ articleContent }).unwrap();
     const publishedAt = article?.publishedAt ?? null;
     showPreview(

@@ -5,6 +5,9 @@ import type { ArticleBlock, ArticleSource } from '../../../api/generated/endpoin
 import { zArticleBlock, zArticleCreate } from '../../../api/generated/schemas/zod.gen';
 import { i18n } from '../../../i18n';
 
+// The server's limit; zod does not expose that of a generated array.
+const MAX_BLOCK_COUNT = 100;
+
 const { shape } = zArticleCreate;
 const summarySchema = shape.summary.unwrap().unwrap();
 export const MAX_SUMMARY_LENGTH = summarySchema.maxLength;
@@ -18,8 +21,7 @@ export const articleSchema = zArticleCreate
   .extend({
     summary: summarySchema,
     coverUrls: z.array(z.string()),
-    // The checks are the generated limit on the number of blocks.
-    blocks: z.array(blockSchema).check(...(shape.blocks.def.checks ?? [])),
+    blocks: z.array(blockSchema).max(MAX_BLOCK_COUNT),
     videoLink: z.string().refine((link) => !link || shape.videoLink.safeParse(link).success, {
       error: () => i18n.t('magazine.editor.invalidVideo'),
     }),
