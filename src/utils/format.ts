@@ -8,6 +8,11 @@ export function isolateLtr(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
+/** Gives users' text its own direction, so that Hebrew keeps its punctuation in an English layout. */
+export function isolateUserText(text: string): string {
+  return `\u2068${text}\u2069`;
+}
+
 /** Numbers that are copied from contacts or from Hebrew text carry invisible bidi marks. */
 export function removeFormatCharacters(text: string): string {
   return text.replace(/\p{Cf}/gu, '');

@@ -10,7 +10,17 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BindParameter, ColumnElement, Row, Select, Uuid, bindparam
+from sqlalchemy import (
+    BindParameter,
+    ColumnElement,
+    Row,
+    Select,
+    SelectBase,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -67,6 +77,14 @@ class FilteredStatement:
         words = {f"word_{index}": pattern for index, pattern in enumerate(patterns)}
         executor = await session.connection() if self._skips_orm else session
         return (await executor.execute(statement, {**values, **words})).all()
+
+
+def is_among(column: InstrumentedAttribute[UUID], ids: SelectBase) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, for a small set that PostgreSQL must read first and then look up.
+
+    With `IN` it may instead scan the whole table: under an `OR`, or to follow a sort order.
+    """
+    return column == any_(func.array(ids.scalar_subquery()))
 
 
 def convert_to_dicts(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:

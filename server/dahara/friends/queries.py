@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, bindparam, case, func, select, true
+from sqlalchemy import ColumnElement, and_, bindparam, case, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.statements import VIEWER_ID, convert_to_dicts, is_among
 from dahara.friends.models import Friendship, FriendshipStatus
 from dahara.friends.predicates import is_rider_visible_to, select_friend_ids
 from dahara.friends.schemas import FriendshipState, RequestDirection, Rider, RiderProfile
@@ -48,23 +48,23 @@ _SELECT_RIDERS = (
 )
 
 
-def define_rider_list(condition: ColumnElement[bool]) -> PagedStatement:
-    """Declare a list of the other visible riders who match `condition`, ordered by name."""
+def define_rider_list(
+    condition: ColumnElement[bool], *, is_newest_first: bool = False
+) -> PagedStatement:
+    """Declare a list of the other visible riders who match `condition`, by name by default."""
     return PagedStatement(
         _SELECT_RIDERS.where(User.id != VIEWER_ID, condition),
-        sort_keys=[User.display_name, User.id],
+        sort_keys=[User.created_at if is_newest_first else User.display_name, User.id],
         filters={"region": User.region == bindparam("region")},
         search_column=User.search_text,
-        is_descending=False,
+        is_descending=is_newest_first,
         skips_orm=True,
     )
 
 
-ALL_RIDERS = define_rider_list(true())
-# With `IN`, the planner walks the index of all names until it has met enough friends.
-FRIENDS = define_rider_list(
-    User.id == any_(func.array(select_friend_ids(VIEWER_ID).scalar_subquery()))
-)
+# In name order the matches of a common name lie together, so a search would read far to find them.
+ALL_RIDERS = define_rider_list(true(), is_newest_first=True)
+FRIENDS = define_rider_list(is_among(User.id, select_friend_ids(VIEWER_ID)))
 REQUESTS_BY_DIRECTION = {
     RequestDirection.INCOMING: PagedStatement(
         _SELECT_RIDERS.where(_Received.status == FriendshipStatus.PENDING),

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, and_, or_, select, union_all
 
-from dahara.core.statements import ViewerId
+from dahara.core.statements import ViewerId, is_among
 from dahara.friends.predicates import is_unblocked_for, select_friend_ids
 from dahara.groups.models import GroupMember, MemberStatus
 from dahara.groups.predicates import select_joined_group_ids
@@ -43,4 +43,4 @@ def is_friend_or_fellow_member_of(user_id: ViewerId) -> ColumnElement[bool]:
         GroupMember.group_id.in_(select_joined_group_ids(user_id)),
         GroupMember.status == MemberStatus.MEMBER,
     )
-    return User.id.in_(union_all(*select_friend_ids(user_id).selects, fellow_member_ids))
+    return is_among(User.id, union_all(*select_friend_ids(user_id).selects, fellow_member_ids))

@@ -5,12 +5,12 @@ from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, any_, bindparam, case, func, or_, select
+from sqlalchemy import ColumnElement, Row, Select, bindparam, case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.statements import VIEWER_ID, convert_to_dicts, is_among
 from dahara.participants.predicates import select_joined_trip_ids, select_shown_participant_ids
 from dahara.tracks.models import list_track_columns, read_track, unpack_outline
 from dahara.tracks.offloading import run_on_track
@@ -81,8 +81,7 @@ def define_trip_list(
     )
 
 
-# With `IN` in place of `= ANY(ARRAY(...))`, the `OR` would scan the whole table.
-_IS_PARTICIPANT = Trip.id == any_(func.array(select_joined_trip_ids(VIEWER_ID).scalar_subquery()))
+_IS_PARTICIPANT = is_among(Trip.id, select_joined_trip_ids(VIEWER_ID))
 MY_TRIPS = define_trip_list(
     or_(_IS_OWNER, _IS_PARTICIPANT), horse_id=Trip.horse_id == bindparam("horse_id")
 )

@@ -28,8 +28,8 @@ class UserRole(StrEnum):
 class User(Hideable, Entity):
     __tablename__ = "users"
     __table_args__ = (
-        Index(None, "display_name", "id"),
-        Index(None, "region", "display_name", "id"),
+        Index(None, "created_at", "id"),
+        Index(None, "region", "created_at", "id"),
         define_search_index("users"),
     )
 

@@ -149,12 +149,9 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_users_email")),
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
-    op.create_index(op.f("ix_users_display_name_id"), "users", ["display_name", "id"], unique=False)
+    op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
     op.create_index(
-        op.f("ix_users_region_display_name_id"),
-        "users",
-        ["region", "display_name", "id"],
-        unique=False,
+        op.f("ix_users_region_created_at_id"), "users", ["region", "created_at", "id"], unique=False
     )
     op.create_index(
         "ix_users_search_text",
@@ -1783,8 +1780,8 @@ def downgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
-    op.drop_index(op.f("ix_users_region_display_name_id"), table_name="users")
-    op.drop_index(op.f("ix_users_display_name_id"), table_name="users")
+    op.drop_index(op.f("ix_users_region_created_at_id"), table_name="users")
+    op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(
         op.f("ix_sign_in_codes_destination_digest_created_at"), table_name="sign_in_codes"

@@ -25,8 +25,8 @@ async def test_search_filters_by_region(rider, stranger, save, list_values):
     assert await list_values(rider, "/riders", region="arava") == ["שירה"]
 
 
-async def test_search_is_paged_by_name_without_the_caller(rider, save, list_values):
-    await save(*(build_user(display_name=name) for name in ("גל", "אור", "בר")))
+async def test_search_is_paged_newest_first_without_the_caller(rider, save, list_values):
+    await save(*(build_user(display_name=name) for name in ("גל", "בר", "אור")))
 
     first_page = (await rider.get("/riders?limit=2")).json()
 

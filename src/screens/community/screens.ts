@@ -16,7 +16,6 @@ export type CommunityParams = {
   GroupForm: { groupId: string } | undefined;
   GroupMembers: { groupId: string; status?: MemberStatus };
   Notifications: undefined;
-  ProposalDetail: { proposalId: string };
 };
 
 export const communityScreens: ScreenDefinitions<CommunityParams> = {

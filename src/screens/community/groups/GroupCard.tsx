@@ -8,6 +8,7 @@ import Photo from '../../../components/Photo';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import { colors, spacing } from '../../../theme';
+import { isolateUserText } from '../../../utils/format';
 import GroupBadges from './GroupBadges';
 import GroupFacts from './GroupFacts';
 import type { GroupView } from './pendingGroups';
@@ -27,7 +28,7 @@ export default function GroupCard({ group }: { group: GroupView }) {
         </Text>
         {!!group.description && (
           <Text variant="metadata" color={colors.body} numberOfLines={2}>
-            {group.description}
+            {isolateUserText(group.description)}
           </Text>
         )}
         <Row wraps gap={spacing.md} style={styles.facts}>

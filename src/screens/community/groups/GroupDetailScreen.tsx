@@ -14,6 +14,7 @@ import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
+import { isolateUserText } from '../../../utils/format';
 import UpcomingRides from '../../chat/UpcomingRides';
 import GroupActions from './GroupActions';
 import GroupBadges from './GroupBadges';
@@ -81,7 +82,9 @@ function GroupContent({ group, onRefresh }: { group: GroupView; onRefresh: () =>
         <Row wraps gap={spacing.md}>
           <GroupFacts group={group} />
         </Row>
-        {!!group.description && <Text style={styles.description}>{group.description}</Text>}
+        {!!group.description && (
+          <Text style={styles.description}>{isolateUserText(group.description)}</Text>
+        )}
       </View>
       <GroupNotices group={group} />
       {isMember && group.conversationId && (

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
+import { useGetMeQuery } from '../../../api/generated/endpoints';
+import type { Region } from '../../../api/generated/endpoints';
 import { zGroupCreate, zRegion } from '../../../api/generated/schemas/zod.gen';
 import ChoiceField from '../../../components/form/ChoiceField';
 import { getRegionChoices } from '../../../components/form/commonChoices';
@@ -13,7 +15,6 @@ import { useAppForm } from '../../../components/form/useAppForm';
 import { useToast } from '../../../components/overlays/ToastHost';
 import QueryScreen from '../../../components/QueryScreen';
 import Section from '../../../components/Section';
-import { useMe } from '../../../hooks/useMe';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { RootScreenProps } from '../../../navigation/types';
 import { enqueueGroupCreation, enqueueGroupUpdate } from './groupWrites';
@@ -29,17 +30,22 @@ const groupSchema = z.object({
   photoUrls: z.array(z.string()),
 });
 
-function GroupForm({ group, onSaved }: { group?: GroupView; onSaved: (groupId: string) => void }) {
+interface GroupFormProps {
+  group?: GroupView;
+  defaultRegion?: Region | null;
+  onSaved: (groupId: string) => void;
+}
+
+function GroupForm({ group, defaultRegion, onSaved }: GroupFormProps) {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
   const toast = useToast();
-  const me = useMe();
   const form = useAppForm({
     schema: groupSchema,
     defaultValues: {
       name: group?.name ?? '',
       description: group?.description ?? '',
-      region: group?.region ?? me?.region ?? undefined,
+      region: group?.region ?? defaultRegion ?? undefined,
       access: group?.isPrivate === false ? 'public' : 'private',
       photoUrls: group?.photoUrl ? [group.photoUrl] : [],
     },
@@ -107,6 +113,16 @@ function GroupForm({ group, onSaved }: { group?: GroupView; onSaved: (groupId: s
   );
 }
 
+function NewGroup({ onSaved }: Pick<GroupFormProps, 'onSaved'>) {
+  const { t } = useTranslation();
+  const query = useGetMeQuery();
+  return (
+    <QueryScreen query={query} title={t('community.groups.create')}>
+      {(me) => <GroupForm defaultRegion={me.region} onSaved={onSaved} />}
+    </QueryScreen>
+  );
+}
+
 function EditGroup({ groupId, onSaved }: { groupId: string; onSaved: () => void }) {
   const { t } = useTranslation();
   const query = useGroup(groupId);
@@ -121,6 +137,6 @@ export default function GroupFormScreen({ route, navigation }: RootScreenProps<'
   return route.params ? (
     <EditGroup groupId={route.params.groupId} onSaved={() => navigation.goBack()} />
   ) : (
-    <GroupForm onSaved={(groupId) => navigation.replace('GroupDetail', { groupId })} />
+    <NewGroup onSaved={(groupId) => navigation.replace('GroupDetail', { groupId })} />
   );
 }

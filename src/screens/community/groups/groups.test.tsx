@@ -93,12 +93,11 @@ it('offers no member controls to an ordinary member', async () => {
   expect(screen.queryByRole('button', { name: 'Manage Dana' })).toBeNull();
 });
 
-it('creates a private group by default', async () => {
+it("creates a private group in the rider's region by default", async () => {
   const api = new FakeApi().on('POST /groups', createGroup());
   await renderScreen(GroupFormScreen, { api });
 
   fireEvent.changeText(screen.getByLabelText('Name'), ' Friday riders ');
-  await press('North', 'radio');
   await press('Create the group');
 
   expect(api.getRequests('POST /groups')[0].body).toEqual({ ...VALUES, id: expect.any(String) });
