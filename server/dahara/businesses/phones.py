@@ -2,6 +2,7 @@ import re
 from typing import Annotated
 
 import phonenumbers
+from phonenumbers import PhoneNumberType
 from pydantic import AfterValidator
 
 from dahara.core.phones import normalize_phone
@@ -10,6 +11,7 @@ from dahara.core.text import remove_format_characters
 
 # Hebrew text often has the star last, so that right-to-left layout draws it on the left.
 _STAR_NUMBER = re.compile(r"\*([0-9]{4})|([0-9]{4})\*")
+_MOBILE_TYPES = {PhoneNumberType.MOBILE, PhoneNumberType.FIXED_LINE_OR_MOBILE}
 
 
 def normalize_business_phone(text: str) -> str:
@@ -19,8 +21,7 @@ def normalize_business_phone(text: str) -> str:
 
 
 def is_mobile_phone(phone: str) -> bool:
-    number_type = phonenumbers.number_type(phonenumbers.parse(phone, "IL"))
-    return number_type == phonenumbers.PhoneNumberType.MOBILE
+    return phonenumbers.number_type(phonenumbers.parse(phone, "IL")) in _MOBILE_TYPES
 
 
 BusinessPhone = Annotated[

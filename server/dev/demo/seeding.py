@@ -4,8 +4,10 @@ from sqlalchemy import select
 
 from dahara.core.context import AppContext
 from dahara.users.models import User
+from dev.demo.ads import seed_ads
 from dev.demo.articles import seed_articles
 from dev.demo.authorities import seed_authorities
+from dev.demo.businesses import seed_businesses
 from dev.demo.chat import seed_chat
 from dev.demo.community import seed_community
 from dev.demo.context import Demo
@@ -28,6 +30,8 @@ SEEDERS: list[Callable[[Demo], Awaitable[None]]] = [
     seed_community,
     seed_chat,
     seed_horses,
+    seed_businesses,
+    seed_ads,
     seed_events,
     seed_articles,
 ]

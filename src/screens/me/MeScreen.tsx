@@ -8,6 +8,8 @@ import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { colors, spacing } from '../../theme';
+import MyAdsRow from '../boards/MyAdsRow';
+import MyBusinessesRow from '../businesses/MyBusinessesRow';
 import SavedRoutesMenuRow from '../companion/SavedRoutesMenuRow';
 import EmergencyContactsRow from '../distress/EmergencyContactsRow';
 import MyReportsRow from '../hazards/MyReportsRow';
@@ -33,6 +35,8 @@ export default function MeScreen() {
           <MyStableRow />
           <MyTripsRow />
           <SavedRoutesMenuRow />
+          <MyAdsRow />
+          <MyBusinessesRow />
           <MyReportsRow />
           <EmergencyContactsRow />
           <MenuRow

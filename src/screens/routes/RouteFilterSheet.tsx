@@ -9,7 +9,8 @@ import { getRegionChoices } from '../../components/form/commonChoices';
 import Sheet from '../../components/overlays/Sheet';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
-import { LENGTH_RANGES, toggleFilter } from './routeFilters';
+import { toggleFilter } from '../../utils/filters';
+import { LENGTH_RANGES } from './routeFilters';
 import type { RouteFilters, RouteLength } from './routeFilters';
 import { getDifficultyChoices, getRidingTypeChoices } from './routeLabels';
 

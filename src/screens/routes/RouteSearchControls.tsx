@@ -13,7 +13,8 @@ import { useNearMe } from '../../hooks/useNearMe';
 import { useSavedRoutes } from '../../savedRoutes/useSavedRoutes';
 import { useAppSelector } from '../../stores/hooks';
 import { spacing } from '../../theme';
-import { buildRouteQuery, countFilters, toggleFilter } from './routeFilters';
+import { countFilters, toggleFilter } from '../../utils/filters';
+import { buildRouteQuery } from './routeFilters';
 import type { RouteFilters } from './routeFilters';
 import RouteFilterSheet from './RouteFilterSheet';
 

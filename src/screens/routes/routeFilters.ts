@@ -24,19 +24,6 @@ export interface RouteQuery extends Omit<RouteFilters, 'length'> {
   authorId?: string;
 }
 
-/** Choosing the current value again clears it. */
-export function toggleFilter<Name extends keyof RouteFilters>(
-  filters: RouteFilters,
-  name: Name,
-  value: RouteFilters[Name],
-): RouteFilters {
-  return { ...filters, [name]: filters[name] === value ? undefined : value };
-}
-
-export function countFilters(filters: RouteFilters): number {
-  return Object.values(filters).filter(Boolean).length;
-}
-
 export function buildRouteQuery({ region, difficulty, type, length }: RouteFilters): RouteQuery {
   return { region, difficulty, type, ...(length && LENGTH_RANGES[length]) };
 }

@@ -42,13 +42,12 @@ export function getCurrentYear(): number {
   return Number(toIsraelDate().slice(0, 4));
 }
 
-function describeAge(birthYear: number, sex: HorseDetail['sex']): string {
-  const count = getCurrentYear() - birthYear;
+export function describeAge(count: number, sex: HorseDetail['sex'] | null): string {
   if (count < 1) return i18n.t('stable.age.foal');
   return i18n.t(sex === 'mare' ? 'stable.age.female' : 'stable.age.male', { count });
 }
 
 export function describeHorse({ breed, sex, birthYear, color }: HorseDetail): string {
-  const age = birthYear !== null && describeAge(birthYear, sex);
+  const age = birthYear !== null && describeAge(getCurrentYear() - birthYear, sex);
   return joinDetails(breed, i18n.t(`stable.sexes.${sex}`), age, color);
 }

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { AdDetail } from '../../api/generated/endpoints';
+import Button from '../../components/Button';
+import HeroScreen from '../../components/HeroScreen';
+import IconButton from '../../components/IconButton';
+import Notice from '../../components/Notice';
+import PhotoGallery from '../../components/PhotoGallery';
+import QueryScreen from '../../components/QueryScreen';
+import RefusalNotice from '../../components/RefusalNotice';
+import Row from '../../components/Row';
+import Section from '../../components/Section';
+import Text from '../../components/Text';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { RootScreenProps } from '../../navigation/types';
+import { FavoriteButton, ShareAdButton } from './AdHeroButtons';
+import { AdHeading, HorseFacts, SellerRow } from './AdSections';
+import { useAdOwnerActions } from './useAdOwnerActions';
+import { useAd } from './useAds';
+
+function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isMine = ad.userId === useRuntime().session.accountId;
+  const { edit, nextAction, openMenu } = useAdOwnerActions(ad, navigation.goBack);
+  const isActive = ad.status === 'active';
+
+  const actions = (
+    <>
+      {!isMine && <FavoriteButton ad={ad} />}
+      {isActive && <ShareAdButton ad={ad} />}
+      {isMine && (
+        <IconButton
+          isFloating
+          icon="ellipsis-horizontal"
+          label={t('common.actions.more')}
+          onPress={openMenu}
+        />
+      )}
+    </>
+  );
+  const ownerFooter = (
+    <Row>
+      <Button
+        {...nextAction}
+        variant={nextAction.isDestructive ? 'dangerLink' : 'primary'}
+        style={styles.mainButton}
+      />
+      <Button variant="outline" {...edit} />
+    </Row>
+  );
+  const buyerFooter = isActive && (
+    <Button
+      icon="chatbubble-ellipses"
+      label={t('boards.detail.message')}
+      onPress={() => navigation.navigate('DirectChat', { userId: ad.userId, adId: ad.id })}
+    />
+  );
+
+  return (
+    <HeroScreen
+      title={ad.title}
+      hero={<PhotoGallery isHero urls={ad.photoUrls} region={ad.region} seed={ad.id} />}
+      actions={actions}
+      footer={isMine ? ownerFooter : buyerFooter}
+      onRefresh={onRefresh}
+    >
+      <AdHeading ad={ad} isMine={isMine} />
+      <RefusalNotice entityId={ad.id} />
+      {ad.hiddenAt && (
+        <Notice
+          tone="red"
+          icon="eye-off-outline"
+          title={t('boards.detail.hiddenTitle')}
+          message={t('boards.detail.hiddenMessage')}
+        />
+      )}
+      {!isActive && <Notice tone="slate" title={t('boards.detail.offBoard')} />}
+      <HorseFacts ad={ad} />
+      {ad.description !== '' && (
+        <Section title={t('boards.fields.description')}>
+          <Text selectable>{ad.description}</Text>
+        </Section>
+      )}
+      {!isMine && <SellerRow ad={ad} />}
+      {!isMine && isActive && (
+        <Notice
+          tone="blue"
+          icon="shield-checkmark-outline"
+          title={t('boards.detail.safetyTitle')}
+          message={t(`boards.${ad.board}.safety`)}
+        />
+      )}
+    </HeroScreen>
+  );
+}
+
+export default function AdDetailScreen({ route }: RootScreenProps<'AdDetail'>) {
+  const { t } = useTranslation();
+  const query = useAd(route.params.adId);
+  return (
+    <QueryScreen query={query} title={t('boards.detail.title')}>
+      {(ad) => <AdContent ad={ad} onRefresh={query.refetch} />}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  mainButton: { flex: 1 },
+});

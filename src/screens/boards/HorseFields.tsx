@@ -1,0 +1,63 @@
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { zHorseSex } from '../../api/generated/schemas/zod.gen';
+import ChoiceField from '../../components/form/ChoiceField';
+import { getLevelChoices } from '../../components/form/commonChoices';
+import TextField from '../../components/form/TextField';
+import Section from '../../components/Section';
+import { spacing } from '../../theme';
+import type { AdFormValues } from './adForm';
+
+interface HorseFieldsProps<Output> {
+  control: Control<AdFormValues, unknown, Output>;
+}
+
+export default function HorseFields<Output>({ control }: HorseFieldsProps<Output>) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('boards.form.horse')}>
+      <View style={styles.row}>
+        <View style={styles.column}>
+          <TextField
+            isOptional
+            control={control}
+            name="ageYears"
+            label={t('boards.fields.age')}
+            keyboardType="number-pad"
+          />
+        </View>
+        <View style={styles.column}>
+          <TextField
+            isOptional
+            control={control}
+            name="heightCm"
+            label={t('boards.fields.height')}
+            keyboardType="number-pad"
+          />
+        </View>
+      </View>
+      <TextField isOptional control={control} name="breed" label={t('boards.fields.breed')} />
+      <ChoiceField
+        isOptional
+        control={control}
+        name="sex"
+        label={t('boards.fields.sex')}
+        choices={zHorseSex.options.map((value) => ({ value, label: t(`stable.sexes.${value}`) }))}
+      />
+      <ChoiceField
+        isOptional
+        control={control}
+        name="riderLevel"
+        label={t('boards.fields.riderLevel')}
+        choices={getLevelChoices()}
+      />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  column: { flex: 1 },
+});

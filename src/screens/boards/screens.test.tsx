@@ -1,0 +1,101 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { AD_ID, createAd, SELLER } from '../../../dev/testing/adFactories';
+import { FakeApi } from '../../../dev/testing/FakeApi';
+import { press } from '../../../dev/testing/press';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import { createPage, ME } from '../../../dev/testing/startRuntime';
+import AdDetailScreen from './AdDetailScreen';
+import BoardsScreen from './BoardsScreen';
+import MyAdsScreen from './MyAdsScreen';
+
+function renderWithAd(Component, fields = {}) {
+  const ad = createAd(fields);
+  const api = new FakeApi()
+    .on('GET /ads', createPage([ad]))
+    .on('GET /me/ads', createPage([ad]))
+    .on(`GET /ads/${AD_ID}`, ad);
+  return renderScreen(Component, { api, params: { adId: AD_ID } });
+}
+
+it('requests the filters that were chosen in the sheet', async () => {
+  const { api } = await renderWithAd(BoardsScreen);
+
+  await press('Filter');
+  for (const name of [/Up to.*30,000/, 'Arava', 'Jumping']) await press(name, 'radio');
+  await press('Show ads');
+
+  expect(api.getRequests('GET /ads').at(-1).params).toEqual({
+    board: 'horses',
+    maxPrice: 30000,
+    region: 'arava',
+    category: 'jumping',
+  });
+});
+
+it('does not carry a horse category to the equipment board', async () => {
+  const { api } = await renderWithAd(BoardsScreen);
+  await press('Category');
+  await press('Jumping', 'radio');
+
+  await press('Equipment', 'tab');
+
+  expect(api.getRequests('GET /ads').at(-1).params).toEqual({ board: 'equipment' });
+});
+
+it('drops a cached ad from the board once it has expired', async () => {
+  await renderWithAd(BoardsScreen, { expiresAt: '2020-01-01T00:00:00Z' });
+
+  expect(screen.getByText('No horses for sale yet')).toBeOnTheScreen();
+});
+
+it('opens the direct chat with the ad attached', async () => {
+  const { navigations } = await renderWithAd(AdDetailScreen);
+
+  await press('Message seller');
+
+  expect(navigations).toEqual([{ name: 'DirectChat', params: { userId: SELLER.id, adId: AD_ID } }]);
+});
+
+it('offers no message for a sold ad', async () => {
+  await renderWithAd(AdDetailScreen, { status: 'sold' });
+
+  expect(screen.getByText('Sold')).toBeOnTheScreen();
+  expect(screen.queryByText('Message seller')).toBeNull();
+});
+
+it('queues only the last favourite choice while offline', async () => {
+  const { device, runtime } = await renderWithAd(AdDetailScreen);
+  await act(() => device.network.setOnline(false));
+
+  await press('Add to favourites');
+  await press('Remove from favourites');
+
+  expect(runtime.outbox.getOperations().map(({ args }) => args.adFavoriteUpdate)).toEqual([
+    { isFavorite: false },
+  ]);
+});
+
+it('acceptance 8: an ad marked sold offline is sold in My Ads and leaves the board', async () => {
+  const app = await renderWithAd(BoardsScreen, { userId: ME.id });
+  screen.unmount();
+  await renderScreen(MyAdsScreen, { app });
+  await act(() => app.device.network.setOnline(false));
+
+  await press('Mark as sold');
+
+  expect(screen.getByText('Sold')).toBeOnTheScreen();
+  screen.unmount();
+  await renderScreen(BoardsScreen, { app });
+  expect(screen.getByText('No horses for sale yet')).toBeOnTheScreen();
+});
+
+it('makes an expired ad active when it is renewed', async () => {
+  const expired = { status: 'expired', expiresAt: '2020-01-01T00:00:00Z' };
+  const { device } = await renderWithAd(MyAdsScreen, expired);
+  await act(() => device.network.setOnline(false));
+
+  await press('Renew');
+
+  expect(screen.getByText('Active')).toBeOnTheScreen();
+});

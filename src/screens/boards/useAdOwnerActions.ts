@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { AdStatusUpdate, AdSummary } from '../../api/generated/endpoints';
+import { useToast } from '../../components/overlays/ToastHost';
+import { useActionMenu } from '../../components/overlays/useActionMenu';
+import type { MenuAction } from '../../components/overlays/useActionMenu';
+import { useConfirmedDeletion } from '../stable/useConfirmedDeletion';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useOperations } from '../../outbox/useOperations';
+import { countDaysFromToday } from '../../utils/dates';
+
+const RENEWAL_PERIOD_DAYS = 7;
+
+const STATUS_ICONS = {
+  active: 'refresh',
+  sold: 'checkmark-done',
+  removed: 'archive-outline',
+} as const;
+
+type OwnAd = Pick<AdSummary, 'id' | 'board' | 'title' | 'status' | 'expiresAt'>;
+
+export function isExpiringSoon({ status, expiresAt }: OwnAd): boolean {
+  return status === 'active' && countDaysFromToday(expiresAt) <= RENEWAL_PERIOD_DAYS;
+}
+
+/** What the owner can do with an ad in its current status. */
+export function useAdOwnerActions(ad: OwnAd, onDeleted?: () => void) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { outbox } = useRuntime();
+  const showMenu = useActionMenu();
+  const confirmDeletion = useConfirmedDeletion();
+  const toast = useToast();
+  const { id: adId, board, title } = ad;
+  const isUnsent = useOperations('createAd').some(({ entityId }) => entityId === adId);
+  const isOnBoard = ad.status === 'active' && !isUnsent;
+
+  const createStatusAction = (status: AdStatusUpdate['status']): MenuAction => ({
+    label: t(`boards.statusActions.${status}`),
+    icon: STATUS_ICONS[status],
+    onPress: () =>
+      outbox
+        .enqueue({
+          endpoint: 'setAdStatus',
+          args: { adId, adStatusUpdate: { status } },
+          entityId: adId,
+          title: t('boards.operations.save', { title }),
+        })
+        .then(() => toast.show(t(`boards.statusResults.${status}`)), toast.showError),
+  });
+
+  const deleteAd = async () => {
+    await outbox.enqueue({
+      endpoint: 'deleteAd',
+      args: { adId },
+      entityId: adId,
+      title: t('boards.operations.delete', { title }),
+      isDeletion: true,
+    });
+    toast.show(t('boards.delete.done'));
+    onDeleted?.();
+  };
+
+  const edit: MenuAction = {
+    label: t('common.actions.edit'),
+    icon: 'create-outline',
+    onPress: () => navigation.navigate('AdForm', { board, adId }),
+  };
+  const markSold = isOnBoard && createStatusAction('sold');
+  const renew = (ad.status !== 'active' || isExpiringSoon(ad)) && createStatusAction('active');
+  const deletion: MenuAction = {
+    label: t('common.actions.delete'),
+    icon: 'trash-outline',
+    isDestructive: true,
+    onPress: () =>
+      confirmDeletion({
+        title: t('boards.delete.title'),
+        message: t('boards.delete.message'),
+        onDelete: deleteAd,
+      }),
+  };
+
+  return {
+    edit,
+    nextAction: renew || markSold || deletion,
+    openMenu: () =>
+      showMenu(title, [
+        edit,
+        markSold,
+        renew,
+        isOnBoard ? createStatusAction('removed') : deletion,
+      ]),
+  };
+}

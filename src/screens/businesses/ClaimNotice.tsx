@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useWithdrawBusinessClaimMutation } from '../../api/generated/endpoints';
+import type { BusinessDetail } from '../../api/generated/endpoints';
+import Notice from '../../components/Notice';
+import { useToast } from '../../components/overlays/ToastHost';
+
+export default function ClaimNotice({ business }: { business: BusinessDetail }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [withdrawClaim] = useWithdrawBusinessClaimMutation();
+  const { id: businessId, claimStatus, isClaimable, isMine } = business;
+  if (!isClaimable) return null;
+
+  if (claimStatus === 'pending') {
+    return (
+      <Notice
+        tone="blue"
+        icon="hourglass-outline"
+        title={t('businesses.claim.pendingTitle')}
+        message={t('businesses.claim.pendingMessage')}
+        action={{
+          label: t('businesses.claim.withdraw'),
+          onPress: () => withdrawClaim({ businessId }).unwrap().catch(toast.showError),
+        }}
+      />
+    );
+  }
+  const kind = isMine ? 'verification' : 'ownership';
+  const textKey = claimStatus === 'rejected' ? 'rejected' : kind;
+  return (
+    <Notice
+      icon="shield-checkmark-outline"
+      title={t(`businesses.claim.${textKey}.title`)}
+      message={t(`businesses.claim.${textKey}.message`)}
+      action={{
+        label: t(`businesses.claim.${kind}.action`),
+        onPress: () => navigation.navigate('ClaimBusiness', { businessId }),
+      }}
+    />
+  );
+}
