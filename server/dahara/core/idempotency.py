@@ -1,14 +1,33 @@
+from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
+from sqlalchemy import CompoundSelect, Uuid, bindparam, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from dahara.core.database import acquire_transaction_lock
 from dahara.core.errors import ConflictError
-from dahara.core.models import Entity
+from dahara.core.models import Base, Entity
 
 EntityT = TypeVar("EntityT", bound=Entity)
+
+
+@cache
+def _build_media_owner_lookup(table_name: str) -> CompoundSelect[tuple[UUID]] | None:
+    """Select `entity_id` from every table with media URLs, if `table_name` is one of them.
+
+    Attachments are keyed by item id alone, so two such rows with one id would share their files.
+    """
+    tables = {
+        name: table
+        for name, table in Base.metadata.tables.items()
+        if "id" in table.c and any(column.name.endswith(("_url", "_urls")) for column in table.c)
+    }
+    if table_name not in tables:
+        return None
+    entity_id = bindparam("entity_id", type_=Uuid)
+    return union_all(*(select(t.c.id).where(t.c.id == entity_id) for t in tables.values()))
 
 
 async def find_replayed_entity(
@@ -27,4 +46,7 @@ async def find_replayed_entity(
     entity = await session.get(model, entity_id)
     if entity is not None and getattr(entity, owner_column.key) != owner_id:
         raise ConflictError("id_conflict", f"id {entity_id} belongs to another owner")
+    lookup = _build_media_owner_lookup(model.__tablename__) if entity is None else None
+    if lookup is not None and await session.scalar(lookup, {"entity_id": entity_id}):
+        raise ConflictError("id_conflict", f"id {entity_id} belongs to an item of another kind")
     return entity
