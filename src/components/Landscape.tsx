@@ -19,6 +19,8 @@ interface LandscapeProps {
   /** Width over height of the drawing, which is cropped to fill the view. */
   aspectRatio?: number;
   hasRider?: boolean;
+  /** The sun's distance from the left edge, as a part of the width; set by `seed` otherwise. */
+  sunX?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,7 +39,7 @@ function buildRidgePath(heights: number[], bottom: number): string {
   return `M0,${heights[0]} ${curves.join(' ')} V${bottom} H0 Z`;
 }
 
-function Landscape({ region, seed = '', aspectRatio = 2, hasRider, style }: LandscapeProps) {
+function Landscape({ region, seed = '', aspectRatio = 2, hasRider, sunX, style }: LandscapeProps) {
   const gradientId = `sky${useId().replace(/\W/g, '')}`;
   const { sky, ridges } = landscapes[region ?? 'center'];
   const height = WIDTH / aspectRatio;
@@ -67,7 +69,7 @@ function Landscape({ region, seed = '', aspectRatio = 2, hasRider, style }: Land
         </Defs>
         <Rect width={WIDTH} height={height} fill={`url(#${gradientId})`} />
         <Circle
-          cx={WIDTH * (0.25 + random() * 0.5)}
+          cx={WIDTH * (sunX ?? 0.25 + random() * 0.5)}
           cy={height * 0.4}
           r={height * 0.125}
           fill={colors.accent}

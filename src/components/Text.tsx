@@ -17,10 +17,20 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: string;
   isCentered?: boolean;
+  /** For authored text, whose language can differ from the app's: it sets its own direction. */
+  isAuthored?: boolean;
 }
 
-export default function Text({ variant = 'body', color, isCentered, style, ...props }: TextProps) {
-  const writingDirection = useDirection();
+export default function Text({
+  variant = 'body',
+  color,
+  isCentered,
+  isAuthored,
+  style,
+  ...props
+}: TextProps) {
+  const direction = useDirection();
+  const writingDirection = isAuthored ? 'auto' : direction;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}

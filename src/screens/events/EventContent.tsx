@@ -24,7 +24,7 @@ export default function EventContent({ event }: { event: EventDetail }) {
     <>
       <View style={styles.summary}>
         <EventBadges event={event} />
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" isAuthored>
           {event.title}
         </Text>
         <View>
@@ -51,7 +51,9 @@ export default function EventContent({ event }: { event: EventDetail }) {
       </View>
       {!!event.description && (
         <Section title={t('events.fields.description')}>
-          <Text selectable>{event.description}</Text>
+          <Text selectable isAuthored>
+            {event.description}
+          </Text>
         </Section>
       )}
       <Section

@@ -8,6 +8,7 @@ import Landscape from '../../components/Landscape';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { useDirection } from '../../hooks/useDirection';
 import { useMe } from '../../hooks/useMe';
 import { colors, landscapes, radii, shadows, sizes, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
@@ -22,6 +23,7 @@ export default function HomeHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useMe();
+  const direction = useDirection();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const region = me?.region ?? 'center';
@@ -35,6 +37,7 @@ export default function HomeHeader() {
           seed="home"
           aspectRatio={width / LANDSCAPE_HEIGHT}
           hasRider
+          sunX={direction === 'rtl' ? 0.27 : 0.73}
           style={styles.landscape}
         />
         <Row style={styles.heading}>

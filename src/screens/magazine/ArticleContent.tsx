@@ -36,10 +36,14 @@ export default function ArticleContent({ article }: { article: ArticleDetail }) 
           <Badge tone="amber" label={t(`magazine.categories.${article.category}`)} />
           {!article.publishedAt && <DraftBadge />}
         </Row>
-        <Text variant="title" role="heading">
+        <Text variant="title" role="heading" isAuthored>
           {article.title}
         </Text>
-        {!!article.summary && <Text color={colors.heading}>{article.summary}</Text>}
+        {!!article.summary && (
+          <Text color={colors.heading} isAuthored>
+            {article.summary}
+          </Text>
+        )}
         <Metadata icon="time-outline" label={describeArticle(article)} />
       </View>
       <RichText

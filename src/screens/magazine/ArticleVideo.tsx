@@ -58,7 +58,10 @@ const styles = StyleSheet.create({
   poster: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.panel },
   disc: {
     marginBottom: spacing.sm,
-    padding: spacing.gutter,
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: radii.round,
     backgroundColor: colors.accent,
   },

@@ -76,13 +76,18 @@ export default function BlockCard(props: BlockCardProps) {
   const label = t(`magazine.blocks.${kind}`);
   const isSingleLine = kind === 'heading' || kind === 'image';
 
+  const applyFormatting = (formatted: string) => {
+    // The old offsets no longer match the text, and the input may report no new ones.
+    selection.current = { start: formatted.length, end: formatted.length };
+    onChangeText(formatted);
+  };
   const handleBold = () => {
     const formatted = toggleBold(text, selection.current);
     if (formatted === text) toast.show(t('magazine.editor.selectText'));
-    else onChangeText(formatted);
+    else applyFormatting(formatted);
   };
   const handleLink = (url: string) => {
-    onChangeText(insertLink(text, selection.current, url));
+    applyFormatting(insertLink(text, selection.current, url));
     setIsLinking(false);
   };
 
