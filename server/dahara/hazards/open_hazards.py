@@ -4,7 +4,7 @@ from functools import partial
 from uuid import UUID
 
 import shapely
-from sqlalchemy import Float, and_, bindparam, func, select
+from sqlalchemy import JSON, Float, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
@@ -25,6 +25,7 @@ MAX_MARKER_COUNT = 100
 NEARBY_DISTANCE_M = 150
 ROUTE_DISTANCE_M = 100
 _MAX_NEARBY_COUNT = 5
+_MAX_NARROW_SPAN_DEGREES = 0.5
 # A degree of longitude at latitude 60. The index selects candidates in degrees.
 _MIN_METRES_PER_DEGREE = 55_000
 
@@ -33,11 +34,17 @@ _IS_OPEN = is_hazard_open_for(VIEWER_ID)
 _VIEW_ENVELOPE = func.ST_MakeEnvelope(
     *(bindparam(name, type_=Float) for name in ("west", "south", "east", "north")), WGS84_SRID
 )
-_SELECT_MARKERS = (
+_SELECT_NEWEST_MARKERS = (
     select(*MARKER_COLUMNS)
-    .where(HazardReport.point.intersects(_VIEW_ENVELOPE), _IS_OPEN)
+    .where(_IS_OPEN)
     .order_by(HazardReport.created_at.desc())
     .limit(MAX_MARKER_COUNT + 1)
+)
+_SELECT_NARROW_VIEW = _SELECT_NEWEST_MARKERS.where(HazardReport.point.intersects(_VIEW_ENVELOPE))
+# Avoids the spatial index, which would sort most of the country instead of stopping at the limit.
+_SELECT_WIDE_VIEW = _SELECT_NEWEST_MARKERS.where(
+    HazardReport.lat.between(bindparam("south"), bindparam("north")),
+    HazardReport.lng.between(bindparam("west"), bindparam("east")),
 )
 
 _POINT = func.ST_Point(bindparam("lng", type_=Float), bindparam("lat", type_=Float), WGS84_SRID)
@@ -53,23 +60,26 @@ _SELECT_NEARBY = (
     .limit(_MAX_NEARBY_COUNT)
 )
 
-_IS_ROUTE = Route.id == bindparam("route_id")
 _IS_ROUTE_CANDIDATE = func.ST_DWithin(
     HazardReport.point, Route.geometry, ROUTE_DISTANCE_M / _MIN_METRES_PER_DEGREE
 )
-# No row if the route is not visible, and one row of nulls if it has no candidate.
-_SELECT_ROUTE_CANDIDATES = (
-    select(*PUBLIC_COLUMNS)
-    .outerjoin_from(Route, HazardReport, and_(_IS_ROUTE_CANDIDATE, _IS_OPEN))
-    .where(_IS_ROUTE, is_route_visible_to(VIEWER_ID))
+_CANDIDATES = (
+    select(*PUBLIC_COLUMNS).where(_IS_ROUTE_CANDIDATE, _IS_OPEN).correlate(Route).subquery()
 )
-_SELECT_ROUTE_TRACK = select(
-    func.ST_AsBinary(Route.geometry).label("wkb"), Route.segment_start_indexes
-).where(_IS_ROUTE)
+# One row, so that the track is read once; `hazards` is null without candidates.
+_SELECT_ROUTE_WITH_CANDIDATES = select(
+    func.ST_AsBinary(Route.geometry).label("wkb"),
+    Route.segment_start_indexes,
+    select(func.json_agg(_CANDIDATES.table_valued(), type_=JSON))
+    .scalar_subquery()
+    .label("hazards"),
+).where(Route.id == bindparam("route_id"), is_route_visible_to(VIEWER_ID))
 
 
 async def get_hazard_map(session: AsyncSession, *, viewer_id: UUID, bounds: MapBounds) -> HazardMap:
-    rows = (await session.execute(_SELECT_MARKERS, vars(bounds) | {"viewer_id": viewer_id})).all()
+    is_wide = bounds.north - bounds.south > _MAX_NARROW_SPAN_DEGREES
+    statement = _SELECT_WIDE_VIEW if is_wide else _SELECT_NARROW_VIEW
+    rows = (await session.execute(statement, vars(bounds) | {"viewer_id": viewer_id})).all()
     items = convert_to_dicts(rows[:MAX_MARKER_COUNT])
     return HazardMap.model_validate({"items": items, "is_truncated": len(rows) > len(items)})
 
@@ -85,25 +95,24 @@ async def list_route_hazards(
     session: AsyncSession, *, viewer_id: UUID, route_id: UUID
 ) -> RouteHazards:
     values = {"route_id": route_id, "viewer_id": viewer_id}
-    rows = (await session.execute(_SELECT_ROUTE_CANDIDATES, values)).all()
-    if not rows:
+    route = (await session.execute(_SELECT_ROUTE_WITH_CANDIDATES, values)).first()
+    if route is None:
         raise NotFoundError("Route", route_id)
-    if rows[0].id is None:
+    if route.hazards is None:
         return RouteHazards(items=[])
-    track_row = (await session.execute(_SELECT_ROUTE_TRACK, values)).first()
-    if track_row is None:
-        raise NotFoundError("Route", route_id)
 
-    find_passes = partial(find_closest_passes, [(row.lat, row.lng) for row in rows])
-    points = shapely.get_coordinates(shapely.from_wkb(track_row.wkb))
-    passes = await run_on_track(find_passes, Track(points, track_row.segment_start_indexes))
+    find_passes = partial(
+        find_closest_passes, [(item["lat"], item["lng"]) for item in route.hazards]
+    )
+    points = shapely.get_coordinates(shapely.from_wkb(route.wkb))
+    passes = await run_on_track(find_passes, Track(points, route.segment_start_indexes))
     items = [
         hazard
         | {
             "distance_along_km": round(track_pass.distance_along_m / 1000, 2),
             "distance_from_route_m": round(track_pass.distance_from_track_m),
         }
-        for hazard, track_pass in zip(convert_to_dicts(rows), passes, strict=True)
+        for hazard, track_pass in zip(route.hazards, passes, strict=True)
         if track_pass.distance_from_track_m <= ROUTE_DISTANCE_M
     ]
     items.sort(key=lambda item: item["distance_along_km"])

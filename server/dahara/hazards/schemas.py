@@ -82,6 +82,9 @@ class NearbyHazards(ApiModel):
 
 
 class RouteHazard(HazardSummary):
+    # Read from JSON, which PostgreSQL writes in the session's time zone.
+    observed_at: Timestamp
+    confirmed_at: Timestamp | None
     distance_along_km: float
     distance_from_route_m: int
 

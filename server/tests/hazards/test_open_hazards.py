@@ -1,3 +1,5 @@
+from datetime import UTC, datetime
+
 import numpy as np
 import pytest
 
@@ -45,6 +47,23 @@ async def test_blocking_reporter_does_not_hide_hazard(rider, stranger, save):
     await save(build_report(rider.user), build_block(stranger.user, rider.user))
 
     assert len((await stranger.get(MAP_PATH)).json()["items"]) == 1
+
+
+async def test_wide_view_has_only_hazards_inside_it(rider, save):
+    await save(build_report(rider.user), build_report(rider.user, lat=30))
+
+    response = await rider.get("/hazards/map?south=31&west=34&north=33&east=36")
+
+    assert [item["lat"] for item in response.json()["items"]] == [32.7]
+
+
+async def test_route_hazard_has_utc_timestamp(rider, save):
+    observed_at = datetime(2025, 3, 1, 6, tzinfo=UTC)
+    route = await save(build_route(None), build_report(rider.user, observed_at=observed_at))
+
+    [item] = (await rider.get(f"/routes/{route.id}/hazards")).json()["items"]
+
+    assert item["observedAt"] == "2025-03-01T06:00:00Z"
 
 
 async def test_crowded_map_is_marked_truncated(rider, save):
