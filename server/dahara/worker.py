@@ -17,6 +17,7 @@ from dahara.core.gateways import Gateways
 from dahara.core.settings import Settings
 from dahara.core.sweeps import Sweep
 from dahara.hazards.tasks import SWEEPS as HAZARD_SWEEPS
+from dahara.live_rides.tasks import SWEEPS as LIVE_RIDE_SWEEPS
 from dahara.media.tasks import SWEEPS as MEDIA_SWEEPS
 from dahara.notifications.tasks import SWEEPS as NOTIFICATION_SWEEPS
 
@@ -24,6 +25,7 @@ SWEEPS: list[Sweep] = [
     *AD_SWEEPS,
     *AUTH_SWEEPS,
     *HAZARD_SWEEPS,
+    *LIVE_RIDE_SWEEPS,
     *MEDIA_SWEEPS,
     *NOTIFICATION_SWEEPS,
 ]

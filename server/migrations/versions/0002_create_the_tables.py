@@ -775,6 +775,42 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_horses_owner_id"), "horses", ["owner_id"], unique=False)
     op.create_table(
+        "live_rides",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("he", "en", name="liveridelanguage", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("share_token", sa.Text(), nullable=True),
+        sa.Column("return_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("alert_token", sa.Text(), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_live_rides_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_live_rides")),
+        sa.UniqueConstraint("alert_token", name=op.f("uq_live_rides_alert_token")),
+        sa.UniqueConstraint("share_token", name=op.f("uq_live_rides_share_token")),
+    )
+    op.create_index(
+        "ix_live_rides_armed",
+        "live_rides",
+        ["return_at"],
+        unique=False,
+        postgresql_where=sa.text("alert_token IS NULL"),
+    )
+    op.create_index(op.f("ix_live_rides_expires_at"), "live_rides", ["expires_at"], unique=False)
+    op.create_index(
+        op.f("ix_live_rides_user_id_created_at"),
+        "live_rides",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1292,6 +1328,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "live_tracks",
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("recording_id", sa.Uuid(), nullable=False),
+        sa.Column("lats", sa.ARRAY(sa.Double()), nullable=False),
+        sa.Column("lngs", sa.ARRAY(sa.Double()), nullable=False),
+        sa.Column("segment_start_indexes", sa.ARRAY(sa.Integer()), nullable=False),
+        sa.Column("lat", sa.Float(), nullable=False),
+        sa.Column("lng", sa.Float(), nullable=False),
+        sa.Column("accuracy_m", sa.Float(), nullable=False),
+        sa.Column("located_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ride_id"], ["live_rides.id"], name=op.f("fk_live_tracks_ride_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("ride_id", name=op.f("pk_live_tracks")),
+    )
+    op.create_table(
         "media_attachments",
         sa.Column("item_id", sa.Uuid(), nullable=False),
         sa.Column("media_id", sa.Uuid(), nullable=False),
@@ -1305,6 +1357,58 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_media_attachments_media_id"), "media_attachments", ["media_id"], unique=False
+    )
+    op.create_table(
+        "overdue_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("ride_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("contact_index", sa.Integer(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "alert_pending",
+                "alert_sent",
+                "all_clear_pending",
+                "closed",
+                name="overduemessagestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["ride_id"],
+            ["live_rides.id"],
+            name=op.f("fk_overdue_messages_ride_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_overdue_messages_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_overdue_messages")),
+    )
+    op.create_index(op.f("ix_overdue_messages_email"), "overdue_messages", ["email"], unique=False)
+    op.create_index(
+        op.f("ix_overdue_messages_next_attempt_at"),
+        "overdue_messages",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_overdue_messages_phone"), "overdue_messages", ["phone"], unique=False)
+    op.create_index(
+        op.f("ix_overdue_messages_ride_id"), "overdue_messages", ["ride_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_overdue_messages_user_id_created_at"),
+        "overdue_messages",
+        ["user_id", "created_at"],
+        unique=False,
     )
     op.create_table(
         "read_markers",
@@ -1619,8 +1723,15 @@ def downgrade() -> None:
     op.drop_geospatial_table("trips")
     op.drop_index(op.f("ix_read_markers_user_id"), table_name="read_markers")
     op.drop_table("read_markers")
+    op.drop_index(op.f("ix_overdue_messages_user_id_created_at"), table_name="overdue_messages")
+    op.drop_index(op.f("ix_overdue_messages_ride_id"), table_name="overdue_messages")
+    op.drop_index(op.f("ix_overdue_messages_phone"), table_name="overdue_messages")
+    op.drop_index(op.f("ix_overdue_messages_next_attempt_at"), table_name="overdue_messages")
+    op.drop_index(op.f("ix_overdue_messages_email"), table_name="overdue_messages")
+    op.drop_table("overdue_messages")
     op.drop_index(op.f("ix_media_attachments_media_id"), table_name="media_attachments")
     op.drop_table("media_attachments")
+    op.drop_table("live_tracks")
     op.drop_index(op.f("ix_horse_professionals_business_id"), table_name="horse_professionals")
     op.drop_table("horse_professionals")
     op.drop_index(op.f("ix_hazard_answers_user_id"), table_name="hazard_answers")
@@ -1695,6 +1806,14 @@ def downgrade() -> None:
     op.drop_table("notifications")
     op.drop_index(op.f("ix_media_uploader_id"), table_name="media")
     op.drop_table("media")
+    op.drop_index(op.f("ix_live_rides_user_id_created_at"), table_name="live_rides")
+    op.drop_index(op.f("ix_live_rides_expires_at"), table_name="live_rides")
+    op.drop_index(
+        "ix_live_rides_armed",
+        table_name="live_rides",
+        postgresql_where=sa.text("alert_token IS NULL"),
+    )
+    op.drop_table("live_rides")
     op.drop_index(op.f("ix_horses_owner_id"), table_name="horses")
     op.drop_table("horses")
     op.drop_index("ix_hazard_reports_user_id", table_name="hazard_reports")

@@ -17,6 +17,7 @@ export const addTagTypes = [
   'hazards',
   'home',
   'horses',
+  'live_rides',
   'media',
   'notifications',
   'proposals',
@@ -1000,6 +1001,55 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['horses'],
       }),
+      getCurrentLiveRide: build.query<GetCurrentLiveRideApiResponse, GetCurrentLiveRideApiArg>({
+        query: () => ({ url: `/live-rides/current` }),
+        providesTags: ['live_rides'],
+      }),
+      shareLiveRide: build.mutation<ShareLiveRideApiResponse, ShareLiveRideApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/link`,
+          method: 'PUT',
+          body: queryArg.liveLinkInput,
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      revokeLiveLink: build.mutation<RevokeLiveLinkApiResponse, RevokeLiveLinkApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/link`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      setReturnTime: build.mutation<SetReturnTimeApiResponse, SetReturnTimeApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/return-time`,
+          method: 'PUT',
+          body: queryArg.returnTimeInput,
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      clearReturnTime: build.mutation<ClearReturnTimeApiResponse, ClearReturnTimeApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/return-time`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      addLivePositions: build.mutation<AddLivePositionsApiResponse, AddLivePositionsApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/positions`,
+          method: 'POST',
+          body: queryArg.liveTrackBatch,
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      endLiveRide: build.mutation<EndLiveRideApiResponse, EndLiveRideApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.body }),
         invalidatesTags: ['media'],
@@ -1690,6 +1740,35 @@ export type UnlinkProfessionalApiResponse = unknown;
 export type UnlinkProfessionalApiArg = {
   professionalId: string;
   horseId: string;
+};
+export type GetCurrentLiveRideApiResponse = /** status 200 Successful Response */ CurrentLiveRide;
+export type GetCurrentLiveRideApiArg = void;
+export type ShareLiveRideApiResponse = /** status 200 Successful Response */ LiveRideState;
+export type ShareLiveRideApiArg = {
+  rideId: string;
+  liveLinkInput: LiveLinkInput;
+};
+export type RevokeLiveLinkApiResponse = unknown;
+export type RevokeLiveLinkApiArg = {
+  rideId: string;
+};
+export type SetReturnTimeApiResponse = /** status 200 Successful Response */ LiveRideState;
+export type SetReturnTimeApiArg = {
+  rideId: string;
+  returnTimeInput: ReturnTimeInput;
+};
+export type ClearReturnTimeApiResponse = /** status 200 Successful Response */ LiveRideState;
+export type ClearReturnTimeApiArg = {
+  rideId: string;
+};
+export type AddLivePositionsApiResponse = /** status 200 Successful Response */ LiveTrackReceipt;
+export type AddLivePositionsApiArg = {
+  rideId: string;
+  liveTrackBatch: LiveTrackBatch;
+};
+export type EndLiveRideApiResponse = unknown;
+export type EndLiveRideApiArg = {
+  rideId: string;
 };
 export type UploadMediaApiResponse = /** status 201 Successful Response */ UploadedMedia;
 export type UploadMediaApiArg = {
@@ -2732,6 +2811,46 @@ export type ProfessionalUpdate = {
   name: string;
   phone: string;
 };
+export type LiveRideState = {
+  id: string;
+  shareUrl: string | null;
+  returnAt: string | null;
+  alertUrl: string | null;
+  reachableContactCount: number;
+  expiresAt: string;
+};
+export type CurrentLiveRide = {
+  ride: LiveRideState | null;
+};
+export type LiveRideLanguage = 'he' | 'en';
+export type LiveLinkInput = {
+  language: LiveRideLanguage;
+};
+export type ReturnTimeInput = {
+  language: LiveRideLanguage;
+  returnAt: string;
+};
+export type LiveTrackReceipt = {
+  ride: LiveRideState;
+  nextIndex: number;
+};
+export type LiveTrackPoint = {
+  lat: number;
+  lng: number;
+  isSegmentStart?: boolean;
+};
+export type LivePosition = {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  locatedAt: string;
+};
+export type LiveTrackBatch = {
+  recordingId: string;
+  startIndex: number;
+  points: LiveTrackPoint[];
+  lastPosition: LivePosition;
+};
 export type UploadedMedia = {
   url: string;
   thumbnailUrl: string;
@@ -2949,6 +3068,13 @@ export const {
   useLinkProfessionalMutation,
   useUpdateProfessionalMutation,
   useUnlinkProfessionalMutation,
+  useGetCurrentLiveRideQuery,
+  useShareLiveRideMutation,
+  useRevokeLiveLinkMutation,
+  useSetReturnTimeMutation,
+  useClearReturnTimeMutation,
+  useAddLivePositionsMutation,
+  useEndLiveRideMutation,
   useUploadMediaMutation,
   useListNotificationsQuery,
   useGetUnreadNotificationCountQuery,
