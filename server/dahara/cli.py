@@ -5,6 +5,7 @@ import typer
 from dahara.authorities import commands as authority_commands
 from dahara.businesses import commands as business_commands
 from dahara.core.settings import DatabaseSettings, Settings
+from dahara.editor import commands as editor_commands
 from dahara.gateways import create_gateways
 from dahara.routes import commands as route_commands
 from dahara.schema import migrate_database
@@ -15,6 +16,7 @@ from dahara.worker import run_worker
 app = typer.Typer(no_args_is_help=True, pretty_exceptions_enable=False)
 app.add_typer(authority_commands.app)
 app.add_typer(business_commands.app)
+app.add_typer(editor_commands.app)
 app.add_typer(route_commands.app)
 
 

@@ -52,7 +52,7 @@ _SELECT_JURISDICTION = select(_POINT_FACTS, _MUNICIPALITIES).outerjoin_from(
 )
 
 
-def _build_parks_authority(*, has_address: bool) -> Authority:
+def build_parks_authority(*, has_address: bool) -> Authority:
     return Authority(
         kind=AuthorityKind.PARKS,
         code=PARKS_CODE,
@@ -84,7 +84,7 @@ async def find_responsible_authority(
     if kind == AuthorityKind.MUNICIPALITY:
         return Authority(kind=kind, **row._asdict())
     if kind == AuthorityKind.PARKS:
-        return _build_parks_authority(has_address=row.parks_has_address)
+        return build_parks_authority(has_address=row.parks_has_address)
     return EDITORS
 
 
@@ -93,7 +93,7 @@ async def list_authorities(session: AsyncSession) -> list[Authority]:
     parks_has_address = bool(await session.scalar(select(_PARKS_HAS_ADDRESS)))
     rows = await session.execute(_SELECT_MUNICIPALITIES.order_by(Municipality.name_he))
     return [
-        _build_parks_authority(has_address=parks_has_address),
+        build_parks_authority(has_address=parks_has_address),
         *(Authority(kind=AuthorityKind.MUNICIPALITY, **row._asdict()) for row in rows),
     ]
 

@@ -12,6 +12,7 @@ class EditorAction(Entity):
     __tablename__ = "editor_actions"
     __table_args__ = (Index(None, "created_at", "id"),)
 
+    # Null for a command-line action, and after the editor deletes the account.
     editor_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
@@ -21,3 +22,8 @@ class EditorAction(Entity):
     target_id: Mapped[UUID | None]
     # Names the target after it is deleted.
     summary: Mapped[str]
+    # The account that the action affected. Its id and name are in no other column, so that its
+    # deletion leaves nothing of it in the log.
+    account_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
+    )

@@ -510,6 +510,13 @@ def upgrade() -> None:
         sa.Column("action", sa.Text(), nullable=False),
         sa.Column("target_id", sa.Uuid(), nullable=True),
         sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["users.id"],
+            name=op.f("fk_editor_actions_account_id"),
+            ondelete="SET NULL",
+        ),
         sa.ForeignKeyConstraint(
             ["editor_id"],
             ["users.id"],
@@ -517,6 +524,9 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_editor_actions")),
+    )
+    op.create_index(
+        op.f("ix_editor_actions_account_id"), "editor_actions", ["account_id"], unique=False
     )
     op.create_index(
         op.f("ix_editor_actions_created_at_id"),
@@ -1683,9 +1693,167 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_proposal_answers_user_id"), "proposal_answers", ["user_id"], unique=False
     )
+    op.create_table(
+        "moderation_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "target_type",
+            sa.Enum(
+                "ad",
+                "route",
+                "trip",
+                "message",
+                "group",
+                "business",
+                "hazard",
+                "profile",
+                name="flagtargettype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending", "hidden", "restored", name="casestatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("status_changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "hidden_reason",
+            sa.Enum(
+                "spam",
+                "fraud",
+                "offensive",
+                "animal_welfare",
+                "inaccurate",
+                "privacy",
+                "other",
+                name="flagreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("ad_id", sa.Uuid(), nullable=True),
+        sa.Column("route_id", sa.Uuid(), nullable=True),
+        sa.Column("trip_id", sa.Uuid(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("business_id", sa.Uuid(), nullable=True),
+        sa.Column("hazard_id", sa.Uuid(), nullable=True),
+        sa.Column("profile_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["ad_id"], ["ads.id"], name=op.f("fk_moderation_cases_ad_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["business_id"],
+            ["businesses.id"],
+            name=op.f("fk_moderation_cases_business_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_moderation_cases_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["hazard_id"],
+            ["hazard_reports.id"],
+            name=op.f("fk_moderation_cases_hazard_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"],
+            ["messages.id"],
+            name=op.f("fk_moderation_cases_message_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["profile_id"],
+            ["users.id"],
+            name=op.f("fk_moderation_cases_profile_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["route_id"],
+            ["routes.id"],
+            name=op.f("fk_moderation_cases_route_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["trip_id"], ["trips.id"], name=op.f("fk_moderation_cases_trip_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_moderation_cases")),
+        sa.UniqueConstraint("ad_id", name=op.f("uq_moderation_cases_ad_id")),
+        sa.UniqueConstraint("business_id", name=op.f("uq_moderation_cases_business_id")),
+        sa.UniqueConstraint("group_id", name=op.f("uq_moderation_cases_group_id")),
+        sa.UniqueConstraint("hazard_id", name=op.f("uq_moderation_cases_hazard_id")),
+        sa.UniqueConstraint("message_id", name=op.f("uq_moderation_cases_message_id")),
+        sa.UniqueConstraint("profile_id", name=op.f("uq_moderation_cases_profile_id")),
+        sa.UniqueConstraint("route_id", name=op.f("uq_moderation_cases_route_id")),
+        sa.UniqueConstraint("trip_id", name=op.f("uq_moderation_cases_trip_id")),
+    )
+    op.create_index(
+        op.f("ix_moderation_cases_status_status_changed_at_id"),
+        "moderation_cases",
+        ["status", "status_changed_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "content_flags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("case_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spam",
+                "fraud",
+                "offensive",
+                "animal_welfare",
+                "inaccurate",
+                "privacy",
+                "other",
+                name="flagreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["case_id"],
+            ["moderation_cases.id"],
+            name=op.f("fk_content_flags_case_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_content_flags_user_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_content_flags")),
+        sa.UniqueConstraint("case_id", "user_id", name=op.f("uq_content_flags_case_id_user_id")),
+    )
+    op.create_index(
+        op.f("ix_content_flags_user_id_created_at"),
+        "content_flags",
+        ["user_id", "created_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_content_flags_user_id_created_at"), table_name="content_flags")
+    op.drop_table("content_flags")
+    op.drop_index(
+        op.f("ix_moderation_cases_status_status_changed_at_id"), table_name="moderation_cases"
+    )
+    op.drop_table("moderation_cases")
     op.drop_index(op.f("ix_proposal_answers_user_id"), table_name="proposal_answers")
     op.drop_table("proposal_answers")
     op.drop_index(op.f("ix_messages_sender_id_created_at"), table_name="messages")
@@ -1842,6 +2010,7 @@ def downgrade() -> None:
     op.drop_table("emergency_contacts")
     op.drop_index(op.f("ix_editor_actions_editor_id"), table_name="editor_actions")
     op.drop_index(op.f("ix_editor_actions_created_at_id"), table_name="editor_actions")
+    op.drop_index(op.f("ix_editor_actions_account_id"), table_name="editor_actions")
     op.drop_table("editor_actions")
     op.drop_index(op.f("ix_distress_events_user_id_created_at_id"), table_name="distress_events")
     op.drop_table("distress_events")

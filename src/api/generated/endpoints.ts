@@ -10,6 +10,7 @@ export const addTagTypes = [
   'businesses',
   'chat',
   'distress',
+  'editor',
   'events',
   'friends',
   'gpx',
@@ -19,6 +20,7 @@ export const addTagTypes = [
   'horses',
   'live_rides',
   'media',
+  'moderation',
   'notifications',
   'proposals',
   'users',
@@ -541,6 +543,192 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['distress'],
       }),
+      getEditorCounts: build.query<GetEditorCountsApiResponse, GetEditorCountsApiArg>({
+        query: () => ({ url: `/editor/counts` }),
+        providesTags: ['editor'],
+      }),
+      listEditorReports: build.query<ListEditorReportsApiResponse, ListEditorReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/hazard-reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['editor'],
+      }),
+      assignReportAuthority: build.mutation<
+        AssignReportAuthorityApiResponse,
+        AssignReportAuthorityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/editor/hazard-reports/${encodeURIComponent(String(queryArg.reportId))}/authority`,
+          method: 'PUT',
+          body: queryArg.reportAuthorityUpdate,
+        }),
+        invalidatesTags: ['editor'],
+      }),
+      setReportStatus: build.mutation<SetReportStatusApiResponse, SetReportStatusApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/hazard-reports/${encodeURIComponent(String(queryArg.reportId))}/status`,
+          method: 'PUT',
+          body: queryArg.reportStatusUpdate,
+        }),
+        invalidatesTags: ['editor'],
+      }),
+      listModerationCases: build.query<ListModerationCasesApiResponse, ListModerationCasesApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/cases`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            status: queryArg.status,
+          },
+        }),
+        providesTags: ['editor'],
+      }),
+      getModerationCase: build.query<GetModerationCaseApiResponse, GetModerationCaseApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/cases/${encodeURIComponent(String(queryArg.caseId))}`,
+        }),
+        providesTags: ['editor'],
+      }),
+      decideModerationCase: build.mutation<
+        DecideModerationCaseApiResponse,
+        DecideModerationCaseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/editor/cases/${encodeURIComponent(String(queryArg.caseId))}/visibility`,
+          method: 'PUT',
+          body: queryArg.visibilityDecision,
+        }),
+        invalidatesTags: ['editor'],
+      }),
+      listEditorAds: build.query<ListEditorAdsApiResponse, ListEditorAdsApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/ads`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            onlyHidden: queryArg.onlyHidden,
+          },
+        }),
+        providesTags: ['editor'],
+      }),
+      getEditorAd: build.query<GetEditorAdApiResponse, GetEditorAdApiArg>({
+        query: (queryArg) => ({ url: `/editor/ads/${encodeURIComponent(String(queryArg.adId))}` }),
+        providesTags: ['editor'],
+      }),
+      setAdVisibility: build.mutation<SetAdVisibilityApiResponse, SetAdVisibilityApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/ads/${encodeURIComponent(String(queryArg.adId))}/visibility`,
+          method: 'PUT',
+          body: queryArg.visibilityDecision,
+        }),
+        invalidatesTags: ['editor'],
+      }),
+      listPendingClaims: build.query<ListPendingClaimsApiResponse, ListPendingClaimsApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/claims`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['editor'],
+      }),
+      approveBusinessClaim: build.mutation<
+        ApproveBusinessClaimApiResponse,
+        ApproveBusinessClaimApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/editor/claims/${encodeURIComponent(String(queryArg.claimId))}/approve`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['editor'],
+      }),
+      rejectBusinessClaim: build.mutation<
+        RejectBusinessClaimApiResponse,
+        RejectBusinessClaimApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/editor/claims/${encodeURIComponent(String(queryArg.claimId))}/reject`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['editor'],
+      }),
+      listAuthorityContacts: build.query<
+        ListAuthorityContactsApiResponse,
+        ListAuthorityContactsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/editor/authorities`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ['editor'],
+      }),
+      getAuthorityContact: build.query<GetAuthorityContactApiResponse, GetAuthorityContactApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/authorities/${encodeURIComponent(String(queryArg.code))}`,
+        }),
+        providesTags: ['editor'],
+      }),
+      setAuthorityAddress: build.mutation<
+        SetAuthorityAddressApiResponse,
+        SetAuthorityAddressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/editor/authorities/${encodeURIComponent(String(queryArg.code))}/address`,
+          method: 'PUT',
+          body: queryArg.authorityAddressUpdate,
+        }),
+        invalidatesTags: ['editor'],
+      }),
+      listEditorAccounts: build.query<ListEditorAccountsApiResponse, ListEditorAccountsApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/accounts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            onlySuspended: queryArg.onlySuspended,
+          },
+        }),
+        providesTags: ['editor'],
+      }),
+      getEditorAccount: build.query<GetEditorAccountApiResponse, GetEditorAccountApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/accounts/${encodeURIComponent(String(queryArg.userId))}`,
+        }),
+        providesTags: ['editor'],
+      }),
+      setAccountSuspension: build.mutation<
+        SetAccountSuspensionApiResponse,
+        SetAccountSuspensionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/editor/accounts/${encodeURIComponent(String(queryArg.userId))}/suspension`,
+          method: 'PUT',
+          body: queryArg.suspensionUpdate,
+        }),
+        invalidatesTags: ['editor'],
+      }),
+      listEditorActions: build.query<ListEditorActionsApiResponse, ListEditorActionsApiArg>({
+        query: (queryArg) => ({
+          url: `/editor/actions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['editor'],
+      }),
       listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
         query: (queryArg) => ({
           url: `/events`,
@@ -1054,6 +1242,20 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.body }),
         invalidatesTags: ['media'],
       }),
+      flagContent: build.mutation<FlagContentApiResponse, FlagContentApiArg>({
+        query: (queryArg) => ({
+          url: `/content-flags`,
+          method: 'POST',
+          body: queryArg.contentFlagCreate,
+        }),
+        invalidatesTags: ['moderation'],
+      }),
+      getHiddenReason: build.query<GetHiddenReasonApiResponse, GetHiddenReasonApiArg>({
+        query: (queryArg) => ({
+          url: `/hidden-reasons/${encodeURIComponent(String(queryArg.targetType))}/${encodeURIComponent(String(queryArg.targetId))}`,
+        }),
+        providesTags: ['moderation'],
+      }),
       listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
         query: (queryArg) => ({
           url: `/notifications`,
@@ -1454,6 +1656,108 @@ export type SaveDistressEventApiArg = {
   eventId: string;
   distressEventInput: DistressEventInput;
 };
+export type GetEditorCountsApiResponse = /** status 200 Successful Response */ EditorCounts;
+export type GetEditorCountsApiArg = void;
+export type ListEditorReportsApiResponse =
+  /** status 200 Successful Response */ PageHazardReportSummary;
+export type ListEditorReportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  status?: HazardStatus;
+};
+export type AssignReportAuthorityApiResponse = unknown;
+export type AssignReportAuthorityApiArg = {
+  reportId: string;
+  reportAuthorityUpdate: ReportAuthorityUpdate;
+};
+export type SetReportStatusApiResponse = unknown;
+export type SetReportStatusApiArg = {
+  reportId: string;
+  reportStatusUpdate: ReportStatusUpdate;
+};
+export type ListModerationCasesApiResponse =
+  /** status 200 Successful Response */ PageModerationCaseItem;
+export type ListModerationCasesApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  status?: CaseStatus;
+};
+export type GetModerationCaseApiResponse = /** status 200 Successful Response */ ModerationCaseItem;
+export type GetModerationCaseApiArg = {
+  caseId: string;
+};
+export type DecideModerationCaseApiResponse = unknown;
+export type DecideModerationCaseApiArg = {
+  caseId: string;
+  visibilityDecision: VisibilityDecision;
+};
+export type ListEditorAdsApiResponse = /** status 200 Successful Response */ PageEditorAd;
+export type ListEditorAdsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+  onlyHidden?: boolean;
+};
+export type GetEditorAdApiResponse = /** status 200 Successful Response */ EditorAd;
+export type GetEditorAdApiArg = {
+  adId: string;
+};
+export type SetAdVisibilityApiResponse = unknown;
+export type SetAdVisibilityApiArg = {
+  adId: string;
+  visibilityDecision: VisibilityDecision;
+};
+export type ListPendingClaimsApiResponse = /** status 200 Successful Response */ PagePendingClaim;
+export type ListPendingClaimsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type ApproveBusinessClaimApiResponse = unknown;
+export type ApproveBusinessClaimApiArg = {
+  claimId: string;
+};
+export type RejectBusinessClaimApiResponse = unknown;
+export type RejectBusinessClaimApiArg = {
+  claimId: string;
+};
+export type ListAuthorityContactsApiResponse =
+  /** status 200 Successful Response */ PageAuthorityContact;
+export type ListAuthorityContactsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+};
+export type GetAuthorityContactApiResponse = /** status 200 Successful Response */ AuthorityContact;
+export type GetAuthorityContactApiArg = {
+  code: string;
+};
+export type SetAuthorityAddressApiResponse = unknown;
+export type SetAuthorityAddressApiArg = {
+  code: string;
+  authorityAddressUpdate: AuthorityAddressUpdate;
+};
+export type ListEditorAccountsApiResponse = /** status 200 Successful Response */ PageEditorAccount;
+export type ListEditorAccountsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+  onlySuspended?: boolean;
+};
+export type GetEditorAccountApiResponse = /** status 200 Successful Response */ EditorAccount;
+export type GetEditorAccountApiArg = {
+  userId: string;
+};
+export type SetAccountSuspensionApiResponse = unknown;
+export type SetAccountSuspensionApiArg = {
+  userId: string;
+  suspensionUpdate: SuspensionUpdate;
+};
+export type ListEditorActionsApiResponse =
+  /** status 200 Successful Response */ PageEditorActionItem;
+export type ListEditorActionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type ListEventsApiResponse = /** status 200 Successful Response */ PageEventSummary;
 export type ListEventsApiArg = {
   cursor?: string | null;
@@ -1775,6 +2079,15 @@ export type UploadMediaApiArg = {
   body: {
     file: Blob;
   };
+};
+export type FlagContentApiResponse = unknown;
+export type FlagContentApiArg = {
+  contentFlagCreate: ContentFlagCreate;
+};
+export type GetHiddenReasonApiResponse = /** status 200 Successful Response */ HiddenReason;
+export type GetHiddenReasonApiArg = {
+  targetType: FlagTargetType;
+  targetId: string;
 };
 export type ListNotificationsApiResponse =
   /** status 200 Successful Response */ PageNotificationItem;
@@ -2398,6 +2711,137 @@ export type DistressEventInput = {
   accuracyM?: number | null;
   locatedAt?: string | null;
 };
+export type EditorCounts = {
+  reportCount: number;
+  caseCount: number;
+  claimCount: number;
+};
+export type HazardStatus = 'submitted' | 'forwarded' | 'resolved' | 'rejected';
+export type HazardReportSummary = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+  description: string;
+  mediaUrls: string[];
+  observedAt: string;
+  confirmedAt: string | null;
+  status: HazardStatus;
+  authority: Authority;
+  hiddenAt: string | null;
+  createdAt: string;
+};
+export type PageHazardReportSummary = {
+  items: HazardReportSummary[];
+  nextCursor: string | null;
+};
+export type ReportAuthorityUpdate = {
+  code: string;
+};
+export type ReportStatusUpdate = {
+  status: 'forwarded' | 'resolved' | 'rejected';
+  note?: string;
+};
+export type FlagTargetType =
+  'ad' | 'route' | 'trip' | 'message' | 'group' | 'business' | 'hazard' | 'profile';
+export type CaseStatus = 'pending' | 'hidden' | 'restored';
+export type FlagReason =
+  'spam' | 'fraud' | 'offensive' | 'animal_welfare' | 'inaccurate' | 'privacy' | 'other';
+export type ModerationCaseItem = {
+  id: string;
+  targetType: FlagTargetType;
+  targetId: string;
+  status: CaseStatus;
+  statusChangedAt: string;
+  hiddenReason: FlagReason | null;
+  reasons: FlagReason[];
+  title: string;
+  text: string;
+  mediaUrls: string[];
+  author: UserSummary | null;
+};
+export type PageModerationCaseItem = {
+  items: ModerationCaseItem[];
+  nextCursor: string | null;
+};
+export type VisibilityDecision = {
+  hiddenReason: FlagReason | null;
+};
+export type EditorAd = {
+  id: string;
+  title: string;
+  description: string;
+  priceIls: number;
+  region: Region;
+  photoUrls: string[];
+  createdAt: string;
+  hiddenAt: string | null;
+  seller: UserSummary;
+};
+export type PageEditorAd = {
+  items: EditorAd[];
+  nextCursor: string | null;
+};
+export type PendingClaim = {
+  id: string;
+  createdAt: string;
+  note: string;
+  businessId: string;
+  businessName: string;
+  businessType: BusinessType;
+  businessPhone: string;
+  isByOwner: boolean;
+  claimant: UserSummary;
+};
+export type PagePendingClaim = {
+  items: PendingClaim[];
+  nextCursor: string | null;
+};
+export type AuthorityContact = {
+  kind: AuthorityKind;
+  code: string | null;
+  nameHe: string;
+  nameEn: string;
+  hasAddress: boolean;
+  id: string;
+  email: string | null;
+};
+export type PageAuthorityContact = {
+  items: AuthorityContact[];
+  nextCursor: string | null;
+};
+export type AuthorityAddressUpdate = {
+  email: string | null;
+};
+export type EditorAccount = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  region: Region | null;
+  isEditor: boolean;
+  createdAt: string;
+  suspendedAt: string | null;
+  hiddenAt: string | null;
+};
+export type PageEditorAccount = {
+  items: EditorAccount[];
+  nextCursor: string | null;
+};
+export type SuspensionUpdate = {
+  isSuspended: boolean;
+};
+export type EditorActionItem = {
+  id: string;
+  createdAt: string;
+  action: string;
+  summary: string;
+  editorName: string | null;
+  accountName: string | null;
+};
+export type PageEditorActionItem = {
+  items: EditorActionItem[];
+  nextCursor: string | null;
+};
 export type EventType = 'competition' | 'show' | 'funday' | 'workshop';
 export type EventSummary = {
   id: string;
@@ -2577,7 +3021,6 @@ export type PageGroupMemberItem = {
 export type GroupMemberUpdate = {
   isAdmin: boolean;
 };
-export type HazardStatus = 'submitted' | 'forwarded' | 'resolved' | 'rejected';
 export type HazardActor = 'reporter' | 'riders' | 'editor' | 'system';
 export type HazardStatusChange = {
   status: HazardStatus;
@@ -2616,24 +3059,6 @@ export type HazardReportCreate = {
   description?: string;
   mediaUrls?: string[];
   observedAt?: string | null;
-};
-export type HazardReportSummary = {
-  id: string;
-  category: HazardCategory;
-  lat: number;
-  lng: number;
-  description: string;
-  mediaUrls: string[];
-  observedAt: string;
-  confirmedAt: string | null;
-  status: HazardStatus;
-  authority: Authority;
-  hiddenAt: string | null;
-  createdAt: string;
-};
-export type PageHazardReportSummary = {
-  items: HazardReportSummary[];
-  nextCursor: string | null;
 };
 export type HazardAnswerUpdate = {
   answer: HazardAnswerKind;
@@ -2855,6 +3280,15 @@ export type UploadedMedia = {
   url: string;
   thumbnailUrl: string;
 };
+export type ContentFlagCreate = {
+  targetType: FlagTargetType;
+  targetId: string;
+  reason: FlagReason;
+};
+export type HiddenReason = {
+  reason: FlagReason;
+  isReviewed: boolean;
+};
 export type NotificationKind =
   | 'friend_request'
   | 'friend_accepted'
@@ -3009,6 +3443,26 @@ export const {
   useDeleteEmergencyContactMutation,
   useListDistressEventsQuery,
   useSaveDistressEventMutation,
+  useGetEditorCountsQuery,
+  useListEditorReportsQuery,
+  useAssignReportAuthorityMutation,
+  useSetReportStatusMutation,
+  useListModerationCasesQuery,
+  useGetModerationCaseQuery,
+  useDecideModerationCaseMutation,
+  useListEditorAdsQuery,
+  useGetEditorAdQuery,
+  useSetAdVisibilityMutation,
+  useListPendingClaimsQuery,
+  useApproveBusinessClaimMutation,
+  useRejectBusinessClaimMutation,
+  useListAuthorityContactsQuery,
+  useGetAuthorityContactQuery,
+  useSetAuthorityAddressMutation,
+  useListEditorAccountsQuery,
+  useGetEditorAccountQuery,
+  useSetAccountSuspensionMutation,
+  useListEditorActionsQuery,
   useListEventsQuery,
   useGetEventQuery,
   useSetEventInterestMutation,
@@ -3076,6 +3530,8 @@ export const {
   useAddLivePositionsMutation,
   useEndLiveRideMutation,
   useUploadMediaMutation,
+  useFlagContentMutation,
+  useGetHiddenReasonQuery,
   useListNotificationsQuery,
   useGetUnreadNotificationCountQuery,
   useMarkNotificationsReadMutation,

@@ -1,0 +1,18 @@
+from collections.abc import Sequence
+from typing import Any
+
+from sqlalchemy import Row
+
+from dahara.core.statements import convert_to_dicts
+from dahara.users.models import User
+
+# Editors see the name and the photo of a hidden profile too.
+USER_COLUMNS = (User.id.label("user_id"), User.display_name, User.avatar_url)
+
+
+def nest_users(rows: Sequence[Row[Any]], *, field_name: str) -> list[dict[str, Any]]:
+    """Move the `USER_COLUMNS` of each row into a nullable `UserSummary` field."""
+    return [
+        item | {field_name: item["user_id"] and item | {"id": item["user_id"]}}
+        for item in convert_to_dicts(rows)
+    ]

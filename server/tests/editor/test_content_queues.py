@@ -1,0 +1,117 @@
+import pytest
+
+from tests.factories.ads import build_ad
+from tests.factories.businesses import build_business, build_claim
+from tests.factories.moderation import (
+    decide_only_case,
+    flag,
+    list_cases,
+    list_logged_actions,
+    save_target,
+)
+
+
+@pytest.mark.parametrize(
+    ("target_type", "expected_title", "expected_text"),
+    [
+        ("ad", "אוכף מערבי", ""),
+        ("route", "רכס הכרמל", ""),
+        ("trip", "רכיבת בוקר", ""),
+        ("message", "", "הודעה"),
+        ("group", "רוכבי הכרמל", ""),
+        ("business", "אבי פרזול", "+972502345678"),
+        ("hazard", "", "גדר תיל קרועה"),
+        ("profile", "נועה", ""),
+    ],
+)
+async def test_case_previews_the_item(
+    save, rider, stranger, editor, target_type, expected_title, expected_text
+):
+    await flag(stranger, await save_target(save, target_type, owner=rider, viewers=[stranger]))
+
+    [case] = await list_cases(editor)
+
+    assert (case["title"], case["text"]) == (expected_title, expected_text)
+    assert (case["author"]["displayName"], case["reasons"]) == ("נועה", ["spam"])
+
+
+async def test_case_does_not_identify_who_flagged(save, rider, stranger, editor):
+    await flag(stranger, await save_target(save, "ad", owner=rider))
+
+    assert str(stranger.user.id) not in (await editor.get("/editor/cases")).text
+
+
+async def test_editor_hides_an_item_after_one_flag(save, rider, stranger, editor):
+    route = await save_target(save, "route", owner=rider)
+    await flag(stranger, route)
+
+    await decide_only_case(editor, hidden_reason="spam")
+
+    assert (await stranger.get(f"/routes/{route.id}")).status_code == 404
+    assert await list_cases(editor) == []
+
+
+async def test_item_that_was_kept_hidden_can_be_restored(save, rider, stranger, editor):
+    route = await save_target(save, "route", owner=rider)
+    await flag(stranger, route)
+    await decide_only_case(editor, hidden_reason="spam")
+
+    await decide_only_case(editor, hidden_reason=None, status="hidden")
+
+    assert (await stranger.get(f"/routes/{route.id}")).status_code == 200
+    assert await list_logged_actions(editor) == ["restore_route", "hide_route"]
+
+
+async def test_ad_is_hidden_without_a_flag(save, rider, stranger, editor):
+    ad = await save(build_ad(rider.user), build_ad(rider.user, title="רסן"))
+
+    await editor.put(f"/editor/ads/{ad.id}/visibility", json={"hiddenReason": "fraud"})
+
+    board = (await stranger.get("/ads")).json()["items"]
+    hidden_ads = (await editor.get("/editor/ads?onlyHidden=true")).json()["items"]
+    assert [item["title"] for item in board] == ["רסן"]
+    assert [item["title"] for item in hidden_ads] == ["אוכף מערבי"]
+
+
+async def test_restored_ad_returns_to_the_board(save, rider, stranger, editor):
+    ad = await save(build_ad(rider.user))
+    await editor.put(f"/editor/ads/{ad.id}/visibility", json={"hiddenReason": "fraud"})
+
+    await editor.put(f"/editor/ads/{ad.id}/visibility", json={"hiddenReason": None})
+
+    assert len((await stranger.get("/ads")).json()["items"]) == 1
+
+
+async def test_renewal_keeps_an_ad_hidden(save, rider, stranger, editor):
+    ad = await save(build_ad(rider.user, status="sold"))
+    await editor.put(f"/editor/ads/{ad.id}/visibility", json={"hiddenReason": "fraud"})
+
+    (await rider.put(f"/ads/{ad.id}/status", json={"status": "active"})).raise_for_status()
+
+    assert (await stranger.get("/ads")).json()["items"] == []
+
+
+@pytest.fixture
+async def claim(save, rider):
+    business = await save(build_business())
+    return await save(build_claim(business, rider.user, note="אני אבי"))
+
+
+async def test_pending_claim_is_listed_and_counted(claim, editor):
+    [item] = (await editor.get("/editor/claims")).json()["items"]
+
+    assert (item["businessName"], item["note"], item["isByOwner"]) == (
+        "אבי פרזול",
+        "אני אבי",
+        False,
+    )
+    assert (await editor.get("/editor/counts")).json()["claimCount"] == 1
+
+
+@pytest.mark.parametrize(("decision", "is_verified"), [("approve", True), ("reject", False)])
+async def test_decided_claim_leaves_the_queue(claim, rider, editor, decision, is_verified):
+    await editor.post(f"/editor/claims/{claim.id}/{decision}")
+
+    assert (await rider.get(f"/businesses/{claim.business_id}")).json()["verified"] is is_verified
+    assert (await editor.get("/editor/claims")).json()["items"] == []
+    assert await list_logged_actions(editor) == [f"{decision}_claim"]

@@ -1,0 +1,75 @@
+"""Each type of item, through every read that can show it."""
+
+import pytest
+
+from tests.factories.moderation import TARGET_TYPES, decide_only_case, flag_by_all, save_target
+from tests.factories.users import build_friendship
+
+_VIEWPORT = "south=32.69&west=34.99&north=32.71&east=35.01"
+
+READ_PATHS = {
+    "ad": ["/ads/{id}", "/ads", "/ads?q=אוכף"],
+    "route": ["/routes/{id}", "/routes", "/routes?q=כרמל", f"/routes/map?{_VIEWPORT}"],
+    "trip": ["/trips/{id}", "/friends/trips", "/riders/{owner_id}/trips"],
+    "message": ["/conversations/{conversation_id}/messages", "/conversations"],
+    "group": [
+        "/groups/{id}",
+        "/groups?scope=mine",
+        "/groups?scope=mine&q=כרמל",
+        "/conversations",
+        "/conversations/{conversation_id}",
+    ],
+    "business": [
+        "/businesses/{id}",
+        "/businesses",
+        "/businesses?q=פרזול",
+        f"/businesses/map?{_VIEWPORT}",
+    ],
+    "hazard": [
+        "/hazard-reports/{id}",
+        f"/hazards/map?{_VIEWPORT}",
+        "/hazards/nearby?lat=32.7&lng=35",
+    ],
+    "profile": ["/riders/{id}", "/riders", "/riders?q=נועה", "/friends"],
+}
+
+
+@pytest.fixture(params=TARGET_TYPES)
+async def target(request, save, rider, stranger, flaggers):
+    await save(build_friendship(rider.user, stranger.user))
+    return await save_target(save, request.param, owner=rider, viewers=[stranger, *flaggers])
+
+
+async def list_paths_showing(target, *, viewer, owner):
+    paths = []
+    for path in READ_PATHS[target.type]:
+        response = await viewer.get(path.format(**vars(target), owner_id=owner.user.id))
+        if response.is_success and str(target.id) in response.text:
+            paths.append(path)
+    return paths
+
+
+async def test_hidden_item_disappears_for_other_users(target, flaggers, stranger, rider):
+    await flag_by_all(flaggers, target)
+
+    assert await list_paths_showing(target, viewer=stranger, owner=rider) == []
+
+
+async def test_restored_item_appears_everywhere(target, flaggers, stranger, rider, editor):
+    await flag_by_all(flaggers, target)
+
+    await decide_only_case(editor, hidden_reason=None)
+
+    assert await list_paths_showing(target, viewer=stranger, owner=rider) == READ_PATHS[target.type]
+
+
+async def test_owner_sees_that_and_why_the_item_is_hidden(target, flaggers, rider):
+    await flag_by_all(flaggers, target, "offensive")
+
+    path = "/me" if target.type == "profile" else READ_PATHS[target.type][0]
+    body = (await rider.get(path.format(**vars(target)))).json()
+    item = body["items"][0] if target.type == "message" else body
+    reason = await rider.get(f"/hidden-reasons/{target.type}/{target.id}")
+
+    assert item["hiddenAt"] is not None
+    assert reason.json() == {"reason": "offensive", "isReviewed": False}
