@@ -5,6 +5,7 @@ import IconButton from '../../components/IconButton';
 import QueryScreen from '../../components/QueryScreen';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
+import { joinDetails } from '../../utils/format';
 import CareForm from './CareForm';
 import { useConfirmedDeletion } from './useConfirmedDeletion';
 import { useStablePart } from './useStable';
@@ -16,7 +17,8 @@ export default function EditCareScreen({ route, navigation }: RootScreenProps<'E
   const confirmDeletion = useConfirmedDeletion();
   const query = useStablePart((stable) => {
     const record = stable.careRecords.find(({ id }) => id === route.params.recordId);
-    return record && { stable, record };
+    const horse = stable.horses.find(({ id }) => id === record?.horseId);
+    return record && { stable, record, horse };
   });
 
   const handleDelete = (record: CareRecordDetail) =>
@@ -31,9 +33,9 @@ export default function EditCareScreen({ route, navigation }: RootScreenProps<'E
 
   return (
     <QueryScreen query={query} title={t('stable.care.edit')} skeleton="rows">
-      {({ stable, record }) => (
+      {({ stable, record, horse }) => (
         <CareForm
-          title={t('stable.care.edit')}
+          title={joinDetails(t('stable.care.edit'), horse?.name)}
           stable={stable}
           record={record}
           defaultValues={{ ...record, horseIds: [record.horseId] }}

@@ -17,6 +17,7 @@ import DueTiles from './DueTiles';
 import HorseMenuButton from './HorseMenuButton';
 import { describeHorse } from './labels';
 import { EntityPendingBadge, RefusalNotice } from './PendingStatus';
+import ProfessionalsSection from './ProfessionalsSection';
 import ReminderNotice from './ReminderNotice';
 import RidesSection from './RidesSection';
 import ShareHistoryButton from './ShareHistoryButton';
@@ -93,6 +94,7 @@ function HorseContent({ stable, horse, onRefresh }: HorseProps & { onRefresh: ()
         </Section>
       )}
       <CareLogSection stable={stable} horse={horse} />
+      <ProfessionalsSection stable={stable} horse={horse} />
       <RidesSection stable={stable} horse={horse} />
     </HeroScreen>
   );

@@ -3,13 +3,16 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createCareRecord, createStableApi, freezeDate, HORSE } from '../../../dev/testing/stable';
-import { flushPromises } from '../../../dev/testing/startRuntime';
+import { createPage, flushPromises } from '../../../dev/testing/startRuntime';
 import AddCareScreen from './AddCareScreen';
+import ContactFormScreen from './ContactFormScreen';
 import HorseDetailScreen from './HorseDetailScreen';
 import HorseFormScreen from './HorseFormScreen';
+import LinkProfessionalScreen from './LinkProfessionalScreen';
 import MyStableScreen from './MyStableScreen';
 
 const params = { horseId: HORSE.id };
+const FARRIER = { businessId: null, role: 'farrier', name: 'Avi', phone: '+972502345678' };
 
 async function press(name) {
   fireEvent.press(screen.queryAllByLabelText(name)[0] ?? screen.getByText(name));
@@ -103,6 +106,50 @@ it('links to Settings when notifications are denied', async () => {
   await press('Open Settings');
 
   expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+it('calls a professional from the horse’s screen', async () => {
+  const professionals = [{ ...FARRIER, id: 'link', horseId: HORSE.id }];
+  const { device } = await renderOffline(HorseDetailScreen, { professionals });
+
+  await press('Call Avi');
+
+  expect(device.links.dialedPhones).toEqual(['+972502345678']);
+});
+
+it('links a listing from the services board', async () => {
+  const listing = { id: 'listing', type: 'vet', name: 'Clinic', phone: '*3639', serviceArea: '' };
+  const api = createStableApi().on('GET /businesses', createPage([listing]));
+  const { listQueuedArgs } = await renderOffline(LinkProfessionalScreen, {}, { api });
+
+  await press('Link Clinic');
+
+  expect(listQueuedArgs()).toMatchObject([
+    { horseId: HORSE.id, professionalCreate: { businessId: 'listing', role: 'vet' } },
+  ]);
+});
+
+it('offers the private contact of another horse', async () => {
+  const { listQueuedArgs } = await renderOffline(LinkProfessionalScreen, {
+    horses: [HORSE, { ...HORSE, id: 'luna' }],
+    professionals: [{ ...FARRIER, id: 'link', horseId: 'luna' }],
+  });
+
+  await press('Link Avi');
+
+  expect(listQueuedArgs()).toMatchObject([{ horseId: HORSE.id, professionalCreate: FARRIER }]);
+});
+
+it('adds a farrier with no listing as a private contact', async () => {
+  const { listQueuedArgs } = await renderOffline(ContactFormScreen);
+
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Avi');
+  fireEvent.changeText(screen.getByLabelText('Phone'), '050-234-5678');
+  await press('Save');
+
+  expect(listQueuedArgs()).toMatchObject([
+    { professionalCreate: { name: 'Avi', phone: '+972502345678', role: 'farrier' } },
+  ]);
 });
 
 it('shares the care history as text', async () => {

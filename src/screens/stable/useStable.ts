@@ -8,6 +8,8 @@ import { useAllOperations } from '../../outbox/useOperations';
 import { mergeStable } from './changes';
 import { listDueItems } from './dueDates';
 
+// The response can hold thousands of records, so opening a screen rarely refetches it.
+const FRESHNESS_S = 300;
 const NOT_FOUND_ERROR = { status: 404, code: 'not_found' };
 
 // Shared by every mounted screen, so thousands of records are merged and sorted once.
@@ -16,7 +18,7 @@ const getDueItems = lruMemoize(listDueItems);
 
 /** The whole stable, with unsent changes applied. */
 export function useStable(): QueryResult<Stable> & { isFetching: boolean } {
-  const query = useGetStableQuery();
+  const query = useGetStableQuery(undefined, { refetchOnMountOrArgChange: FRESHNESS_S });
   return { ...query, currentData: getMergedStable(query.currentData, useAllOperations()) };
 }
 

@@ -1,0 +1,78 @@
+import { DETAIL_STATES, FORM_STATES } from './harness/scene';
+import type { Scene, SceneContext } from './harness/scene';
+
+async function getHorseParams({ api }: SceneContext): Promise<{ horseId: string }> {
+  return { horseId: (await api.get('/stable')).horses[0].id };
+}
+
+async function openHorse(context: SceneContext): Promise<void> {
+  await context.app.navigate('HorseDetail', await getHorseParams(context));
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'list',
+    states: ['loaded', 'offline', 'empty', 'loading', 'failed'],
+    open: ({ app }) => app.navigate('MyStable'),
+  },
+  {
+    name: 'notifications-denied',
+    open: async ({ app }) => {
+      await app.withDevice((device) => void (device.pushScheduler.permission = 'blocked'));
+      await app.navigate('MyStable');
+    },
+  },
+  { name: 'horse', states: DETAIL_STATES, open: openHorse },
+  {
+    name: 'unsent-horse',
+    account: 'new',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('HorseForm');
+      await app.setOnline(false);
+      await app.fill(await app.translate('stable.horse.name'), 'ברק של הרי הגליל העליון השלישי');
+      await pressKey('stable.sexes.stallion');
+      await pressKey('common.actions.save');
+    },
+  },
+  {
+    name: 'delete-horse',
+    open: async (context) => {
+      await openHorse(context);
+      await context.pressKey('stable.horse.actions');
+      await context.pressKey('stable.horse.delete');
+    },
+  },
+  {
+    name: 'horse-form',
+    open: async (context) => context.app.navigate('HorseForm', await getHorseParams(context)),
+  },
+  {
+    name: 'add-care',
+    states: FORM_STATES,
+    open: async (context) =>
+      context.app.navigate('AddCare', { ...(await getHorseParams(context)), type: 'vaccination' }),
+  },
+  {
+    name: 'edit-care',
+    open: async ({ app, api }) =>
+      app.navigate('EditCare', { recordId: (await api.get('/stable')).careRecords[0].id }),
+  },
+  {
+    name: 'care-log',
+    open: async (context) => context.app.navigate('CareLog', await getHorseParams(context)),
+  },
+  {
+    name: 'rides',
+    open: async (context) => context.app.navigate('HorseRides', await getHorseParams(context)),
+  },
+  {
+    name: 'link-professional',
+    open: async ({ app, api }) =>
+      app.navigate('LinkProfessional', { horseId: (await api.get('/stable')).horses[1].id }),
+  },
+  {
+    name: 'contact-form',
+    open: async (context) =>
+      context.app.navigate('ProfessionalContactForm', await getHorseParams(context)),
+  },
+];
