@@ -1,5 +1,5 @@
 // eslint-disable-next-line no-restricted-imports -- the one wrapper of the primitive
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 
 import { useDirection } from '../hooks/useDirection';
@@ -17,8 +17,13 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: string;
   isCentered?: boolean;
-  /** For authored text, whose language can differ from the app's: it sets its own direction. */
+  /** For a paragraph whose language can differ from the app's: it sets its own alignment. */
   isAuthored?: boolean;
+}
+
+function isMostlyHebrew(content: unknown): boolean {
+  if (typeof content !== 'string') return false;
+  return (content.match(/[א-ת]/g)?.length ?? 0) > (content.match(/[a-z]/gi)?.length ?? 0);
 }
 
 export default function Text({
@@ -37,6 +42,7 @@ export default function Text({
       style={[
         typography[variant],
         { color: color ?? DEFAULT_COLORS[variant] ?? colors.heading, writingDirection },
+        !isAuthored && direction === 'ltr' && isMostlyHebrew(props.children) && styles.hebrewInLtr,
         isCentered && { textAlign: 'center' },
         style,
       ]}
@@ -44,3 +50,9 @@ export default function Text({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A Hebrew name or title is punctuated and truncated as Hebrew, but lines up with its row.
+  // eslint-disable-next-line no-restricted-syntax -- applied in LTR only, where left never swaps
+  hebrewInLtr: { writingDirection: 'rtl', textAlign: 'left' },
+});
