@@ -106,8 +106,13 @@ export const scenes: Scene[] = [
   },
   {
     name: 'participants',
-    states: ['scrolled'],
-    open: async (context) =>
-      context.app.navigate('TripDetail', { tripId: await findTripId(context, 'הסיבוב של שישי') }),
+    open: async (context) => {
+      const { app } = context;
+      await app.navigate('TripDetail', { tripId: await findTripId(context, 'הסיבוב של שישי') });
+      await app
+        .getControl(await app.translate('community.participants.leave'))
+        .scrollIntoViewIfNeeded();
+    },
   },
+  { name: 'joined-trips', open: ({ app }) => app.navigate('MyTrips') },
 ];

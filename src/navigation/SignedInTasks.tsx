@@ -1,4 +1,5 @@
 import { useSocketConnection } from '../api/socket/useSocketConnection';
+import { useCandidatePrefetch } from '../screens/community/participants/useParticipant';
 import { useContactSynchronization } from '../screens/distress/hooks';
 import { useStableSync } from '../screens/stable/useStableSync';
 
@@ -7,5 +8,6 @@ export default function SignedInTasks() {
   useContactSynchronization();
   useStableSync();
   useSocketConnection();
+  useCandidatePrefetch();
   return null;
 }

@@ -6,6 +6,7 @@ import { useServerAction } from '../useServerAction';
 
 /** Friendship and blocking decide which trips and routes are visible. */
 const SHARED_CONTENT_TAGS: ApiTag[] = ['trips', 'routes'];
+const BLOCK_TAGS: ApiTag[] = [...SHARED_CONTENT_TAGS, 'groups', 'chat', 'ads'];
 
 export function useFriendshipActions({ id: riderId, displayName: name }: UserSummary) {
   const { t } = useTranslation();
@@ -46,7 +47,7 @@ export function useFriendshipActions({ id: riderId, displayName: name }: UserSum
         'blockRider',
         { riderId },
         {
-          invalidates: [...invalidates, 'groups'],
+          invalidates: BLOCK_TAGS,
           onSuccess,
           successMessage: t('community.blocks.blocked'),
           confirmation: {
@@ -62,7 +63,7 @@ export function useFriendshipActions({ id: riderId, displayName: name }: UserSum
         'unblockRider',
         { riderId },
         {
-          invalidates: [...invalidates, 'groups'],
+          invalidates: BLOCK_TAGS,
           successMessage: t('community.blocks.unblocked'),
         },
       ),
