@@ -66,6 +66,24 @@ export const scenes: Scene[] = [
     open: async (context) => context.app.navigate('HorseRides', await getHorseParams(context)),
   },
   {
+    name: 'professionals',
+    open: async (context) => {
+      await openHorse(context);
+      await context.app.getControl(/^ד״ר עמית/).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'trip',
+    open: async ({ app, api }) =>
+      app.navigate('TripDetail', { tripId: (await api.get('/stable')).recentRides[0].id }),
+  },
+  {
+    name: 'trip-form',
+    open: async ({ app, api }) =>
+      app.navigate('EditTrip', { tripId: (await api.get('/stable')).recentRides[0].id }),
+  },
+  { name: 'me-tab', open: ({ app }) => app.navigate('Me') },
+  {
     name: 'link-professional',
     open: async ({ app, api }) =>
       app.navigate('LinkProfessional', { horseId: (await api.get('/stable')).horses[1].id }),

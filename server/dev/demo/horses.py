@@ -110,15 +110,8 @@ async def _seed_horse(demo: Demo, owner_key: str, profile: DemoHorse, farrier: B
 
 
 async def seed_horses(demo: Demo) -> None:
-    farrier = Business(
-        id=uuid4(),
-        name="פרזול הכרמל",
-        type=BusinessType.FARRIER,
-        phone="+12025550105",
-        lat=32.69,
-        lng=35.05,
-    )
-    demo.session.add(farrier)
+    listings = select(Business).where(Business.owner_id == demo.users["farrier"].id)
+    farrier = (await demo.session.scalars(listings.limit(1))).one()
     for owner_key, profiles in _HORSES_BY_OWNER.items():
         horses = [await _seed_horse(demo, owner_key, profile, farrier) for profile in profiles]
         demo.session.add(

@@ -11,7 +11,7 @@ import TextField from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
 import Notice from '../../components/Notice';
 import { useToast } from '../../components/overlays/ToastHost';
-import { useConfirmedDeletion } from '../stable/useConfirmedDeletion';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import QueryScreen from '../../components/QueryScreen';
 import RefusalNotice from '../../components/RefusalNotice';
 import Section from '../../components/Section';

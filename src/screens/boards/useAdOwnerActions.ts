@@ -5,7 +5,7 @@ import type { AdStatusUpdate, AdSummary } from '../../api/generated/endpoints';
 import { useToast } from '../../components/overlays/ToastHost';
 import { useActionMenu } from '../../components/overlays/useActionMenu';
 import type { MenuAction } from '../../components/overlays/useActionMenu';
-import { useConfirmedDeletion } from '../stable/useConfirmedDeletion';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useOperations } from '../../outbox/useOperations';
 import { countDaysFromToday } from '../../utils/dates';

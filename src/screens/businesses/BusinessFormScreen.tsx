@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
-import { z } from 'zod';
 
 import type { BusinessDetail } from '../../api/generated/endpoints';
 import { zBusinessUpdate } from '../../api/generated/schemas/zod.gen';
@@ -10,7 +9,6 @@ import FormScreen from '../../components/form/FormScreen';
 import LocationField, { locationSchema } from '../../components/form/LocationField';
 import TextField from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
-import { phoneSchema } from '../../components/form/validation';
 import Notice from '../../components/Notice';
 import { useToast } from '../../components/overlays/ToastHost';
 import QueryScreen from '../../components/QueryScreen';
@@ -20,11 +18,11 @@ import type { RootScreenProps } from '../../navigation/types';
 import { enqueueSave } from '../../outbox/enqueueSave';
 import { spellPhone } from '../../utils/phones';
 import { getBusinessTypeChoices } from './businessLabels';
-import { normalizeBusinessPhone } from './businessPhones';
+import { businessPhoneSchema } from './businessPhones';
 import { useBusiness } from './useBusinesses';
 
 const schema = zBusinessUpdate.omit({ lat: true, lng: true }).extend({
-  phone: z.string().min(1).transform(normalizeBusinessPhone).pipe(phoneSchema.out),
+  phone: businessPhoneSchema,
   location: locationSchema,
 });
 const DESCRIPTION_LIMIT = zBusinessUpdate.shape.description.unwrap().unwrap().maxLength;

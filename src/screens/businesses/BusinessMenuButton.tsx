@@ -5,7 +5,7 @@ import type { BusinessDetail } from '../../api/generated/endpoints';
 import IconButton from '../../components/IconButton';
 import { useToast } from '../../components/overlays/ToastHost';
 import { useActionMenu } from '../../components/overlays/useActionMenu';
-import { useConfirmedDeletion } from '../stable/useConfirmedDeletion';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import { LINK_PREFIX } from '../../config/links';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatPhone } from '../../utils/phones';

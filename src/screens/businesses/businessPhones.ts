@@ -1,3 +1,6 @@
+import { z } from 'zod';
+
+import { phoneSchema } from '../../components/form/validation';
 import { removeFormatCharacters } from '../../utils/format';
 import { normalizePhone } from '../../utils/phones';
 
@@ -9,6 +12,12 @@ export function normalizeBusinessPhone(text: string): string | null {
   const match = STAR_NUMBER_PATTERN.exec(removeFormatCharacters(text).replace(/[\s-]/g, ''));
   return match ? `*${match[1] ?? match[2]}` : normalizePhone(text);
 }
+
+export const businessPhoneSchema = z
+  .string()
+  .min(1)
+  .transform(normalizeBusinessPhone)
+  .pipe(phoneSchema.out);
 
 export function isStarNumber(phone: string): boolean {
   return phone.startsWith('*');

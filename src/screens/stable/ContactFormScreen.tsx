@@ -9,7 +9,6 @@ import ChoiceField from '../../components/form/ChoiceField';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
-import { phoneSchema } from '../../components/form/validation';
 import Notice from '../../components/Notice';
 import { useToast } from '../../components/overlays/ToastHost';
 import QueryScreen from '../../components/QueryScreen';
@@ -17,14 +16,12 @@ import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { spellPhone } from '../../utils/phones';
 import { getBusinessTypeChoices } from '../businesses/businessLabels';
-import { normalizeBusinessPhone } from '../businesses/businessPhones';
+import { businessPhoneSchema } from '../businesses/businessPhones';
 import { RefusalNotice } from './PendingStatus';
 import { useHorse } from './useStable';
 import { saveProfessional } from './writes';
 
-const contactSchema = zProfessionalUpdate.extend({
-  phone: phoneSchema.in.in.transform(normalizeBusinessPhone).pipe(phoneSchema.out),
-});
+const contactSchema = zProfessionalUpdate.extend({ phone: businessPhoneSchema });
 
 function ContactForm({ horse, contact }: { horse: HorseDetail; contact?: ProfessionalDetail }) {
   const { t } = useTranslation();

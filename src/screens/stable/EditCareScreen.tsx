@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { CareRecordDetail } from '../../api/generated/endpoints';
 import IconButton from '../../components/IconButton';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import QueryScreen from '../../components/QueryScreen';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/format';
 import CareForm from './CareForm';
-import { useConfirmedDeletion } from './useConfirmedDeletion';
 import { useStablePart } from './useStable';
 import { deleteCareRecord } from './writes';
 

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { HorseDetail } from '../../api/generated/endpoints';
 import IconButton from '../../components/IconButton';
 import { useActionMenu } from '../../components/overlays/useActionMenu';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useConfirmedDeletion } from './useConfirmedDeletion';
 import { deleteHorse } from './writes';
 
 export default function HorseMenuButton({ horse }: { horse: HorseDetail }) {

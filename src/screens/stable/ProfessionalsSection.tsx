@@ -7,6 +7,7 @@ import IconButton from '../../components/IconButton';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import { useActionMenu } from '../../components/overlays/useActionMenu';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -16,7 +17,6 @@ import { formatPhone } from '../../utils/phones';
 import { BUSINESS_TILES } from '../businesses/businessLabels';
 import { useBusinessContact } from '../businesses/useBusinessContact';
 import { EntityPendingBadge } from './PendingStatus';
-import { useConfirmedDeletion } from './useConfirmedDeletion';
 import { unlinkProfessional } from './writes';
 
 interface ProfessionalRowProps {

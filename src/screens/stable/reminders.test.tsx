@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/testing/FakeApi';
 import { renderScreen } from '../../../dev/testing/renderScreen';
@@ -29,6 +29,11 @@ async function launch(options) {
 
 function launchWithRecords(careRecords, horses = [HORSE]) {
   return launch({ api: createStableApi({ horses, careRecords }) });
+}
+
+async function relaunch(app) {
+  screen.unmount();
+  return launch({ app: await app.restart() });
 }
 
 async function applyChange(change) {
@@ -86,7 +91,7 @@ it('C3: refills the reminders at a launch with no signal', async () => {
   await applyChange(() => app.setOnline(false));
   jest.setSystemTime(new Date('2027-01-21T10:00:00Z'));
 
-  const times = listTimes(await launch({ app: await app.restart() }));
+  const times = listTimes(await relaunch(app));
 
   expect([times.length, times[49]]).toEqual([50, '2027-07-14T06:00:00.000Z']);
 });
@@ -116,9 +121,8 @@ it('keeps a sent record when the signal ends before the refetch', async () => {
     return {};
   });
   await addRecord(app, { nextDue: '2027-01-11' });
-  const restarted = await app.restart();
 
-  await launch({ app: restarted });
+  const restarted = await relaunch(app);
 
   expect(restarted.runtime.outbox.getOperations()).toEqual([]);
   expect(listTimes(restarted)).toEqual(['2027-01-11T07:00:00.000Z']);

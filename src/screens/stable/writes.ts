@@ -8,7 +8,7 @@ import type {
   ProfessionalUpdate,
 } from '../../api/generated/endpoints';
 import { i18n } from '../../i18n';
-import type { OperationRequest } from '../../outbox/operations';
+import { enqueueSave } from '../../outbox/enqueueSave';
 import type { Outbox } from '../../outbox/Outbox';
 import { joinDetails } from '../../utils/format';
 import { isStableOperation } from './changes';
@@ -17,30 +17,15 @@ import { getCareLabel } from './labels';
 
 type Horse = Pick<HorseDetail, 'id' | 'name'>;
 
-interface Save {
-  request: Omit<OperationRequest, 'endpoint' | 'args'>;
-  create: StableChange;
-  update: StableChange;
-  isNew: boolean;
-}
-
-/**
- * An edit replaces the entity's refused write. It follows a queued one instead, because the server
- * may already hold that one and would ignore a changed replay.
- */
-async function enqueueSave(outbox: Outbox, { request, create, update, isNew }: Save) {
-  const [first, ...later] = outbox.getOperations().filter((o) => o.entityId === request.entityId);
-  const refused = first?.error ? first : undefined;
-  const change = isNew || refused?.endpoint === create.endpoint ? create : update;
-  if (refused) await outbox.discard(...later.map(({ id }) => id));
-  await outbox.enqueue({ ...request, ...change }, refused?.id);
-}
-
 export function saveHorse(outbox: Outbox, id: string, body: HorseUpdate, { isNew = false } = {}) {
+  const request = {
+    entityId: id,
+    title: body.name,
+    mediaUrls: body.photoUrl ? [body.photoUrl] : [],
+  };
   return enqueueSave(outbox, {
-    request: { entityId: id, title: body.name, mediaUrls: body.photoUrl ? [body.photoUrl] : [] },
-    create: { endpoint: 'createHorse', args: { horseCreate: { ...body, id } } },
-    update: { endpoint: 'updateHorse', args: { horseId: id, horseUpdate: body } },
+    creation: { ...request, endpoint: 'createHorse', args: { horseCreate: { ...body, id } } },
+    update: { ...request, endpoint: 'updateHorse', args: { horseId: id, horseUpdate: body } },
     isNew,
   });
 }
@@ -75,10 +60,14 @@ export function saveCareRecord(
 ) {
   const horseId = horse.id;
   const careRecordCreate = { ...body, id: recordId };
+  const request = describeDependentWrite(horse, recordId, getCareLabel(body));
   return enqueueSave(outbox, {
-    request: describeDependentWrite(horse, recordId, getCareLabel(body)),
-    create: { endpoint: 'createCareRecord', args: { horseId, careRecordCreate } },
-    update: { endpoint: 'updateCareRecord', args: { horseId, recordId, careRecordUpdate: body } },
+    creation: { ...request, endpoint: 'createCareRecord', args: { horseId, careRecordCreate } },
+    update: {
+      ...request,
+      endpoint: 'updateCareRecord',
+      args: { horseId, recordId, careRecordUpdate: body },
+    },
     isNew,
   });
 }
@@ -98,10 +87,10 @@ export function saveProfessional(
   const { id, name, phone, role } = professionalCreate;
   const horseId = horse.id;
   const updateArgs = { horseId, professionalId: id, professionalUpdate: { name, phone, role } };
+  const request = describeDependentWrite(horse, id, name);
   return enqueueSave(outbox, {
-    request: describeDependentWrite(horse, id, name),
-    create: { endpoint: 'linkProfessional', args: { horseId, professionalCreate } },
-    update: { endpoint: 'updateProfessional', args: updateArgs },
+    creation: { ...request, endpoint: 'linkProfessional', args: { horseId, professionalCreate } },
+    update: { ...request, endpoint: 'updateProfessional', args: updateArgs },
     isNew,
   });
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useToast } from '../../components/overlays/ToastHost';
-import { useConfirm } from '../../components/overlays/useConfirm';
+import { useToast } from './ToastHost';
+import { useConfirm } from './useConfirm';
 
 interface Deletion {
   title: string;
