@@ -9,5 +9,5 @@ export function getDayPeriod(now: Date): 'morning' | 'afternoon' | 'evening' | '
 
 /** Skips abbreviated titles such as ד״ר and Dr. */
 export function getFirstName(displayName: string): string {
-  return displayName.split(/\s+/).find((word) => !/[״".]|[׳']$/.test(word)) ?? displayName;
+  return displayName.split(/\s+/).find((word) => !/[״".]/.test(word)) ?? displayName;
 }

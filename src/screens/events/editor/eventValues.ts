@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import type { EventDetail } from '../../../api/generated/endpoints';
-import { zEventCreate } from '../../../api/generated/schemas/zod.gen';
+import { zEventCreate, zEventType, zRegion } from '../../../api/generated/schemas/zod.gen';
 import { locationSchema } from '../../../components/form/LocationField';
 import { i18n } from '../../../i18n';
 import { formatDate, fromIsraelTime, toIsraelDate } from '../../../utils/dates';
@@ -15,8 +15,10 @@ const descriptionSchema = zEventCreate.shape.description.unwrap().unwrap();
 export const MAX_DESCRIPTION_LENGTH = descriptionSchema.maxLength;
 
 export const eventSchema = zEventCreate
-  .pick({ id: true, title: true, type: true, region: true, venue: true, isPublished: true })
+  .pick({ id: true, title: true, venue: true, isPublished: true })
   .extend({
+    type: zEventType.nullable().pipe(zEventType),
+    region: zRegion.nullable().pipe(zRegion),
     description: descriptionSchema,
     location: locationSchema,
     imageUrls: z.array(z.string()),
@@ -48,16 +50,19 @@ export const eventSchema = zEventCreate
     };
   });
 
-type EventValues = Partial<z.input<typeof eventSchema>>;
+type EventValues = z.input<typeof eventSchema>;
 
 export function createEventValues(): EventValues {
   return {
     id: createUuid(),
     title: '',
+    type: null,
+    region: null,
     venue: '',
     description: '',
     location: null,
     imageUrls: [],
+    startDate: '',
     startTime: '09:00',
     endDate: null,
     endTime: '14:00',

@@ -17,8 +17,10 @@ const blockSchema = zArticleBlock.extend({ key: z.string(), imageUrl: z.string()
 export type Block = z.infer<typeof blockSchema>;
 
 export const articleSchema = zArticleCreate
-  .pick({ id: true, title: true, category: true, isLead: true, isPublished: true })
+  .pick({ id: true, title: true, isLead: true, isPublished: true })
   .extend({
+    // Null, not undefined, while unchosen: resetting a form to undefined leaves the field as it is.
+    category: shape.category.nullable().pipe(shape.category),
     summary: summarySchema,
     coverUrls: z.array(z.string()),
     blocks: z.array(blockSchema).max(MAX_BLOCK_COUNT),
@@ -39,10 +41,11 @@ export function createBlock(kind: ArticleBlock['kind'], imageUrl: string | null 
   return { key: createUuid(), kind, text: '', imageUrl };
 }
 
-export function createArticleValues(): Partial<ArticleValues> {
+export function createArticleValues(): ArticleValues {
   return {
     id: createUuid(),
     title: '',
+    category: null,
     summary: '',
     coverUrls: [],
     blocks: [createBlock('paragraph')],

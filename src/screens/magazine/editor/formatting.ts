@@ -20,6 +20,7 @@ function splitText(text: string, selection: Selection) {
 export function toggleBold(text: string, selection: Selection): string {
   const { before, selected, after } = splitText(text, selection);
   if (!selected) return text;
+  if (selected.includes(BOLD_MARK)) return before + selected.replaceAll(BOLD_MARK, '') + after;
   if (before.endsWith(BOLD_MARK) && after.startsWith(BOLD_MARK)) {
     return before.slice(0, -BOLD_MARK.length) + selected + after.slice(BOLD_MARK.length);
   }

@@ -1,0 +1,44 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  ARTICLE_ID,
+  createArticle,
+  createEvent,
+  EVENT_ID,
+} from '../../../dev/testing/contentFixtures';
+import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
+import { press } from '../../../dev/testing/press';
+import { renderScreen } from '../../../dev/testing/renderScreen';
+import HomeScreen from './HomeScreen';
+
+const HOME = {
+  events: [createEvent()],
+  articles: [createArticle()],
+  dueCare: [{ id: 'r', type: 'shoeing', nextDue: '2099-01-01', horseId: 'h', horseName: 'Luna' }],
+};
+
+it('fills every section from GET /home alone, and opens the detail of each item', async () => {
+  const api = new FakeApi().on('GET /home', HOME);
+  const { navigations } = await renderScreen(HomeScreen, { api });
+  for (const name of [/Luna/, /Winter cup/, /Hooves in winter/]) await press(name);
+  expect(navigations).toEqual([
+    { name: 'HorseDetail', params: { horseId: 'h' } },
+    { name: 'EventDetail', params: { eventId: EVENT_ID } },
+    { name: 'ArticleDetail', params: { articleId: ARTICLE_ID } },
+  ]);
+  expect(api.getRequests('GET /home')).toHaveLength(1);
+});
+
+it('leaves out an event that has ended since the response was cached', async () => {
+  const events = [createEvent({ endsAt: '2020-01-01T00:00:00Z' })];
+  await renderScreen(HomeScreen, { api: new FakeApi().on('GET /home', { ...HOME, events }) });
+  expect(screen.getByText('No upcoming events')).toBeOnTheScreen();
+});
+
+it('keeps the shortcuts usable when the request fails', async () => {
+  const api = new FakeApi().on('GET /home', replyWithError(400, 'unknown'));
+  const { navigations } = await renderScreen(HomeScreen, { api });
+  await press(/Record a ride/);
+  expect(screen.getAllByText('This did not load')).toHaveLength(3);
+  expect(navigations).toEqual([{ name: 'Recorder' }]);
+});

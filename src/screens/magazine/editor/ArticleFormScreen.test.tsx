@@ -1,0 +1,111 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createPhoto } from '../../../../dev/fakes/FakeMediaService';
+import { ARTICLE_ID, createArticle } from '../../../../dev/testing/contentFixtures';
+import { FakeApi } from '../../../../dev/testing/FakeApi';
+import { press } from '../../../../dev/testing/press';
+import { renderScreen } from '../../../../dev/testing/renderScreen';
+import { ME } from '../../../../dev/testing/startRuntime';
+import ArticleFormScreen from './ArticleFormScreen';
+
+const CREATE_ROUTE = 'POST /editor/articles';
+const ARTICLE_PATH = `/editor/articles/${ARTICLE_ID}`;
+
+function createApi() {
+  return new FakeApi()
+    .on(CREATE_ROUTE, {})
+    .on('POST /media', { url: '/media/a.jpg' })
+    .on('POST /editor/articles/preview', { bodyHtml: '<p>Rendered</p>', readingMinutes: 1 })
+    .on(`GET ${ARTICLE_PATH}`, createArticle())
+    .on(`DELETE ${ARTICLE_PATH}`, {});
+}
+
+async function writeArticle() {
+  const app = await renderScreen(ArticleFormScreen, { api: createApi() });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Hooves');
+  await press('Grooming', 'radio');
+  fireEvent.changeText(screen.getByLabelText('Paragraph 1'), 'Pick daily');
+  return app;
+}
+
+async function reopenForm(app) {
+  screen.unmount();
+  await renderScreen(ArticleFormScreen, { app });
+}
+
+it('publishes the blocks in the order that the editor set', async () => {
+  const app = await writeArticle();
+  await press('Heading');
+  fireEvent.changeText(screen.getByLabelText('Heading 2'), 'Mud');
+  await press('Actions for block 2');
+  await press('Move up');
+  await press('Visible to all riders', 'switch');
+  await press('Publish');
+  expect(app.api.getRequests(CREATE_ROUTE)[0].body).toMatchObject({
+    isPublished: true,
+    blocks: [
+      { kind: 'heading', text: 'Mud' },
+      { kind: 'paragraph', text: 'Pick daily' },
+    ],
+  });
+  expect(app.hasGoneBack()).toBe(true);
+});
+
+it('links the selected words', async () => {
+  await writeArticle();
+  const paragraph = screen.getByLabelText('Paragraph 1');
+  fireEvent(paragraph, 'selectionChange', { nativeEvent: { selection: { start: 0, end: 4 } } });
+  await press('Link');
+  fireEvent.changeText(screen.getByLabelText('Link address'), 'example.com');
+  await press('Add');
+  expect(paragraph).toHaveDisplayValue('[Pick](https://example.com) daily');
+});
+
+it('uploads an image once for the preview and the save', async () => {
+  const { api, device } = await writeArticle();
+  device.media.queueGalleryPick(createPhoto());
+  await press('Image');
+  await press('Preview');
+  expect(screen.getByTestId('rich-text')).toHaveTextContent(/<p>Rendered<\/p>/);
+  await press('Close');
+  await press('Save draft');
+  expect(api.getRequests('POST /media')).toHaveLength(1);
+  expect(api.getRequests(CREATE_ROUTE)[0].body.blocks[1].imageUrl).toBe('/media/a.jpg');
+});
+
+it('refuses a video link of another site', async () => {
+  await writeArticle();
+  fireEvent.changeText(screen.getByLabelText('YouTube link'), 'https://example.com/video');
+  await press('Save draft');
+  expect(screen.getByText('Paste a link to a YouTube video')).toBeOnTheScreen();
+});
+
+it('shows the length error under its block', async () => {
+  await writeArticle();
+  fireEvent.changeText(screen.getByLabelText('Paragraph 1'), 'a'.repeat(4001));
+  await press('Save draft');
+  expect(screen.getByText('At most 4000 characters')).toBeOnTheScreen();
+});
+
+it('restores the text after a save that failed', async () => {
+  const app = await writeArticle();
+  app.api.isReachable = false;
+  await press('Save draft');
+  await reopenForm(app);
+  expect(screen.getByLabelText('Paragraph 1')).toHaveDisplayValue('Pick daily');
+});
+
+it('clears every field when restored changes are discarded', async () => {
+  await reopenForm(await writeArticle());
+  await press('Discard changes');
+  fireEvent.press(screen.getAllByRole('button', { name: 'Discard changes' }).at(-1));
+  await screen.findByRole('radio', { name: 'Grooming', checked: false });
+  expect(screen.getByLabelText('Paragraph 1')).toHaveDisplayValue('');
+});
+
+it('stores no draft of an article that was only previewed', async () => {
+  const params = { articleId: ARTICLE_ID };
+  const { runtime } = await renderScreen(ArticleFormScreen, { api: createApi(), params });
+  await press('Preview');
+  expect(runtime.store.getState().drafts[ME.id]).toBeUndefined();
+});
