@@ -1,8 +1,8 @@
-import { DETAIL_STATES, LIST_STATES, type Scene } from './harness/scene';
+import { DETAIL_STATES, LIST_STATES, type Scene, type SceneContext } from './harness/scene';
 
 const account = 'editor@example.com';
 
-async function getFirstEventParams({ api }: Parameters<Scene['open']>[0]) {
+async function getFirstEventParams({ api }: SceneContext) {
   return { eventId: (await api.get('/events')).items[0].id };
 }
 

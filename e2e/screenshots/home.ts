@@ -1,5 +1,19 @@
-import { LIST_STATES, type Scene } from './harness/scene';
+import { LIST_STATES, type Scene, type SceneContext } from './harness/scene';
+
+async function searchFor({ app }: SceneContext, text: string) {
+  await app.navigate('Search');
+  const request = app.page.waitForRequest(/\/search\?q=/);
+  await app.page.getByRole('searchbox').fill(text);
+  await request;
+}
 
 export const scenes: Scene[] = [
   { name: 'home', states: [...LIST_STATES, 'scrolled'], open: ({ app }) => app.navigate('Home') },
+  { name: 'search-start', open: ({ app }) => app.navigate('Search') },
+  {
+    name: 'search',
+    states: ['loaded', 'scrolled', 'failed'],
+    open: (scene) => searchFor(scene, 'כרמ'),
+  },
+  { name: 'search-no-match', open: (scene) => searchFor(scene, 'zzz') },
 ];

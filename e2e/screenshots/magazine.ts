@@ -1,8 +1,8 @@
-import { DETAIL_STATES, LIST_STATES, type Scene } from './harness/scene';
+import { DETAIL_STATES, LIST_STATES, type Scene, type SceneContext } from './harness/scene';
 
 const account = 'editor@example.com';
 
-async function getArticleParams({ api }: Parameters<Scene['open']>[0], index = 0) {
+async function getArticleParams({ api }: SceneContext, index = 0) {
   return { articleId: (await api.get('/articles')).items[index].id };
 }
 
