@@ -1,0 +1,28 @@
+import { StyleSheet } from 'react-native';
+
+import Button from '../../components/Button';
+import Row from '../../components/Row';
+
+interface Action {
+  label: string;
+  onPress: () => void;
+}
+
+interface ButtonPairProps {
+  primary: Action;
+  secondary: Action;
+  isDisabled?: boolean;
+  isCompact?: boolean;
+}
+
+/** The two outcomes of a review, side by side. */
+export default function ButtonPair({ primary, secondary, ...props }: ButtonPairProps) {
+  return (
+    <Row>
+      <Button {...primary} {...props} style={styles.button} />
+      <Button {...secondary} {...props} variant="outline" style={styles.button} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flex: 1, alignSelf: 'stretch' } });

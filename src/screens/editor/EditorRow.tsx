@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useGetEditorCountsQuery } from '../../api/generated/endpoints';
+import MenuRow from '../../components/MenuRow';
+import { useMe } from '../../hooks/useMe';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import { formatCount } from './presentation';
+
+function WaitingItemsRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { currentData: counts, refetch } = useGetEditorCountsQuery();
+  useRefetchOnReturn(refetch);
+  const count = counts && counts.reportCount + counts.caseCount + counts.claimCount;
+  const describeCount = () =>
+    count ? t('editor.waiting', { count, figure: formatCount(count) }) : t('editor.nothingWaiting');
+  return (
+    <MenuRow
+      icon="shield-checkmark-outline"
+      tone="blue"
+      title={t('editor.title')}
+      subtitle={counts && describeCount()}
+      onPress={() => navigation.navigate('EditorDashboard')}
+    />
+  );
+}
+
+/** The Me tab's row, for editors only. */
+export default function EditorRow() {
+  return useMe()?.isEditor ? <WaitingItemsRow /> : null;
+}

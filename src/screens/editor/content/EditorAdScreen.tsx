@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { useGetEditorAdQuery, useSetAdVisibilityMutation } from '../../../api/generated/endpoints';
+import type { EditorAd } from '../../../api/generated/endpoints';
+import Badge from '../../../components/Badge';
+import Metadata from '../../../components/Metadata';
+import QueryScreen from '../../../components/QueryScreen';
+import type { RootScreenProps } from '../../../navigation/types';
+import { formatAge } from '../../../utils/dates';
+import { formatPrice } from '../../../utils/format';
+import ContentReview from './ContentReview';
+
+export default function EditorAdScreen({ route }: RootScreenProps<'EditorAd'>) {
+  const { t } = useTranslation();
+  const { adId } = route.params;
+  const query = useGetEditorAdQuery({ adId });
+  const [setVisibility] = useSetAdVisibilityMutation();
+
+  const renderBadges = (ad: EditorAd) => (
+    <>
+      {ad.hiddenAt && <Badge tone="red" icon="eye-off-outline" label={t('editor.review.hidden')} />}
+      <Badge tone="amber" label={formatPrice(ad.priceIls)} />
+      <Metadata icon="location-outline" label={t(`common.regions.${ad.region}`)} />
+      <Metadata icon="time-outline" label={formatAge(ad.createdAt)} />
+    </>
+  );
+
+  return (
+    <QueryScreen query={query} title={t('editor.types.ad')}>
+      {(ad) => (
+        <ContentReview
+          targetType="ad"
+          content={{
+            title: ad.title,
+            text: ad.description,
+            mediaUrls: ad.photoUrls,
+            author: ad.seller,
+          }}
+          badges={renderBadges(ad)}
+          isHidden={ad.hiddenAt !== null}
+          onDecide={(hiddenReason) =>
+            setVisibility({ adId, visibilityDecision: { hiddenReason } }).unwrap()
+          }
+        />
+      )}
+    </QueryScreen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { EditorAd } from '../../../api/generated/endpoints';
+import Badge from '../../../components/Badge';
+import type { EmptyStateProps } from '../../../components/EmptyState';
+import List from '../../../components/List';
+import Screen from '../../../components/Screen';
+import { useSearchText } from '../../../components/SearchField';
+import SegmentedTabs from '../../../components/SegmentedTabs';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import type { RootScreenProps } from '../../../navigation/types';
+import { formatAge } from '../../../utils/dates';
+import { formatPrice, joinDetails } from '../../../utils/format';
+import { describeNoResults } from '../presentation';
+import SearchHeader from '../SearchHeader';
+import ContentCard from './ContentCard';
+
+export default function EditorAdsScreen({ navigation }: RootScreenProps<'EditorAds'>) {
+  const { t } = useTranslation();
+  const search = useSearchText();
+  const [tab, setTab] = useState<'all' | 'hidden'>('all');
+  const ads = usePagedQuery('listEditorAds', { q: search.query, onlyHidden: tab === 'hidden' });
+  const noAds: EmptyStateProps = {
+    icon: 'pricetag-outline',
+    title: t('editor.emptyTab'),
+    message: t('editor.ads.emptyMessage'),
+  };
+
+  const renderAd = (ad: EditorAd) => (
+    <ContentCard
+      targetType="ad"
+      title={ad.title}
+      subtitle={joinDetails(
+        formatPrice(ad.priceIls),
+        ad.seller.displayName,
+        formatAge(ad.createdAt),
+      )}
+      mediaUrl={ad.photoUrls[0]}
+      badges={
+        ad.hiddenAt && <Badge tone="red" icon="eye-off-outline" label={t('editor.review.hidden')} />
+      }
+      onPress={() => navigation.navigate('EditorAd', { adId: ad.id })}
+    />
+  );
+
+  return (
+    <Screen title={t('editor.ads.title')}>
+      <SegmentedTabs
+        value={tab}
+        onChange={setTab}
+        tabs={[
+          { value: 'all', label: t('common.all') },
+          { value: 'hidden', label: t('editor.ads.hiddenTab') },
+        ]}
+      />
+      <SearchHeader search={search} placeholder={t('editor.ads.search')} />
+      <List source={ads} renderItem={renderAd} empty={search.query ? describeNoResults() : noAds} />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ApiTag } from '../../api/endpointTypes';
+import type { FlagReason, FlagTargetType } from '../../api/generated/endpoints';
+import type { EmptyStateProps } from '../../components/EmptyState';
+import type { IconName } from '../../components/Icon';
+import { i18n } from '../../i18n';
+import { isolateLtr } from '../../utils/format';
+
+const MAX_SHOWN_COUNT = 99;
+
+/** `tags` are the queries that show an item of the type. */
+export const TARGET_KINDS: Record<FlagTargetType, { icon: IconName; tags: ApiTag[] }> = {
+  ad: { icon: 'pricetag-outline', tags: ['ads'] },
+  route: { icon: 'map-outline', tags: ['routes'] },
+  trip: { icon: 'trail-sign-outline', tags: ['trips', 'friends'] },
+  message: { icon: 'chatbubble-outline', tags: ['chat'] },
+  group: { icon: 'people-outline', tags: ['groups', 'chat'] },
+  business: { icon: 'storefront-outline', tags: ['businesses'] },
+  hazard: { icon: 'warning-outline', tags: ['hazards'] },
+  profile: { icon: 'person-outline', tags: ['friends'] },
+};
+
+export function formatCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? isolateLtr(`${MAX_SHOWN_COUNT}+`) : String(count);
+}
+
+/** Most frequent first. */
+export function countReasons(reasons: FlagReason[]): { reason: FlagReason; count: number }[] {
+  return [...new Set(reasons)]
+    .map((reason) => ({ reason, count: reasons.filter((item) => item === reason).length }))
+    .sort((first, second) => second.count - first.count);
+}
+
+/** An action that a newer server added appears under its identifier. */
+export function describeAction(action: string): string {
+  const key = `editor.log.actions.${action}` as 'editor.log.actions.hide_ad';
+  return i18n.exists(key) ? i18n.t(key) : action;
+}
+
+export function describeNoResults(): EmptyStateProps {
+  return {
+    icon: 'search-outline',
+    title: i18n.t('editor.noResults'),
+    message: i18n.t('editor.noResultsMessage'),
+  };
+}

@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+
+import type { AuthorityContact } from '../../../api/generated/endpoints';
+import List from '../../../components/List';
+import MenuRow from '../../../components/MenuRow';
+import { useSearchText } from '../../../components/SearchField';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { spacing } from '../../../theme';
+import { isolateLtr } from '../../../utils/format';
+import { getAuthorityName } from '../../hazards/presentation';
+import { describeNoResults } from '../presentation';
+import SearchHeader from '../SearchHeader';
+
+export default function AuthorityList({
+  onSelect,
+}: {
+  onSelect: (authority: AuthorityContact) => void;
+}) {
+  const { t } = useTranslation();
+  const search = useSearchText();
+  const authorities = usePagedQuery('listAuthorityContacts', { q: search.query });
+  return (
+    <>
+      <SearchHeader search={search} placeholder={t('editor.authorities.search')} />
+      <List
+        source={authorities}
+        gap={0}
+        paddingTop={spacing.sm}
+        renderItem={(authority) => (
+          <MenuRow
+            icon={authority.kind === 'parks' ? 'leaf-outline' : 'business-outline'}
+            tone={authority.email ? 'green' : 'slate'}
+            title={getAuthorityName(authority)}
+            subtitle={authority.email ? isolateLtr(authority.email) : t('editor.reports.noAddress')}
+            onPress={() => onSelect(authority)}
+          />
+        )}
+        empty={describeNoResults()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { HazardStatus } from '../../../api/generated/endpoints';
+import { zHazardStatus } from '../../../api/generated/schemas/zod.gen';
+import Badge from '../../../components/Badge';
+import List from '../../../components/List';
+import Metadata from '../../../components/Metadata';
+import Screen from '../../../components/Screen';
+import SegmentedTabs from '../../../components/SegmentedTabs';
+import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import type { RootScreenProps } from '../../../navigation/types';
+import { getAuthorityName } from '../../hazards/presentation';
+import ReportCard from '../../hazards/ReportCard';
+
+export default function EditorReportsScreen({ navigation }: RootScreenProps<'EditorReports'>) {
+  const { t } = useTranslation();
+  const [status, setStatus] = useState<HazardStatus>('submitted');
+  const reports = usePagedQuery('listEditorReports', { status });
+  return (
+    <Screen title={t('editor.reports.title')}>
+      <SegmentedTabs
+        value={status}
+        onChange={setStatus}
+        tabs={zHazardStatus.options.map((value) => ({
+          value,
+          label: t(`editor.reports.tabs.${value}`),
+        }))}
+      />
+      <List
+        source={reports}
+        renderItem={({ authority, ...report }) => (
+          <ReportCard
+            report={report}
+            badges={
+              <>
+                {status === 'submitted' && !authority.hasAddress && (
+                  <Badge
+                    tone="amber"
+                    icon="alert-circle-outline"
+                    label={t(`editor.reports.${authority.code ? 'noAddress' : 'noAuthority'}`)}
+                  />
+                )}
+                {report.hiddenAt && (
+                  <Badge tone="red" icon="eye-off-outline" label={t('editor.review.hidden')} />
+                )}
+                {authority.code && (
+                  <Metadata icon="business-outline" label={getAuthorityName(authority)} />
+                )}
+              </>
+            }
+            onPress={() => navigation.navigate('EditorReport', { reportId: report.id })}
+          />
+        )}
+        empty={{
+          icon: 'fence',
+          title: t(status === 'submitted' ? 'editor.nothingWaiting' : 'editor.emptyTab'),
+          message: t('editor.reports.emptyMessage'),
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Notice from '../../components/Notice';
+import { useToast } from '../../components/overlays/ToastHost';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import { useAppDispatch } from '../../stores/hooks';
+import { checkReinstatement } from '../../stores/suspension';
+import { useSignOut } from '../me/useSignOut';
+
+export default function SuspendedScreen() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const toast = useToast();
+  const handleSignOut = useSignOut();
+  const [isChecking, setIsChecking] = useState(false);
+
+  const handleCheck = async () => {
+    setIsChecking(true);
+    await dispatch(checkReinstatement()).catch(toast.showError);
+    setIsChecking(false);
+  };
+
+  const footer = (
+    <>
+      <Button label={t('moderation.suspended.check')} isBusy={isChecking} onPress={handleCheck} />
+      <Button variant="outline" label={t('me.signOut.action')} onPress={handleSignOut} />
+    </>
+  );
+  return (
+    <Screen title={t('common.appName')} hasBackButton={false} footer={footer}>
+      <ScrollContent>
+        <EmptyState
+          icon="lock-closed-outline"
+          title={t('moderation.suspended.title')}
+          message={t('moderation.suspended.message')}
+        />
+        <Notice
+          tone="blue"
+          icon="call-outline"
+          title={t('moderation.suspended.distressTitle')}
+          message={t('moderation.suspended.distressMessage')}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { AxiosInstance } from 'axios';
+
+import { toApiError } from '../api/errors';
+import { api } from '../api/generated/endpoints';
+import type { Runtime } from '../runtime';
+import { suspensionChanged } from './session';
+import type { AppThunk } from './store';
+
+/** Any response can reveal a suspension, including that of a token refresh. */
+export function watchForSuspension(axios: AxiosInstance, runtime: Runtime): void {
+  axios.interceptors.response.use(undefined, (error: unknown) => {
+    // A refused sign-in shows the reason in its own form.
+    if (runtime.session.tokens && toApiError(error).code === 'account_suspended') {
+      runtime.store.dispatch(suspensionChanged(true));
+      runtime.resumeSending();
+    }
+    throw error;
+  });
+}
+
+/** Rejects while the account is suspended. Otherwise reopens the app and sends its unsent work. */
+export function checkReinstatement(): AppThunk<Promise<void>> {
+  return async (dispatch, _, runtime) => {
+    await runtime.http.send({ url: '/me' });
+    dispatch(api.util.resetApiState());
+    dispatch(suspensionChanged(false));
+    runtime.resumeSending();
+    for (const { id, error } of runtime.outbox.getOperations()) {
+      if (error?.code === 'account_suspended') await runtime.outbox.retry(id);
+    }
+  };
+}
