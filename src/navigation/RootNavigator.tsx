@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import { useGetMeQuery } from '../api/generated/endpoints';
 import { authScreens } from '../screens/auth/screens';
 import CompleteProfileScreen from '../screens/auth/CompleteProfileScreen';
+import SuspendedScreen from '../screens/moderation/SuspendedScreen';
 import { useAppSelector } from '../stores/hooks';
 import type { ScreenDefinition } from './screenDefinitions';
 import { SIGNED_IN_SCREENS } from './signedInScreens';
@@ -20,17 +21,18 @@ function renderScreens(screens: Record<string, ScreenDefinition>) {
 }
 
 export default function RootNavigator({ isReady }: { isReady: boolean }) {
-  const { isSignedIn } = useAppSelector((state) => state.session);
+  const { isSignedIn, isSuspended } = useAppSelector((state) => state.session);
   const { currentData: me } = useGetMeQuery(undefined, { skip: !isSignedIn });
   // The app opens without waiting for the profile, which may be unreachable.
-  const needsProfile = me?.termsAcceptedAt === null;
-  const isInApp = isSignedIn && !needsProfile;
+  const needsProfile = !isSuspended && me?.termsAcceptedAt === null;
+  const isInApp = isSignedIn && !isSuspended && !needsProfile;
   useDeepLinks(isReady && isInApp);
 
   return (
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!isSignedIn && renderScreens(authScreens)}
+        {isSuspended && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
         {isSignedIn && needsProfile && (
           <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
         )}

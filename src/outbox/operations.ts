@@ -19,6 +19,8 @@ export interface OperationRequest<Name extends MutationName = MutationName> {
   invalidates?: ApiTag[];
   /** A deletion drops the entity's unsent operations, and treats a 404 as success. */
   isDeletion?: boolean;
+  /** Treats a 404 as success, for a write that is pointless once its item is gone. */
+  ignoresNotFound?: boolean;
 }
 
 /** The stored form, version 1: renaming an endpoint or its arguments needs a migration. */

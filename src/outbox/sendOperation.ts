@@ -49,7 +49,8 @@ export async function sendOperation(
       await controls.saveUploadedUrls({});
       return sendOperation(runtime, { ...operation, uploadedUrls: {} }, controls);
     }
-    if (!(operation.isDeletion && error.status === 404)) throw error;
+    const ignoresNotFound = operation.isDeletion || operation.ignoresNotFound;
+    if (!(ignoresNotFound && error.status === 404)) throw error;
   }
   if (operation.invalidates) dispatch(api.util.invalidateTags(operation.invalidates));
   // The pending item stays in its lists until they hold the server's copy.

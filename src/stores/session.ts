@@ -3,10 +3,11 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 
 import type { SessionStatus } from '../api/Session';
 
-const initialState: SessionStatus & { isRestored: boolean } = {
+const initialState: SessionStatus & { isRestored: boolean; isSuspended: boolean } = {
   accountId: null,
   isSignedIn: false,
   isRestored: false,
+  isSuspended: false,
 };
 
 export const sessionSlice = createSlice({
@@ -16,8 +17,12 @@ export const sessionSlice = createSlice({
     sessionChanged: (_, action: PayloadAction<SessionStatus>) => ({
       ...action.payload,
       isRestored: true,
+      isSuspended: false,
     }),
+    suspensionChanged: (state, action: PayloadAction<boolean>) => {
+      state.isSuspended = action.payload;
+    },
   },
 });
 
-export const { sessionChanged } = sessionSlice.actions;
+export const { sessionChanged, suspensionChanged } = sessionSlice.actions;

@@ -12,7 +12,9 @@ import MyAdsRow from '../boards/MyAdsRow';
 import MyBusinessesRow from '../businesses/MyBusinessesRow';
 import SavedRoutesMenuRow from '../companion/SavedRoutesMenuRow';
 import EmergencyContactsRow from '../distress/EmergencyContactsRow';
+import EditorRow from '../editor/EditorRow';
 import MyReportsRow from '../hazards/MyReportsRow';
+import HiddenProfileNotice from '../moderation/HiddenProfileNotice';
 import MyStableRow from '../stable/MyStableRow';
 import { MyTripsRow, UnsentItemsRow } from './menuRows';
 import ProfileBand from './ProfileBand';
@@ -31,7 +33,9 @@ export default function MeScreen() {
         <ProfileBand />
         {/* Each area supplies its own row, with a live subtitle. */}
         <View style={styles.menu}>
+          <HiddenProfileNotice />
           <UnsentItemsRow />
+          <EditorRow />
           <MyStableRow />
           <MyTripsRow />
           <SavedRoutesMenuRow />
