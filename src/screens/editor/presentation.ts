@@ -33,7 +33,7 @@ export function countReasons(reasons: FlagReason[]): { reason: FlagReason; count
 /** An action that a newer server added appears under its identifier. */
 export function describeAction(action: string): string {
   const key = `editor.log.actions.${action}` as 'editor.log.actions.hide_ad';
-  return i18n.exists(key) ? i18n.t(key) : action;
+  return i18n.t(key, { defaultValue: action });
 }
 
 export function describeNoResults(): EmptyStateProps {
