@@ -84,8 +84,6 @@ export default defineMessages({
       unverifiedTitle: 'Horse access is not verified',
       unverifiedMessage:
         'This trail comes from a public map. Check that riding is allowed and the way is passable before you set out.',
-      hiddenTitle: 'Hidden from other riders',
-      hiddenMessage: 'The route was reported. It stays hidden unless an editor restores it.',
       pendingTitle: 'The route has not been sent yet',
       pendingTrim:
         'You see the whole track. Its start and end are removed before anyone else sees it.',
@@ -263,8 +261,6 @@ export default defineMessages({
       unverifiedTitle: 'המעבר לסוסים לא אומת',
       unverifiedMessage:
         'השביל יובא ממפה ציבורית. לפני היציאה כדאי לבדוק שהרכיבה מותרת ושהדרך עבירה.',
-      hiddenTitle: 'המסלול מוסתר מרוכבים אחרים',
-      hiddenMessage: 'התקבלו דיווחים על המסלול. הוא יישאר מוסתר, אלא אם צוות המערכת יחזיר אותו.',
       pendingTitle: 'המסלול עדיין לא נשלח',
       pendingTrim: 'מוצג כאן הקו המלא. ההתחלה והסוף יוסרו לפני שמישהו אחר יראה אותו.',
     },

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { HazardReportDetail } from '../../api/generated/endpoints';
 import Metadata from '../../components/Metadata';
 import Notice from '../../components/Notice';
+import HiddenNotice from '../moderation/HiddenNotice';
+import ReportButton from '../moderation/ReportButton';
 import HazardAnswerBar from './HazardAnswerBar';
 import HazardLayout from './HazardLayout';
 import { describeLastSighting, getAuthorityName, isOpenStatus } from './presentation';
@@ -30,16 +32,13 @@ export default function SentReportDetail({ report, onRefresh }: SentReportDetail
     <HazardLayout
       hazard={report}
       badges={badges}
+      actions={
+        !report.isMine && <ReportButton isFloating targetType="hazard" targetId={report.id} />
+      }
       footer={isOpen && <HazardAnswerBar report={report} />}
       onRefresh={onRefresh}
     >
-      {report.hiddenAt && (
-        <Notice
-          icon="eye-off-outline"
-          title={t('hazards.detail.hidden')}
-          message={t('hazards.detail.hiddenMessage')}
-        />
-      )}
+      {report.hiddenAt && <HiddenNotice targetType="hazard" targetId={report.id} />}
       {isOpen && report.confirmationCount > 0 && (
         <Notice
           icon="eye-outline"

@@ -88,7 +88,7 @@ it('warns about horse access and credits the source of an imported route', async
 it('tells the author that the route is hidden', async () => {
   await renderDetail(createOwnRoute({ hiddenAt: '2027-01-02T00:00:00Z' }));
 
-  expect(screen.getByText('Hidden from other riders')).toBeOnTheScreen();
+  expect(screen.getByText('The route is hidden from others')).toBeOnTheScreen();
 });
 
 it('offers no deletion to another rider', async () => {

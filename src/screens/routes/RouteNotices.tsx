@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Notice from '../../components/Notice';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import HiddenNotice from '../moderation/HiddenNotice';
 import type { RouteView } from './pendingRoutes';
 import { useRouteOperation } from './useRoute';
 import type { RouteResult } from './useRoute';
@@ -39,14 +40,7 @@ export default function RouteNotices({ route, creation, isWithdrawn }: RouteNoti
           }
         />
       )}
-      {route.hiddenAt && (
-        <Notice
-          tone="red"
-          icon="eye-off-outline"
-          title={t('routes.detail.hiddenTitle')}
-          message={t('routes.detail.hiddenMessage')}
-        />
-      )}
+      {route.hiddenAt && <HiddenNotice targetType="route" targetId={route.id} />}
       {isWithdrawn && (
         <Notice
           icon="archive-outline"

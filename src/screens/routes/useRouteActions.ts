@@ -7,6 +7,7 @@ import { useConfirm } from '../../components/overlays/useConfirm';
 import { LINK_PREFIX } from '../../config/links';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShareGpx } from '../../hooks/useShareGpx';
+import { useReportContent } from '../moderation/useReportContent';
 import type { RouteView } from './pendingRoutes';
 import { describeRoute, getRouteTitle } from './routeLabels';
 import type { RouteResult } from './useRoute';
@@ -20,6 +21,7 @@ export function useRouteActions(route: RouteView, { creation, isWithdrawn }: Rou
   const showMenu = useActionMenu();
   const shareGpx = useShareGpx();
   const toast = useToast();
+  const reportAction = useReportContent({ targetType: 'route', targetId: route.id });
   const title = getRouteTitle(route);
   const isOnServer = !creation && !isWithdrawn;
   const isEditable = route.authorId === session.accountId && !isWithdrawn;
@@ -68,6 +70,7 @@ export function useRouteActions(route: RouteView, { creation, isWithdrawn }: Rou
         isDestructive: true,
         onPress: () => deleteRoute().catch(toast.showError),
       },
+      isOnServer && !isEditable && reportAction,
     ]);
 
   return {

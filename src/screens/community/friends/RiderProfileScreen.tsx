@@ -15,6 +15,7 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
+import { useReportContent } from '../../moderation/useReportContent';
 import RouteCard from '../../routes/RouteCard';
 import TripCard from '../../trips/TripCard';
 import ProfileHeader from './ProfileHeader';
@@ -25,6 +26,7 @@ function ProfileMenu({ rider }: { rider: RiderProfile }) {
   const navigation = useNavigation();
   const showMenu = useActionMenu();
   const { removeFriend, blockRider } = useFriendshipActions(rider);
+  const reportAction = useReportContent({ targetType: 'profile', targetId: rider.id });
   const handleMore = () =>
     showMenu(rider.displayName, [
       rider.friendshipState === 'friends' && {
@@ -32,6 +34,7 @@ function ProfileMenu({ rider }: { rider: RiderProfile }) {
         icon: 'person-remove-outline',
         onPress: removeFriend,
       },
+      reportAction,
       {
         label: t('community.blocks.block'),
         icon: 'ban-outline',

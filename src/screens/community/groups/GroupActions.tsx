@@ -7,6 +7,7 @@ import { useActionMenu } from '../../../components/overlays/useActionMenu';
 import { useConfirm } from '../../../components/overlays/useConfirm';
 import { LINK_PREFIX } from '../../../config/links';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useReportContent } from '../../moderation/useReportContent';
 import { useServerAction } from '../useServerAction';
 import { enqueueGroupDeletion } from './groupWrites';
 import type { GroupView } from './pendingGroups';
@@ -20,6 +21,7 @@ export default function GroupActions({ group }: { group: GroupView }) {
   const showMenu = useActionMenu();
   const { runAction } = useServerAction();
   const { id: groupId, name } = group;
+  const reportAction = useReportContent({ targetType: 'group', targetId: groupId });
   const isOnServer = group.conversationId !== null;
 
   const handleShare = () => {
@@ -67,17 +69,19 @@ export default function GroupActions({ group }: { group: GroupView }) {
         icon: 'create-outline',
         onPress: () => navigation.navigate('GroupForm', { groupId }),
       },
-      isOnServer && {
-        label: t('community.groups.leave'),
-        icon: 'exit-outline',
-        onPress: handleLeave,
-      },
+      isOnServer &&
+        group.memberStatus === 'member' && {
+          label: t('community.groups.leave'),
+          icon: 'exit-outline',
+          onPress: handleLeave,
+        },
       group.isAdmin && {
         label: t('community.groups.delete'),
         icon: 'trash-outline',
         isDestructive: true,
         onPress: handleDelete,
       },
+      !group.isAdmin && reportAction,
     ]);
 
   return (
@@ -90,14 +94,13 @@ export default function GroupActions({ group }: { group: GroupView }) {
           onPress={handleShare}
         />
       )}
-      {group.memberStatus === 'member' && (
-        <IconButton
-          isFloating
-          icon="ellipsis-horizontal"
-          label={t('common.actions.more')}
-          onPress={handleMore}
-        />
-      )}
+
+      <IconButton
+        isFloating
+        icon="ellipsis-horizontal"
+        label={t('common.actions.more')}
+        onPress={handleMore}
+      />
     </>
   );
 }

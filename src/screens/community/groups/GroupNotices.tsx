@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Notice from '../../../components/Notice';
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import HiddenNotice from '../../moderation/HiddenNotice';
 import type { GroupView } from './pendingGroups';
 
 export default function GroupNotices({ group }: { group: GroupView }) {
@@ -22,13 +23,7 @@ export default function GroupNotices({ group }: { group: GroupView }) {
           }}
         />
       )}
-      {group.hiddenAt && (
-        <Notice
-          icon="eye-off-outline"
-          title={t('community.groups.hidden')}
-          message={t('community.groups.hiddenMessage')}
-        />
-      )}
+      {group.hiddenAt && <HiddenNotice targetType="group" targetId={groupId} />}
       {pendingCount > 0 && (
         <Notice
           icon="person-add-outline"
