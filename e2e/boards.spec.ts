@@ -41,6 +41,7 @@ test('acceptance 11: filtering to farriers leaves only their rows and pins', asy
   await app.press('מפרזלים');
 
   await expect(app.getText('מרפאת סוסי העמק')).toBeHidden();
+  await app.press('קרוב אליי');
   await app.press('הצגת המפה');
   await expect(app.getText(`${farriers.length} נותני שירות באזור`)).toBeVisible();
   await app.page

@@ -25,6 +25,8 @@ interface TrackMapProps {
   /** Drawn dashed beneath the track. */
   guide?: Track | null;
   markers?: MapMarker[];
+  /** Replaces the framing of the track and the markers. */
+  camera?: MapProps['camera'];
   /** Called from the full-screen map, which closes first. */
   onMarkerPress?: (markerId: string) => void;
   /** Fills the hero of a HeroScreen and keeps the track clear of its bar and sheet. */
@@ -56,7 +58,8 @@ export default function TrackMap(props: TrackMapProps) {
   const { Map } = useDevice().views;
   const showOverlay = useOverlay();
   const safeArea = useSafeAreaInsets();
-  const layers = useTrackLayers(props);
+  const trackLayers = useTrackLayers(props);
+  const layers = { ...trackLayers, camera: props.camera ?? trackLayers.camera };
   const accessibilityLabel = t('common.track.map', { title });
 
   const handlePress = async () => {

@@ -34,11 +34,16 @@ def compute_expiry() -> datetime:
 
 
 def _define_board_index(name: str, *filter_columns: str) -> Index:
+    """Price is tested inside the ordered scan.
+
+    It leads no index, because a prepared plan assumes a narrow range and sorts every match.
+    """
     return Index(
         f"ix_ads_{name}",
         *filter_columns,
         "expires_at",
         "id",
+        "price_ils",
         postgresql_where=text("status = 'active'"),
     )
 
@@ -51,7 +56,6 @@ class Ad(Hideable, Entity):
         _define_board_index("region", "board", "region"),
         _define_board_index("category", "board", "category"),
         _define_board_index("region_category", "board", "region", "category"),
-        _define_board_index("price", "board", "price_ils"),
         Index("ix_ads_user_id", "user_id", "created_at", "id"),
         Index("ix_ads_created_at", "created_at", "id"),
         define_search_index("ads"),

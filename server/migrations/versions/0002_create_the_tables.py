@@ -243,14 +243,14 @@ def upgrade() -> None:
     op.create_index(
         "ix_ads_board",
         "ads",
-        ["board", "expires_at", "id"],
+        ["board", "expires_at", "id", "price_ils"],
         unique=False,
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_index(
         "ix_ads_category",
         "ads",
-        ["board", "category", "expires_at", "id"],
+        ["board", "category", "expires_at", "id", "price_ils"],
         unique=False,
         postgresql_where=sa.text("status = 'active'"),
     )
@@ -258,28 +258,21 @@ def upgrade() -> None:
     op.create_index(
         "ix_ads_expires_at",
         "ads",
-        ["expires_at", "id"],
-        unique=False,
-        postgresql_where=sa.text("status = 'active'"),
-    )
-    op.create_index(
-        "ix_ads_price",
-        "ads",
-        ["board", "price_ils", "expires_at", "id"],
+        ["expires_at", "id", "price_ils"],
         unique=False,
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_index(
         "ix_ads_region",
         "ads",
-        ["board", "region", "expires_at", "id"],
+        ["board", "region", "expires_at", "id", "price_ils"],
         unique=False,
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_index(
         "ix_ads_region_category",
         "ads",
-        ["board", "region", "category", "expires_at", "id"],
+        ["board", "region", "category", "expires_at", "id", "price_ils"],
         unique=False,
         postgresql_where=sa.text("status = 'active'"),
     )
@@ -2052,7 +2045,6 @@ def downgrade() -> None:
         "ix_ads_region_category", table_name="ads", postgresql_where=sa.text("status = 'active'")
     )
     op.drop_index("ix_ads_region", table_name="ads", postgresql_where=sa.text("status = 'active'"))
-    op.drop_index("ix_ads_price", table_name="ads", postgresql_where=sa.text("status = 'active'"))
     op.drop_index(
         "ix_ads_expires_at", table_name="ads", postgresql_where=sa.text("status = 'active'")
     )

@@ -203,7 +203,7 @@ export default defineMessages({
       action: 'ניקוי החיפוש',
     },
     statuses: { active: 'פעילה', sold: 'נמכר', removed: 'הוסרה', expired: 'פג תוקף' },
-    statusActions: { active: 'חידוש המודעה', sold: 'סימון כנמכר', removed: 'הסרה מהלוח' },
+    statusActions: { active: 'חידוש', sold: 'סימון כנמכר', removed: 'הסרה מהלוח' },
     statusResults: {
       active: 'המודעה חודשה ל־60 יום',
       sold: 'המכירה סומנה והמודעה ירדה מהלוח',

@@ -24,7 +24,7 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isMine = ad.userId === useRuntime().session.accountId;
-  const { edit, nextAction, openMenu } = useAdOwnerActions(ad, navigation.goBack);
+  const { primaryAction, secondaryAction, openMenu } = useAdOwnerActions(ad, navigation.goBack);
   const isActive = ad.status === 'active';
 
   const actions = (
@@ -44,11 +44,11 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
   const ownerFooter = (
     <Row>
       <Button
-        {...nextAction}
-        variant={nextAction.isDestructive ? 'dangerLink' : 'primary'}
+        {...primaryAction}
+        variant={primaryAction.isDestructive ? 'dangerLink' : 'primary'}
         style={styles.mainButton}
       />
-      <Button variant="outline" {...edit} />
+      <Button variant="outline" {...secondaryAction} />
     </Row>
   );
   const buyerFooter = isActive && (

@@ -15,7 +15,7 @@ import { useAdOwnerActions } from './useAdOwnerActions';
 
 export default function MyAdCard({ ad }: { ad: AdSummary }) {
   const { t } = useTranslation();
-  const { edit, nextAction, openMenu } = useAdOwnerActions(ad);
+  const { primaryAction, secondaryAction, openMenu } = useAdOwnerActions(ad);
   const menuButton = (
     <IconButton icon="ellipsis-vertical" label={t('common.actions.more')} onPress={openMenu} />
   );
@@ -29,8 +29,8 @@ export default function MyAdCard({ ad }: { ad: AdSummary }) {
       </AdRow>
       <RefusalNotice entityId={ad.id} />
       <Row>
-        <Button isCompact variant="link" {...nextAction} style={styles.button} />
-        <Button isCompact variant="link" {...edit} style={styles.button} />
+        <Button isCompact variant="link" {...primaryAction} style={styles.button} />
+        <Button isCompact variant="link" {...secondaryAction} style={styles.button} />
       </Row>
     </Card>
   );
@@ -39,5 +39,5 @@ export default function MyAdCard({ ad }: { ad: AdSummary }) {
 const styles = StyleSheet.create({
   card: { paddingStart: spacing.md, paddingEnd: spacing.xs },
   status: { marginTop: spacing.xs },
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flex: 1, paddingHorizontal: 0 },
 });

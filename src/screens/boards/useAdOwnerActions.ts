@@ -82,8 +82,8 @@ export function useAdOwnerActions(ad: OwnAd, onDeleted?: () => void) {
   };
 
   return {
-    edit,
-    nextAction: renew || markSold || deletion,
+    primaryAction: markSold || renew || deletion,
+    secondaryAction: markSold && renew ? renew : edit,
     openMenu: () =>
       showMenu(title, [
         edit,

@@ -23,6 +23,8 @@ import ContactSection from './ContactSection';
 import { useBusinessContact } from './useBusinessContact';
 import { useBusiness } from './useBusinesses';
 
+const AREA_ZOOM = 11;
+
 interface BusinessContentProps {
   business: BusinessDetail;
   onRefresh: () => unknown;
@@ -34,6 +36,7 @@ function BusinessContent({ business, onRefresh }: BusinessContentProps) {
   const { id, name, phone, lat, lng, description } = business;
   const { dialNumber } = useBusinessContact(phone);
   const markers = useMemo<MapMarker[]>(() => [{ id, kind: 'business', lat, lng }], [id, lat, lng]);
+  const camera = { center: { lat, lng }, zoom: AREA_ZOOM };
 
   const footer = (
     <Row>
@@ -55,7 +58,7 @@ function BusinessContent({ business, onRefresh }: BusinessContentProps) {
   return (
     <HeroScreen
       title={name}
-      hero={<TrackMap isHero track={null} markers={markers} title={name} />}
+      hero={<TrackMap isHero track={null} markers={markers} camera={camera} title={name} />}
       actions={<BusinessMenuButton business={business} />}
       footer={footer}
       onRefresh={onRefresh}

@@ -12,10 +12,14 @@ import Sheet from '../../components/overlays/Sheet';
 import { ISRAEL_BOUNDS } from '../../config/map';
 import { useDevice } from '../../hooks/useRuntime';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { spacing } from '../../theme';
 import { buildClusterMarkers, getClusterCamera, snapBounds } from '../../utils/mapClusters';
 import BusinessRow from './BusinessRow';
 import { useBusiness } from './useBusinesses';
 import type { BusinessSearch } from './useBusinessSearch';
+
+// A selected business has a row of badges, which makes the card taller.
+const MAP_INSETS = { ...MAP_CARD_INSETS, top: MAP_CARD_INSETS.top + spacing.section };
 
 export default function BusinessMapView({ search }: { search: BusinessSearch }) {
   const { t } = useTranslation();
@@ -78,8 +82,8 @@ export default function BusinessMapView({ search }: { search: BusinessSearch }) 
       <Map
         clustersMarkers
         // The matches of a search can be anywhere, so they are framed instead of the rider.
-        camera={getClusterCamera(search.isFiltered ? null : position, allMatches?.clusters)}
-        insets={MAP_CARD_INSETS}
+        camera={getClusterCamera(search.query.q ? null : position, allMatches?.clusters)}
+        insets={MAP_INSETS}
         markers={markers}
         selectedMarkerId={selectedId}
         userPosition={position}
