@@ -63,3 +63,24 @@ test('acceptance 10: the chat of a private group opens on approval, and is then 
     await expect(app.getText('ברוכים הבאים')).toBeHidden();
   });
 });
+
+test('a long chat follows live messages and pages back through its history', async ({
+  rider: { app, api },
+}) => {
+  const group = { id: randomUUID(), name: 'רוכבי העמק', region: 'north', isPrivate: false };
+  const { conversationId } = await api.post('/groups', group);
+  const postMessage = (text: string) =>
+    api.post(`/conversations/${conversationId}/messages`, { id: randomUUID(), text });
+  for (let number = 1; number <= 55; number++) await postMessage(`הודעה ${number}.`);
+  await app.navigate('Conversation', { conversationId });
+  await expect(app.getText('הודעה 55.')).toBeInViewport();
+
+  await postMessage('חדשה');
+  await expect(app.getText(/^חדשה$/)).toBeInViewport({ ratio: 1 });
+
+  await app.getText(/^חדשה$/).hover();
+  await expect(async () => {
+    await app.page.mouse.wheel(0, -5000);
+    await expect(app.getText('הודעה 1.')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { createAccount } from '../support/ApiClient';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -50,8 +51,17 @@ export const scenes: Scene[] = [
   },
   {
     name: 'conversation',
-    states: ['loaded', 'scrolled', 'loading', 'failed'],
+    states: ['loaded', 'loading', 'failed'],
     open: openGroupChat,
+  },
+  {
+    name: 'history',
+    open: async (context) => {
+      await openGroupChat(context);
+      await context.app.getText('מגיעה עם קרמל!').hover();
+      await context.app.waitUntilIdle();
+      await context.app.page.mouse.wheel(0, -600);
+    },
   },
   {
     name: 'pending',
@@ -107,10 +117,19 @@ export const scenes: Scene[] = [
   },
   {
     name: 'direct-with-ad',
-    open: async ({ app, api, me }) => {
-      const ads: { id: string; userId: string }[] = (await api.get('/ads')).items;
-      const ad = ads.find(({ userId }) => userId !== me.id);
-      await app.navigate('DirectChat', { userId: ad?.userId, adId: ad?.id });
+    account: 'new',
+    open: async ({ app, api }) => {
+      const seller = await createAccount({ displayName: 'עומר כרמי' });
+      const ad = { board: 'equipment', category: 'saddle', priceIls: 3200, region: 'south' };
+      const { id: adId } = await seller.api.post('/ads', {
+        ...ad,
+        id: randomUUID(),
+        title: 'אוכף מערבי',
+      });
+      const { id } = await api.put(`/direct-conversations/${seller.me.id}`);
+      const message = { id: randomUUID(), text: 'היי, האוכף עוד רלוונטי?', adId };
+      await api.post(`/conversations/${id}/messages`, message);
+      await app.navigate('DirectChat', { userId: seller.me.id, adId });
     },
   },
   {

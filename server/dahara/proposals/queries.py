@@ -136,10 +136,11 @@ async def list_upcoming_proposals(
     session: AsyncSession, *, group_id: UUID, viewer_id: UUID, query: PageQuery
 ) -> Page[ProposalSummary]:
     values = {"group_id": group_id, "viewer_id": viewer_id}
-    if not await session.scalar(_SELECT_OPEN_GROUP, values):
-        raise NotFoundError("Group", group_id)
     rows, next_cursor = await _UPCOMING_PROPOSALS.fetch_page(
         session, query=query, earliest_start=get_now() - OPEN_AFTER_START, **values
     )
+    # Any row proves membership, which saves this query.
+    if not rows and not await session.scalar(_SELECT_OPEN_GROUP, values):
+        raise NotFoundError("Group", group_id)
     items = await _complete_proposals(session, rows, viewer_id=viewer_id)
     return Page[ProposalSummary].model_validate({"items": items, "next_cursor": next_cursor})

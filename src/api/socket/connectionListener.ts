@@ -1,17 +1,21 @@
 import type { Runtime } from '../../runtime';
 import type { ApiTag } from '../endpointTypes';
 import { api } from '../generated/endpoints';
+import type { NotificationKind } from '../generated/endpoints';
 import type { ConnectionListener } from './SocketConnection';
 import type { ServerEvent } from './transport';
 
 const MEMBERSHIP_TAGS: ApiTag[] = ['groups', 'chat', 'proposals'];
 
-const TAGS_BY_NOTIFICATION_KIND: Partial<Record<string, ApiTag[]>> = {
+const TAGS_BY_NOTIFICATION_KIND: Partial<Record<NotificationKind, ApiTag[]>> = {
   friend_request: ['friends'],
   friend_accepted: ['friends', 'routes', 'trips'],
   join_request: ['groups'],
   trip_participant: ['trips'],
   report_status: ['hazards'],
+  ad_expiring: ['ads'],
+  claim_approved: ['businesses'],
+  claim_rejected: ['businesses'],
 };
 
 /** Turns what the socket reports into stored messages and refetched queries. */

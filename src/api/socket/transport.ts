@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 
-import type { ChatMessage, ErrorResponse } from '../generated/endpoints';
+import type { ChatMessage, ErrorResponse, NotificationKind } from '../generated/endpoints';
 
 interface Membership {
   groupId: string;
@@ -12,7 +12,7 @@ export type ServerEvent =
   | { name: 'message:new' | 'message:deleted'; payload: ChatMessage }
   | { name: 'member:approved' | 'member:removed'; payload: Membership }
   | { name: 'proposal:updated'; payload: { proposalId: string } }
-  | { name: 'notification:new'; payload: { kind: string; targetId: string } };
+  | { name: 'notification:new'; payload: { kind: NotificationKind; targetId: string } };
 
 export interface TransportListener {
   onOpen(): void;

@@ -111,6 +111,7 @@ export default function Composer({ conversationId, allowsProposals, initialAdId 
         />
         <Input
           multiline
+          numberOfLines={text === '' ? 1 : undefined}
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
           value={text}

@@ -63,6 +63,18 @@ it('shows an offline message as pending, then as sent', async () => {
   expect(screen.getAllByText('See you at seven')).toHaveLength(1);
 });
 
+it('offers to retry a failed synchronisation above the held messages', async () => {
+  const { api, socketServer } = await renderConversation(new FakeChatApi().addMessages(1));
+  api.isReachable = false;
+  await runAndFlush(() => socketServer.accept());
+  api.addMessage();
+  api.isReachable = true;
+
+  await press('Not up to date. Try again');
+
+  expect(await screen.findByText('Text 2')).toBeTruthy();
+});
+
 it('retries a refused message', async () => {
   const { api } = await renderConversation();
   api.refusalCode = 'invalid_input';

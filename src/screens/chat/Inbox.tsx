@@ -46,7 +46,7 @@ function InboxRow({ item }: { item: InboxItem }) {
               variant={unreadCount > 0 ? 'label' : 'metadata'}
               color={unreadCount > 0 ? colors.body : undefined}
               numberOfLines={1}
-              style={styles.fill}
+              style={styles.preview}
             >
               {describeLastMessage(item, myId)}
             </Text>
@@ -82,5 +82,7 @@ export default function Inbox({ onFindGroups }: { onFindGroups: () => void }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  // In the app's direction, a text in the other language would be cut at its start.
+  preview: { flexShrink: 1, marginEnd: 'auto', writingDirection: 'auto' },
   photo: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.card },
 });

@@ -78,7 +78,11 @@ export default function MessageBubble({
         </>
       )}
       {!!deletedAt && <Metadata icon="ban-outline" label={t('chat.deleted')} />}
-      {!!text && <Text color={colors.heading}>{text}</Text>}
+      {!!text && (
+        <Text color={colors.heading} style={styles.text}>
+          {text}
+        </Text>
+      )}
       {!!hiddenAt && <Badge tone="red" icon="eye-off-outline" label={t('chat.hidden')} />}
       <DeliveryStatus message={message} isOwn={isOwn} />
     </Touchable>
@@ -96,6 +100,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   own: { borderColor: colors.accentBorder, backgroundColor: colors.accentTintStrong },
+  // A message may be in either language, whatever the app's is.
+  text: { writingDirection: 'auto' },
   withPhoto: { width: PHOTO_WIDTH + 2 * spacing.md },
   photo: { aspectRatio: 4 / 3, marginVertical: spacing.xs, borderRadius: radii.thumbnail },
 });

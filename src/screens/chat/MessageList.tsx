@@ -1,6 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -10,25 +9,23 @@ import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import IconButton from '../../components/IconButton';
 import Skeleton from '../../components/Skeleton';
+import { useAppSelector } from '../../stores/hooks';
 import { colors, spacing } from '../../theme';
 import MessageRow from './MessageRow';
+import type { TimelineRow } from './timeline';
+import { useFollowNewest } from './useFollowNewest';
 import { useTimeline } from './useTimeline';
-
-// Within this distance of the newest message, the list follows new ones.
-const FOLLOW_DISTANCE = 120;
-const JUMP_BUTTON_DISTANCE = 600;
 
 export default function MessageList({ conversation }: { conversation: ConversationDetail }) {
   const { t } = useTranslation();
   const { feed, rows, log, error, history } = useTimeline(conversation.id);
-  const listRef = useRef<FlashListRef<(typeof rows)[number]>>(null);
-  const [isFarFromNewest, setIsFarFromNewest] = useState(false);
-  const scrollToNewest = () => listRef.current?.scrollToOffset({ offset: 0, animated: true });
+  const isOnline = useAppSelector(({ network }) => network.isOnline);
+  const { isFollowing, followNewest, listProps } = useFollowNewest<TimelineRow>();
 
-  const newestUnsentId = rows[0]?.message.operation?.id;
+  const newestUnsentId = rows.at(-1)?.message.operation?.id;
   useEffect(() => {
-    if (newestUnsentId) scrollToNewest();
-  }, [newestUnsentId]);
+    if (newestUnsentId) followNewest();
+  }, [followNewest, newestUnsentId]);
 
   const renderPlaceholder = () => {
     if (log) {
@@ -46,6 +43,16 @@ export default function MessageList({ conversation }: { conversation: Conversati
     );
   }
 
+  const renderSynchronizationStatus = () =>
+    error && isOnline ? (
+      <Button
+        variant="link"
+        icon="refresh"
+        label={t('chat.loadNewer')}
+        onPress={() => feed.synchronize()}
+      />
+    ) : null;
+
   const renderHistoryStatus = () => {
     if (history === 'loading') return <ActivityIndicator color={colors.accentText} />;
     if (history === 'idle') return null;
@@ -55,30 +62,27 @@ export default function MessageList({ conversation }: { conversation: Conversati
   return (
     <View style={styles.fill}>
       <FlashList
-        ref={listRef}
-        inverted
+        {...listProps}
         data={rows}
         keyExtractor={({ id }) => id}
         getItemType={({ message }) => (message.proposalId ? 'proposal' : 'bubble')}
         renderItem={({ item }) => <MessageRow row={item} isGroup={conversation.group !== null} />}
-        ListFooterComponent={renderHistoryStatus()}
-        onEndReached={() => feed.loadOlder()}
-        onEndReachedThreshold={1}
-        onScroll={({ nativeEvent }) =>
-          setIsFarFromNewest(nativeEvent.contentOffset.y > JUMP_BUTTON_DISTANCE)
-        }
-        maintainVisibleContentPosition={{ autoscrollToTopThreshold: FOLLOW_DISTANCE }}
+        ListHeaderComponent={renderHistoryStatus()}
+        ListFooterComponent={renderSynchronizationStatus()}
+        onStartReached={() => feed.loadOlder()}
+        onStartReachedThreshold={1}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
-      {isFarFromNewest && (
+      {!isFollowing && (
         <View style={styles.jumpButton}>
           <IconButton
             isFloating
             icon="chevron-down"
             label={t('chat.jumpToNewest')}
-            onPress={scrollToNewest}
+            onPress={followNewest}
           />
         </View>
       )}

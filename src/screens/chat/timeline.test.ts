@@ -7,15 +7,15 @@ function createOperation(request) {
   return { ...request, id: 'operation', createdAt: '2027-01-10T05:00:00Z', error: null };
 }
 
-function buildRowsOldestFirst(sources) {
-  return buildTimeline({ messages: [], sends: [], deletions: [], me: ME, ...sources }).reverse();
+function buildRows(sources) {
+  return buildTimeline({ messages: [], sends: [], deletions: [], me: ME, ...sources });
 }
 
 it('starts a day at midnight in Israel', () => {
   const times = ['2027-01-09T21:59:00Z', '2027-01-09T22:01:00Z', '2027-01-10T00:01:00Z'];
   const messages = times.map((sentAt, index) => createMessage(index + 1, { sentAt }));
 
-  const rows = buildRowsOldestFirst({ messages });
+  const rows = buildRows({ messages });
 
   expect(rows.map(({ startsDay }) => startsDay)).toEqual([true, true, false]);
 });
@@ -23,7 +23,7 @@ it('starts a day at midnight in Israel', () => {
 it('starts a run when the sender changes', () => {
   const messages = [createMessage(1), createMessage(2), createMessage(3, { sender: ME })];
 
-  const rows = buildRowsOldestFirst({ messages });
+  const rows = buildRows({ messages });
 
   expect(rows.map(({ startsRun }) => startsRun)).toEqual([true, false, true]);
 });
@@ -31,7 +31,7 @@ it('starts a run when the sender changes', () => {
 it('puts an unsent message after stored ones that are newer', () => {
   const sends = [createOperation(buildSendRequest('chat', { id: 'unsent', text: 'Hello' }))];
 
-  const rows = buildRowsOldestFirst({ messages: [createMessage(1)], sends });
+  const rows = buildRows({ messages: [createMessage(1)], sends });
 
   expect(rows.map(({ id }) => id)).toEqual(['message-1', 'unsent']);
 });
@@ -39,7 +39,7 @@ it('puts an unsent message after stored ones that are newer', () => {
 it('shows a message once when it arrives live before its request is answered', () => {
   const sends = [createOperation(buildSendRequest('chat', { id: 'message-1', text: 'Hello' }))];
 
-  const rows = buildRowsOldestFirst({ messages: [createMessage(1)], sends });
+  const rows = buildRows({ messages: [createMessage(1)], sends });
 
   expect(rows.map(({ message }) => message.operation)).toEqual([undefined]);
 });
@@ -47,7 +47,7 @@ it('shows a message once when it arrives live before its request is answered', (
 it('erases a message whose deletion is queued', () => {
   const deletions = [createOperation(buildDeleteRequest('message-1'))];
 
-  const [row] = buildRowsOldestFirst({ messages: [createMessage(1)], deletions });
+  const [row] = buildRows({ messages: [createMessage(1)], deletions });
 
   expect(row.message).toMatchObject({ text: '', deletedAt: '2027-01-10T05:00:00Z' });
 });

@@ -60,7 +60,7 @@ function getDay(message: TimelineMessage): string {
   return day;
 }
 
-/** The rows of a conversation, newest first, with unsent messages after all stored ones. */
+/** The rows of a conversation, oldest first, with unsent messages after all stored ones. */
 export function buildTimeline({ messages, sends, deletions, me }: TimelineSources): TimelineRow[] {
   const storedIds = new Set(messages.map(({ id }) => id));
   const ordered = [
@@ -69,7 +69,7 @@ export function buildTimeline({ messages, sends, deletions, me }: TimelineSource
       .filter(({ entityId }) => !storedIds.has(entityId))
       .map((operation) => toPendingMessage(operation, me)),
   ];
-  const rows = ordered.map((message, index) => {
+  return ordered.map((message, index) => {
     const previous = ordered[index - 1];
     const startsDay = !previous || getDay(previous) !== getDay(message);
     return {
@@ -80,5 +80,4 @@ export function buildTimeline({ messages, sends, deletions, me }: TimelineSource
       startsRun: startsDay || previous?.senderId !== message.senderId,
     };
   });
-  return rows.reverse();
 }
