@@ -11,6 +11,7 @@ from dahara.ads.schemas import AdDetail, AdListQuery, AdSummary, MyAdPage
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
 from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.users.columns import AUTHOR_COLUMNS
 from dahara.users.models import User
 
 _COMMON_COLUMNS = (
@@ -73,8 +74,7 @@ _SELECT_DETAIL = (
         exists()
         .where(AdFavorite.ad_id == Ad.id, AdFavorite.user_id == VIEWER_ID)
         .label("is_favorite"),
-        User.display_name,
-        User.avatar_url,
+        *AUTHOR_COLUMNS,
     )
     .join(User, User.id == Ad.user_id)
     .where(Ad.id == bindparam("ad_id"), is_ad_visible_to(VIEWER_ID))

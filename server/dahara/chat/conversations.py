@@ -16,6 +16,7 @@ from dahara.core.pagination import Page, PagedStatement, PageQuery
 from dahara.core.statements import VIEWER_ID, convert_to_dicts
 from dahara.friends.predicates import is_unblocked_for
 from dahara.groups.models import Group, GroupMember
+from dahara.users.columns import AUTHOR_COLUMNS
 from dahara.users.models import User
 
 # Only this many of a conversation's newest messages are counted, which bounds the cost.
@@ -31,8 +32,7 @@ _SELECT_DETAILS: Select[Any] = (
         Group.region,
         Group.photo_url,
         _OPEN.peer_id,
-        User.display_name,
-        User.avatar_url,
+        *AUTHOR_COLUMNS,
     )
     .outerjoin(Group, Group.id == _OPEN.group_id)
     .outerjoin(User, User.id == _OPEN.peer_id)

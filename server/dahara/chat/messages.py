@@ -11,6 +11,7 @@ from dahara.chat.models import Message
 from dahara.chat.schemas import ChatMessage, MessageListQuery, MessagePage
 from dahara.core.pagination import PagedStatement
 from dahara.core.statements import convert_to_dicts
+from dahara.users.columns import AUTHOR_COLUMNS
 from dahara.users.models import User
 
 SELECT_MESSAGES: Select[Any] = select(
@@ -25,8 +26,7 @@ SELECT_MESSAGES: Select[Any] = select(
     Message.created_at.label("sent_at"),
     Message.deleted_at,
     Message.hidden_at,
-    User.display_name,
-    User.avatar_url,
+    *AUTHOR_COLUMNS,
 ).outerjoin(User, User.id == Message.sender_id)
 
 _SELECT_MESSAGE = SELECT_MESSAGES.where(Message.id == bindparam("message_id"))

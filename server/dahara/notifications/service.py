@@ -10,6 +10,7 @@ from dahara.core.statements import VIEWER_ID, convert_to_dicts
 from dahara.friends.predicates import is_rider_visible_to
 from dahara.notifications.models import Notification
 from dahara.notifications.schemas import NotificationItem
+from dahara.users.columns import AUTHOR_COLUMNS
 from dahara.users.models import User
 
 _SELECT_NOTIFICATIONS = (
@@ -21,8 +22,7 @@ _SELECT_NOTIFICATIONS = (
         Notification.subject,
         Notification.created_at,
         Notification.read_at,
-        User.display_name,
-        User.avatar_url,
+        *AUTHOR_COLUMNS,
     )
     .outerjoin(User, User.id == Notification.actor_id)
     .where(

@@ -19,6 +19,7 @@ from dahara.routes.schemas import RouteDetail, RouteListQuery, RouteSummary
 from dahara.tracks.models import list_track_columns, read_track, unpack_outline
 from dahara.tracks.offloading import run_on_track
 from dahara.tracks.schemas import serialize_track
+from dahara.users.columns import AUTHOR_COLUMNS
 from dahara.users.models import User
 
 _SUMMARIES_ADAPTER = TypeAdapter(list[RouteSummary])
@@ -85,8 +86,7 @@ _SELECT_ROUTE_DETAIL = (
         Route.photo_urls,
         Route.source_url,
         Route.source_credit,
-        User.display_name,
-        User.avatar_url,
+        *AUTHOR_COLUMNS,
     )
     .outerjoin(User, User.id == Route.author_id)
     .where(Route.id == bindparam("route_id"), _IS_VISIBLE)

@@ -20,6 +20,7 @@ from dahara.tracks.trimming import trim_endpoints
 from dahara.trips.models import Trip
 from dahara.trips.predicates import is_trip_visible_to
 from dahara.trips.schemas import TripDetail, TripSummary, TripTotals
+from dahara.users.columns import AUTHOR_COLUMNS
 from dahara.users.models import User
 
 _SUMMARIES_ADAPTER = TypeAdapter(list[TripSummary])
@@ -41,8 +42,7 @@ _SELECT_COMMON_COLUMNS = (
         Trip.visibility,
         Trip.region,
         Trip.hidden_at,
-        User.display_name,
-        User.avatar_url,
+        *AUTHOR_COLUMNS,
     )
     .join(User, User.id == Trip.user_id)
     .where(is_trip_visible_to(VIEWER_ID))

@@ -15,6 +15,7 @@ from dev.demo.distress import seed_distress
 from dev.demo.events import seed_events
 from dev.demo.hazards import seed_hazards
 from dev.demo.horses import seed_horses
+from dev.demo.moderation import seed_moderation
 from dev.demo.routes import seed_routes
 from dev.demo.trips import seed_trips
 from dev.demo.users import seed_users
@@ -34,6 +35,7 @@ SEEDERS: list[Callable[[Demo], Awaitable[None]]] = [
     seed_ads,
     seed_events,
     seed_articles,
+    seed_moderation,
 ]
 
 

@@ -8,8 +8,14 @@ from tests.factories.users import build_friendship
 _VIEWPORT = "south=32.69&west=34.99&north=32.71&east=35.01"
 
 READ_PATHS = {
-    "ad": ["/ads/{id}", "/ads", "/ads?q=אוכף"],
-    "route": ["/routes/{id}", "/routes", "/routes?q=כרמל", f"/routes/map?{_VIEWPORT}"],
+    "ad": ["/ads/{id}", "/ads", "/ads?q=אוכף", "/search?q=אוכף"],
+    "route": [
+        "/routes/{id}",
+        "/routes",
+        "/routes?q=כרמל",
+        "/search?q=כרמל",
+        f"/routes/map?{_VIEWPORT}",
+    ],
     "trip": ["/trips/{id}", "/friends/trips", "/riders/{owner_id}/trips"],
     "message": ["/conversations/{conversation_id}/messages", "/conversations"],
     "group": [
@@ -23,6 +29,7 @@ READ_PATHS = {
         "/businesses/{id}",
         "/businesses",
         "/businesses?q=פרזול",
+        "/search?q=פרזול",
         f"/businesses/map?{_VIEWPORT}",
     ],
     "hazard": [
@@ -30,7 +37,7 @@ READ_PATHS = {
         f"/hazards/map?{_VIEWPORT}",
         "/hazards/nearby?lat=32.7&lng=35",
     ],
-    "profile": ["/riders/{id}", "/riders", "/riders?q=נועה", "/friends"],
+    "profile": ["/riders/{id}", "/riders", "/riders?q=נועה", "/search?q=נועה", "/friends"],
 }
 
 
@@ -73,3 +80,15 @@ async def test_owner_sees_that_and_why_the_item_is_hidden(target, flaggers, ride
 
     assert item["hiddenAt"] is not None
     assert reason.json() == {"reason": "offensive", "isReviewed": False}
+
+
+@pytest.mark.parametrize("target_type", ["ad", "route", "trip", "message"])
+async def test_hidden_profiles_name_is_masked_on_its_content(
+    save, rider, stranger, flaggers, target_type
+):
+    item = await save_target(save, target_type, owner=rider, viewers=[stranger])
+    await flag_by_all(flaggers, await save_target(save, "profile", owner=rider))
+
+    response = await stranger.get(READ_PATHS[target_type][0].format(**vars(item)))
+
+    assert '"displayName":"•••"' in response.text
