@@ -39,14 +39,21 @@ async def load_caller(session: AsyncSession, *, user_id: UUID) -> Caller:
     return Caller(id=user_id, is_editor=row.is_editor)
 
 
-async def authenticate_caller(
-    request: Request, session: Session, credentials: _BearerCredentials
-) -> Caller:
+async def authenticate_token(request: Request, credentials: _BearerCredentials) -> UUID:
     if credentials is None:
         raise UnauthorizedError("unauthorized", "The Authorization header has no bearer token")
     context = await get_context(request)
-    claims = decode_access_token(context.settings, credentials.credentials)
-    return await load_caller(session, user_id=claims.user_id)
+    return decode_access_token(context.settings, credentials.credentials).user_id
+
+
+# The subject of a valid token, whose account may be suspended or deleted.
+TokenUserId = Annotated[UUID, Depends(authenticate_token)]
+
+
+async def authenticate_caller(
+    request: Request, session: Session, credentials: _BearerCredentials
+) -> Caller:
+    return await load_caller(session, user_id=await authenticate_token(request, credentials))
 
 
 CurrentCaller = Annotated[Caller, Depends(authenticate_caller)]

@@ -42,7 +42,7 @@ class Business(Hideable, Entity):
         define_search_index("businesses"),
     )
 
-    # Null until an editor approves a claim, and after the owner deletes the account.
+    # Null until an editor approves a claim. Deleting an account deletes its listings.
     owner_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )

@@ -1,9 +1,8 @@
 """Riders' "still there" and "cleared" answers, and when they close a report."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.clock import get_now
@@ -17,10 +16,9 @@ from dahara.hazards.transitions import resolve_report
 CLEARED_ANSWERS_TO_RESOLVE = 2
 
 
-def _apply_answers(
-    session: AsyncSession, *, report: HazardReport, answers: Sequence[HazardAnswer]
-) -> None:
-    """Count only the "cleared" answers that were given after the hazard was last seen."""
+async def _count_answers(session: AsyncSession, report: HazardReport) -> list[UUID]:
+    """Update the counts, and return the users who answered "cleared" after it was last seen."""
+    answers = (await session.scalars(select(HazardAnswer).filter_by(report_id=report.id))).all()
     confirmations = [item for item in answers if item.answer == HazardAnswerKind.STILL_THERE]
     report.confirmation_count = len(confirmations)
     report.confirmed_at = max((item.answered_at for item in confirmations), default=None)
@@ -31,6 +29,11 @@ def _apply_answers(
         if item.answer == HazardAnswerKind.CLEARED and item.answered_at >= last_seen_at
     ]
     report.cleared_count = len(clearing_user_ids)
+    return clearing_user_ids
+
+
+async def _apply_answers(session: AsyncSession, report: HazardReport) -> None:
+    clearing_user_ids = await _count_answers(session, report)
     if report.user_id in clearing_user_ids:
         resolve_report(session, report=report, actor=HazardActor.REPORTER)
     elif report.cleared_count >= CLEARED_ANSWERS_TO_RESOLVE:
@@ -59,5 +62,19 @@ async def set_answer(
             report_id=report_id, user_id=user_id, answer=update.answer, answered_at=answered_at
         )
     )
-    answers = await session.scalars(select(HazardAnswer).where(HazardAnswer.report_id == report_id))
-    _apply_answers(session, report=report, answers=answers.all())
+    await _apply_answers(session, report)
+
+
+async def withdraw_answers(session: AsyncSession, *, user_id: UUID) -> None:
+    """Remove the user's answers from the counts of open reports. It closes no report."""
+    statement = (
+        select(HazardReport)
+        .join(HazardAnswer)
+        .where(HazardAnswer.user_id == user_id, HazardReport.closed_at.is_(None))
+        .order_by(HazardReport.id)
+        .with_for_update(of=HazardReport)
+    )
+    reports = (await session.scalars(statement)).all()
+    await session.execute(delete(HazardAnswer).filter_by(user_id=user_id))
+    for report in reports:
+        await _count_answers(session, report)

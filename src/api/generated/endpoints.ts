@@ -3,6 +3,8 @@ export const addTagTypes = [
   'health',
   'routes',
   'trips',
+  'account',
+  'users',
   'ads',
   'articles',
   'auth',
@@ -23,7 +25,6 @@ export const addTagTypes = [
   'moderation',
   'notifications',
   'proposals',
-  'users',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -157,6 +158,22 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['trips'],
+      }),
+      exportMyData: build.query<ExportMyDataApiResponse, ExportMyDataApiArg>({
+        query: () => ({ url: `/me/export` }),
+        providesTags: ['account'],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['users'],
+      }),
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: () => ({ url: `/me`, method: 'DELETE' }),
+        invalidatesTags: ['account'],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.meUpdate }),
+        invalidatesTags: ['users'],
       }),
       listAds: build.query<ListAdsApiResponse, ListAdsApiArg>({
         query: (queryArg) => ({
@@ -1340,14 +1357,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['proposals'],
       }),
-      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
-        query: () => ({ url: `/me` }),
-        providesTags: ['users'],
-      }),
-      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: (queryArg) => ({ url: `/me`, method: 'PATCH', body: queryArg.meUpdate }),
-        invalidatesTags: ['users'],
-      }),
     }),
     overrideExisting: false,
   });
@@ -1434,6 +1443,16 @@ export type PreviewTripRouteApiResponse = /** status 200 Successful Response */ 
 export type PreviewTripRouteApiArg = {
   tripId: string;
   trimsEndpoints?: boolean;
+};
+export type ExportMyDataApiResponse = /** status 200 Successful Response */ unknown;
+export type ExportMyDataApiArg = void;
+export type GetMeApiResponse = /** status 200 Successful Response */ Me;
+export type GetMeApiArg = void;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
+export type UpdateMeApiArg = {
+  meUpdate: MeUpdate;
 };
 export type ListAdsApiResponse = /** status 200 Successful Response */ PageAdSummary;
 export type ListAdsApiArg = {
@@ -2133,12 +2152,6 @@ export type CancelProposalApiResponse = unknown;
 export type CancelProposalApiArg = {
   proposalId: string;
 };
-export type GetMeApiResponse = /** status 200 Successful Response */ Me;
-export type GetMeApiArg = void;
-export type UpdateMeApiResponse = /** status 200 Successful Response */ Me;
-export type UpdateMeApiArg = {
-  meUpdate: MeUpdate;
-};
 export type Health = {
   status?: 'ok';
 };
@@ -2356,6 +2369,30 @@ export type TripUpdate = {
   participants?: string[] | null;
   horseId?: string | null;
 };
+export type RiderLevel = 'beginner' | 'intermediate' | 'advanced' | 'pro';
+export type UserRole = 'rider' | 'owner' | 'trainer' | 'provider' | 'enthusiast';
+export type Me = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  phone: string | null;
+  email: string | null;
+  region: Region | null;
+  level: RiderLevel | null;
+  roles: UserRole[];
+  isEditor: boolean;
+  termsAcceptedAt: string | null;
+  hiddenAt: string | null;
+  createdAt: string;
+};
+export type MeUpdate = {
+  displayName?: string | null;
+  region?: Region | null;
+  level?: RiderLevel | null;
+  roles?: UserRole[] | null;
+  avatarUrl?: string | null;
+  acceptsTerms?: boolean;
+};
 export type AdBoard = 'horses' | 'equipment';
 export type HorseSex = 'mare' | 'gelding' | 'stallion';
 export type AdStatus = 'active' | 'sold' | 'removed' | 'expired';
@@ -2379,7 +2416,6 @@ export type PageAdSummary = {
   items: AdSummary[];
   nextCursor: string | null;
 };
-export type RiderLevel = 'beginner' | 'intermediate' | 'advanced' | 'pro';
 export type AdDetail = {
   id: string;
   userId: string;
@@ -2918,7 +2954,6 @@ export type PageRider = {
   items: Rider[];
   nextCursor: string | null;
 };
-export type UserRole = 'rider' | 'owner' | 'trainer' | 'provider' | 'enthusiast';
 export type RiderProfile = {
   id: string;
   displayName: string;
@@ -3359,28 +3394,6 @@ export type ProposalDetail = {
 export type ProposalAnswerInput = {
   isGoing: boolean;
 };
-export type Me = {
-  id: string;
-  displayName: string;
-  avatarUrl: string | null;
-  phone: string | null;
-  email: string | null;
-  region: Region | null;
-  level: RiderLevel | null;
-  roles: UserRole[];
-  isEditor: boolean;
-  termsAcceptedAt: string | null;
-  hiddenAt: string | null;
-  createdAt: string;
-};
-export type MeUpdate = {
-  displayName?: string | null;
-  region?: Region | null;
-  level?: RiderLevel | null;
-  roles?: UserRole[] | null;
-  avatarUrl?: string | null;
-  acceptsTerms?: boolean;
-};
 export const {
   useGetHealthQuery,
   useGetReadinessQuery,
@@ -3398,6 +3411,10 @@ export const {
   useUpdateTripMutation,
   useDeleteTripMutation,
   usePreviewTripRouteQuery,
+  useExportMyDataQuery,
+  useGetMeQuery,
+  useDeleteMeMutation,
+  useUpdateMeMutation,
   useListAdsQuery,
   useCreateAdMutation,
   useListMyAdsQuery,
@@ -3541,6 +3558,4 @@ export const {
   useGetProposalQuery,
   useAnswerProposalMutation,
   useCancelProposalMutation,
-  useGetMeQuery,
-  useUpdateMeMutation,
 } = injectedRtkApi;
