@@ -11,6 +11,8 @@ import { SocketConnection } from './api/socket/SocketConnection';
 import { createSocketTransport } from './api/socket/transport';
 import type { SocketTransport } from './api/socket/transport';
 import { MessageStore } from './chat/MessageStore';
+import { LiveRide } from './companion/LiveRide';
+import { RouteGuide } from './companion/RouteGuide';
 import { ContactBook } from './distress/ContactBook';
 import { DistressFlow } from './distress/DistressFlow';
 import { getDirection, i18n } from './i18n';
@@ -47,6 +49,8 @@ export class Runtime {
   readonly emergencyContacts: ContactBook;
   readonly distress: DistressFlow;
   readonly savedRoutes: SavedRouteStore;
+  readonly liveRide: LiveRide;
+  readonly routeGuide: RouteGuide;
   readonly store: AppStore;
   /** Resolves when the preferences, the session, its outbox and its ride have been read. */
   readonly ready: Promise<void>;
@@ -68,6 +72,8 @@ export class Runtime {
     this.emergencyContacts = new ContactBook(this);
     this.distress = new DistressFlow(this);
     this.savedRoutes = new SavedRouteStore(device);
+    this.liveRide = new LiveRide(this);
+    this.routeGuide = new RouteGuide(device, this.recorder);
     this.store = createStore(this, this.messages) as AppStore;
     this.ready = this.start();
     device.location.setTrackingListener(async (fixes) => {
@@ -95,6 +101,8 @@ export class Runtime {
     await this.emergencyContacts.switchAccount(status.accountId);
     await this.recorder.switchAccount(status.accountId);
     await this.savedRoutes.switchAccount(status.accountId);
+    await this.liveRide.switchAccount(status.accountId);
+    await this.routeGuide.switchAccount(status.accountId);
     if (status.isSignedIn && status.accountId !== previousAccountId) {
       this.store.dispatch(api.util.resetApiState());
     }

@@ -12,7 +12,7 @@ async function getFirstId({ api }: SceneContext, path: string): Promise<string> 
 }
 
 /** Records the first `distanceM` of a demo route. */
-async function recordRide(context: SceneContext, distanceM = 1500): Promise<void> {
+export async function recordRide(context: SceneContext, distanceM = 1500): Promise<void> {
   const { app, api, pressKey } = context;
   const routeId = await getFirstId(context, '/routes');
   const positions: Position[] = (await api.get(`/routes/${routeId}`)).geometry.coordinates;

@@ -4,6 +4,7 @@ import type { EmergencyContactItem, PageEmergencyContactItem } from '../api/gene
 import type { Operation } from '../outbox/operations';
 import type { Runtime } from '../runtime';
 import { getAccountDirectory } from '../utils/accountPaths';
+import { readJsonFile } from '../utils/jsonFiles';
 import { Observable } from '../utils/Observable';
 
 export type Contact = EmergencyContactItem;
@@ -62,11 +63,7 @@ export class ContactBook extends Observable<ContactBookState> {
     this.revision += 1;
     this.setState(EMPTY_STATE);
     if (!accountId) return;
-    // An unreadable file must not stop the app's start; the server's list replaces it.
-    const stored = await device.files
-      .readText(getContactsPath(accountId))
-      .then((text) => (text ? (JSON.parse(text) as Contact[]) : null))
-      .catch(() => null);
+    const stored = await readJsonFile<Contact[]>(device.files, getContactsPath(accountId));
     if (accountId !== this.accountId) return;
     const contacts = applyOperations(stored ?? [], outbox.getOperations());
     this.setState({ contacts, isKnown: stored !== null, error: null });

@@ -107,7 +107,7 @@ export class DistressFlow extends Observable<DistressState> {
     const call = { ...this.state.call, isDraftPending: false };
     this.updateDialed({ call });
     this.callStore.write({ call, fix });
-    const body = buildDistressMessage(fix);
+    const body = buildDistressMessage(fix, this.runtime.liveRide.getActiveUrl());
     const isAccepted = await this.runtime.device.links.composeSms(recipients, body);
     this.updateDialed({ hasDraftFailed: !isAccepted });
   }

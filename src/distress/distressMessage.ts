@@ -30,9 +30,10 @@ function describeFix(fix: Fix): string[] {
   ];
 }
 
-export function buildDistressMessage(fix: Fix | null): string {
+export function buildDistressMessage(fix: Fix | null, liveUrl: string | null = null): string {
   return [
     i18n.t('distress.sms.opening'),
     ...(fix ? describeFix(fix) : [i18n.t('distress.position.unavailable')]),
+    ...(liveUrl ? [i18n.t('companion.distressLink'), liveUrl] : []),
   ].join('\n');
 }

@@ -1,5 +1,6 @@
 import { useSocketConnection } from '../api/socket/useSocketConnection';
 import { useCandidatePrefetch } from '../screens/community/participants/useParticipant';
+import { useLiveRideSynchronization, useRouteGuidance } from '../screens/companion/hooks';
 import { useContactSynchronization } from '../screens/distress/hooks';
 import { useStableSync } from '../screens/stable/useStableSync';
 
@@ -9,5 +10,7 @@ export default function SignedInTasks() {
   useStableSync();
   useSocketConnection();
   useCandidatePrefetch();
+  useLiveRideSynchronization();
+  useRouteGuidance();
   return null;
 }

@@ -9,6 +9,7 @@ import Icon from '../components/Icon';
 import Text from '../components/Text';
 import Touchable from '../components/Touchable';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
+import SafetyBar from '../screens/companion/SafetyBar';
 import RideBar from '../screens/trips/recorder/RideBar';
 import { colors, radii, spacing } from '../theme';
 import type { TabParams } from './types';
@@ -27,6 +28,7 @@ export default function TabBar({ state, descriptors, navigation, insets }: Botto
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}>
+      {!isKeyboardVisible && <SafetyBar />}
       {!isKeyboardVisible && <RideBar />}
       {!isKeyboardVisible && (
         <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>

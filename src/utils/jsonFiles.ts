@@ -1,5 +1,13 @@
 import type { FileStore } from '../services/files';
 
+/** Null if the file is missing or unreadable, which must not stop the app's start. */
+export function readJsonFile<Content>(files: FileStore, path: string): Promise<Content | null> {
+  return files
+    .readText(path)
+    .then((text) => (text ? (JSON.parse(text) as Content) : null))
+    .catch(() => null);
+}
+
 /** Parses each JSON file in `directory`. An unreadable one is skipped and stays on disk. */
 export async function readJsonFiles<Content>(
   files: FileStore,

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isActive } from '../../companion/LiveRideStore';
 import { useConfirm } from '../../components/overlays/useConfirm';
 import { useRuntime } from '../../hooks/useRuntime';
 import { signOut } from '../../stores/signOut';
@@ -7,12 +8,13 @@ import { signOut } from '../../stores/signOut';
 /** Asks first, and names the work that would be lost. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation();
-  const { outbox, recorder, store } = useRuntime();
+  const { liveRide, outbox, recorder, store } = useRuntime();
   const confirm = useConfirm();
   return async () => {
     const unsentCount = outbox.getOperations().length;
     const warnings = [
       recorder.getState().ride && t('trips.signOutWarning'),
+      isActive(liveRide.store.getState()) && t('companion.signOut.warning'),
       unsentCount > 0 && t('me.signOut.unsent', { count: unsentCount }),
       t('me.signOut.message'),
     ];
@@ -22,6 +24,15 @@ export function useSignOut(): () => Promise<void> {
       confirmLabel: t('me.signOut.action'),
       isDestructive: true,
     });
-    if (isConfirmed) await store.dispatch(signOut());
+    if (!isConfirmed) return;
+    const canSignOut =
+      (await liveRide.endBeforeSignOut()) ||
+      (await confirm({
+        title: t('companion.signOut.title'),
+        message: t('companion.signOut.message'),
+        confirmLabel: t('companion.signOut.action'),
+        isDestructive: true,
+      }));
+    if (canSignOut) await store.dispatch(signOut());
   };
 }

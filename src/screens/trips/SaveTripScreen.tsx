@@ -16,6 +16,7 @@ import TrackMap from '../../components/TrackMap';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
+import UnsentEndNotice from '../companion/UnsentEndNotice';
 import { measureTrip } from './pendingTrips';
 import { getTripStatistics } from './statistics';
 import StorageNotice from './StorageNotice';
@@ -50,6 +51,7 @@ function SaveForm({ trip, onSaved, children }: SaveFormProps) {
   });
   return (
     <FormScreen title={t('trips.form.saveTitle')} form={form}>
+      <UnsentEndNotice />
       <StorageNotice />
       <View style={styles.summary}>
         <TrackMap track={trip} title={defaultTitle} style={styles.map} />
@@ -104,6 +106,7 @@ export default function SaveTripScreen({ navigation }: RootScreenProps<'SaveTrip
     return (
       <Screen title={t('trips.form.saveTitle')} footer={rideActions}>
         <ScrollContent>
+          <UnsentEndNotice />
           <EmptyState
             icon="horse"
             title={t('trips.form.noMovement')}

@@ -22,6 +22,7 @@ import { spacing } from '../../theme';
 import { formatDate, formatDay } from '../../utils/dates';
 import { isolateLtr, joinDetails } from '../../utils/format';
 import ParticipantsSection from '../community/participants/ParticipantsSection';
+import UnsentEndNotice from '../companion/UnsentEndNotice';
 import TripHorseRow from '../stable/TripHorseRow';
 import type { ViewedTrip } from './pendingTrips';
 import PublishFooter from './PublishFooter';
@@ -72,6 +73,7 @@ function TripContent({ trip }: { trip: ViewedTrip }) {
           )}
         </Text>
       </View>
+      {isOwner && <UnsentEndNotice />}
       {operation?.error && (
         <Notice
           tone="red"

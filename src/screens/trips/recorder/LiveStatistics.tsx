@@ -6,6 +6,7 @@ import Text from '../../../components/Text';
 import { getDurationS, getSpeedMps } from '../../../recording/Ride';
 import { colors } from '../../../theme';
 import { formatDuration } from '../../../utils/format';
+import { useFollowStatus } from '../../companion/hooks';
 import { formatAverageSpeed } from '../statistics';
 import { useRecorder } from '../useRecorder';
 import { useClock } from './useClock';
@@ -15,6 +16,7 @@ const KMH_PER_MPS = 3.6;
 export default function LiveStatistics() {
   const { t } = useTranslation();
   const ride = useRecorder((state) => state.ride);
+  const { remainingM } = useFollowStatus();
   const nowMs = useClock();
   if (!ride) return null;
   const durationS = getDurationS(ride, nowMs);
@@ -42,10 +44,12 @@ export default function LiveStatistics() {
             value: (getSpeedMps(ride, nowMs) * KMH_PER_MPS).toFixed(1),
             label: t('trips.statistics.speed'),
           },
-          {
-            value: formatAverageSpeed(distanceKm, durationS),
-            label: t('trips.statistics.averageSpeed'),
-          },
+          remainingM === null
+            ? {
+                value: formatAverageSpeed(distanceKm, durationS),
+                label: t('trips.statistics.averageSpeed'),
+              }
+            : { value: (remainingM / 1000).toFixed(1), label: t('companion.route.remaining') },
         ]}
       />
     </>

@@ -11,6 +11,7 @@ import { useLocationPermission } from '../../../hooks/useLocationPermission';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { RootScreenProps } from '../../../navigation/types';
 import { colors, radii, spacing } from '../../../theme';
+import CompanionBanners from '../../companion/CompanionBanners';
 import { useRoute } from '../../routes/useRoute';
 import { useRecorder } from '../useRecorder';
 import { useRideActions } from '../useRideActions';
@@ -78,6 +79,7 @@ export default function RecorderScreen({ route, navigation }: RootScreenProps<'R
     <Screen background={colors.mapLand} footer={panel} footerStyle={styles.panel}>
       <RecorderMap guide={guideRoute}>
         {permissionPrompt && <Notice tone="red" icon="location-outline" {...permissionPrompt} />}
+        <CompanionBanners />
       </RecorderMap>
     </Screen>
   );

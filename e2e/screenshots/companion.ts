@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Position } from '../../src/services/map';
+import { toLatLng } from '../../src/utils/geo';
+import type { Scene, SceneContext } from './harness/scene';
+import { recordRide } from './trips';
+
+const MINUTE_MS = 60_000;
+
+async function addContact({ api, app }: SceneContext): Promise<void> {
+  await api.put(`/emergency-contacts/${randomUUID()}`, { name: 'אמא', phone: '+12025550101' });
+  await app.withDevice(({ system }) => system.leaveAndReturn());
+  await app.waitUntilIdle();
+}
+
+async function openSheet({ app }: SceneContext): Promise<void> {
+  await app.press(new RegExp(`^${await app.translate('companion.title')}:`));
+  await app.waitUntilIdle();
+}
+
+/** Leaves the sheet open, with the link shared and the alert armed. */
+async function turnOn(context: SceneContext): Promise<void> {
+  await addContact(context);
+  await context.app.navigate('Recorder');
+  await openSheet(context);
+  await context.pressKey('companion.link.share');
+  await context.pressKey('companion.alert.arm');
+  await context.app.getControl(await context.app.translate('companion.alert.disarm')).waitFor();
+}
+
+async function rideArmed(context: SceneContext): Promise<void> {
+  await turnOn(context);
+  await context.pressKey('common.actions.close');
+  await recordRide(context);
+}
+
+/** Shares part of a demo route through the API, and opens its public page. */
+async function openPage(
+  context: SceneContext,
+  { ageMinutes = 0, isStarted = true, isEnded = false } = {},
+): Promise<void> {
+  const { api, app } = context;
+  const path = `/live-rides/${randomUUID()}`;
+  const language = (await app.translate('companion.on')) === 'On' ? 'en' : 'he';
+  await addContact(context);
+  await api.put(`${path}/return-time`, {
+    language,
+    returnAt: new Date(Date.now() + 90 * MINUTE_MS),
+  });
+  const { shareUrl } = await api.put(`${path}/link`, { language });
+  const route = await api.get(`/routes/${(await api.get('/routes')).items[0].id}`);
+  const positions: Position[] = route.geometry.coordinates;
+  const points = positions.slice(0, Math.min(1000, positions.length * 0.7)).map(toLatLng);
+  const locatedAt = new Date(Date.now() - ageMinutes * MINUTE_MS);
+  const lastPosition = { ...points.at(-1), accuracyM: 6, locatedAt };
+  const batch = { recordingId: randomUUID(), startIndex: 0, points, lastPosition };
+  if (isStarted) await api.post(`${path}/positions`, batch);
+  if (isEnded) await api.delete(path);
+  await app.page.goto(shareUrl);
+}
+
+function defineScene(name: string, open: Scene['open'], states?: Scene['states']): Scene {
+  return { name, account: 'new', open, states };
+}
+
+export const scenes: Scene[] = [
+  defineScene('sheet-no-contact', async (context) => {
+    await context.app.navigate('Recorder');
+    await openSheet(context);
+  }),
+  defineScene(
+    'sheet',
+    async (context) => {
+      await addContact(context);
+      await context.app.navigate('Recorder');
+      await openSheet(context);
+    },
+    ['loaded', 'offline'],
+  ),
+  defineScene('sheet-armed', turnOn),
+  defineScene('sheet-raised', async (context) => {
+    await turnOn(context);
+    await context.app.shiftClock(160 * MINUTE_MS);
+    await context.app
+      .getText(/Alert raised|ההתראה יצאה/)
+      .last()
+      .waitFor();
+  }),
+  defineScene('tabs-armed', async (context) => {
+    await turnOn(context);
+    await context.pressKey('common.actions.close');
+    await context.pressKey('trips.recorder.minimise');
+  }),
+  defineScene('riding', rideArmed),
+  defineScene('off-route', async (context) => {
+    await recordRide(context);
+    const { app } = context;
+    const { lat, lng, timestampMs } = await app.withDevice((d) => d.location.lastKnownFix!);
+    await app.emitFixes(
+      [1, 2, 3, 4, 5, 6].map((step) => ({
+        lat: lat + step * 0.0004,
+        lng: lng + step * 0.0004,
+        timestampMs: timestampMs + step * 30_000,
+      })),
+    );
+  }),
+  defineScene('unsent-end', async (context) => {
+    await rideArmed(context);
+    await context.app.setOnline(false);
+    await context.pressKey('trips.recorder.stop');
+  }),
+  defineScene('page', (context) => openPage(context)),
+  defineScene('page-stale', (context) => openPage(context, { ageMinutes: 12 })),
+  defineScene('page-waiting', (context) => openPage(context, { isStarted: false })),
+  defineScene('page-ended', (context) => openPage(context, { isEnded: true })),
+];

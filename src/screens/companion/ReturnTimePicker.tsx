@@ -1,0 +1,75 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  getReturnTimeMs,
+  MAX_RETURN_DELAY_MS,
+  RETURN_TIME_STEP_MS,
+} from '../../companion/returnTime';
+import Chip from '../../components/Chip';
+import IconButton from '../../components/IconButton';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+import { colors, radii } from '../../theme';
+import { formatDate, formatDay } from '../../utils/dates';
+import { useClock } from '../trips/recorder/useClock';
+
+const PRESET_HOURS = [1, 2, 4, 8];
+
+interface ReturnTimePickerProps {
+  valueMs: number;
+  onChange: (valueMs: number) => void;
+}
+
+/** Large steppers instead of the system's picker, which is hard to use in gloves. */
+export default function ReturnTimePicker({ valueMs, onChange }: ReturnTimePickerProps) {
+  const { t } = useTranslation();
+  const nowMs = useClock();
+  const handleStep = (stepCount: number) => {
+    const nextMs = valueMs + stepCount * RETURN_TIME_STEP_MS;
+    if (stepCount > 0 ? nextMs <= nowMs + MAX_RETURN_DELAY_MS : nextMs > nowMs) onChange(nextMs);
+  };
+  return (
+    <>
+      <Row style={styles.stepper}>
+        <IconButton
+          isLarge
+          icon="remove"
+          label={t('companion.alert.earlier')}
+          onPress={() => handleStep(-1)}
+        />
+        <View accessible aria-live="polite" style={styles.value}>
+          <Text variant="title" isCentered>
+            {formatDate(valueMs, 'time')}
+          </Text>
+          <Text variant="metadata" isCentered>
+            {formatDay(valueMs)}
+          </Text>
+        </View>
+        <IconButton
+          isLarge
+          icon="add"
+          label={t('companion.alert.later')}
+          onPress={() => handleStep(1)}
+        />
+      </Row>
+      <Row wraps style={styles.presets}>
+        {PRESET_HOURS.map((hours) => (
+          <Chip
+            key={hours}
+            role="radio"
+            label={t('companion.alert.hours', { count: hours })}
+            isSelected={valueMs === getReturnTimeMs(hours * 60)}
+            onPress={() => onChange(getReturnTimeMs(hours * 60))}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { borderRadius: radii.thumbnail, backgroundColor: colors.page },
+  value: { flex: 1 },
+  presets: { justifyContent: 'center' },
+});
