@@ -48,5 +48,5 @@ test('acceptance 11: filtering to farriers leaves only their rows and pins', asy
     .getByTestId(/^map-marker-/)
     .first()
     .click();
-  await expect(app.getText('מפרזל')).toBeVisible();
+  await expect(app.page.getByText('מפרזל', { exact: true })).toBeVisible();
 });
