@@ -131,12 +131,14 @@ export default defineMessages({
       approve: {
         action: 'Approve',
         title: 'Approve the claim?',
+        confirm: 'Approve the claim',
         message: '{{name}} will manage “{{business}}”, and it will be marked as verified.',
         done: 'The claim was approved',
       },
       reject: {
         action: 'Reject',
         title: 'Reject the claim?',
+        confirm: 'Reject the claim',
         message: '{{name}} will be notified. “{{business}}” stays as it is.',
         done: 'The claim was rejected',
       },
@@ -361,12 +363,14 @@ export default defineMessages({
       approve: {
         action: 'אישור',
         title: 'לאשר את הבקשה?',
+        confirm: 'אישור הבקשה',
         message: 'הכרטיס ״{{business}}״ יסומן כמאומת וינוהל על ידי {{name}}.',
         done: 'הבקשה אושרה',
       },
       reject: {
         action: 'דחייה',
         title: 'לדחות את הבקשה?',
+        confirm: 'דחיית הבקשה',
         message: 'הודעה תישלח אל {{name}}. הכרטיס ״{{business}}״ לא ישתנה.',
         done: 'הבקשה נדחתה',
       },

@@ -40,7 +40,7 @@ function ClaimCard({ claim }: { claim: PendingClaim }) {
               name: claimant.displayName,
               business: businessName,
             }),
-            confirmLabel: t(`editor.claims.${decision}.action`),
+            confirmLabel: t(`editor.claims.${decision}.confirm`),
             isDestructive: decision === 'reject',
           },
         },
