@@ -33,6 +33,9 @@ export function createConnectionListener({ store, messages }: Runtime): Connecti
         if (proposalId) store.dispatch(api.util.prefetch('getProposal', { proposalId }, {}));
         return;
       }
+      case 'message:moderated':
+        void messages.getFeed(payload.conversationId).synchronize();
+        return invalidate(['chat', 'proposals', 'moderation']);
       case 'proposal:updated':
         return invalidate(['proposals']);
       case 'member:approved':

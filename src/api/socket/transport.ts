@@ -10,6 +10,7 @@ interface Membership {
 /** OpenAPI does not describe socket events, so their envelopes are declared here. */
 export type ServerEvent =
   | { name: 'message:new' | 'message:deleted'; payload: ChatMessage }
+  | { name: 'message:moderated'; payload: { conversationId: string } }
   | { name: 'member:approved' | 'member:removed'; payload: Membership }
   | { name: 'proposal:updated'; payload: { proposalId: string } }
   | { name: 'notification:new'; payload: { kind: NotificationKind; targetId: string } };

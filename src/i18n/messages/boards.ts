@@ -83,8 +83,6 @@ export default defineMessages({
       published: 'Posted {{age}}',
       offBoard: 'This ad is no longer on the board',
       safetyTitle: 'Before you pay',
-      hiddenTitle: 'This ad is hidden',
-      hiddenMessage: 'It was reported or taken down by an editor, so only you can see it.',
     },
     favorites: {
       title: 'Favourites',
@@ -215,8 +213,6 @@ export default defineMessages({
       published: 'המודעה פורסמה {{age}}',
       offBoard: 'המודעה כבר לא מופיעה בלוח',
       safetyTitle: 'לפני שמשלמים',
-      hiddenTitle: 'המודעה מוסתרת',
-      hiddenMessage: 'התקבלו עליה דיווחים או שהמערכת הסירה אותה, ולכן היא מוצגת רק לך.',
     },
     favorites: {
       title: 'מועדפים',

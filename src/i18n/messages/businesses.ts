@@ -54,8 +54,6 @@ export default defineMessages({
       openFailed: 'No app on this phone could open it.',
       contact: 'Contact details',
       about: 'About',
-      hiddenTitle: 'This listing is hidden',
-      hiddenMessage: 'It was reported, and only you see it until an editor reviews it.',
     },
     claim: {
       ownership: {
@@ -169,8 +167,6 @@ export default defineMessages({
       openFailed: 'לא נמצאה בטלפון אפליקציה מתאימה.',
       contact: 'פרטי קשר',
       about: 'על העסק',
-      hiddenTitle: 'כרטיס העסק מוסתר',
-      hiddenMessage: 'התקבלו עליו דיווחים, ועד לבדיקת המערכת הוא מוצג רק לך.',
     },
     claim: {
       ownership: {

@@ -15,6 +15,8 @@ import Section from '../../components/Section';
 import Text from '../../components/Text';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
+import HiddenNotice from '../moderation/HiddenNotice';
+import ReportButton from '../moderation/ReportButton';
 import { FavoriteButton, ShareAdButton } from './AdHeroButtons';
 import { AdHeading, HorseFacts, SellerRow } from './AdSections';
 import { useAdOwnerActions } from './useAdOwnerActions';
@@ -31,6 +33,7 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
     <>
       {!isMine && <FavoriteButton ad={ad} />}
       {isActive && <ShareAdButton ad={ad} />}
+      {!isMine && <ReportButton isFloating targetType="ad" targetId={ad.id} />}
       {isMine && (
         <IconButton
           isFloating
@@ -69,14 +72,7 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
     >
       <AdHeading ad={ad} isMine={isMine} />
       <RefusalNotice entityId={ad.id} />
-      {ad.hiddenAt && (
-        <Notice
-          tone="red"
-          icon="eye-off-outline"
-          title={t('boards.detail.hiddenTitle')}
-          message={t('boards.detail.hiddenMessage')}
-        />
-      )}
+      {ad.hiddenAt && <HiddenNotice targetType="ad" targetId={ad.id} />}
       {!isActive && <Notice tone="slate" title={t('boards.detail.offBoard')} />}
       <HorseFacts ad={ad} />
       {ad.description !== '' && (

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type { BusinessDetail } from '../../api/generated/endpoints';
 import Button from '../../components/Button';
 import HeroScreen from '../../components/HeroScreen';
-import Notice from '../../components/Notice';
 import QueryScreen from '../../components/QueryScreen';
 import RefusalNotice from '../../components/RefusalNotice';
 import Row from '../../components/Row';
@@ -16,6 +15,7 @@ import { useNavigateToPlace } from '../../hooks/useNavigateToPlace';
 import type { RootScreenProps } from '../../navigation/types';
 import type { MapMarker } from '../../services/map';
 import { spacing } from '../../theme';
+import HiddenNotice from '../moderation/HiddenNotice';
 import BusinessBadges from './BusinessBadges';
 import BusinessMenuButton from './BusinessMenuButton';
 import ClaimNotice from './ClaimNotice';
@@ -72,14 +72,7 @@ function BusinessContent({ business, onRefresh }: BusinessContentProps) {
         </Text>
       </View>
       <RefusalNotice entityId={id} />
-      {business.hiddenAt && (
-        <Notice
-          tone="red"
-          icon="eye-off-outline"
-          title={t('businesses.detail.hiddenTitle')}
-          message={t('businesses.detail.hiddenMessage')}
-        />
-      )}
+      {business.hiddenAt && <HiddenNotice targetType="business" targetId={id} />}
       <ContactSection business={business} />
       {description !== '' && (
         <Section title={t('businesses.detail.about')}>

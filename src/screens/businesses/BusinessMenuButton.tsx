@@ -9,6 +9,7 @@ import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDele
 import { LINK_PREFIX } from '../../config/links';
 import { useRuntime } from '../../hooks/useRuntime';
 import { formatPhone } from '../../utils/phones';
+import { useReportContent } from '../moderation/useReportContent';
 
 export default function BusinessMenuButton({ business }: { business: BusinessDetail }) {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export default function BusinessMenuButton({ business }: { business: BusinessDet
   const confirmDeletion = useConfirmedDeletion();
   const toast = useToast();
   const { id: businessId, name, phone, isMine } = business;
+  const reportAction = useReportContent({ targetType: 'business', targetId: businessId });
 
   const shareBusiness = () => {
     const lines = [name, formatPhone(phone), `${LINK_PREFIX}businesses/${businessId}`];
@@ -55,6 +57,7 @@ export default function BusinessMenuButton({ business }: { business: BusinessDet
             onDelete: deleteBusiness,
           }),
       },
+      !isMine && reportAction,
     ]);
 
   return (

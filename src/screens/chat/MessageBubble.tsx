@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import Badge from '../../components/Badge';
 import Metadata from '../../components/Metadata';
 import { useMediaViewer } from '../../components/overlays/MediaViewer';
 import Photo from '../../components/Photo';
@@ -51,7 +50,7 @@ export default function MessageBubble({
 }: MessageBubbleProps) {
   const { t } = useTranslation();
   const openViewer = useMediaViewer();
-  const { text, mediaUrl, deletedAt, hiddenAt, operation } = message;
+  const { text, mediaUrl, deletedAt, operation } = message;
   const unsentProposal = operation?.args.messageCreate.rideProposal;
 
   return (
@@ -83,7 +82,6 @@ export default function MessageBubble({
           {text}
         </Text>
       )}
-      {!!hiddenAt && <Badge tone="red" icon="eye-off-outline" label={t('chat.hidden')} />}
       <DeliveryStatus message={message} isOwn={isOwn} />
     </Touchable>
   );

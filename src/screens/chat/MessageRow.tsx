@@ -7,6 +7,7 @@ import Text from '../../components/Text';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
+import HiddenNotice from '../moderation/HiddenNotice';
 import AdCard from './AdCard';
 import { getUserName } from './chatLabels';
 import MessageBubble from './MessageBubble';
@@ -40,6 +41,11 @@ export default function MessageRow({ row, isGroup }: { row: TimelineRow; isGroup
             onLongPress={openMenu}
           />
         )}
+        {message.hiddenAt && !message.deletedAt && (
+          <View style={styles.notice}>
+            <HiddenNotice targetType="message" targetId={message.id} />
+          </View>
+        )}
         {error && (
           <>
             <FieldError message={getErrorMessage(error)} />
@@ -62,6 +68,7 @@ const styles = StyleSheet.create({
   continuation: { paddingTop: spacing.xs },
   day: { paddingBottom: spacing.md },
   content: { width: '84%', gap: spacing.xs },
+  notice: { alignSelf: 'stretch' },
   own: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   received: { alignSelf: 'flex-start', alignItems: 'flex-start' },
 });

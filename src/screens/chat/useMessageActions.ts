@@ -5,6 +5,7 @@ import { useToast } from '../../components/overlays/ToastHost';
 import { useActionMenu } from '../../components/overlays/useActionMenu';
 import { useConfirm } from '../../components/overlays/useConfirm';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useReportContent } from '../moderation/useReportContent';
 import { getUserName } from './chatLabels';
 import { buildDeleteRequest, buildSendRequest } from './chatOperations';
 import type { TimelineRow } from './timeline';
@@ -16,6 +17,7 @@ export function useMessageActions({ message, isOwn }: TimelineRow) {
   const showMenu = useActionMenu();
   const confirm = useConfirm();
   const toast = useToast();
+  const reportAction = useReportContent({ targetType: 'message', targetId: message.id });
   const { operation, sender } = message;
 
   /** A refused proposal opens in its form, since its time or its route needs a correction. */
@@ -68,6 +70,7 @@ export function useMessageActions({ message, isOwn }: TimelineRow) {
           isDestructive: true,
           onPress: deleteMessage,
         },
+      !isOwn && !message.deletedAt && reportAction,
     ];
     if (actions.some(Boolean)) void showMenu(getUserName(sender), actions);
   };
