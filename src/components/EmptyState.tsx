@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Region } from '../api/generated/endpoints';
 import { colors, radii, spacing } from '../theme';
@@ -9,6 +9,9 @@ import Landscape from './Landscape';
 import Text from './Text';
 
 const ILLUSTRATION_SIZE = 160;
+/** On a short phone, a smaller illustration leaves room for the guidance. */
+const COMPACT_ILLUSTRATION_SIZE = 104;
+const COMPACT_WINDOW_HEIGHT = 700;
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -19,9 +22,16 @@ export interface EmptyStateProps {
 }
 
 export default function EmptyState({ icon, title, message, action, region }: EmptyStateProps) {
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const size = isCompact ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
   return (
     <View style={styles.container}>
-      <Landscape region={region} seed={icon} aspectRatio={1} style={styles.illustration} />
+      <Landscape
+        region={region}
+        seed={icon}
+        aspectRatio={1}
+        style={[styles.illustration, { width: size, height: size }]}
+      />
       <View style={styles.tile}>
         <Icon name={icon} size={34} />
       </View>
@@ -42,7 +52,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.gutter,
   },
-  illustration: { width: ILLUSTRATION_SIZE, height: ILLUSTRATION_SIZE, borderRadius: radii.round },
+  illustration: { borderRadius: radii.round },
   tile: {
     marginTop: -52,
     marginBottom: spacing.xs,

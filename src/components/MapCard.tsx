@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
+import { getErrorMessage } from '../i18n/errorMessages';
 import { colors, shadows, sizes, spacing } from '../theme';
 import Button from './Button';
 import Card from './Card';
+import IconButton from './IconButton';
 import Row from './Row';
 import Text from './Text';
 
@@ -16,7 +19,7 @@ interface MapStatusProps {
   action?: { label: string; onPress: () => void };
 }
 
-export function MapStatus({ message, isLoading, action }: MapStatusProps) {
+function MapStatus({ message, isLoading, action }: MapStatusProps) {
   return (
     <Row style={styles.status}>
       {isLoading && <ActivityIndicator color={colors.accentText} />}
@@ -28,11 +31,34 @@ export function MapStatus({ message, isLoading, action }: MapStatusProps) {
   );
 }
 
+interface MapCardProps {
+  /** Set while a marker is selected. `renderRow` is undefined until its item has loaded. */
+  selection?: { renderRow?: (closeButton: ReactNode) => ReactNode; error: unknown };
+  onClearSelection: () => void;
+  /** Describes the area in view, once it has loaded. */
+  summary?: Omit<MapStatusProps, 'isLoading'>;
+  error: unknown;
+  onRetry: () => void;
+}
+
+function MapCardContent({ selection, onClearSelection, summary, error, onRetry }: MapCardProps) {
+  const { t } = useTranslation();
+  const close = { label: t('common.actions.close'), onPress: onClearSelection };
+  const retry = { label: t('common.actions.retry'), onPress: onRetry };
+  if (selection?.renderRow) return selection.renderRow(<IconButton icon="close" {...close} />);
+  if (selection?.error) {
+    return <MapStatus message={getErrorMessage(selection.error)} action={close} />;
+  }
+  if (error) return <MapStatus message={getErrorMessage(error)} action={retry} />;
+  if (!summary || selection) return <MapStatus isLoading message={t('common.loading')} />;
+  return <MapStatus {...summary} />;
+}
+
 /** Floats at the top of a map, because the distress button and the credit take the bottom. */
-export default function MapCard({ children }: { children: ReactNode }) {
+export default function MapCard(props: MapCardProps) {
   return (
     <Card isFlush style={styles.card}>
-      {children}
+      <MapCardContent {...props} />
     </Card>
   );
 }

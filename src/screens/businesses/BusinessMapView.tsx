@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useGetBusinessMapQuery } from '../../api/generated/endpoints';
-import type { BusinessSummary } from '../../api/generated/endpoints';
-import IconButton from '../../components/IconButton';
-import MapCard, { MAP_CARD_INSETS, MapStatus } from '../../components/MapCard';
+import type { BusinessMap, BusinessSummary } from '../../api/generated/endpoints';
+import MapCard, { MAP_CARD_INSETS } from '../../components/MapCard';
 import { useOverlay } from '../../components/overlays/OverlayHost';
 import Sheet from '../../components/overlays/Sheet';
 import { ISRAEL_BOUNDS } from '../../config/map';
+import { useMapSelection } from '../../hooks/useMapSelection';
 import { useDevice } from '../../hooks/useRuntime';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { spacing } from '../../theme';
-import { buildClusterMarkers, getClusterCamera, snapBounds } from '../../utils/mapClusters';
+import { buildClusterMarkers, getClusterCamera } from '../../utils/mapClusters';
 import BusinessRow from './BusinessRow';
 import { useBusiness } from './useBusinesses';
 import type { BusinessSearch } from './useBusinessSearch';
@@ -26,10 +26,9 @@ export default function BusinessMapView({ search }: { search: BusinessSearch }) 
   const navigation = useNavigation();
   const { Map } = useDevice().views;
   const showOverlay = useOverlay();
-  const [bounds, setBounds] = useState(ISRAEL_BOUNDS);
-  const queryKey = JSON.stringify(search.query);
-  const [selection, setSelection] = useState<{ businessId: string; queryKey: string }>();
-  const selectedId = selection?.queryKey === queryKey ? selection.businessId : undefined;
+  const { bounds, selectedId, selectItem, clearSelection, handleViewportChange } = useMapSelection(
+    search.query,
+  );
   const selected = useBusiness(selectedId);
 
   // `data`, not `currentData`: the markers stay while the next area loads.
@@ -52,29 +51,20 @@ export default function BusinessMapView({ search }: { search: BusinessSearch }) 
     if (businessId) navigation.navigate('BusinessDetail', { businessId });
   };
 
-  const renderCardContent = () => {
-    const close = { label: t('common.actions.close'), onPress: () => setSelection(undefined) };
-    const business = selected.currentData ?? data?.businesses.find(({ id }) => id === selectedId);
-    if (business) {
-      const closeButton = <IconButton icon="close" {...close} />;
-      return <BusinessRow business={business} hasDivider={false} trailing={closeButton} />;
-    }
-    if (selected.error) {
-      return <MapStatus message={getErrorMessage(selected.error)} action={close} />;
-    }
-    if (error) {
-      const retry = { label: t('common.actions.retry'), onPress: refetch };
-      return <MapStatus message={getErrorMessage(error)} action={retry} />;
-    }
-    if (!data || selectedId) return <MapStatus isLoading message={t('common.loading')} />;
-    const { totalCount: count, businesses } = data;
+  const selectedBusiness =
+    selected.currentData ?? data?.businesses.find(({ id }) => id === selectedId);
+  const renderRow =
+    selectedBusiness &&
+    ((closeButton: ReactNode) => (
+      <BusinessRow business={selectedBusiness} hasDivider={false} trailing={closeButton} />
+    ));
+
+  const summarizeArea = ({ totalCount: count, businesses }: BusinessMap) => {
     const list = { label: t('businesses.map.list'), onPress: () => showBusinessList(businesses) };
-    return (
-      <MapStatus
-        message={count > 0 ? t('businesses.map.count', { count }) : t('businesses.map.none')}
-        action={businesses.length > 0 ? list : undefined}
-      />
-    );
+    return {
+      message: count > 0 ? t('businesses.map.count', { count }) : t('businesses.map.none'),
+      action: businesses.length > 0 ? list : undefined,
+    };
   };
 
   return (
@@ -88,11 +78,17 @@ export default function BusinessMapView({ search }: { search: BusinessSearch }) 
         selectedMarkerId={selectedId}
         userPosition={position}
         accessibilityLabel={t('businesses.map.label')}
-        onMarkerPress={(businessId) => setSelection({ businessId, queryKey })}
-        onViewportChange={(viewport) => setBounds(snapBounds(viewport.bounds))}
+        onMarkerPress={selectItem}
+        onViewportChange={handleViewportChange}
         style={StyleSheet.absoluteFill}
       />
-      <MapCard>{renderCardContent()}</MapCard>
+      <MapCard
+        selection={selectedId ? { renderRow, error: selected.error } : undefined}
+        onClearSelection={clearSelection}
+        summary={data && summarizeArea(data)}
+        error={error}
+        onRetry={refetch}
+      />
     </View>
   );
 }

@@ -2,11 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import Badge from '../../components/Badge';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import Row from '../../components/Row';
 import { spacing } from '../../theme';
-import { formatDistance, joinDetails } from '../../utils/format';
+import { formatDistance } from '../../utils/format';
 import BusinessBadges from './BusinessBadges';
 import type { BadgedBusiness } from './BusinessBadges';
 import { BUSINESS_TILES } from './businessLabels';
@@ -28,13 +29,14 @@ export default function BusinessRow({ business, onPress, ...rowProps }: Business
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(distance, serviceArea)}
+      subtitle={serviceArea}
       leading={<IconTile {...BUSINESS_TILES[type]} size={52} />}
       onPress={onPress ?? (() => navigation.navigate('BusinessDetail', { businessId: id }))}
       {...rowProps}
     >
       <Row wraps gap={spacing.xs} style={styles.badges}>
         <BusinessBadges business={business} />
+        {distance && <Badge icon="location-outline" label={distance} />}
       </Row>
     </ListRow>
   );

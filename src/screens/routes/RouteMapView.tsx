@@ -1,20 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useGetRouteMapQuery } from '../../api/generated/endpoints';
-import type { RouteSummary } from '../../api/generated/endpoints';
-import IconButton from '../../components/IconButton';
-import MapCard, { MAP_CARD_INSETS, MapStatus } from '../../components/MapCard';
+import type { RouteMap, RouteSummary } from '../../api/generated/endpoints';
+import MapCard, { MAP_CARD_INSETS } from '../../components/MapCard';
 import { useOverlay } from '../../components/overlays/OverlayHost';
 import Sheet from '../../components/overlays/Sheet';
 import { ISRAEL_BOUNDS } from '../../config/map';
+import { useMapSelection } from '../../hooks/useMapSelection';
 import { useDevice } from '../../hooks/useRuntime';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import type { MapLine } from '../../services/map';
 import { splitSegments } from '../../utils/geo';
-import { buildClusterMarkers, getClusterCamera, snapBounds } from '../../utils/mapClusters';
+import { buildClusterMarkers, getClusterCamera } from '../../utils/mapClusters';
 import { useMapHazardMarkers } from '../hazards/hazardMarkers';
 import RouteRow from './RouteRow';
 import type { RouteSearch } from './RouteSearchControls';
@@ -25,10 +25,9 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
   const navigation = useNavigation();
   const { Map } = useDevice().views;
   const showOverlay = useOverlay();
-  const [bounds, setBounds] = useState(ISRAEL_BOUNDS);
-  const queryKey = JSON.stringify(search.query);
-  const [selection, setSelection] = useState<{ routeId: string; queryKey: string }>();
-  const selectedId = selection?.queryKey === queryKey ? selection.routeId : undefined;
+  const { bounds, selectedId, selectItem, clearSelection, handleViewportChange } = useMapSelection(
+    search.query,
+  );
   const selected = useRoute(selectedId);
 
   // `data`, not `currentData`: the markers stay while the next area loads.
@@ -58,7 +57,7 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
   const handleMarkerPress = (markerId: string) => {
     if (hazardMarkers.some(({ id }) => id === markerId)) {
       navigation.navigate('HazardDetail', { reportId: markerId });
-    } else setSelection({ routeId: markerId, queryKey });
+    } else selectItem(markerId);
   };
 
   // Routes that share a trailhead never separate on the map, so they are offered as a list too.
@@ -75,31 +74,19 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
     if (routeId) navigation.navigate('RouteDetail', { routeId });
   };
 
-  const renderCardContent = () => {
-    const clearSelection = () => setSelection(undefined);
-    if (selectedRoute) {
-      const closeButton = (
-        <IconButton icon="close" label={t('common.actions.close')} onPress={clearSelection} />
-      );
-      return <RouteRow route={selectedRoute} hasDivider={false} trailing={closeButton} />;
-    }
-    if (selected.error) {
-      const action = { label: t('common.actions.close'), onPress: clearSelection };
-      return <MapStatus message={getErrorMessage(selected.error)} action={action} />;
-    }
-    if (error) {
-      const action = { label: t('common.actions.retry'), onPress: refetch };
-      return <MapStatus message={getErrorMessage(error)} action={action} />;
-    }
-    if (!data || selectedId) return <MapStatus isLoading message={t('common.loading')} />;
-    const count = Math.max(data.totalCount, data.routes.length);
-    const listAction = { label: t('routes.map.list'), onPress: () => showRouteList(data.routes) };
-    return (
-      <MapStatus
-        message={count > 0 ? t('routes.map.count', { count }) : t('routes.map.none')}
-        action={data.routes.length > 0 ? listAction : undefined}
-      />
-    );
+  const renderRow =
+    selectedRoute &&
+    ((closeButton: ReactNode) => (
+      <RouteRow route={selectedRoute} hasDivider={false} trailing={closeButton} />
+    ));
+
+  const summarizeArea = ({ totalCount, routes }: RouteMap) => {
+    const count = Math.max(totalCount, routes.length);
+    const listAction = { label: t('routes.map.list'), onPress: () => showRouteList(routes) };
+    return {
+      message: count > 0 ? t('routes.map.count', { count }) : t('routes.map.none'),
+      action: routes.length > 0 ? listAction : undefined,
+    };
   };
 
   return (
@@ -113,10 +100,16 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
         selectedMarkerId={selectedId}
         accessibilityLabel={t('routes.map.label')}
         onMarkerPress={handleMarkerPress}
-        onViewportChange={(viewport) => setBounds(snapBounds(viewport.bounds))}
+        onViewportChange={handleViewportChange}
         style={StyleSheet.absoluteFill}
       />
-      <MapCard>{renderCardContent()}</MapCard>
+      <MapCard
+        selection={selectedId ? { renderRow, error: selected.error } : undefined}
+        onClearSelection={clearSelection}
+        summary={data && summarizeArea(data)}
+        error={error}
+        onRetry={refetch}
+      />
     </View>
   );
 }
