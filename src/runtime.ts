@@ -26,6 +26,7 @@ import { connectivityChanged } from './stores/network';
 import { sessionChanged } from './stores/session';
 import { createStore } from './stores/store';
 import type { AppStore } from './stores/store';
+import { watchForSuspension } from './stores/suspension';
 
 interface RuntimeOptions {
   device: Device;
@@ -75,6 +76,7 @@ export class Runtime {
     this.liveRide = new LiveRide(this);
     this.routeGuide = new RouteGuide(device, this.recorder);
     this.store = createStore(this, this.messages) as AppStore;
+    watchForSuspension(axios, this);
     this.ready = this.start();
     device.location.setTrackingListener(async (fixes) => {
       // In a background launch, fixes arrive before the ride has been restored.
@@ -112,7 +114,7 @@ export class Runtime {
 
   resumeSending(): void {
     const { network, session } = this.store.getState();
-    this.outbox.setSendingEnabled(network.isOnline && session.isSignedIn);
+    this.outbox.setSendingEnabled(network.isOnline && session.isSignedIn && !session.isSuspended);
   }
 
   private followDevice(): void {

@@ -113,8 +113,6 @@ export default defineMessages({
       deleteTitle: 'Delete this ride?',
       deleteMessage: 'Its track and photos will be deleted. A route published from it stays.',
       deleted: 'The ride was deleted',
-      hidden: 'Hidden from others',
-      hiddenMessage: 'This ride was reported, and is waiting for an editor.',
     },
   },
   he: {
@@ -226,8 +224,6 @@ export default defineMessages({
       deleteTitle: 'למחוק את הרכיבה?',
       deleteMessage: 'ההקלטה והתמונות יימחקו. מסלול שפורסם ממנה יישאר.',
       deleted: 'הרכיבה נמחקה',
-      hidden: 'הרכיבה מוסתרת מאחרים',
-      hiddenMessage: 'התקבלו עליה דיווחים, והיא ממתינה לבדיקת המערכת.',
     },
   },
 });

@@ -9,6 +9,7 @@ import { LINK_PREFIX } from '../../config/links';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShareGpx } from '../../hooks/useShareGpx';
 import { formatDistance } from '../../utils/format';
+import { useReportContent } from '../moderation/useReportContent';
 import type { ViewedTrip } from './pendingTrips';
 import { enqueueTripDeletion } from './tripWrites';
 
@@ -20,6 +21,7 @@ export default function TripActions({ trip, isOwner }: { trip: ViewedTrip; isOwn
   const confirm = useConfirm();
   const showMenu = useActionMenu();
   const shareGpx = useShareGpx();
+  const reportAction = useReportContent({ targetType: 'trip', targetId: trip.id });
   const isOnServer = trip.operation?.endpoint !== 'createTrip';
   const canExport = isOnServer && trip.geometry !== null;
 
@@ -61,6 +63,7 @@ export default function TripActions({ trip, isOwner }: { trip: ViewedTrip; isOwn
         icon: 'download-outline',
         onPress: () => shareGpx('trips', trip),
       },
+      !isOwner && reportAction,
       isOwner && {
         label: t('common.actions.delete'),
         icon: 'trash-outline',
@@ -77,14 +80,13 @@ export default function TripActions({ trip, isOwner }: { trip: ViewedTrip; isOwn
         label={t('common.actions.share')}
         onPress={handleShare}
       />
-      {(isOwner || canExport) && (
-        <IconButton
-          isFloating
-          icon="ellipsis-horizontal"
-          label={t('common.actions.more')}
-          onPress={handleMore}
-        />
-      )}
+
+      <IconButton
+        isFloating
+        icon="ellipsis-horizontal"
+        label={t('common.actions.more')}
+        onPress={handleMore}
+      />
     </>
   );
 }

@@ -23,6 +23,7 @@ import { formatDate, formatDay } from '../../utils/dates';
 import { isolateLtr, joinDetails } from '../../utils/format';
 import ParticipantsSection from '../community/participants/ParticipantsSection';
 import UnsentEndNotice from '../companion/UnsentEndNotice';
+import HiddenNotice from '../moderation/HiddenNotice';
 import TripHorseRow from '../stable/TripHorseRow';
 import type { ViewedTrip } from './pendingTrips';
 import PublishFooter from './PublishFooter';
@@ -85,13 +86,7 @@ function TripContent({ trip }: { trip: ViewedTrip }) {
           }}
         />
       )}
-      {trip.hiddenAt && (
-        <Notice
-          icon="eye-off-outline"
-          title={t('trips.detail.hidden')}
-          message={t('trips.detail.hiddenMessage')}
-        />
-      )}
+      {trip.hiddenAt && <HiddenNotice targetType="trip" targetId={trip.id} />}
       <StatisticsPanel statistics={getTripStatistics(trip)} />
       {!isOwner && (
         <Notice tone="slate" icon="shield-checkmark-outline" title={t('trips.detail.trimmed')} />
