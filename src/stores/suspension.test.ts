@@ -1,0 +1,78 @@
+import { replyWithError } from '../../dev/testing/FakeApi';
+import { flushPromises, ME, startRuntime } from '../../dev/testing/startRuntime';
+import { signOut } from './signOut';
+import { checkReinstatement } from './suspension';
+
+const SUSPENDED = replyWithError(403, 'account_suspended');
+
+function enqueueFlag(runtime, targetId) {
+  return runtime.outbox.enqueue({
+    endpoint: 'flagContent',
+    args: { contentFlagCreate: { targetType: 'ad', targetId, reason: 'spam' } },
+    entityId: targetId,
+    title: 'Report ad',
+  });
+}
+
+/** The app learns of the suspension from the refusal of a queued write. */
+async function startSuspended() {
+  const app = await startRuntime();
+  app.api.on('GET /me', SUSPENDED).on('POST /content-flags', SUSPENDED);
+  await enqueueFlag(app.runtime, 'ad-1');
+  await flushPromises();
+  return app;
+}
+
+it('learns of a suspension from a token refresh', async () => {
+  const { api, runtime } = await startRuntime();
+  api.on('POST /auth/refresh', SUSPENDED);
+
+  await runtime.session.refresh().catch(() => undefined);
+
+  expect(runtime.store.getState().session.isSuspended).toBe(true);
+});
+
+it('ignores the refusal of a sign-in', async () => {
+  const { api, runtime } = await startRuntime({ isSignedIn: false });
+  api.on('POST /auth/verify', SUSPENDED);
+
+  await runtime.http.send({ url: '/auth/verify', method: 'POST' }).catch(() => undefined);
+
+  expect(runtime.store.getState().session.isSuspended).toBe(false);
+});
+
+it('holds later writes while the account is suspended', async () => {
+  const { api, runtime } = await startSuspended();
+
+  await enqueueFlag(runtime, 'ad-2');
+  await flushPromises();
+
+  expect(api.getRequests('POST /content-flags')).toHaveLength(1);
+});
+
+it('stays suspended while the server refuses the account', async () => {
+  const { runtime } = await startSuspended();
+
+  await expect(runtime.store.dispatch(checkReinstatement())).rejects.toMatchObject({ status: 403 });
+
+  expect(runtime.store.getState().session.isSuspended).toBe(true);
+});
+
+it('sends the refused and the held writes after reinstatement', async () => {
+  const { api, runtime } = await startSuspended();
+  await enqueueFlag(runtime, 'ad-2');
+  api.on('GET /me', ME).on('POST /content-flags', {});
+
+  await runtime.store.dispatch(checkReinstatement());
+  await flushPromises();
+
+  expect(runtime.outbox.getOperations()).toEqual([]);
+});
+
+it('forgets the suspension at sign-out', async () => {
+  const { runtime } = await startSuspended();
+
+  await runtime.store.dispatch(signOut());
+
+  expect(runtime.store.getState().session).toMatchObject({ isSignedIn: false, isSuspended: false });
+});
