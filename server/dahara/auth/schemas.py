@@ -36,7 +36,9 @@ class SentCode(ApiModel):
 
 
 class CodeVerification(CodeRequest):
-    code: Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[0-9]{6}$")]
+    code: Annotated[
+        str, StringConstraints(strip_whitespace=True, max_length=6, pattern=r"^[0-9]{6}$")
+    ]
 
 
 class RefreshRequest(ApiModel):

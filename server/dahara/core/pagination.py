@@ -2,17 +2,18 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Mapping, Sequence
+from datetime import UTC, datetime
 from functools import cache
-from typing import Any, Generic, TypeVar
+from typing import Annotated, Any, Generic, TypeVar
 
-from pydantic import Field, TypeAdapter
+from pydantic import AwareDatetime, Field, FiniteFloat, TypeAdapter
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from dahara.core.errors import InvalidInputError
-from dahara.core.schemas import ApiModel
+from dahara.core.schemas import NO_NUL, ApiModel
 from dahara.core.statements import FilteredStatement
 
 ItemT = TypeVar("ItemT")
@@ -31,9 +32,21 @@ class PageQuery(ApiModel):
     limit: int = Field(default=20, ge=1, le=100)
 
 
+# A client can forge a cursor, so each key is limited to the values that PostgreSQL accepts.
+_CURSOR_KEY_TYPES: dict[type, Any] = {
+    str: Annotated[str, NO_NUL],
+    int: Annotated[int, Field(ge=-(2**31), lt=2**31)],
+    float: FiniteFloat,
+    datetime: Annotated[
+        AwareDatetime, Field(gt=datetime(2, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC))
+    ],
+}
+
+
 @cache
-def _build_cursor_adapter(key_types: tuple[Any, ...]) -> TypeAdapter[tuple[Any, ...]]:
-    return TypeAdapter(tuple[key_types])  # type: ignore[valid-type]
+def _build_cursor_adapter(key_types: tuple[type, ...]) -> TypeAdapter[tuple[Any, ...]]:
+    limited_types = tuple(_CURSOR_KEY_TYPES.get(key_type, key_type) for key_type in key_types)
+    return TypeAdapter(tuple[limited_types])  # type: ignore[valid-type]
 
 
 def _decode_cursor(cursor: str, sort_keys: Sequence[SortKey]) -> tuple[Any, ...]:

@@ -14,6 +14,7 @@ from dahara.horses.models import CareType, HorseSex, Vaccine
 from dahara.media.schemas import MediaUrl
 
 _MIN_YEAR = 1970
+_MAX_YEAR = 2200
 # The phone's clock, which dates a record made offline, can be ahead of the server's.
 _CLOCK_TOLERANCE = dt.timedelta(days=1)
 
@@ -26,7 +27,7 @@ class HorseUpdate(ApiModel):
     name: Name
     sex: HorseSex
     breed: Name | None = None
-    birth_year: int | None = Field(default=None, ge=_MIN_YEAR)
+    birth_year: int | None = Field(default=None, ge=_MIN_YEAR, le=_MAX_YEAR)
     color: Name | None = None
     photo_url: MediaUrl | None = None
 

@@ -57,7 +57,10 @@ class LineStringInput(ApiModel):
     ]
 
 
-SegmentStartIndexes = Annotated[list[int], Field(min_length=1, max_length=MAX_SEGMENT_COUNT)]
+_PointIndex = Annotated[int, Field(ge=0, lt=MAX_POINT_COUNT)]
+SegmentStartIndexes = Annotated[
+    list[_PointIndex], Field(min_length=1, max_length=MAX_SEGMENT_COUNT)
+]
 
 
 def build_track(geometry: LineStringInput, segment_start_indexes: list[int]) -> Track:
