@@ -1,10 +1,12 @@
-from sqlalchemy import ColumnElement, DateTime, and_, bindparam, case, literal, or_, text
+from sqlalchemy import ColumnElement, DateTime, and_, bindparam, case, literal, or_, select, text
+from sqlalchemy.orm import aliased
 
 from dahara.ads.models import Ad, AdStatus
 from dahara.core.clock import get_now
 from dahara.core.statements import ViewerId
 from dahara.friends.predicates import is_unblocked_for
 from dahara.moderation.hiding import is_unhidden_for
+from dahara.users.models import User
 
 # Evaluated at each execution, so an ad expires without the worker.
 _NOW = bindparam("ad_clock", callable_=get_now, type_=DateTime(timezone=True))
@@ -20,6 +22,10 @@ AD_STATUS = case(
     else_=Ad.status,
 )
 
+# An alias, so that the subquery does not correlate with a join on `User`.
+_Seller = aliased(User)
+_SUSPENDED_SELLER_IDS = select(_Seller.id).where(_Seller.suspended_at.is_not(None))
+
 
 def is_ad_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
     """A sold or expired ad still opens from a chat, a link or a favourite; a removed one not."""
@@ -27,6 +33,7 @@ def is_ad_visible_to(viewer_id: ViewerId) -> ColumnElement[bool]:
         or_(Ad.status != AdStatus.REMOVED, Ad.user_id == viewer_id),
         is_unhidden_for(Ad, owner_column=Ad.user_id, viewer_id=viewer_id),
         is_unblocked_for(Ad.user_id, viewer_id=viewer_id),
+        Ad.user_id.not_in(_SUSPENDED_SELLER_IDS),
     )
 
 

@@ -18,6 +18,7 @@ from dahara.businesses.schemas import (
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page, PageQuery
 from dahara.core.query_strings import describe_query, parse_query
+from dahara.users.terms import ACCEPTED_TERMS
 
 router = APIRouter(tags=["businesses"])
 
@@ -53,7 +54,7 @@ async def get_business(
     return await queries.get_business_detail(session, business_id=business_id, viewer_id=caller.id)
 
 
-@router.post("/businesses", status_code=201)
+@router.post("/businesses", status_code=201, dependencies=[ACCEPTED_TERMS])
 async def create_business(
     session: Session, caller: CurrentCaller, body: BusinessCreate
 ) -> BusinessDetail:
@@ -76,7 +77,7 @@ async def delete_business(session: Session, caller: CurrentCaller, business_id: 
     await session.delete(business)
 
 
-@router.put("/businesses/{business_id}/claim")
+@router.put("/businesses/{business_id}/claim", dependencies=[ACCEPTED_TERMS])
 async def claim_business(
     session: Session, caller: CurrentCaller, business_id: UUID, body: BusinessClaimInput
 ) -> BusinessDetail:

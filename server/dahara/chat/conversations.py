@@ -138,6 +138,7 @@ async def open_direct_conversation(
         select(User.id).where(
             User.id == peer_id,
             User.id != viewer_id,
+            User.terms_accepted_at.is_not(None),
             User.suspended_at.is_(None),
             is_unblocked_for(User.id, viewer_id=viewer_id),
         )

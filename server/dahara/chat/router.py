@@ -17,6 +17,7 @@ from dahara.chat.schemas import (
 )
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page, PageQuery
+from dahara.users.terms import ACCEPTED_TERMS
 
 router = APIRouter(tags=["chat"])
 
@@ -35,7 +36,7 @@ async def count_unread_messages(session: Session, caller: CurrentCaller) -> Unre
     return UnreadMessageCount(count=count)
 
 
-@router.put("/direct-conversations/{user_id}")
+@router.put("/direct-conversations/{user_id}", dependencies=[ACCEPTED_TERMS])
 async def open_direct_conversation(
     session: Session, caller: CurrentCaller, user_id: UUID
 ) -> ConversationDetail:

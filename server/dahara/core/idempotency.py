@@ -2,7 +2,7 @@ from functools import cache
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import CompoundSelect, Uuid, bindparam, select, union_all
+from sqlalchemy import CompoundSelect, Table, Uuid, bindparam, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -12,17 +12,25 @@ from dahara.core.models import Base, Entity
 
 EntityT = TypeVar("EntityT", bound=Entity)
 
+# The tables without media URLs whose rows a notification can target.
+_OTHER_TARGET_TABLE_NAMES = {"businesses", "ride_proposals"}
+
+
+def _is_referred_to_by_id_alone(table: Table) -> bool:
+    has_media = "id" in table.c and any(c.name.endswith(("_url", "_urls")) for c in table.c)
+    return has_media or table.name in _OTHER_TARGET_TABLE_NAMES
+
 
 @cache
-def _build_media_owner_lookup(table_name: str) -> CompoundSelect[tuple[UUID]] | None:
-    """Select `entity_id` from every table with media URLs, if `table_name` is one of them.
+def _build_shared_id_lookup(table_name: str) -> CompoundSelect[tuple[UUID]] | None:
+    """Select `entity_id` from every table that is referred to by id alone, if `table_name` is one.
 
-    Attachments are keyed by item id alone, so two such rows with one id would share their files.
+    Of two such rows with one id, deleting either would delete the other's files and notifications.
     """
     tables = {
         name: table
         for name, table in Base.metadata.tables.items()
-        if "id" in table.c and any(column.name.endswith(("_url", "_urls")) for column in table.c)
+        if _is_referred_to_by_id_alone(table)
     }
     if table_name not in tables:
         return None
@@ -46,7 +54,7 @@ async def find_replayed_entity(
     entity = await session.get(model, entity_id)
     if entity is not None and getattr(entity, owner_column.key) != owner_id:
         raise ConflictError("id_conflict", f"id {entity_id} belongs to another owner")
-    lookup = _build_media_owner_lookup(model.__tablename__) if entity is None else None
+    lookup = _build_shared_id_lookup(model.__tablename__) if entity is None else None
     if lookup is not None and await session.scalar(lookup, {"entity_id": entity_id}):
         raise ConflictError("id_conflict", f"id {entity_id} belongs to an item of another kind")
     return entity

@@ -9,11 +9,12 @@ from dahara.core.pagination import Page, PagedStatement, PageQuery
 from dahara.core.statements import VIEWER_ID
 from dahara.friends.friendships import delete_friendship, lock_friendship
 from dahara.friends.models import Block
+from dahara.users.columns import AUTHOR_COLUMNS
 from dahara.users.models import User
 from dahara.users.schemas import UserSummary
 
 _BLOCKED_USERS = PagedStatement(
-    select(User.id, User.display_name, User.avatar_url)
+    select(User.id, *AUTHOR_COLUMNS)
     .join(Block, Block.blocked_id == User.id)
     .where(Block.blocker_id == VIEWER_ID),
     sort_keys=[Block.created_at, Block.id],

@@ -11,6 +11,7 @@ from dahara.friends.schemas import FriendRequestListQuery, Rider, RiderListQuery
 from dahara.trips.queries import list_trips
 from dahara.trips.schemas import TripSummary
 from dahara.users.schemas import UserSummary
+from dahara.users.terms import ACCEPTED_TERMS
 
 router = APIRouter(tags=["friends"])
 
@@ -63,7 +64,7 @@ async def list_friend_requests(
     return await queries.list_riders(session, statement, viewer_id=caller.id, query=query)
 
 
-@router.put("/friend-requests/{rider_id}", status_code=204)
+@router.put("/friend-requests/{rider_id}", status_code=204, dependencies=[ACCEPTED_TERMS])
 async def send_friend_request(session: Session, caller: CurrentCaller, rider_id: UUID) -> None:
     await friendships.send_request(session, user_id=caller.id, rider_id=rider_id)
 

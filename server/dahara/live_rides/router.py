@@ -14,6 +14,7 @@ from dahara.live_rides.schemas import (
     LiveTrackReceipt,
     ReturnTimeInput,
 )
+from dahara.users.terms import ACCEPTED_TERMS
 
 router = APIRouter(tags=["live_rides"])
 router.include_router(page_router)
@@ -47,7 +48,7 @@ async def revoke_live_link(session: Session, caller: CurrentCaller, ride_id: UUI
     await service.revoke_link(session, ride=ride)
 
 
-@router.put("/live-rides/{ride_id}/return-time")
+@router.put("/live-rides/{ride_id}/return-time", dependencies=[ACCEPTED_TERMS])
 async def set_return_time(
     session: Session, context: Context, caller: CurrentCaller, ride_id: UUID, body: ReturnTimeInput
 ) -> LiveRideState:

@@ -20,6 +20,7 @@ from dahara.proposals.models import ProposalAnswer, RideProposal
 from dahara.proposals.schemas import ProposalDetail, ProposalStatus, ProposalSummary
 from dahara.routes.models import Route
 from dahara.routes.queries import SELECT_ROUTE_SUMMARIES, build_route_summaries
+from dahara.users.columns import AUTHOR_COLUMNS
 from dahara.users.models import User
 
 # A ride rarely leaves on time, and latecomers still need its meeting point and route.
@@ -44,8 +45,7 @@ _SELECT_PROPOSALS: Select[Any] = (
         Message.conversation_id,
         Message.sender_id,
         Message.text.label("note"),
-        User.display_name,
-        User.avatar_url,
+        *AUTHOR_COLUMNS,
         _GOING_COUNT.correlate(RideProposal).scalar_subquery().label("going_count"),
         _VIEWER_ANSWER.correlate(RideProposal).scalar_subquery().label("is_going"),
     )
@@ -81,7 +81,7 @@ _SELECT_OPEN_GROUP = select(Group.id).where(
 _SELECT_ROUTES = SELECT_ROUTE_SUMMARIES.where(Route.id.in_(bindparam("route_ids", expanding=True)))
 
 _SELECT_RIDERS = (
-    select(User.id, User.display_name, User.avatar_url)
+    select(User.id, *AUTHOR_COLUMNS)
     .join(ProposalAnswer, ProposalAnswer.user_id == User.id)
     .join(RideProposal, IS_GOING)
     .where(

@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Index
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dahara.core.enums import Region
@@ -30,6 +30,7 @@ class User(Hideable, Entity):
     __table_args__ = (
         Index(None, "created_at", "id"),
         Index(None, "region", "created_at", "id"),
+        Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
         define_search_index("users"),
     )
 
