@@ -161,6 +161,13 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
+    op.create_index(
+        "ix_users_suspended",
+        "users",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.create_table(
         "ads",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -2054,6 +2061,11 @@ def downgrade() -> None:
     )
     op.drop_index("ix_ads_board", table_name="ads", postgresql_where=sa.text("status = 'active'"))
     op.drop_table("ads")
+    op.drop_index(
+        "ix_users_suspended",
+        table_name="users",
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.drop_index(
         "ix_users_search_text",
         table_name="users",

@@ -1,0 +1,113 @@
+import pytest
+
+from dahara.core.clock import get_now
+from tests.access.scene import (
+    DRAFT,
+    FRIENDS_ONLY,
+    HIDDEN,
+    OWNER_FIELDS,
+    PRIVATE,
+    PUBLIC,
+    TRIP_START_LAT,
+)
+from tests.access.table import OPERATIONS, READ_ROWS, ROWS, WRITE_ROWS, list_first_rows
+from tests.factories.users import build_friendship
+
+OWNER_ONLY = {PRIVATE, OWNER_FIELDS["email"], OWNER_FIELDS["phone"], str(TRIP_START_LAT)}
+OWNER_NAME = OWNER_FIELDS["display_name"]
+MARKERS = OWNER_ONLY | {FRIENDS_ONLY, HIDDEN, DRAFT, PUBLIC, OWNER_NAME}
+
+
+@pytest.fixture
+def callers(anonymous, stranger, blocked, owner, editor):
+    """The owner is last, so that the others find the item that the owner then deletes."""
+    return {
+        "anonymous": anonymous,
+        "stranger": stranger,
+        "blocked": blocked,
+        "editor": editor,
+        "owner": owner,
+    }
+
+
+async def get_statuses(row, callers, scene):
+    return {name: (await row.send(client, scene)).status_code for name, client in callers.items()}
+
+
+async def collect_markers(client, scene):
+    """Return the markers that occur in the response to any read."""
+    text = "".join([(await row.send(client, scene)).text for row in READ_ROWS])
+    return {marker for marker in MARKERS if marker in text}
+
+
+def test_every_operation_has_a_row():
+    operation_ids = {operation["operationId"] for operation in OPERATIONS.values()}
+
+    assert operation_ids - {row.operation["operationId"] for row in ROWS} == set()
+
+
+async def test_reads_return_the_expected_statuses(callers, scene):
+    statuses = {str(row): await get_statuses(row, callers, scene) for row in READ_ROWS}
+
+    assert statuses == {str(row): row.expected_statuses for row in READ_ROWS}
+
+
+@pytest.mark.parametrize("row", WRITE_ROWS, ids=str)
+async def test_write_returns_the_expected_statuses(row, callers, scene):
+    assert await get_statuses(row, callers, scene) == row.expected_statuses
+
+
+@pytest.mark.parametrize(
+    ("caller_name", "expected_markers"),
+    [
+        ("blocked", set()),
+        ("stranger", {OWNER_NAME, PUBLIC}),
+        ("editor", {OWNER_NAME, PUBLIC, HIDDEN, DRAFT}),
+        ("owner", {OWNER_NAME, PUBLIC, HIDDEN, FRIENDS_ONLY} | OWNER_ONLY),
+    ],
+)
+async def test_reads_hold_only_what_the_caller_may_see(
+    callers, scene, caller_name, expected_markers
+):
+    assert await collect_markers(callers[caller_name], scene) == expected_markers
+
+
+async def test_friend_also_sees_friends_only_items(rider, owner, scene, save):
+    await save(build_friendship(owner.user, rider.user))
+
+    assert await collect_markers(rider, scene) == {OWNER_NAME, PUBLIC, FRIENDS_ONLY}
+
+
+async def test_suspended_editor_is_refused_everywhere(sign_in, scene):
+    suspended = await sign_in(is_editor=True, suspended_at=get_now())
+    rows = [row for row in ROWS if not row.url_template.startswith(("/auth", "/health"))]
+
+    codes = {(await row.send(suspended, scene)).json()["code"] for row in list_first_rows(rows)}
+
+    assert codes == {"account_suspended"}
+
+
+async def test_writes_that_reach_other_people_require_the_terms(sign_in, scene):
+    newcomer = await sign_in(display_name="", terms_accepted_at=None)
+    rows = [row for row in list_first_rows(WRITE_ROWS) if row.url_template != "/me"]
+
+    refused_operation_ids = {
+        row.operation["operationId"]
+        for row in rows
+        if "terms_required" in (await row.send(newcomer, scene)).text
+    }
+
+    assert refused_operation_ids == {
+        "claim_business",
+        "create_ad",
+        "create_business",
+        "create_group",
+        "create_hazard_report",
+        "create_route",
+        "flag_content",
+        "join_group",
+        "open_direct_conversation",
+        "send_friend_request",
+        "set_hazard_answer",
+        "set_return_time",
+    }
