@@ -91,7 +91,7 @@ export default defineMessages({
       location: 'Location on the map',
       locationHint: 'The pin is public. If you work from home, mark the town centre.',
       serviceArea: 'Area served',
-      serviceAreaPlaceholder: 'For example, the Carmel and the Jezreel Valley',
+      serviceAreaPlaceholder: 'For example, the Carmel',
       description: 'About the business',
       verifiedNotice: 'A new name or phone number needs to be verified again',
       publish: 'Publish the listing',
