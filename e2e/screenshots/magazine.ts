@@ -1,9 +1,10 @@
+import type { ArticleSummary } from '../../src/api/generated/endpoints';
 import { DETAIL_STATES, LIST_STATES, type Scene, type SceneContext } from './harness/scene';
 
 const account = 'editor@example.com';
 
-async function getArticleParams({ api }: SceneContext, index = 0) {
-  return { articleId: (await api.get('/articles')).items[index].id };
+async function getArticleParams({ api }: SceneContext) {
+  return { articleId: (await api.get('/articles')).items[0].id };
 }
 
 export const scenes: Scene[] = [
@@ -16,7 +17,12 @@ export const scenes: Scene[] = [
   {
     name: 'video',
     states: ['scrolled'],
-    open: async (scene) => scene.app.navigate('ArticleDetail', await getArticleParams(scene, 1)),
+    open: async ({ app, api }) => {
+      const articles: ArticleSummary[] = (await api.get('/articles')).items;
+      const article = articles.find(({ videoId }) => videoId);
+      if (!article) throw new Error('No demo article has a videoId');
+      await app.navigate('ArticleDetail', { articleId: article.id });
+    },
   },
   { name: 'editor-list', account, open: ({ app }) => app.navigate('EditorArticles') },
   { name: 'editor-new', account, open: ({ app }) => app.navigate('ArticleForm') },

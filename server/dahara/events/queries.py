@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dahara.core.clock import ISRAEL_TIME_ZONE, get_now
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.statements import VIEWER_ID, FilteredStatement, convert_to_dicts
 from dahara.events.models import MAX_EVENT_DURATION, Event, EventInterest
 from dahara.events.schemas import EventDetail, EventListQuery, EventSummary
 
@@ -49,12 +49,16 @@ _ALL_EVENTS = PagedStatement(
     _SELECT_SUMMARIES, sort_keys=[Event.updated_at, Event.id], skips_orm=True
 )
 
-_SELECT_DETAIL = _SELECT_SUMMARIES.add_columns(
-    Event.lat,
-    Event.lng,
-    Event.description,
-    select(func.count()).where(_IS_OF_EVENT).scalar_subquery().label("interested_count"),
-).where(Event.id == bindparam("event_id"))
+_EVENT_DETAIL = FilteredStatement(
+    _SELECT_SUMMARIES.add_columns(
+        Event.lat,
+        Event.lng,
+        Event.description,
+        select(func.count()).where(_IS_OF_EVENT).scalar_subquery().label("interested_count"),
+    ).where(Event.id == bindparam("event_id")),
+    filters={"is_reader": _IS_PUBLISHED},
+    skips_orm=True,
+)
 
 
 def _get_start_of_day(day: date) -> datetime:
@@ -86,8 +90,8 @@ async def list_editor_events(
 async def get_event(
     session: AsyncSession, *, event_id: UUID, viewer_id: UUID, includes_drafts: bool
 ) -> EventDetail:
-    result = await session.execute(_SELECT_DETAIL, {"event_id": event_id, "viewer_id": viewer_id})
-    row = result.mappings().first()
-    if row is None or (row["published_at"] is None and not includes_drafts):
+    values = {"event_id": event_id, "viewer_id": viewer_id, "is_reader": not includes_drafts}
+    rows = await _EVENT_DETAIL.fetch_rows(session, values)
+    if not rows:
         raise NotFoundError("Event", event_id)
-    return EventDetail.model_validate(dict(row))
+    return EventDetail.model_validate(convert_to_dicts(rows)[0])

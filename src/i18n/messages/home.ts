@@ -9,8 +9,8 @@ export default defineMessages({
       night: 'Hello',
     },
     shortcuts: {
-      Recorder: 'Record a ride',
-      ReportHazard: 'Report a hazard',
+      Recorder: 'Record ride',
+      ReportHazard: 'Report hazard',
       MyStable: 'My Stable',
       Businesses: 'Services',
     },

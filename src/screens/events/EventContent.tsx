@@ -24,7 +24,7 @@ export default function EventContent({ event }: { event: EventDetail }) {
     <>
       <View style={styles.summary}>
         <EventBadges event={event} />
-        <Text variant="title" role="heading" isAuthored>
+        <Text variant="title" role="heading">
           {event.title}
         </Text>
         <View>

@@ -7,7 +7,7 @@ import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
-import { colors, radii, spacing, tones } from '../../theme';
+import { colors, radii, sizes, spacing, tones } from '../../theme';
 import { formatDate, toIsraelDate } from '../../utils/dates';
 import { isolateLtr } from '../../utils/format';
 import { coversDay, listWeeks, packRows, shiftMonth } from './calendar';
@@ -138,10 +138,10 @@ const styles = StyleSheet.create({
   card: { padding: spacing.xs },
   fill: { flex: 1 },
   week: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: colors.divider },
-  cell: { flex: 1, minHeight: 50, gap: 2, paddingVertical: 3 },
+  cell: { flex: 1, minHeight: sizes.touchTarget, gap: 2, paddingVertical: 2 },
   disc: {
-    width: 30,
-    height: 30,
+    width: 28,
+    height: 28,
     alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',

@@ -38,7 +38,7 @@ it('leaves out an event that has ended since the response was cached', async () 
 it('keeps the shortcuts usable when the request fails', async () => {
   const api = new FakeApi().on('GET /home', replyWithError(400, 'unknown'));
   const { navigations } = await renderScreen(HomeScreen, { api });
-  await press(/Record a ride/);
+  await press(/Record ride/);
   expect(screen.getAllByText('This did not load')).toHaveLength(3);
   expect(navigations).toEqual([{ name: 'Recorder' }]);
 });

@@ -71,23 +71,24 @@ export default function BlockCard(props: BlockCardProps) {
   const { kind, text } = block;
   const { t } = useTranslation();
   const toast = useToast();
-  const selection = useRef<Selection>({ start: text.length, end: text.length });
+  const selection = useRef<Selection | null>(null);
   const [isLinking, setIsLinking] = useState(false);
   const label = t(`magazine.blocks.${kind}`);
   const isSingleLine = kind === 'heading' || kind === 'image';
 
+  const getSelection = () => selection.current ?? { start: text.length, end: text.length };
   const applyFormatting = (formatted: string) => {
     // The old offsets no longer match the text, and the input may report no new ones.
-    selection.current = { start: formatted.length, end: formatted.length };
+    selection.current = null;
     onChangeText(formatted);
   };
   const handleBold = () => {
-    const formatted = toggleBold(text, selection.current);
-    if (formatted === text) toast.show(t('magazine.editor.selectText'));
+    const formatted = toggleBold(text, getSelection());
+    if (formatted === text) toast.show(t('magazine.editor.selectText'), 'error');
     else applyFormatting(formatted);
   };
   const handleLink = (url: string) => {
-    applyFormatting(insertLink(text, selection.current, url));
+    applyFormatting(insertLink(text, getSelection(), url));
     setIsLinking(false);
   };
 
