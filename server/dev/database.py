@@ -1,6 +1,7 @@
 """Creates the databases of development, tests and benchmarks."""
 
 import os
+from typing import Any
 
 import psycopg
 from psycopg import sql
@@ -16,13 +17,12 @@ def get_database_url(name_suffix: str = "") -> str:
     return url.set(database=f"{url.database}{name_suffix}").render_as_string(hide_password=False)
 
 
-def prepare_database(database_url: str, *, drops_existing: bool = False) -> None:
-    """Create the database unless it exists, then migrate it."""
+def connect_to_server(database_url: str) -> psycopg.Connection[Any]:
+    """Connect to the maintenance database, from which others are created and dropped."""
     url = make_url(database_url)
-    name = sql.Identifier(str(url.database))
     server_url = url.set(drivername="postgresql", database="postgres")
     try:
-        connection = psycopg.connect(
+        return psycopg.connect(
             server_url.render_as_string(hide_password=False), autocommit=True, connect_timeout=5
         )
     except psycopg.OperationalError as error:
@@ -30,7 +30,13 @@ def prepare_database(database_url: str, *, drops_existing: bool = False) -> None
         raise SystemExit(
             f"Cannot connect to PostgreSQL at {url}. Start it or set DATABASE_URL. ({reason})"
         ) from error
-    with connection:
+
+
+def prepare_database(database_url: str, *, drops_existing: bool = False) -> None:
+    """Create the database unless it exists, then migrate it."""
+    url = make_url(database_url)
+    name = sql.Identifier(str(url.database))
+    with connect_to_server(database_url) as connection:
         if not connection.execute(
             "SELECT 1 FROM pg_available_extensions WHERE name = 'postgis'"
         ).fetchone():
