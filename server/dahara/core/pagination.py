@@ -120,19 +120,3 @@ class PagedStatement:
             return rows, None
         last_keys = rows[query.limit - 1][-len(self._sort_keys) :]
         return rows[: query.limit], urlsafe_b64encode(to_json(last_keys)).decode()
-
-
-async def fetch_page(
-    session: AsyncSession,
-    statement: Select[Any],
-    *,
-    query: PageQuery,
-    sort_keys: Sequence[SortKey],
-    is_descending: bool = True,
-) -> tuple[Sequence[Row[Any]], str | None]:
-    """Page a statement built for this request. A `PagedStatement` saves 1 to 2 ms of CPU."""
-    paged_statement = PagedStatement(statement, sort_keys=sort_keys, is_descending=is_descending)
-    # Only the paging fields are bound: a filter's name could collide with a parameter's.
-    return await paged_statement.fetch_page(
-        session, query=PageQuery(cursor=query.cursor, limit=query.limit)
-    )

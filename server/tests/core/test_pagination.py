@@ -3,19 +3,16 @@ from sqlalchemy import select
 
 from dahara.core.clock import get_now
 from dahara.core.errors import InvalidInputError
-from dahara.core.pagination import PageQuery, fetch_page
+from dahara.core.pagination import PagedStatement, PageQuery
 from dahara.users.models import User
 from tests.factories.users import build_user
+
+NAMES = PagedStatement(select(User.display_name), sort_keys=[User.created_at, User.id])
 
 
 async def fetch_names(context, cursor):
     async with context.open_read_session() as session:
-        rows, next_cursor = await fetch_page(
-            session,
-            select(User.display_name),
-            query=PageQuery(cursor=cursor, limit=2),
-            sort_keys=[User.created_at, User.id],
-        )
+        rows, next_cursor = await NAMES.fetch_page(session, query=PageQuery(cursor=cursor, limit=2))
     return [row.display_name for row in rows], next_cursor
 
 
