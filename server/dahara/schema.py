@@ -8,6 +8,12 @@ from sqlalchemy import MetaData
 from dahara.core.models import Base
 
 _PACKAGE_DIRECTORY = Path(__file__).parent
+# A wheel has the migrations inside the package, and a checkout has them beside it.
+_MIGRATIONS_DIRECTORY = next(
+    directory / "migrations"
+    for directory in (_PACKAGE_DIRECTORY, _PACKAGE_DIRECTORY.parent)
+    if (directory / "migrations").is_dir()
+)
 
 
 def load_metadata() -> MetaData:
@@ -19,5 +25,5 @@ def load_metadata() -> MetaData:
 
 def migrate_database(database_url: str) -> None:
     config = Config(attributes={"database_url": database_url})
-    config.set_main_option("script_location", str(_PACKAGE_DIRECTORY.parent / "migrations"))
+    config.set_main_option("script_location", str(_MIGRATIONS_DIRECTORY))
     command.upgrade(config, "head")

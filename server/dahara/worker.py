@@ -3,7 +3,9 @@
 from datetime import timedelta
 from functools import partial
 
+import structlog
 from celery import Celery
+from celery.signals import setup_logging
 from kombu import Connection, Queue
 from sqlalchemy import NullPool, func, select, text
 
@@ -14,6 +16,7 @@ from dahara.core.clock import get_now
 from dahara.core.context import AppContext
 from dahara.core.database import build_driver_url
 from dahara.core.gateways import Gateways
+from dahara.core.logs import configure_logging
 from dahara.core.settings import Settings
 from dahara.core.sweeps import Sweep
 from dahara.hazards.tasks import SWEEPS as HAZARD_SWEEPS
@@ -29,6 +32,8 @@ SWEEPS: list[Sweep] = [
     *MEDIA_SWEEPS,
     *NOTIFICATION_SWEEPS,
 ]
+
+logger = structlog.get_logger()
 
 
 async def delete_consumed_broker_messages(context: AppContext) -> None:
@@ -73,6 +78,8 @@ def create_worker(settings: Settings, gateways: Gateways) -> Celery:
     worker = Celery("dahara", broker=broker_url, set_as_current=False)
     worker.conf.update(
         task_ignore_result=True,
+        # By default the worker and beat exit after 100 attempts to reach the broker.
+        broker_connection_max_retries=None,
         # Sweeps wait for I/O, and each runs its own event loop.
         worker_pool="threads",
         worker_concurrency=4,
@@ -83,7 +90,13 @@ def create_worker(settings: Settings, gateways: Gateways) -> Celery:
 
     @worker.task(name="dahara.run_sweep", shared=False)
     def run_sweep(name: str) -> None:
-        run_with_context(settings, gateways, partial(run_sweep_exclusively, sweeps_by_name[name]))
+        operation = partial(run_sweep_exclusively, sweeps_by_name[name])
+        with structlog.contextvars.bound_contextvars(sweep=name, run_id=run_sweep.request.id):
+            try:
+                run_with_context(settings, gateways, operation)
+            except Exception:
+                # Celery would log the exception's message. The next run covers the same rows.
+                logger.exception("sweep_failed")
 
     worker.conf.beat_schedule = {
         name: {
@@ -101,6 +114,10 @@ def create_worker(settings: Settings, gateways: Gateways) -> Celery:
 
 def run_worker(settings: Settings, gateways: Gateways, *, log_level: str) -> None:
     """Run a worker with its own beat. Several may run at once, since sweeps are idempotent."""
+    configure_logging(log_level)
+    # Celery leaves logging alone if this signal has a receiver.
+    setup_logging.connect(lambda **_: None, weak=False)
     if not settings.redis_url:
         create_broker_tables(settings)
-    create_worker(settings, gateways).worker_main(["worker", "--beat", f"--loglevel={log_level}"])
+    logger.info("worker_started")
+    create_worker(settings, gateways).worker_main(["--quiet", "worker", "--beat"])

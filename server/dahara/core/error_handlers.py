@@ -1,10 +1,12 @@
 from http import HTTPStatus
 
 import structlog
+from asyncpg import PostgresError
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from dahara.core.errors import ApiError, InvalidInputError, UnavailableError
@@ -49,6 +51,9 @@ def register_error_handlers(app: FastAPI) -> None:
         return JSONResponse(body, error.status_code, error.headers)
 
     @app.exception_handler(OSError)
+    @app.exception_handler(PoolTimeoutError)
+    # SQLAlchemy does not wrap a refusal at connection time, such as "the system is starting up".
+    @app.exception_handler(PostgresError)
     @app.exception_handler(DBAPIError)
     async def handle_backend_failure(_: Request, error: Exception) -> JSONResponse:
         if isinstance(error, DBAPIError) and not error.connection_invalidated:

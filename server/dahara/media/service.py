@@ -5,6 +5,7 @@ from pathlib import Path
 from uuid import UUID
 
 import aiofiles.os
+from anyio import CapacityLimiter, to_process
 from fastapi import Request
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -15,12 +16,14 @@ from dahara.core.errors import TooLargeError
 from dahara.core.settings import Settings
 from dahara.media.models import Media, MediaKind
 from dahara.media.paths import get_media_path, get_staging_directory, get_thumbnail_url
-from dahara.media.photos import convert_photo
+from dahara.media.photos import convert_photo, is_large_photo
 from dahara.media.receiving import receive_upload
 from dahara.media.videos import convert_video
 
 # Two conversions at a time bound the memory of decoded images and leave CPU for other requests.
 _conversion_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media")
+# A large photo decodes to hundreds of megabytes, so it converts alone, in a child process.
+_LARGE_PHOTO_LIMITER = CapacityLimiter(1)
 
 
 async def store_upload(context: AppContext, *, request: Request, uploader_id: UUID) -> str:
@@ -36,10 +39,7 @@ async def store_upload(context: AppContext, *, request: Request, uploader_id: UU
             Path(directory, name) for name in ("source", "output", "thumbnail")
         )
         kind = await receive_upload(request, source_path)
-        convert = convert_photo if kind == MediaKind.PHOTO else convert_video
-        await asyncio.get_running_loop().run_in_executor(
-            _conversion_executor, convert, source_path, output_path, thumbnail_path
-        )
+        await _convert_media(kind, source_path, output_path, thumbnail_path)
         size_bytes = sum(
             [await aiofiles.os.path.getsize(path) for path in (output_path, thumbnail_path)]
         )
@@ -52,6 +52,18 @@ async def store_upload(context: AppContext, *, request: Request, uploader_id: UU
         await aiofiles.os.replace(output_path, get_media_path(settings, url))
         await aiofiles.os.replace(thumbnail_path, get_media_path(settings, get_thumbnail_url(url)))
     return url
+
+
+async def _convert_media(
+    kind: MediaKind, source_path: Path, output_path: Path, thumbnail_path: Path
+) -> None:
+    paths = source_path, output_path, thumbnail_path
+    convert = convert_photo if kind == MediaKind.PHOTO else convert_video
+    if kind == MediaKind.PHOTO and await asyncio.to_thread(is_large_photo, source_path):
+        await to_process.run_sync(convert, *paths, limiter=_LARGE_PHOTO_LIMITER)
+    else:
+        loop = asyncio.get_running_loop()
+        await loop.run_in_executor(_conversion_executor, convert, *paths)
 
 
 def generate_media_url(kind: MediaKind) -> str:

@@ -1,6 +1,5 @@
 """Remuxes a video as MP4 without metadata. Blocking: call it in a thread."""
 
-import errno
 from pathlib import Path
 
 import av
@@ -13,13 +12,13 @@ from dahara.media.limits import (
     UnsupportedMediaError,
     check_pixel_count,
     check_video_duration,
+    is_storage_failure,
 )
 from dahara.media.models import MediaKind
 from dahara.media.photos import save_thumbnail
 
 # The codecs that both platforms play. iOS refuses FFmpeg's default HEVC tag, hev1.
 _TAG_BY_CODEC = {"h264": "avc1", "hevc": "hvc1", "mpeg4": "mp4v"}
-_STORAGE_ERRNOS = (errno.ENOSPC, errno.EDQUOT, errno.EROFS)
 
 
 def convert_video(source_path: Path, output_path: Path, thumbnail_path: Path) -> None:
@@ -30,7 +29,7 @@ def convert_video(source_path: Path, output_path: Path, thumbnail_path: Path) ->
         with _open_video(output_path) as output:
             first_frame = _decode_first_frame(output)
     except (av.FFmpegError, ValueError) as error:
-        if isinstance(error, OSError) and error.errno in _STORAGE_ERRNOS:
+        if is_storage_failure(error):
             raise
         raise UnsupportedMediaError("file is not a valid MP4 or MOV video") from error
     save_thumbnail(first_frame, thumbnail_path)

@@ -1,6 +1,7 @@
 import pytest
 from PIL import Image, ImageCms
 
+from dahara.media.photos import convert_photo
 from tests.factories.media_files import (
     LOCATION,
     build_geotagged_portrait_photo,
@@ -58,7 +59,7 @@ async def test_photo_of_exactly_10_mib_is_accepted(upload):
     assert (await upload(build_photo().ljust(10 * 1024**2, b"\0"))).status_code == 201
 
 
-@pytest.mark.parametrize("side_px", [8000, 14000])
+@pytest.mark.parametrize("side_px", [5100, 8000, 14000])
 async def test_small_file_with_too_many_pixels_is_refused(upload, side_px):
     response = await upload(encode_image(Image.new("1", (side_px, side_px)), "PNG"))
 
@@ -79,3 +80,20 @@ async def test_invalid_photo_returns_422(upload, content):
     response = await upload(content)
 
     assert (response.status_code, response.json()["code"]) == (422, "unsupported_media")
+
+
+async def test_photo_of_a_50_megapixel_camera_is_accepted(upload_and_open):
+    image = await upload_and_open(encode_image(Image.new("L", (8160, 6120))))
+
+    assert image.size == (2560, 1920)
+
+
+async def test_large_truncated_photo_returns_422(upload):
+    response = await upload(build_photo((4000, 3000))[:2000])
+
+    assert (response.status_code, response.json()["code"]) == (422, "unsupported_media")
+
+
+def test_unreadable_storage_is_not_reported_as_an_invalid_photo(tmp_path):
+    with pytest.raises(FileNotFoundError):
+        convert_photo(tmp_path / "source", tmp_path / "output", tmp_path / "thumbnail")

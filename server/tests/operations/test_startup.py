@@ -54,13 +54,15 @@ def test_short_secret_is_refused_without_being_printed(monkeypatch):
     assert "short-secret" not in str(error.value)
 
 
-def test_production_entry_starts_with_required_settings():
+def test_production_entry_starts_with_required_settings(monkeypatch):
+    # It would replace pytest's log handlers.
+    monkeypatch.setattr("dahara.core.logs.configure_logging", lambda: None)
     Path(".env").write_text(
         f"SECRET_KEY={'a' * 32}\nPUBLIC_URL=https://dahara.test\nMEDIA_DIRECTORY=media\n"
         "SMTP_HOST=127.0.0.1\nSMTP_SENDER=dahara@example.com\n"
     )
 
-    assert runpy.run_module("dahara.asgi")["app"].title == "Dahara"
+    assert runpy.run_module("dahara.asgi")["app"].app.title == "Dahara"
 
 
 def test_c_locale_is_refused(c_locale_database_url):
