@@ -60,7 +60,12 @@ async function openPage(
 }
 
 function defineScene(name: string, open: Scene['open'], states?: Scene['states']): Scene {
-  return { name, account: 'new', open, states };
+  const openAtServerTime = async (context: SceneContext) => {
+    // An earlier scene may have moved the phone's clock, and the server checks return times.
+    await context.app.page.clock.setSystemTime(Date.now());
+    await open(context);
+  };
+  return { name, account: 'new', open: openAtServerTime, states };
 }
 
 export const scenes: Scene[] = [
@@ -83,7 +88,7 @@ export const scenes: Scene[] = [
     await context.app.shiftClock(160 * MINUTE_MS);
     await context.app
       .getText(/Alert raised|ההתראה יצאה/)
-      .last()
+      .nth(1)
       .waitFor();
   }),
   defineScene('tabs-armed', async (context) => {

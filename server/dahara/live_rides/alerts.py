@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import case, func, or_, select, update
+from sqlalchemy import bindparam, case, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.clock import get_now
@@ -25,33 +25,37 @@ _MAX_ALERTS_PER_RECIPIENT = 12
 _ALERTED_RIDE_LIFETIME = timedelta(days=7)
 
 
+_RECENT_ALERT_COUNT = (
+    select(func.count())
+    .where(
+        or_(
+            OverdueMessage.phone == EmergencyContact.phone,
+            OverdueMessage.email == EmergencyContact.email,
+        ),
+        OverdueMessage.created_at > bindparam("window_start"),
+    )
+    .scalar_subquery()
+)
+_CONTACTS_BY_PHONE, _CONTACTS_BY_EMAIL = (
+    select(EmergencyContact)
+    .where(
+        EmergencyContact.user_id == bindparam("user_id"),
+        destination.is_not(None),
+        _RECENT_ALERT_COUNT < _MAX_ALERTS_PER_RECIPIENT,
+    )
+    .distinct(destination)
+    .order_by(destination, EmergencyContact.email)
+    for destination in (EmergencyContact.phone, EmergencyContact.email)
+)
+
+
 async def list_reachable_contacts(
     session: AsyncSession, gateways: Gateways, *, user_id: UUID
 ) -> list[EmergencyContact]:
     """Return one contact per destination that has a gateway and is under its rate limit."""
-    recent_alert_count = (
-        select(func.count())
-        .where(
-            or_(
-                OverdueMessage.phone == EmergencyContact.phone,
-                OverdueMessage.email == EmergencyContact.email,
-            ),
-            OverdueMessage.created_at > get_now() - RATE_LIMIT_WINDOW,
-        )
-        .scalar_subquery()
-    )
-    destination = EmergencyContact.phone if gateways.sms else EmergencyContact.email
-    statement = (
-        select(EmergencyContact)
-        .where(
-            EmergencyContact.user_id == user_id,
-            destination.is_not(None),
-            recent_alert_count < _MAX_ALERTS_PER_RECIPIENT,
-        )
-        .distinct(destination)
-        .order_by(destination, EmergencyContact.email)
-    )
-    return list(await session.scalars(statement))
+    statement = _CONTACTS_BY_PHONE if gateways.sms else _CONTACTS_BY_EMAIL
+    values = {"user_id": user_id, "window_start": get_now() - RATE_LIMIT_WINDOW}
+    return list(await session.scalars(statement, values))
 
 
 async def require_deliverable_alert(

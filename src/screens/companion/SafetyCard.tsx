@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
@@ -29,7 +29,9 @@ export default function SafetyCard({ icon, title, isOn, errorMessage, children }
         <Text variant="cardTitle" role="heading" style={styles.title}>
           {title}
         </Text>
-        <Badge tone={tone} label={t(isOn ? 'companion.on' : 'companion.off')} />
+        <View>
+          <Badge tone={tone} label={t(isOn ? 'companion.on' : 'companion.off')} />
+        </View>
       </Row>
       {errorMessage && <Notice tone="red" icon="alert-circle-outline" title={errorMessage} />}
       {children}
