@@ -7,6 +7,8 @@ import type { TabParams } from '../../src/navigation/types';
 import type { Runtime } from '../../src/runtime';
 import { languageChanged } from '../../src/stores/preferences';
 import type { FakeDevice } from '../fakes/createFakeDevice';
+import { auditScreen } from './auditScreen';
+import { scaleText } from './scaleText';
 
 const TAB_NAMES: (keyof TabParams)[] = ['Home', 'Routes', 'Boards', 'Community', 'Me'];
 
@@ -35,6 +37,8 @@ export function createPreviewHandle(device: FakeDevice, runtime: Runtime) {
     navigationRef,
     navigate,
     translate,
+    auditScreen,
+    scaleText,
     signIn: (tokens: TokenPair) => runtime.session.start(tokens),
     setLanguage: (language: Language) => void runtime.store.dispatch(languageChanged(language)),
   };

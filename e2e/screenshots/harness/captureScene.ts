@@ -7,14 +7,15 @@ import { createAccount, createEmail, signInAccount, type Account } from '../../s
 import type { AppDriver } from '../../support/AppDriver';
 import { previewUrl } from '../../support/stackAddresses';
 import { interceptReads } from './interceptReads';
-import type { SceneState } from './scene';
+import { LARGE_TEXT_STATES, type SceneState } from './scene';
 import type { SelectedScene, Size } from './selection';
 
 export const OUTPUT_DIRECTORY = resolve('screenshots');
 
 const DEFAULT_LOGIN = 'noa@example.com';
 /** The states that follow one another on a single load. */
-const LOADED_STATES: SceneState[] = ['loaded', 'offline', 'scrolled'];
+const LOADED_STATES: SceneState[] = ['loaded', 'offline', 'scrolled', ...LARGE_TEXT_STATES];
+const LARGE_FONT_SCALE = 1.5;
 const SKELETON_DELAY_MS = 600;
 
 export interface Variant {
@@ -25,6 +26,7 @@ export interface Variant {
 export interface Capture {
   label: string;
   path: string;
+  findings: string[];
 }
 
 function getAccount(
@@ -67,13 +69,27 @@ async function openScene(
   await (state === 'loading' ? app.page.waitForTimeout(SKELETON_DELAY_MS) : app.waitUntilIdle());
 }
 
-async function scrollToEnd(page: Page): Promise<void> {
-  await page.evaluate(() => {
+async function scrollContent(page: Page, edge: 'start' | 'end'): Promise<void> {
+  await page.evaluate((isToEnd) => {
     for (const element of document.querySelectorAll('div')) {
       const isScrollable = /auto|scroll/.test(getComputedStyle(element).overflowY);
-      if (isScrollable) element.scrollTop = element.scrollHeight;
+      if (isScrollable) element.scrollTop = isToEnd ? element.scrollHeight : 0;
     }
-  });
+  }, edge === 'end');
+}
+
+/** Moves a loaded screen to `state`, from any earlier entry of LOADED_STATES. */
+async function enterState(app: AppDriver, state: SceneState, previousState?: SceneState) {
+  if (state === 'offline' || previousState === 'offline') {
+    await app.setOnline(state !== 'offline');
+    await app.waitUntilIdle();
+  }
+  if (state.startsWith('large-text')) {
+    await app.page.evaluate((scale) => window.preview.scaleText(scale), LARGE_FONT_SCALE);
+  }
+  if (state.endsWith('scrolled')) await scrollContent(app.page, 'end');
+  else if (previousState === 'scrolled') await scrollContent(app.page, 'start');
+  await app.waitUntilIdle();
 }
 
 /** Captures `states`, which share one load. */
@@ -86,18 +102,14 @@ async function captureLoad(
   const captures: Capture[] = [];
   for (const [index, state] of states.entries()) {
     if (index === 0) await openScene(app, scene, state, language);
-    if (state === 'offline' || state === 'scrolled') {
-      await app.setOnline(state !== 'offline');
-      await app.waitUntilIdle();
-    }
-    if (state === 'scrolled') {
-      await scrollToEnd(app.page);
-      await app.waitUntilIdle();
+    if (state !== 'loaded' && LOADED_STATES.includes(state)) {
+      await enterState(app, state, states[index - 1]);
     }
     const fileName = `${scene.name}.${state}.${language}.${size}.png`;
     const path = resolve(OUTPUT_DIRECTORY, scene.area, fileName);
     await app.page.screenshot({ path });
-    captures.push({ label: `${scene.name} · ${state}`, path });
+    const findings = await app.page.evaluate(() => window.preview.auditScreen());
+    captures.push({ label: `${scene.name} · ${state}`, path, findings });
   }
   return captures;
 }
@@ -118,7 +130,7 @@ export async function captureScene(app: AppDriver, scene: SelectedScene, variant
       const fileName = `${scene.name}.${states[0]}.${variant.language}.${variant.size}.error.png`;
       const path = resolve(OUTPUT_DIRECTORY, scene.area, fileName);
       await app.page.screenshot({ path });
-      captures.push({ label: `ERROR ${scene.name} · ${states[0]}`, path });
+      captures.push({ label: `ERROR ${scene.name} · ${states[0]}`, path, findings: [] });
     }
   }
   return { captures, errors: [...errors, ...app.pageErrors.splice(0)] };

@@ -10,6 +10,16 @@ import { writeContactSheets } from './writeContactSheets';
 
 const ACTION_TIMEOUT_MS = 10_000;
 
+/** Prints each audit finding once, with the captures that have it. */
+function printFindings(sheetName: string, captures: Capture[]): void {
+  for (const finding of new Set(captures.flatMap((capture) => capture.findings))) {
+    const labels = captures
+      .filter((capture) => capture.findings.includes(finding))
+      .map((capture) => capture.label);
+    console.log(`AUDIT ${sheetName} ${finding} [${labels.join(', ')}]`);
+  }
+}
+
 async function captureArea(
   browser: Browser,
   area: string,
@@ -30,6 +40,7 @@ async function captureArea(
     }
   }
   await page.close();
+  printFindings(sheetName, areaCaptures);
   console.log((await writeContactSheets(browser, sheetName, areaCaptures)).join('\n'));
 }
 

@@ -16,7 +16,10 @@ export const SCENE_STATES = [
   'failed',
 ] as const;
 
-export type SceneState = (typeof SCENE_STATES)[number];
+/** Every loaded scene has these, at 1.5 times the text size, when a filter names them. */
+export const LARGE_TEXT_STATES = ['large-text', 'large-text-scrolled'] as const;
+
+export type SceneState = (typeof SCENE_STATES | typeof LARGE_TEXT_STATES)[number];
 
 export interface SceneContext extends Pick<Account, 'api' | 'me'> {
   app: AppDriver;

@@ -2,7 +2,7 @@ import { readdirSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 
 import type { Language } from '../../../src/i18n';
-import { SCENE_STATES, type Scene, type SceneState } from './scene';
+import { LARGE_TEXT_STATES, SCENE_STATES, type Scene, type SceneState } from './scene';
 
 const SCENE_DIRECTORY = resolve('e2e/screenshots');
 const LANGUAGES: Language[] = ['he', 'en'];
@@ -21,21 +21,25 @@ export interface SelectedScene extends Scene {
 
 async function loadScenes(area: string): Promise<SelectedScene[]> {
   const { scenes }: { scenes: Scene[] } = await import(resolve(SCENE_DIRECTORY, `${area}.ts`));
-  return scenes.map((scene) => ({ ...scene, area, states: [...(scene.states ?? ['loaded'])] }));
+  return scenes.map(({ states = ['loaded'], ...scene }) => ({
+    ...scene,
+    area,
+    states: states.includes('loaded') ? [...states, ...LARGE_TEXT_STATES] : [...states],
+  }));
 }
 
 /** Each filter names an area, a scene, a state, a language or a size. A kind with none keeps all. */
 export async function selectScenes(filters: string[]) {
   const unmatchedFilters = new Set(filters);
-  function select<Value extends string>(values: readonly Value[]): Value[] {
+  function select<Value extends string>(values: readonly Value[], defaults = values): Value[] {
     const matches = values.filter((value) => filters.includes(value));
     matches.forEach((value) => unmatchedFilters.delete(value));
-    return matches.length > 0 ? matches : [...values];
+    return matches.length > 0 ? matches : [...defaults];
   }
 
   const languages = select(LANGUAGES);
   const sizes = select(Object.keys(VIEWPORTS) as Size[]);
-  const states = select(SCENE_STATES);
+  const states = select<SceneState>([...SCENE_STATES, ...LARGE_TEXT_STATES], SCENE_STATES);
   const fileNames = readdirSync(SCENE_DIRECTORY).filter((name) => name.endsWith('.ts'));
   const areas = select(fileNames.map((name) => basename(name, '.ts')));
   const areaScenes = (await Promise.all(areas.map(loadScenes))).flat();
