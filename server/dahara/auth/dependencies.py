@@ -12,9 +12,8 @@ from dahara.core.dependencies import Session, get_context
 from dahara.core.errors import ForbiddenError, UnauthorizedError
 from dahara.users.models import User
 
-_BearerCredentials = Annotated[
-    HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
-]
+BEARER_SCHEME = HTTPBearer(auto_error=False)
+_BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(BEARER_SCHEME)]
 
 # Every request runs it, so it is built once, on table columns, which skip the ORM's row loading.
 _USERS = User.__table__.c

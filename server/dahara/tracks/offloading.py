@@ -8,6 +8,7 @@ from anyio import CapacityLimiter, to_process, to_thread
 from fastapi import Request, Response
 from fastapi.routing import APIRoute
 
+from dahara.auth.dependencies import BEARER_SCHEME, authenticate_token
 from dahara.tracks.schemas import parse_coordinates
 from dahara.tracks.track import Track
 
@@ -45,6 +46,8 @@ class _TrackRequest(Request):
         body = await self.body()
         if len(body) <= _MAX_INLINE_BODY_BYTES:
             return await super().json()
+        # FastAPI parses a body before it authenticates, and the worker processes are few.
+        await authenticate_token(self, await BEARER_SCHEME(self))
         return await run_in_process(_parse_track_body, body)
 
 

@@ -1,4 +1,4 @@
-"""What a caller can and cannot claim through the fields of a body."""
+"""The access rules that depend on a body or on the state of an account, not on a path."""
 
 import pytest
 
@@ -121,3 +121,11 @@ async def test_hidden_profile_is_masked_in_a_ride_proposal(rider, sign_in, save)
 
     users = [proposal["organizer"], *proposal["riders"]]
     assert [user["displayName"] for user in users] == ["•••", "•••"]
+
+
+async def test_large_track_is_not_parsed_without_a_token(anonymous):
+    invalid_geometry = {"type": "LineString", "coordinates": [[999, 999]] * 20_000}
+
+    response = await anonymous.post("/trips", json={"geometry": invalid_geometry})
+
+    assert response.status_code == 401
