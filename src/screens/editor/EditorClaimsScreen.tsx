@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PendingClaim } from '../../api/generated/endpoints';
+import ButtonPair from '../../components/ButtonPair';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import List from '../../components/List';
@@ -17,7 +18,6 @@ import { formatPhone } from '../../utils/phones';
 import { BUSINESS_TILES } from '../businesses/businessLabels';
 import { useServerAction } from '../community/useServerAction';
 import AccountRow from './accounts/AccountRow';
-import ButtonPair from './ButtonPair';
 
 function ClaimCard({ claim }: { claim: PendingClaim }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import Button from '../../components/Button';
+import ButtonPair from '../../components/ButtonPair';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
 import { useToast } from '../../components/overlays/ToastHost';
@@ -25,10 +25,11 @@ export default function SuspendedScreen() {
   };
 
   const footer = (
-    <>
-      <Button label={t('moderation.suspended.check')} isBusy={isChecking} onPress={handleCheck} />
-      <Button variant="outline" label={t('me.signOut.action')} onPress={handleSignOut} />
-    </>
+    <ButtonPair
+      primary={{ label: t('moderation.suspended.check'), onPress: handleCheck }}
+      secondary={{ label: t('me.signOut.action'), onPress: handleSignOut }}
+      isDisabled={isChecking}
+    />
   );
   return (
     <Screen title={t('common.appName')} hasBackButton={false} footer={footer}>

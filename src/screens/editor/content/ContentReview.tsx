@@ -11,6 +11,7 @@ import type {
   ModerationCaseItem,
 } from '../../../api/generated/endpoints';
 import Button from '../../../components/Button';
+import ButtonPair from '../../../components/ButtonPair';
 import Card from '../../../components/Card';
 import { useOverlay } from '../../../components/overlays/OverlayHost';
 import { useToast } from '../../../components/overlays/ToastHost';
@@ -25,7 +26,6 @@ import { useAppDispatch } from '../../../stores/hooks';
 import { spacing } from '../../../theme';
 import ReasonSheet from '../../moderation/ReasonSheet';
 import AccountRow from '../accounts/AccountRow';
-import ButtonPair from '../ButtonPair';
 import { TARGET_KINDS } from '../presentation';
 
 interface ContentReviewProps {

@@ -33,8 +33,8 @@ export default function EditorAdsScreen({ navigation }: RootScreenProps<'EditorA
       title={ad.title}
       subtitle={joinDetails(
         formatPrice(ad.priceIls),
-        ad.seller.displayName,
         formatAge(ad.createdAt),
+        ad.seller.displayName,
       )}
       mediaUrl={ad.photoUrls[0]}
       badges={

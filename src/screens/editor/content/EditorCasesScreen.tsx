@@ -26,8 +26,8 @@ export default function EditorCasesScreen({ navigation }: RootScreenProps<'Edito
         title={item.title || item.text || typeName}
         subtitle={joinDetails(
           typeName,
-          item.targetType !== 'profile' && item.author?.displayName,
           formatAge(item.statusChangedAt),
+          item.targetType !== 'profile' && item.author?.displayName,
         )}
         mediaUrl={item.mediaUrls[0]}
         badges={<CaseBadges item={item} />}

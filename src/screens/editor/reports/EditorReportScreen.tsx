@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useGetHazardReportQuery } from '../../../api/generated/endpoints';
 import type { HazardReportDetail } from '../../../api/generated/endpoints';
 import Badge from '../../../components/Badge';
+import ButtonPair from '../../../components/ButtonPair';
 import MenuRow from '../../../components/MenuRow';
 import QueryScreen from '../../../components/QueryScreen';
 import Section from '../../../components/Section';
@@ -14,7 +15,6 @@ import { getAuthorityName, isOpenStatus } from '../../hazards/presentation';
 import StatusBadge from '../../hazards/StatusBadge';
 import Timeline from '../../hazards/Timeline';
 import { buildReportSteps } from '../../hazards/timelineSteps';
-import ButtonPair from '../ButtonPair';
 
 function RoutingSection({ report }: { report: HazardReportDetail }) {
   const { t } = useTranslation();

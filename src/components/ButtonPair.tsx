@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import Button from '../../components/Button';
-import Row from '../../components/Row';
+import Button from './Button';
+import Row from './Row';
 
 interface Action {
   label: string;
@@ -15,7 +15,7 @@ interface ButtonPairProps {
   isCompact?: boolean;
 }
 
-/** The two outcomes of a review, side by side. */
+/** Two actions of equal width, side by side. */
 export default function ButtonPair({ primary, secondary, ...props }: ButtonPairProps) {
   return (
     <Row>
