@@ -10,6 +10,14 @@ export const scenes: Scene[] = [
   { name: 'settings', states: FORM_STATES, open: ({ app }) => app.navigate('Settings') },
   { name: 'edit-profile', open: ({ app }) => app.navigate('EditProfile') },
   { name: 'about', states: FORM_STATES, open: ({ app }) => app.navigate('About') },
+  { name: 'delete-account', states: FORM_STATES, open: ({ app }) => app.navigate('DeleteAccount') },
+  {
+    name: 'confirm-deletion',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('DeleteAccount');
+      await pressKey('account.deletion.action');
+    },
+  },
   {
     name: 'unsent-items',
     open: async ({ app, pressKey }) => {

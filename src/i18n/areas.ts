@@ -1,3 +1,4 @@
+import account from './messages/account';
 import auth from './messages/auth';
 import boards from './messages/boards';
 import businesses from './messages/businesses';
@@ -21,6 +22,7 @@ import trips from './messages/trips';
 
 export const AREAS = {
   common,
+  account,
   auth,
   boards,
   businesses,

@@ -62,11 +62,11 @@ export default defineMessages({
       },
       privacy: {
         title: 'Who sees what',
-        body: 'Other riders see your name, photo, region, level and roles, never your phone or e-mail. Rides are private unless you share them, and a shared ride hides its start and end. Photos lose their location data. A hazard report goes to the authority without your identity.',
+        body: 'Other riders see your name, photo, region, level and roles, but not your e-mail, nor your phone unless you put it in a business listing. Rides are private unless you share them, and a shared ride hides its start and end. Anyone who has your live link sees your name and position, and an overdue alert sends such a link to your emergency contacts. Photos and videos lose their location data. A hazard report shows on the map and goes to the authority without your identity. Editors can find your account by its phone or e-mail, and can read reported content, messages included.',
       },
       data: {
         title: 'Your data',
-        body: 'Your location is stored only when you record a ride, share a live link, report a hazard or call for help. Maps are loaded from Mapbox. In Settings you can export your data or delete your account; public routes and messages then stay without your name.',
+        body: 'Your location is stored only when you record a ride, share a live link, set a return time, report a hazard or call for help. Searching near you sends it to our server, which does not keep it. Maps are loaded from Mapbox and magazine videos from YouTube. In Settings you can export your data or delete your account; public routes, messages and hazard reports then stay without your name.',
       },
     },
   },
@@ -134,11 +134,11 @@ export default defineMessages({
       },
       privacy: {
         title: 'מי רואה מה',
-        body: 'רוכבים אחרים רואים את השם, התמונה, האזור, הרמה והקשר שלך לסוסים, ולעולם לא את הטלפון או הדוא״ל. רכיבות הן פרטיות אלא אם שיתפת אותן, וברכיבה משותפת ההתחלה והסיום מוסתרים. נתוני המיקום נמחקים מתמונות. דיווח על מפגע מועבר לרשות בלי פרטיך.',
+        body: 'רוכבים אחרים רואים את השם, התמונה, האזור, הרמה והקשר שלך לסוסים, אבל לא את הדוא״ל, וגם לא את הטלפון, אלא אם פרסמת אותו בכרטיס עסק. רכיבות הן פרטיות אלא אם שיתפת אותן, וברכיבה משותפת ההתחלה והסיום מוסתרים. הקישור החי מציג את שמך ואת מיקומך לכל מי שקיבל אותו, והתראת איחור שולחת קישור כזה לאנשי הקשר לחירום. נתוני המיקום נמחקים מתמונות ומסרטונים. דיווח על מפגע מוצג במפה ומועבר לרשות בלי פרטיך. צוות המערכת יכול לאתר את החשבון לפי הטלפון או הדוא״ל, ולקרוא תוכן שדווח, כולל הודעות.',
       },
       data: {
         title: 'המידע שלך',
-        body: 'המיקום שלך נשמר רק בהקלטת רכיבה, בשיתוף קישור חי, בדיווח על מפגע ובקריאת מצוקה. המפות נטענות מ־Mapbox. בהגדרות אפשר לייצא את המידע או למחוק את החשבון; מסלולים ציבוריים והודעות יישארו אז בלי שמך.',
+        body: 'המיקום שלך נשמר רק בהקלטת רכיבה, בשיתוף קישור חי, בקביעת שעת חזרה, בדיווח על מפגע ובקריאת מצוקה. בחיפוש בקרבת מקום הוא נשלח לשרת שלנו ואינו נשמר בו. המפות נטענות מ־Mapbox, וסרטוני המגזין מ־YouTube. בהגדרות אפשר לייצא את המידע או למחוק את החשבון; מסלולים ציבוריים, הודעות ודיווחים על מפגעים יישארו אז בלי שמך.',
       },
     },
   },

@@ -15,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../stores/hooks';
 import { languageChanged } from '../../stores/preferences';
 import { colors } from '../../theme';
 import { formatPhone } from '../../utils/phones';
+import ExportRow from './ExportRow';
 
 const LANGUAGE_CHOICES = (['he', 'en'] as const).map((value) => ({
   value,
@@ -76,9 +77,22 @@ export default function SettingsScreen({ navigation }: RootScreenProps<'Settings
               onPress={() => navigation.navigate('BlockedUsers')}
             />
             <MenuRow
-              icon="document-text-outline"
-              title={t('me.terms.title')}
+              icon="information-circle-outline"
+              title={t('account.about.title')}
+              subtitle={t('account.about.hint')}
               onPress={() => navigation.navigate('About')}
+            />
+          </View>
+        </Section>
+        <Section title={t('account.dataTitle')}>
+          <View>
+            <ExportRow />
+            <MenuRow
+              icon="trash-outline"
+              tone="red"
+              title={t('account.deletion.title')}
+              subtitle={t('account.deletion.hint')}
+              onPress={() => navigation.navigate('DeleteAccount')}
             />
           </View>
         </Section>

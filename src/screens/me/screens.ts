@@ -1,5 +1,6 @@
 import type { ScreenDefinitions } from '../../navigation/screenDefinitions';
 import AboutScreen from './AboutScreen';
+import DeleteAccountScreen from './DeleteAccountScreen';
 import EditProfileScreen from './EditProfileScreen';
 import SettingsScreen from './SettingsScreen';
 import UnsentItemsScreen from './UnsentItemsScreen';
@@ -9,6 +10,7 @@ export type MeParams = {
   EditProfile: undefined;
   UnsentItems: undefined;
   About: undefined;
+  DeleteAccount: undefined;
 };
 
 export const meScreens: ScreenDefinitions<MeParams> = {
@@ -16,4 +18,5 @@ export const meScreens: ScreenDefinitions<MeParams> = {
   EditProfile: { getComponent: () => EditProfileScreen },
   UnsentItems: { getComponent: () => UnsentItemsScreen },
   About: { getComponent: () => AboutScreen },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen },
 };
