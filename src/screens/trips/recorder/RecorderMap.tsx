@@ -35,6 +35,8 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
   const top = useSafeAreaInsets().top + spacing.sm;
   const ride = useRecorder((state) => state.ride);
   const { reception, lastTrustedFix } = useLivePosition();
+  // Banners must not cover the rider's position.
+  const [overlayHeight, setOverlayHeight] = useState<number>(sizes.largeTouchTarget);
   const [cameraMode, setCameraMode] = useState<'automatic' | 'following' | MapCamera>('automatic');
 
   const history = ride?.lineHistory;
@@ -68,7 +70,7 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
     <>
       <Map
         camera={getCamera()}
-        insets={{ top: top + sizes.largeTouchTarget, bottom: radii.sheet }}
+        insets={{ top: top + overlayHeight, bottom: radii.sheet }}
         lines={lines}
         trackTail={ride?.lineTail}
         markers={markers}
@@ -90,7 +92,10 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
           onPress={() => navigation.navigate('ReportHazard')}
         />
       </View>
-      <View style={[styles.overlay, { top }]}>
+      <View
+        onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+        style={[styles.overlay, { top }]}
+      >
         <Row style={styles.bar}>
           <IconButton
             isFloating
