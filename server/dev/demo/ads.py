@@ -91,16 +91,20 @@ _ADS = [
         "shira", "ארבע חבישות רגליים", "care", 90, 8, ["tack-leg-wraps"], "מכובסות, כמו חדשות.",
     ),
     DemoAd(
-        "samir", "קרון לשני סוסים", "trailer", 27_000, 12, [], "רישוי לשנה, רצפה וצמיגים חדשים.",
+        "samir", "קרון לשני סוסים", "trailer", 27_000, 12, ["gear-trailer"],
+        "רישוי לשנה, רצפה וצמיגים חדשים.",
     ),
     DemoAd(
         "noa", "מגפי רכיבה מידה 39", "apparel", 420, 56, ["tack-breastplate-and-boots"],
         "עור שחור עם רוכסן אחורי, אחרי עונה אחת.",
     ),
     DemoAd(
-        "noa", "שוקת אוטומטית", "stable", 150, 58, [], "עם מצוף ומחבר.", status=AdStatus.SOLD,
+        "noa", "שוקת אוטומטית", "stable", 150, 58, ["gear-trough"], "עם מצוף ומחבר.",
+        status=AdStatus.SOLD,
     ),
-    DemoAd("noa", "שמיכת חורף 145 ס״מ", "care", 220, 75, [], "אטומה לגשם, בלי קרעים."),
+    DemoAd(
+        "noa", "שמיכת חורף 145 ס״מ", "care", 220, 75, ["gear-blanket"], "אטומה לגשם, בלי קרעים.",
+    ),
 ]
 # fmt: on
 
@@ -124,7 +128,7 @@ async def _build_ad(demo: Demo, profile: DemoAd) -> Ad:
     if profile.horse:
         ad.age_years, ad.sex, ad.breed, ad.height_cm, ad.rider_level = profile.horse
     ad.photo_urls = await demo.attach_photos(
-        profile.photo_names, item_id=ad.id, uploader=seller, draws=profile.horse is not None
+        profile.photo_names, item_id=ad.id, uploader=seller, draws=True
     )
     return ad
 

@@ -42,7 +42,7 @@ _GROUP_MESSAGES = {
         DemoMessage(
             "farrier", _MINUTES_PER_DAY + 40, "ביום שלישי אני באזור עוספיא. מי צריך פרזול?"
         ),
-        DemoMessage("noa", _MINUTES_PER_DAY + 32, "אנחנו! קרמל איבדה פרסה קדמית."),
+        DemoMessage("noa", _MINUTES_PER_DAY + 32, "אנחנו! קרמל איבד פרסה קדמית."),
         DemoMessage("tamar", _MINUTES_PER_DAY, "ככה נראה היער הבוקר", "trail-ride-forest"),
         DemoMessage("yoav", 26, "מי בעניין של רכיבה בשבת בבוקר?"),
         DemoMessage(

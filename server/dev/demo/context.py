@@ -30,7 +30,7 @@ class Demo:
     async def store_photo(self, name: str, *, uploader: User, draws: bool = False) -> str | None:
         """Return the URL of a new, unattached upload of DATA_DIR/photos/`name`.jpg.
 
-        Without that file, return a drawing of a horse if `draws`, and None otherwise.
+        Without that file, return a drawing if `draws`, and None otherwise.
         """
         source_path = find_data_path(f"photos/{name}.jpg")
         if source_path is None and not draws:
