@@ -63,6 +63,9 @@ export default defineMessages({
       upTo: 'Up to {{maximum}}',
       from: 'From {{minimum}}',
       between: '{{minimum}} to {{maximum}}',
+      minPrice: 'Minimum',
+      maxPrice: 'Maximum',
+      belowMinimum: 'Lower than the minimum',
     },
     filters: { title: 'Filter ads', apply: 'Show ads' },
     noMatches: {
@@ -193,6 +196,9 @@ export default defineMessages({
       upTo: 'עד {{maximum}}',
       from: '{{minimum}} ומעלה',
       between: '{{minimum}} עד {{maximum}}',
+      minPrice: 'ממחיר',
+      maxPrice: 'עד מחיר',
+      belowMinimum: 'נמוך מהמחיר ההתחלתי',
     },
     filters: { title: 'סינון מודעות', apply: 'הצגת המודעות' },
     noMatches: {
@@ -209,7 +215,7 @@ export default defineMessages({
     },
     detail: {
       title: 'מודעה',
-      message: 'הודעה למוכר',
+      message: 'שליחת הודעה',
       published: 'המודעה פורסמה {{age}}',
       offBoard: 'המודעה כבר לא מופיעה בלוח',
       safetyTitle: 'לפני שמשלמים',

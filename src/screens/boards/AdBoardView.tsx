@@ -10,8 +10,7 @@ import type { EmptyStateProps } from '../../components/EmptyState';
 import { useOverlay } from '../../components/overlays/OverlayHost';
 import SearchField, { useSearchText } from '../../components/SearchField';
 import { spacing } from '../../theme';
-import { countFilters } from '../../utils/filters';
-import { AD_FILTER_NAMES, buildAdQuery, getFilterChoices } from './adFilters';
+import { AD_FILTER_NAMES, buildAdQuery, describeFilter, NO_FILTERS } from './adFilters';
 import type { AdFilterName, AdFilters } from './adFilters';
 import AdFilterSheet from './AdFilterSheet';
 import AdGrid from './AdGrid';
@@ -23,20 +22,20 @@ export default function AdBoardView({ board }: { board: AdBoard }) {
   const navigation = useNavigation();
   const showOverlay = useOverlay();
   const searchText = useSearchText();
-  const [filters, setFilters] = useState<AdFilters>({});
+  const [filters, setFilters] = useState(NO_FILTERS);
   const query = { ...buildAdQuery(board, filters), q: searchText.query };
-  const isFiltered = countFilters(filters) > 0 || !!query.q;
+  const isFiltered = Object.values(filters).some((value) => value !== null) || !!query.q;
   const source = useBoardAds(query, isFiltered);
 
   const openFilterSheet = async (onlyName?: AdFilterName) => {
     const chosenFilters = await showOverlay<AdFilters>((close) => (
-      <AdFilterSheet board={board} initialFilters={filters} onlyName={onlyName} onClose={close} />
+      <AdFilterSheet board={board} filters={filters} onlyName={onlyName} onClose={close} />
     ));
     if (chosenFilters) setFilters(chosenFilters);
   };
 
   const clearFilters = () => {
-    setFilters({});
+    setFilters(NO_FILTERS);
     searchText.setText('');
   };
 
@@ -69,12 +68,12 @@ export default function AdBoardView({ board }: { board: AdBoard }) {
       <ChipRow>
         <Chip icon="options-outline" label={t('common.actions.filter')} onPress={openFilterSheet} />
         {AD_FILTER_NAMES.map((name) => {
-          const choice = getFilterChoices(board, name).find(({ value }) => value === filters[name]);
+          const description = describeFilter(board, filters, name);
           return (
             <Chip
               key={name}
-              label={choice?.label ?? t(`boards.fields.${name}`)}
-              isSelected={!!choice}
+              label={description ?? t(`boards.fields.${name}`)}
+              isSelected={!!description}
               onPress={() => openFilterSheet(name)}
             />
           );

@@ -77,7 +77,9 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
       <HorseFacts ad={ad} />
       {ad.description !== '' && (
         <Section title={t('boards.fields.description')}>
-          <Text selectable>{ad.description}</Text>
+          <Text isAuthored selectable>
+            {ad.description}
+          </Text>
         </Section>
       )}
       {!isMine && <SellerRow ad={ad} />}

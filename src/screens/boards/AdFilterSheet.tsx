@@ -1,71 +1,116 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { AdBoard } from '../../api/generated/endpoints';
 import Button from '../../components/Button';
+import ChoiceField from '../../components/form/ChoiceField';
 import Choices from '../../components/form/Choices';
+import { useAppForm } from '../../components/form/useAppForm';
 import Sheet from '../../components/overlays/Sheet';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
-import { toggleFilter } from '../../utils/filters';
-import { AD_FILTER_NAMES, getFilterChoices } from './adFilters';
+import {
+  adFilterSchema,
+  ANY_PRICE,
+  getFilterChoices,
+  getPriceTexts,
+  NO_FILTERS,
+} from './adFilters';
 import type { AdFilterName, AdFilters } from './adFilters';
+import PriceRangeFields from './PriceRangeFields';
 
-interface AdFilterSheetProps {
+interface FilterSheetProps {
   board: AdBoard;
-  initialFilters: AdFilters;
-  /** Offers only this filter, and applies a choice at once. */
-  onlyName?: AdFilterName;
+  filters: AdFilters;
   onClose: (filters?: AdFilters) => void;
 }
 
-export default function AdFilterSheet({
+/** Applies a choice at once. */
+function ChoiceSheet({
   board,
-  initialFilters,
-  onlyName,
+  filters,
+  name,
   onClose,
-}: AdFilterSheetProps) {
+}: FilterSheetProps & { name: 'region' | 'category' }) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState(initialFilters);
+  const title = t(`boards.fields.${name}`);
+  const applyChoice = (value: string | null) => onClose({ ...filters, [name]: value });
+  return (
+    <Sheet title={title} onDismiss={onClose}>
+      <Choices
+        label={title}
+        choices={getFilterChoices(board, name)}
+        selectedValues={[filters[name]]}
+        onPress={(value) => applyChoice(value === filters[name] ? null : value)}
+      />
+      <Button variant="outline" label={t('common.all')} onPress={() => applyChoice(null)} />
+    </Sheet>
+  );
+}
 
-  const renderChoices = (name: AdFilterName, onChange: (filters: AdFilters) => void) => (
-    <Choices
-      label={t(`boards.fields.${name}`)}
-      choices={getFilterChoices(board, name)}
-      selectedValues={[filters[name]]}
-      onPress={(value) => onChange(toggleFilter(filters, name, value))}
-    />
+function FormSheet({
+  board,
+  filters,
+  isPriceOnly,
+  onClose,
+}: FilterSheetProps & { isPriceOnly: boolean }) {
+  const { t } = useTranslation();
+  const form = useAppForm({
+    schema: adFilterSchema,
+    defaultValues: { ...filters, ...getPriceTexts(filters) },
+    onSubmit: async (values) => onClose(values),
+  });
+  const priceFields = <PriceRangeFields board={board} form={form} />;
+
+  const renderChoiceSection = (name: 'region' | 'category') => (
+    <Section title={t(`boards.fields.${name}`)}>
+      <ChoiceField
+        isOptional
+        isLabelHidden
+        control={form.control}
+        name={name}
+        label={t(`boards.fields.${name}`)}
+        choices={getFilterChoices(board, name)}
+      />
+    </Section>
   );
 
-  if (onlyName) {
-    return (
-      <Sheet title={t(`boards.fields.${onlyName}`)} onDismiss={onClose}>
-        {renderChoices(onlyName, onClose)}
+  return (
+    <Sheet
+      title={t(isPriceOnly ? 'boards.fields.price' : 'boards.filters.title')}
+      onDismiss={onClose}
+    >
+      {isPriceOnly ? (
+        priceFields
+      ) : (
+        <>
+          {renderChoiceSection('region')}
+          {renderChoiceSection('category')}
+          {/* Last, so that its errors are in view beside the button. */}
+          <Section title={t('boards.fields.price')}>{priceFields}</Section>
+        </>
+      )}
+      <Row>
+        <Button label={t('boards.filters.apply')} onPress={form.submit} style={styles.apply} />
         <Button
           variant="outline"
-          label={t('common.all')}
-          onPress={() => onClose({ ...filters, [onlyName]: undefined })}
+          label={t('common.actions.clear')}
+          onPress={() => onClose(isPriceOnly ? { ...filters, ...ANY_PRICE } : NO_FILTERS)}
         />
-      </Sheet>
-    );
-  }
-  return (
-    <Sheet title={t('boards.filters.title')} onDismiss={onClose}>
-      {AD_FILTER_NAMES.map((name) => (
-        <Section key={name} title={t(`boards.fields.${name}`)}>
-          {renderChoices(name, setFilters)}
-        </Section>
-      ))}
-      <Row>
-        <Button
-          label={t('boards.filters.apply')}
-          onPress={() => onClose(filters)}
-          style={styles.apply}
-        />
-        <Button variant="outline" label={t('common.actions.clear')} onPress={() => onClose({})} />
       </Row>
     </Sheet>
+  );
+}
+
+/** Offers every filter, or with `onlyName` that one. */
+export default function AdFilterSheet({
+  onlyName,
+  ...props
+}: FilterSheetProps & { onlyName?: AdFilterName }) {
+  return onlyName === 'region' || onlyName === 'category' ? (
+    <ChoiceSheet {...props} name={onlyName} />
+  ) : (
+    <FormSheet {...props} isPriceOnly={onlyName === 'price'} />
   );
 }
 

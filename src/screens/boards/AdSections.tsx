@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AdDetail } from '../../api/generated/endpoints';
-import Avatar from '../../components/Avatar';
 import Badge from '../../components/Badge';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
@@ -13,6 +11,7 @@ import Text from '../../components/Text';
 import { colors, spacing } from '../../theme';
 import { formatAge } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
+import RiderRow from '../community/RiderRow';
 import AdBadges from './AdBadges';
 import AdExpiry from './AdExpiry';
 import { formatAdPrice, getCategoryLabel } from './adLabels';
@@ -71,14 +70,13 @@ export function HorseFacts({
 
 export function SellerRow({ ad: { seller, createdAt } }: { ad: AdDetail }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+
   return (
-    <ListRow
-      title={seller.displayName}
+    <RiderRow
+      rider={seller}
       subtitle={t('boards.detail.published', { age: formatAge(createdAt) })}
-      leading={<Avatar user={seller} />}
+
       hasDivider={false}
-      onPress={() => navigation.navigate('RiderProfile', { userId: seller.id })}
     />
   );
 }

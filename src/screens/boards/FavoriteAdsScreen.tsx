@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Screen from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/types';
 import AdGrid from './AdGrid';
-import { useFavoriteAds } from './useAds';
+import { useFavoriteAds } from './useFavoriteAds';
 
 export default function FavoriteAdsScreen({ navigation }: RootScreenProps<'FavoriteAds'>) {
   const { t } = useTranslation();

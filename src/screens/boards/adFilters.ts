@@ -1,56 +1,81 @@
-import type { AdBoard, Region } from '../../api/generated/endpoints';
+import { z } from 'zod';
+
+import type { AdBoard, ListAdsApiArg } from '../../api/generated/endpoints';
+import { zRegion } from '../../api/generated/schemas/zod.gen';
 import { getRegionChoices } from '../../components/form/commonChoices';
 import { i18n } from '../../i18n';
-import { formatPrice } from '../../utils/format';
+import { formatNumber, formatPrice } from '../../utils/format';
 import { getCategoryChoices } from './adLabels';
-
-interface PriceRange {
-  minPrice?: number;
-  maxPrice?: number;
-}
-
-const PRICE_RANGES: Record<AdBoard, Record<string, PriceRange>> = {
-  horses: {
-    lowest: { maxPrice: 15_000 },
-    low: { maxPrice: 30_000 },
-    high: { minPrice: 30_000, maxPrice: 60_000 },
-    highest: { minPrice: 60_000 },
-  },
-  equipment: {
-    lowest: { maxPrice: 300 },
-    low: { maxPrice: 1_000 },
-    high: { minPrice: 1_000, maxPrice: 5_000 },
-    highest: { minPrice: 5_000 },
-  },
-};
+import { allowEmptyText, priceSchema } from './numberSchemas';
 
 export const AD_FILTER_NAMES = ['price', 'region', 'category'] as const;
 
 export type AdFilterName = (typeof AD_FILTER_NAMES)[number];
 
-/** Each value is that of one of `getFilterChoices`. */
-export type AdFilters = Partial<Record<AdFilterName, string>>;
+export const adFilterSchema = z
+  .object({
+    minPrice: allowEmptyText(priceSchema),
+    maxPrice: allowEmptyText(priceSchema),
+    region: zRegion.nullable(),
+    category: z.string().nullable(),
+  })
+  .refine(({ minPrice, maxPrice }) => (minPrice ?? 0) <= (maxPrice ?? Infinity), {
+    path: ['maxPrice'],
+    error: () => i18n.t('boards.prices.belowMinimum'),
+  });
 
-function describePriceRange({ minPrice = 0, maxPrice }: PriceRange): string {
-  const minimum = formatPrice(minPrice);
-  if (maxPrice === undefined) return i18n.t('boards.prices.from', { minimum });
-  const key = minPrice === 0 ? 'boards.prices.upTo' : 'boards.prices.between';
+export type AdFilterValues = z.input<typeof adFilterSchema>;
+export type AdFilters = z.output<typeof adFilterSchema>;
+
+type PriceRange = Pick<AdFilters, 'minPrice' | 'maxPrice'>;
+
+export const ANY_PRICE: PriceRange = { minPrice: null, maxPrice: null };
+export const NO_FILTERS: AdFilters = { ...ANY_PRICE, region: null, category: null };
+
+export const PRICE_PRESETS: Record<AdBoard, PriceRange[]> = {
+  horses: [
+    { minPrice: null, maxPrice: 15_000 },
+    { minPrice: null, maxPrice: 30_000 },
+    { minPrice: 30_000, maxPrice: 60_000 },
+    { minPrice: 60_000, maxPrice: null },
+  ],
+  equipment: [
+    { minPrice: null, maxPrice: 300 },
+    { minPrice: null, maxPrice: 1_000 },
+    { minPrice: 1_000, maxPrice: 5_000 },
+    { minPrice: 5_000, maxPrice: null },
+  ],
+};
+
+export function getPriceTexts({ minPrice, maxPrice }: PriceRange) {
+  const formatBound = (price: number | null) => (price === null ? '' : formatNumber(price));
+  return { minPrice: formatBound(minPrice), maxPrice: formatBound(maxPrice) };
+}
+
+export function describePriceRange({ minPrice, maxPrice }: PriceRange): string {
+  const minimum = formatPrice(minPrice ?? 0);
+  if (maxPrice === null) return i18n.t('boards.prices.from', { minimum });
+  const key = minPrice ? 'boards.prices.between' : 'boards.prices.upTo';
   return i18n.t(key, { minimum, maximum: formatPrice(maxPrice) });
 }
 
 export function getFilterChoices(
   board: AdBoard,
-  name: AdFilterName,
+  name: 'region' | 'category',
 ): { value: string; label: string }[] {
-  if (name === 'region') return getRegionChoices();
-  if (name === 'category') return getCategoryChoices(board);
-  return Object.entries(PRICE_RANGES[board]).map(([value, range]) => ({
-    value,
-    label: describePriceRange(range),
-  }));
+  return name === 'region' ? getRegionChoices() : getCategoryChoices(board);
 }
 
-export function buildAdQuery(board: AdBoard, { price, region, category }: AdFilters) {
-  const priceRange = price ? PRICE_RANGES[board][price] : undefined;
-  return { board, region: region as Region | undefined, category, ...priceRange };
+/** Undefined while the filter is not set. */
+export function describeFilter(board: AdBoard, filters: AdFilters, name: AdFilterName) {
+  if (name !== 'price') {
+    return getFilterChoices(board, name).find(({ value }) => value === filters[name])?.label;
+  }
+  const hasBound = filters.minPrice !== null || filters.maxPrice !== null;
+  return hasBound ? describePriceRange(filters) : undefined;
+}
+
+export function buildAdQuery(board: AdBoard, filters: AdFilters): ListAdsApiArg {
+  const setFilters = Object.entries(filters).filter(([, value]) => value !== null);
+  return { board, ...Object.fromEntries(setFilters) };
 }

@@ -44,13 +44,14 @@ function applyChanges<Ad extends AdState>(ad: Ad, operations: AdOperations): Ad 
   const isOfAd = ({ args }: { args: { adId: string } }) => args.adId === ad.id;
   const update = operations.updates.filter(isOfAd).at(-1);
   const statusChange = operations.statusChanges.filter(isOfAd).at(-1);
+  const favoriteChange = operations.favoriteChanges.filter(isOfAd).at(-1);
   const status = statusChange?.args.adStatusUpdate.status;
   // A cached copy can outlive the ad.
   const hasExpired = ad.status === 'active' && Date.parse(ad.expiresAt) <= Date.now();
   return {
     ...ad,
     ...(update && completeFields(update.args.adUpdate)),
-    ...operations.favoriteChanges.filter(isOfAd).at(-1)?.args.adFavoriteUpdate,
+    ...(favoriteChange && !favoriteChange.error && favoriteChange.args.adFavoriteUpdate),
     status: status ?? (hasExpired ? 'expired' : ad.status),
     expiresAt: statusChange && status === 'active' ? estimateExpiry(statusChange) : ad.expiresAt,
   };

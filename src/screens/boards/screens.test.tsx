@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AD_ID, createAd, SELLER } from '../../../dev/testing/adFactories';
 import { FakeApi } from '../../../dev/testing/FakeApi';
@@ -7,6 +7,7 @@ import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createPage, ME } from '../../../dev/testing/startRuntime';
 import AdDetailScreen from './AdDetailScreen';
 import BoardsScreen from './BoardsScreen';
+import FavoriteAdsScreen from './FavoriteAdsScreen';
 import MyAdsScreen from './MyAdsScreen';
 
 function renderWithAd(Component, fields = {}) {
@@ -14,6 +15,7 @@ function renderWithAd(Component, fields = {}) {
   const api = new FakeApi()
     .on('GET /ads', createPage([ad]))
     .on('GET /me/ads', createPage([ad]))
+    .on('GET /me/favorite-ads', createPage([]))
     .on(`GET /ads/${AD_ID}`, ad);
   return renderScreen(Component, { api, params: { adId: AD_ID } });
 }
@@ -98,4 +100,41 @@ it('makes an expired ad active when it is renewed', async () => {
   await press('Renew');
 
   expect(screen.getByText('Active')).toBeOnTheScreen();
+});
+
+async function applyPriceRange(minimum, maximum) {
+  await press('Price');
+  fireEvent.changeText(screen.getByLabelText('Minimum'), minimum);
+  fireEvent.changeText(screen.getByLabelText('Maximum'), maximum);
+  await press('Show ads');
+}
+
+it.each([
+  ['12,500', '₪20000', { board: 'horses', minPrice: 12500, maxPrice: 20000 }],
+  ['', '0', { board: 'horses', maxPrice: 0 }],
+])('requests the typed price range "%s" to "%s"', async (minimum, maximum, expected) => {
+  const { api } = await renderWithAd(BoardsScreen);
+
+  await applyPriceRange(minimum, maximum);
+
+  expect(api.getRequests('GET /ads').at(-1).params).toEqual(expected);
+});
+
+it('refuses a maximum price below the minimum', async () => {
+  await renderWithAd(BoardsScreen);
+
+  await applyPriceRange('5000', '400');
+
+  expect(screen.getByText('Lower than the minimum')).toBeOnTheScreen();
+});
+
+it('lists a favourite that was added offline', async () => {
+  const app = await renderWithAd(AdDetailScreen);
+  await act(() => app.device.network.setOnline(false));
+  await press('Add to favourites');
+  screen.unmount();
+
+  await renderScreen(FavoriteAdsScreen, { app });
+
+  expect(screen.getByText('Arabian mare')).toBeOnTheScreen();
 });

@@ -58,10 +58,3 @@ export function useMyAds(): ListSource<AdSummary> {
   const ads = prependPendingItems(usePendingAds(operations.creations), source.items);
   return { ...source, items: ads && applyAdChanges(ads, operations) };
 }
-
-export function useFavoriteAds(): ListSource<AdSummary> {
-  const source = usePagedQuery('listFavoriteAds', {});
-  const operations = useAdOperations();
-  const ads = source.items && applyAdChanges(source.items, operations);
-  return { ...source, items: ads?.filter(({ isFavorite }) => isFavorite !== false) };
-}

@@ -1,5 +1,5 @@
 import { startRuntime } from '../../../dev/testing/startRuntime';
-import { priceSchema } from './adForm';
+import { priceSchema } from './numberSchemas';
 
 beforeEach(() => startRuntime());
 
