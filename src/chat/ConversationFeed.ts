@@ -86,19 +86,19 @@ export class ConversationFeed extends Observable<FeedState> {
   }
 
   /**
-   * Fetches the new messages first, then the held ones again. The second pass fills any gap and
+   * Fetches the new messages first, then the cached ones again. The second pass fills any gap and
    * learns of deletions, blocks and moderation, none of which has a sequence number.
    */
   private async fetchChanges(): Promise<void> {
     const { log } = this.state;
     if (!log) return this.restartLog();
-    const lastHeld = getLastSequence(log);
-    const news = await fetchRangeAfter(this.http, this.conversationId, lastHeld);
-    if (news.latestSequence - log.firstSequence > MAX_CATCH_UP_COUNT) return this.restartLog();
-    this.addRange(news);
-    await this.fetchBetween(news.lastSequence, news.latestSequence);
-    const after = Math.min(log.firstSequence - 1, lastHeld - HISTORY_PAGE_SIZE);
-    await this.fetchBetween(Math.max(0, after), lastHeld);
+    const lastCachedSequence = getLastSequence(log);
+    const newRange = await fetchRangeAfter(this.http, this.conversationId, lastCachedSequence);
+    if (newRange.latestSequence - log.firstSequence > MAX_CATCH_UP_COUNT) return this.restartLog();
+    this.addRange(newRange);
+    await this.fetchBetween(newRange.lastSequence, newRange.latestSequence);
+    const after = Math.min(log.firstSequence - 1, lastCachedSequence - HISTORY_PAGE_SIZE);
+    await this.fetchBetween(Math.max(0, after), lastCachedSequence);
   }
 
   private async fetchBetween(after: number, lastSequence: number): Promise<void> {

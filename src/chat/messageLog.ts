@@ -19,13 +19,13 @@ export function getLastSequence(log: MessageLog | undefined): number {
 
 /** Replaces the log's part of `range`, which drops messages that were hidden meanwhile. */
 export function mergeRange(log: MessageLog | undefined, range: MessageRange): MessageLog {
-  const held = log?.messages ?? [];
-  const outside = held.filter(
+  const cachedMessages = log?.messages ?? [];
+  const outside = cachedMessages.filter(
     ({ sequence }) => sequence < range.firstSequence || sequence > range.lastSequence,
   );
   const bySequence = new Map([...outside, ...range.messages].map((item) => [item.sequence, item]));
   // A deletion is final, even if a response that was already under way still has the content.
-  for (const message of held) {
+  for (const message of cachedMessages) {
     const replacement = bySequence.get(message.sequence);
     if (message.deletedAt && replacement?.deletedAt === null) {
       bySequence.set(message.sequence, message);

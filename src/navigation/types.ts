@@ -22,7 +22,7 @@ export type TabParams = {
   Home: undefined;
   Routes: undefined;
   Boards: undefined;
-  Community: undefined;
+  Community: { discover: 'groups' | 'friends' } | undefined;
   Me: undefined;
 };
 

@@ -152,7 +152,7 @@ export default defineMessages({
       statuses: { open: 'הצעת רכיבה', cancelled: 'הרכיבה בוטלה', ended: 'המועד עבר' },
       meetingAt: 'מפגש: {{meetingPoint}}',
       going_one: 'אישור הגעה אחד',
-      going_two: '2 מצטרפים',
+      going_two: 'שני מצטרפים',
       going_other: '{{count}} מצטרפים',
       routeHidden: 'המסלול לא שותף איתך',
       answerYes: 'אני בפנים',

@@ -76,7 +76,9 @@ function BusinessContent({ business, onRefresh }: BusinessContentProps) {
       <ContactSection business={business} />
       {description !== '' && (
         <Section title={t('businesses.detail.about')}>
-          <Text selectable>{description}</Text>
+          <Text isAuthored selectable>
+            {description}
+          </Text>
         </Section>
       )}
       <ClaimNotice business={business} />

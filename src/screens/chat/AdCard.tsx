@@ -9,7 +9,8 @@ import Photo from '../../components/Photo';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { radii, spacing } from '../../theme';
-import { formatPrice, joinDetails } from '../../utils/format';
+import { joinDetails } from '../../utils/format';
+import { formatAdPrice } from '../boards/adLabels';
 
 /** The ad that a direct message is about. It keeps its size while the ad loads. */
 export default function AdCard({ adId }: { adId: string }) {
@@ -18,7 +19,7 @@ export default function AdCard({ adId }: { adId: string }) {
   const { currentData, error } = useGetAdQuery({ adId });
   const ad = isGone(error) ? undefined : currentData;
   const details = ad
-    ? joinDetails(formatPrice(ad.priceIls), ad.status !== 'active' && t('chat.ad.inactive'))
+    ? joinDetails(formatAdPrice(ad.priceIls), ad.status !== 'active' && t('chat.ad.inactive'))
     : isGone(error) && t('common.goneTitle');
 
   return (

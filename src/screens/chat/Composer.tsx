@@ -30,7 +30,7 @@ export default function Composer({ conversationId, allowsProposals, initialAdId 
   const navigation = useNavigation();
   const showMenu = useActionMenu();
   const toast = useToast();
-  const { text, photoUrls, adId, updateDraft, send, canSend, isTooLong } = useComposer(
+  const { text, photoUrls, adId, updateDraft, sendDraft, canSend, isTooLong } = useComposer(
     conversationId,
     initialAdId,
   );
@@ -123,7 +123,7 @@ export default function Composer({ conversationId, allowsProposals, initialAdId 
         <Touchable
           aria-label={t('chat.send')}
           disabled={!canSend || isPreparing}
-          onPress={send}
+          onPress={sendDraft}
           style={styles.sendButton}
         >
           <Icon name="send" size={20} />

@@ -78,7 +78,7 @@ export default function MessageBubble({
       )}
       {!!deletedAt && <Metadata icon="ban-outline" label={t('chat.deleted')} />}
       {!!text && (
-        <Text color={colors.heading} style={styles.text}>
+        <Text isAuthored color={colors.heading}>
           {text}
         </Text>
       )}
@@ -98,8 +98,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   own: { borderColor: colors.accentBorder, backgroundColor: colors.accentTintStrong },
-  // A message may be in either language, whatever the app's is.
-  text: { writingDirection: 'auto' },
+
   withPhoto: { width: PHOTO_WIDTH + 2 * spacing.md },
   photo: { aspectRatio: 4 / 3, marginVertical: spacing.xs, borderRadius: radii.thumbnail },
 });

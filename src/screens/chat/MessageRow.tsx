@@ -17,13 +17,13 @@ import { useMessageActions } from './useMessageActions';
 
 export default function MessageRow({ row, isGroup }: { row: TimelineRow; isGroup: boolean }) {
   const { t } = useTranslation();
-  const { message, isOwn, startsDay, startsRun } = row;
-  const { openMenu, retry } = useMessageActions(row);
-  const senderName = isGroup && !isOwn && startsRun ? getUserName(message.sender) : undefined;
+  const { message, isOwn, startsDay, isFirstOfSender } = row;
+  const { openMenu, retrySend } = useMessageActions(row);
+  const senderName = isGroup && !isOwn && isFirstOfSender ? getUserName(message.sender) : undefined;
   const error = message.operation?.error;
 
   return (
-    <View style={startsRun ? styles.runStart : styles.continuation}>
+    <View style={isFirstOfSender ? styles.firstOfSender : styles.continuation}>
       {startsDay && (
         <Text variant="metadata" role="heading" isCentered style={styles.day}>
           {formatDay(message.sentAt)}
@@ -54,7 +54,7 @@ export default function MessageRow({ row, isGroup }: { row: TimelineRow; isGroup
               variant="link"
               icon="refresh"
               label={t('common.actions.retry')}
-              onPress={retry}
+              onPress={retrySend}
             />
           </>
         )}
@@ -64,7 +64,7 @@ export default function MessageRow({ row, isGroup }: { row: TimelineRow; isGroup
 }
 
 const styles = StyleSheet.create({
-  runStart: { paddingTop: spacing.md },
+  firstOfSender: { paddingTop: spacing.md },
   continuation: { paddingTop: spacing.xs },
   day: { paddingBottom: spacing.md },
   content: { width: '84%', gap: spacing.xs },

@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useCancelProposalMutation, useGetProposalQuery } from '../../api/generated/endpoints';
 import type { ProposalDetail } from '../../api/generated/endpoints';
-import Avatar from '../../components/Avatar';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
-import ListRow from '../../components/ListRow';
 import { useToast } from '../../components/overlays/ToastHost';
 import { useConfirm } from '../../components/overlays/useConfirm';
 import QueryScreen from '../../components/QueryScreen';
@@ -21,6 +19,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { useOperations } from '../../outbox/useOperations';
 import { colors, spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
+import RiderRow from '../community/RiderRow';
 import RouteRow from '../routes/RouteRow';
 import { getProposalTitle, getUserName } from './chatLabels';
 import { applyUnsentAnswers } from './proposalAnswers';
@@ -85,7 +84,7 @@ function ProposalView({ proposal, onRefresh }: { proposal: ProposalDetail; onRef
             <Text variant="title">{title}</Text>
             <Text variant="metadata">{joinDetails(proposal.groupName, organizerLabel)}</Text>
           </View>
-          {!!proposal.note && <Text>{proposal.note}</Text>}
+          {!!proposal.note && <Text isAuthored>{proposal.note}</Text>}
           <RideFacts ride={proposal} color={colors.body} />
           {isOpen && <AnswerButtons proposal={proposal} />}
         </Card>
@@ -99,12 +98,7 @@ function ProposalView({ proposal, onRefresh }: { proposal: ProposalDetail; onRef
           <Section title={t('chat.proposal.riders')}>
             <View>
               {riders.map((rider) => (
-                <ListRow
-                  key={rider.id}
-                  title={rider.displayName}
-                  leading={<Avatar user={rider} />}
-                  onPress={() => navigation.navigate('RiderProfile', { userId: rider.id })}
-                />
+                <RiderRow key={rider.id} rider={rider} />
               ))}
             </View>
           </Section>

@@ -20,12 +20,12 @@ it('starts a day at midnight in Israel', () => {
   expect(rows.map(({ startsDay }) => startsDay)).toEqual([true, true, false]);
 });
 
-it('starts a run when the sender changes', () => {
+it('marks the first message after the sender changes', () => {
   const messages = [createMessage(1), createMessage(2), createMessage(3, { sender: ME })];
 
   const rows = buildRows({ messages });
 
-  expect(rows.map(({ startsRun }) => startsRun)).toEqual([true, false, true]);
+  expect(rows.map(({ isFirstOfSender }) => isFirstOfSender)).toEqual([true, false, true]);
 });
 
 it('puts an unsent message after stored ones that are newer', () => {

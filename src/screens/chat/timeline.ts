@@ -13,7 +13,7 @@ export interface TimelineRow {
   isOwn: boolean;
   startsDay: boolean;
   /** The first of one sender's consecutive messages. */
-  startsRun: boolean;
+  isFirstOfSender: boolean;
 }
 
 interface TimelineSources {
@@ -77,7 +77,7 @@ export function buildTimeline({ messages, sends, deletions, me }: TimelineSource
       message,
       isOwn: message.senderId === me.id,
       startsDay,
-      startsRun: startsDay || previous?.senderId !== message.senderId,
+      isFirstOfSender: startsDay || previous?.senderId !== message.senderId,
     };
   });
 }

@@ -58,15 +58,15 @@ export function useComposer(conversationId: string, initialAdId?: string) {
     return queueDraft({ ...EMPTY_DRAFT, photoUrls: laterUrls });
   };
 
-  const send = () => {
-    const sent = { ...latestDraft.current, text: latestDraft.current.text.trim() };
+  const sendDraft = () => {
+    const trimmedDraft = { ...latestDraft.current, text: latestDraft.current.text.trim() };
     updateDraft(EMPTY_DRAFT);
     // One at a time: the outbox sends an operation as soon as its own write finishes.
-    queueing.current = queueing.current.then(() => queueDraft(sent));
+    queueing.current = queueing.current.then(() => queueDraft(trimmedDraft));
   };
 
   const textLength = draft.text.trim().length;
   const isTooLong = textLength > MAX_TEXT_LENGTH;
   const canSend = !isTooLong && (textLength > 0 || draft.photoUrls.length > 0);
-  return { ...draft, updateDraft, send, canSend, isTooLong };
+  return { ...draft, updateDraft, sendDraft, canSend, isTooLong };
 }

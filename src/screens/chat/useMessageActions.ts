@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/overlays/ToastHost';
 import { useActionMenu } from '../../components/overlays/useActionMenu';
-import { useConfirm } from '../../components/overlays/useConfirm';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useReportContent } from '../moderation/useReportContent';
 import { getUserName } from './chatLabels';
@@ -15,13 +15,13 @@ export function useMessageActions({ message, isOwn }: TimelineRow) {
   const navigation = useNavigation();
   const { device, outbox } = useRuntime();
   const showMenu = useActionMenu();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmedDeletion();
   const toast = useToast();
   const reportAction = useReportContent({ targetType: 'message', targetId: message.id });
   const { operation, sender } = message;
 
   /** A refused proposal opens in its form, since its time or its route needs a correction. */
-  const retry = () => {
+  const retrySend = () => {
     if (!operation) return;
     const { conversationId, messageCreate } = operation.args;
     if (messageCreate.rideProposal) {
@@ -39,15 +39,12 @@ export function useMessageActions({ message, isOwn }: TimelineRow) {
     toast.show(t('chat.copied'));
   };
 
-  const deleteMessage = async () => {
-    const isConfirmed = await confirm({
+  const deleteMessage = () =>
+    confirmDeletion({
       title: t('chat.deleteTitle'),
       message: t('chat.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+      onDelete: () => outbox.enqueue(buildDeleteRequest(message.id)),
     });
-    if (isConfirmed) await outbox.enqueue(buildDeleteRequest(message.id)).catch(toast.showError);
-  };
 
   const openMenu = ({ isDeletable = true } = {}) => {
     const actions = [
@@ -75,5 +72,5 @@ export function useMessageActions({ message, isOwn }: TimelineRow) {
     if (actions.some(Boolean)) void showMenu(getUserName(sender), actions);
   };
 
-  return { openMenu, retry };
+  return { openMenu, retrySend };
 }

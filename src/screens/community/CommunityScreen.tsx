@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import type { RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
+import type { TabParams } from '../../navigation/types';
 import { colors } from '../../theme';
 import Inbox from '../chat/Inbox';
 import { useUnreadMessageCount } from '../chat/useUnreadMessageCount';
@@ -23,14 +25,22 @@ export default function CommunityScreen() {
   const navigation = useNavigation();
   const unreadCount = useUnreadMessageCount();
   const [tab, setTab] = useState<Tab>(unreadCount > 0 ? 'chats' : 'groups');
-  const friendFilter = useDirectoryFilter();
+  const filters = { groups: useDirectoryFilter(), friends: useDirectoryFilter() };
   const requests = usePagedQuery('listFriendRequests', { direction: 'incoming' });
   useRefetchOnReturn(requests.refetch);
 
-  const handleFindRiders = () => {
-    friendFilter.showAll();
-    setTab('friends');
+  const showDirectory = (subject: keyof typeof filters) => {
+    filters[subject].showAll();
+    setTab(subject);
   };
+
+  // Each navigation brings a new params object, also while the tab stays mounted.
+  const { params } = useRoute<RouteProp<TabParams, 'Community'>>();
+  const [appliedParams, setAppliedParams] = useState<typeof params>();
+  if (params?.discover && params !== appliedParams) {
+    setAppliedParams(params);
+    showDirectory(params.discover);
+  }
 
   return (
     <Screen
@@ -63,10 +73,10 @@ export default function CommunityScreen() {
           { value: 'feed', label: t('community.tabs.feed') },
         ]}
       />
-      {tab === 'chats' && <Inbox onFindGroups={() => setTab('groups')} />}
-      {tab === 'groups' && <GroupsTab />}
-      {tab === 'friends' && <FriendsTab filter={friendFilter} requests={requests} />}
-      {tab === 'feed' && <FeedTab onFindRiders={handleFindRiders} />}
+      {tab === 'chats' && <Inbox onFindGroups={() => showDirectory('groups')} />}
+      {tab === 'groups' && <GroupsTab filter={filters.groups} />}
+      {tab === 'friends' && <FriendsTab filter={filters.friends} requests={requests} />}
+      {tab === 'feed' && <FeedTab onFindRiders={() => showDirectory('friends')} />}
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
 import { useToast } from '../../components/overlays/ToastHost';
+import RefusalNotice from '../../components/RefusalNotice';
 import Section from '../../components/Section';
 import { useRuntime } from '../../hooks/useRuntime';
 import { toIsraelDate } from '../../utils/dates';
@@ -20,7 +21,6 @@ import { careSchema, getRecordId, MAX_NOTES_LENGTH, toRecordBody } from './careV
 import type { CareValues } from './careValues';
 import { CARE_ICONS } from './labels';
 import NextDueField from './NextDueField';
-import { RefusalNotice } from './PendingStatus';
 import { requestReminderPermission } from './reminders';
 import { saveCareRecord } from './writes';
 
@@ -40,7 +40,9 @@ export default function CareForm({ title, stable, defaultValues, record, actions
   const toast = useToast();
   const [entryId] = useState(() => createUuid());
   const { horses } = stable;
-  const businessIdsByName = new Map(stable.professionals.map((p) => [p.name, p.businessId]));
+  const businessIdsByName = new Map(
+    stable.professionals.map(({ name, businessId }) => [name, businessId]),
+  );
   if (record?.performedBy) businessIdsByName.set(record.performedBy, record.businessId);
 
   const form = useAppForm({
@@ -71,7 +73,7 @@ export default function CareForm({ title, stable, defaultValues, record, actions
 
   return (
     <FormScreen title={title} form={form} actions={actions}>
-      <RefusalNotice entityId={record?.id} />
+      {record && <RefusalNotice entityId={record.id} />}
       {!record && horses.length > 1 && (
         <Section title={t('stable.care.horses')} action={selectAllAction}>
           <ChoiceField

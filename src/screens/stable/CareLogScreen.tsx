@@ -46,7 +46,9 @@ export default function CareLogScreen({ route, navigation }: RootScreenProps<'Ca
           </ChipRow>
           <List
             source={{
-              items: listHorseRecords(stable, horseId).filter((r) => !type || r.type === type),
+              items: listHorseRecords(stable, horseId).filter(
+                (record) => !type || record.type === type,
+              ),
               refetch: query.refetch,
             }}
             gap={0}

@@ -7,8 +7,8 @@ import Text from '../../components/Text';
 import { colors } from '../../theme';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
+import EntityPendingBadge from './EntityPendingBadge';
 import { CARE_ICONS, getCareLabel } from './labels';
-import { EntityPendingBadge } from './PendingStatus';
 
 interface CareRecordRowProps {
   record: CareRecordDetail;

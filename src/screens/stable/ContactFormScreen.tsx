@@ -12,12 +12,12 @@ import { useAppForm } from '../../components/form/useAppForm';
 import Notice from '../../components/Notice';
 import { useToast } from '../../components/overlays/ToastHost';
 import QueryScreen from '../../components/QueryScreen';
+import RefusalNotice from '../../components/RefusalNotice';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { spellPhone } from '../../utils/phones';
 import { getBusinessTypeChoices } from '../businesses/businessLabels';
 import { businessPhoneSchema } from '../businesses/businessPhones';
-import { RefusalNotice } from './PendingStatus';
 import { useHorse } from './useStable';
 import { saveProfessional } from './writes';
 

@@ -10,9 +10,9 @@ import Text from '../../components/Text';
 import { colors, spacing, tones } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { getDueTone } from './dueDates';
+import EntityPendingBadge from './EntityPendingBadge';
 import HorsePhoto from './HorsePhoto';
 import { CARE_ICONS, describeDue, describeHorse, getCareLabel } from './labels';
-import { EntityPendingBadge } from './PendingStatus';
 
 interface HorseCardProps {
   horse: HorseDetail;

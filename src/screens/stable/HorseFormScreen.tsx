@@ -13,11 +13,11 @@ import TextField from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
 import { useToast } from '../../components/overlays/ToastHost';
 import QueryScreen from '../../components/QueryScreen';
+import RefusalNotice from '../../components/RefusalNotice';
 import { useRuntime } from '../../hooks/useRuntime';
 import { i18n } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { getCurrentYear } from './labels';
-import { RefusalNotice } from './PendingStatus';
 import { useHorse } from './useStable';
 import { saveHorse } from './writes';
 

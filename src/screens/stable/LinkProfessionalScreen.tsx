@@ -57,12 +57,16 @@ function LinkProfessional({ stable, horse }: { stable: Stable; horse: HorseDetai
     }
   };
 
+  const createListingHandler = ({ businessId }: LinkCandidate) =>
+    businessId ? () => navigation.navigate('BusinessDetail', { businessId }) : undefined;
+
   const renderCandidate = (candidate: LinkCandidate, detail: string | false, key?: string) => (
     <ListRow
       key={key}
       title={candidate.name}
       subtitle={joinDetails(t(`businesses.types.${candidate.role}`), detail)}
       leading={<IconTile {...BUSINESS_TILES[candidate.role]} />}
+      onPress={createListingHandler(candidate)}
       trailing={
         isLinked(stable.professionals, horse.id, candidate) ? (
           <Badge tone="green" icon="checkmark" label={t('stable.professionals.linked')} />

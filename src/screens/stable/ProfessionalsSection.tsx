@@ -16,7 +16,7 @@ import { joinDetails } from '../../utils/format';
 import { formatPhone } from '../../utils/phones';
 import { BUSINESS_TILES } from '../businesses/businessLabels';
 import { useBusinessContact } from '../businesses/useBusinessContact';
-import { EntityPendingBadge } from './PendingStatus';
+import EntityPendingBadge from './EntityPendingBadge';
 import { unlinkProfessional } from './writes';
 
 interface ProfessionalRowProps {

@@ -12,8 +12,8 @@ import Text from '../../components/Text';
 import { formatDay } from '../../utils/dates';
 import { formatDistance, formatNumber, joinDetails } from '../../utils/format';
 import { useTripOperations } from '../trips/useTripOperations';
+import EntityPendingBadge from './EntityPendingBadge';
 import { mergeHorseRides } from './horseRides';
-import { EntityPendingBadge } from './PendingStatus';
 
 export default function RidesSection({ stable, horse }: { stable: Stable; horse: HorseDetail }) {
   const { t } = useTranslation();

@@ -23,13 +23,13 @@ export const STABLE_ENDPOINTS = [
   'unlinkProfessional',
 ] as const;
 
-export type StableEndpoint = (typeof STABLE_ENDPOINTS)[number];
+type StableEndpoint = (typeof STABLE_ENDPOINTS)[number];
 
 export type StableChange = {
   [Name in StableEndpoint]: { endpoint: Name; args: EndpointArgs<Name> };
 }[StableEndpoint];
 
-export const EMPTY_STABLE: Stable = {
+const EMPTY_STABLE: Stable = {
   horses: [],
   careRecords: [],
   professionals: [],

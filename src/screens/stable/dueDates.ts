@@ -31,7 +31,7 @@ export function getDefaultNextDue(type: CareType, date: string): string | null {
 }
 
 /** `records` are in creation order, so of two with one date the one entered last comes first. */
-export function sortLatestFirst(records: readonly CareRecordDetail[]): CareRecordDetail[] {
+function sortLatestFirst(records: readonly CareRecordDetail[]): CareRecordDetail[] {
   return [...records].reverse().sort((a, b) => Date.parse(b.date) - Date.parse(a.date));
 }
 

@@ -3,7 +3,6 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import { useGetStableQuery } from '../../api/generated/endpoints';
 import type { DueCareItem, HorseDetail, Stable } from '../../api/generated/endpoints';
 import type { QueryResult } from '../../components/QueryScreen';
-import type { Operation } from '../../outbox/operations';
 import { useAllOperations } from '../../outbox/useOperations';
 import { mergeStable } from './changes';
 import { listDueItems } from './dueDates';
@@ -41,9 +40,4 @@ export function useHorse(horseId: string): QueryResult<{ stable: Stable; horse: 
     const horse = stable.horses.find(({ id }) => id === horseId);
     return horse && { stable, horse };
   });
-}
-
-/** The entity's oldest unsent write, which holds any later ones. */
-export function usePendingOperation(entityId: string | undefined): Operation | undefined {
-  return useAllOperations().find((operation) => operation.entityId === entityId);
 }

@@ -46,7 +46,7 @@ export async function deleteHorse(outbox: Outbox, { id, name }: Horse): Promise<
 }
 
 /** One horse's writes reach the server in the order of entry, which decides between equal dates. */
-function describeDependentWrite(horse: Horse, entityId: string, label: string) {
+function buildDependentRequest(horse: Horse, entityId: string, label: string) {
   const title = joinDetails(label, horse.name);
   return { entityId, title, dependsOn: [horse.id], queueKey: horse.id };
 }
@@ -60,7 +60,7 @@ export function saveCareRecord(
 ) {
   const horseId = horse.id;
   const careRecordCreate = { ...body, id: recordId };
-  const request = describeDependentWrite(horse, recordId, getCareLabel(body));
+  const request = buildDependentRequest(horse, recordId, getCareLabel(body));
   return enqueueSave(outbox, {
     creation: { ...request, endpoint: 'createCareRecord', args: { horseId, careRecordCreate } },
     update: {
@@ -87,7 +87,7 @@ export function saveProfessional(
   const { id, name, phone, role } = professionalCreate;
   const horseId = horse.id;
   const updateArgs = { horseId, professionalId: id, professionalUpdate: { name, phone, role } };
-  const request = describeDependentWrite(horse, id, name);
+  const request = buildDependentRequest(horse, id, name);
   return enqueueSave(outbox, {
     creation: { ...request, endpoint: 'linkProfessional', args: { horseId, professionalCreate } },
     update: { ...request, endpoint: 'updateProfessional', args: updateArgs },

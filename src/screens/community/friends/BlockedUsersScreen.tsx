@@ -7,6 +7,7 @@ import List from '../../../components/List';
 import ListRow from '../../../components/ListRow';
 import Screen from '../../../components/Screen';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import type { RootScreenProps } from '../../../navigation/types';
 import { colors, spacing } from '../../../theme';
 import { useFriendshipActions } from './useFriendshipActions';
 
@@ -30,7 +31,7 @@ function BlockedRow({ user }: { user: UserSummary }) {
   );
 }
 
-export default function BlockedUsersScreen() {
+export default function BlockedUsersScreen({ navigation }: RootScreenProps<'BlockedUsers'>) {
   const { t } = useTranslation();
   const users = usePagedQuery('listBlockedUsers', {});
   return (
@@ -44,6 +45,7 @@ export default function BlockedUsersScreen() {
           icon: 'shield-checkmark',
           title: t('community.blocks.empty'),
           message: t('community.blocks.emptyMessage'),
+          action: { label: t('common.actions.back'), onPress: () => navigation.goBack() },
         }}
       />
     </Screen>

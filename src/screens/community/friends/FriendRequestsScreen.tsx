@@ -8,12 +8,14 @@ import Screen from '../../../components/Screen';
 import SegmentedTabs from '../../../components/SegmentedTabs';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { colors, spacing } from '../../../theme';
+import { useDiscoverAction } from '../useDiscoverAction';
 import FriendshipRow from './FriendshipRow';
 
 export default function FriendRequestsScreen() {
   const { t } = useTranslation();
   const [direction, setDirection] = useState<RequestDirection>('incoming');
   const requests = usePagedQuery('listFriendRequests', { direction });
+  const action = useDiscoverAction('friends');
   return (
     <Screen title={t('community.requests.title')} background={colors.card}>
       <SegmentedTabs
@@ -33,6 +35,7 @@ export default function FriendRequestsScreen() {
           icon: 'person-add',
           title: t('community.requests.empty'),
           message: t(`community.requests.${direction}Message`),
+          action,
         }}
       />
     </Screen>

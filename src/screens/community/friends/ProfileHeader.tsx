@@ -18,7 +18,7 @@ function ProfileButtons({ rider }: { rider: RiderProfile }) {
   const navigation = useNavigation();
   const { isBusy, ...actions } = useFriendshipActions(rider);
   const state = rider.friendshipState;
-  const common = { isCompact: true, style: styles.button };
+  const buttonProps = { isCompact: true, style: styles.button };
   return (
     <View style={styles.buttons}>
       {state === 'incoming' && (
@@ -28,14 +28,14 @@ function ProfileButtons({ rider }: { rider: RiderProfile }) {
           </Text>
           <Row>
             <Button
-              {...common}
+              {...buttonProps}
               icon="checkmark"
               label={t('community.friends.accept')}
               isDisabled={isBusy}
               onPress={actions.acceptRequest}
             />
             <Button
-              {...common}
+              {...buttonProps}
               variant="outline"
               label={t('community.friends.decline')}
               isDisabled={isBusy}
@@ -47,7 +47,7 @@ function ProfileButtons({ rider }: { rider: RiderProfile }) {
       <Row>
         {state === 'none' && (
           <Button
-            {...common}
+            {...buttonProps}
             icon="person-add"
             label={t('community.friends.addFriend')}
             isBusy={isBusy}
@@ -56,7 +56,7 @@ function ProfileButtons({ rider }: { rider: RiderProfile }) {
         )}
         {state === 'outgoing' && (
           <Button
-            {...common}
+            {...buttonProps}
             variant="outline"
             label={t('community.friends.cancel')}
             isBusy={isBusy}
@@ -64,7 +64,7 @@ function ProfileButtons({ rider }: { rider: RiderProfile }) {
           />
         )}
         <Button
-          {...common}
+          {...buttonProps}
           variant={state === 'friends' ? 'primary' : 'outline'}
           icon="chatbubble-outline"
           label={t('community.friends.message')}

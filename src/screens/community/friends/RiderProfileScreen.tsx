@@ -55,7 +55,7 @@ function ProfileContent({ rider }: { rider: RiderProfile }) {
   const showsTrips = tab === 'trips';
   const trips = usePagedQuery('listRiderTrips', { riderId: rider.id });
   const routes = usePagedQuery('listRoutes', { authorId: rider.id }, { skip: showsTrips });
-  const seesAll = isMe || rider.friendshipState === 'friends';
+  const canSeeAllShared = isMe || rider.friendshipState === 'friends';
 
   return (
     <Screen title={t('community.profile.title')} actions={!isMe && <ProfileMenu rider={rider} />}>
@@ -92,7 +92,9 @@ function ProfileContent({ rider }: { rider: RiderProfile }) {
           region: rider.region,
           title: t(showsTrips ? 'community.profile.noTrips' : 'community.profile.noRoutes'),
           message: t(
-            seesAll ? 'community.profile.nothingShared' : 'community.profile.friendsSeeMore',
+            canSeeAllShared
+              ? 'community.profile.nothingShared'
+              : 'community.profile.friendsSeeMore',
           ),
         }}
       />

@@ -4,30 +4,26 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../../components/IconButton';
 import { useToast } from '../../../components/overlays/ToastHost';
 import { useActionMenu } from '../../../components/overlays/useActionMenu';
-import { useConfirm } from '../../../components/overlays/useConfirm';
-import { LINK_PREFIX } from '../../../config/links';
+import { useConfirmedDeletion } from '../../../components/overlays/useConfirmedDeletion';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useReportContent } from '../../moderation/useReportContent';
 import { useServerAction } from '../useServerAction';
 import { enqueueGroupDeletion } from './groupWrites';
 import type { GroupView } from './pendingGroups';
+import { useShareGroup } from './useShareGroup';
 
 export default function GroupActions({ group }: { group: GroupView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { device, outbox } = useRuntime();
+  const { outbox } = useRuntime();
   const toast = useToast();
-  const confirm = useConfirm();
+  const shareGroup = useShareGroup(group);
+  const confirmDeletion = useConfirmedDeletion();
   const showMenu = useActionMenu();
   const { runAction } = useServerAction();
   const { id: groupId, name } = group;
   const reportAction = useReportContent({ targetType: 'group', targetId: groupId });
   const isOnServer = group.conversationId !== null;
-
-  const handleShare = () => {
-    const text = `${t('community.groups.shareText', { name })}\n${LINK_PREFIX}groups/${groupId}`;
-    device.share.shareText(text).catch(toast.showError);
-  };
 
   const handleLeave = () =>
     runAction(
@@ -44,23 +40,17 @@ export default function GroupActions({ group }: { group: GroupView }) {
       },
     );
 
-  const handleDelete = async () => {
-    const isConfirmed = await confirm({
+  const handleDelete = () =>
+    confirmDeletion({
       title: t('community.groups.deleteTitle', { name }),
       message: t('community.groups.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+      onDelete: async () => {
+        await enqueueGroupDeletion(outbox, group);
+        toast.show(t('community.groups.deleted'));
+        // Not `goBack`: the screen below may be the group's chat.
+        navigation.dispatch(StackActions.popToTop());
+      },
     });
-    if (!isConfirmed) return;
-    try {
-      await enqueueGroupDeletion(outbox, group);
-      toast.show(t('community.groups.deleted'));
-      // Not `goBack`: the screen below may be the group's chat.
-      navigation.dispatch(StackActions.popToTop());
-    } catch (error) {
-      toast.showError(error);
-    }
-  };
 
   const handleMore = () =>
     showMenu(name, [
@@ -91,7 +81,7 @@ export default function GroupActions({ group }: { group: GroupView }) {
           isFloating
           icon="share-social-outline"
           label={t('common.actions.share')}
-          onPress={handleShare}
+          onPress={shareGroup}
         />
       )}
 

@@ -12,6 +12,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { colors, spacing } from '../../../theme';
 import MemberControls from './MemberControls';
 import MemberRow from './MemberRow';
+import { useShareGroup } from './useShareGroup';
 
 function MemberList({
   group,
@@ -24,6 +25,7 @@ function MemberList({
   const [chosenStatus, setChosenStatus] = useState(initialStatus);
   const status = group.isAdmin ? chosenStatus : 'member';
   const members = usePagedQuery('listGroupMembers', { groupId: group.id, status });
+  const shareGroup = useShareGroup(group);
   const emptyKey = status === 'pending' ? 'noRequests' : 'empty';
   return (
     <Screen title={group.name} background={colors.card}>
@@ -65,6 +67,11 @@ function MemberList({
           region: group.region,
           title: t(`community.members.${emptyKey}`),
           message: t(`community.members.${emptyKey}Message`),
+          action: {
+            label: t('community.groups.invite'),
+            icon: 'share-social-outline',
+            onPress: shareGroup,
+          },
         }}
       />
     </Screen>

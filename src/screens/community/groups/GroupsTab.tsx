@@ -6,14 +6,14 @@ import List from '../../../components/List';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useOperations } from '../../../outbox/useOperations';
 import DirectoryControls from '../DirectoryControls';
-import { useDirectoryFilter } from '../useDirectoryFilter';
+import type { DirectoryFilter } from '../useDirectoryFilter';
 import GroupCard from './GroupCard';
 import { mergeGroups } from './pendingGroups';
 
-export default function GroupsTab() {
+export default function GroupsTab({ filter }: { filter: DirectoryFilter }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const filter = useDirectoryFilter();
+
   const { query, region, isDiscovering } = filter;
   const discoverScope = query ? 'all' : 'discover';
   const stored = usePagedQuery('listGroups', {

@@ -5,10 +5,10 @@ import { FakeApi, replyWithError } from '../../../../dev/testing/FakeApi';
 import { press } from '../../../../dev/testing/press';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
 import { createPage, startRuntime } from '../../../../dev/testing/startRuntime';
+import CommunityScreen from '../CommunityScreen';
 import GroupDetailScreen from './GroupDetailScreen';
 import GroupFormScreen from './GroupFormScreen';
 import GroupMembersScreen from './GroupMembersScreen';
-import GroupsTab from './GroupsTab';
 import { enqueueGroupCreation, enqueueGroupDeletion, enqueueGroupUpdate } from './groupWrites';
 
 const params = { groupId: 'group-1' };
@@ -108,7 +108,7 @@ it('lists a group that is not sent yet', async () => {
   app.api.isReachable = false;
   await enqueueGroupCreation(app.runtime.outbox, VALUES);
 
-  await renderScreen(GroupsTab, { app });
+  await renderScreen(CommunityScreen, { app });
 
   expect(await screen.findByText('Friday riders')).toBeOnTheScreen();
   expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
@@ -127,7 +127,7 @@ it('omits a group whose deletion is queued', async () => {
   const app = await startOffline(new FakeApi().on('GET /groups', createPage([createGroup(ADMIN)])));
   await enqueueGroupDeletion(app.runtime.outbox, createGroup(ADMIN));
 
-  await renderScreen(GroupsTab, { app });
+  await renderScreen(CommunityScreen, { app });
 
   expect(await screen.findByText('Find your riding group')).toBeOnTheScreen();
 });

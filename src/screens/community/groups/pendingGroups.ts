@@ -35,7 +35,7 @@ export function applyGroupUpdates(
   return Object.assign({ operation: ownUpdates[0] }, group, ...changes) as GroupView;
 }
 
-export interface GroupOperations {
+interface GroupOperations {
   creations: Operation<'createGroup'>[];
   updates: Operation<'updateGroup'>[];
   deletions: Operation<'deleteGroup'>[];

@@ -14,6 +14,7 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { colors, radii, spacing, tones } from '../../../theme';
 import { formatAge } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/format';
+import { useDiscoverAction } from '../useDiscoverAction';
 import { describeNotification, NOTIFICATION_KINDS } from './notificationKinds';
 import { useNewNotificationIds } from './useNewNotificationIds';
 
@@ -61,6 +62,7 @@ export default function NotificationsScreen() {
   const { t } = useTranslation();
   const notifications = usePagedQuery('listNotifications', {});
   const newIds = useNewNotificationIds(notifications.items);
+  const action = useDiscoverAction('groups');
   // A newer server can send a kind that this version of the app does not know.
   const items = notifications.items?.filter(({ kind }) => kind in NOTIFICATION_KINDS);
   return (
@@ -75,6 +77,7 @@ export default function NotificationsScreen() {
           icon: 'notifications',
           title: t('community.notifications.empty'),
           message: t('community.notifications.emptyMessage'),
+          action,
         }}
       />
     </Screen>
