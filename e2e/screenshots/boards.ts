@@ -1,3 +1,4 @@
+import { refuseWrites } from './harness/refuseWrites';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -10,13 +11,30 @@ async function pressOnBoards({ app, pressKey }: SceneContext, key: string): Prom
   await pressKey(key);
 }
 
-async function writeUnsentAd({ app, pressKey }: SceneContext): Promise<void> {
-  await app.setOnline(false);
+async function publishLongAd({ app, pressKey }: SceneContext): Promise<void> {
   await app.navigate('AdForm', { board: 'equipment' });
-  await app.fill(await app.translate('boards.fields.title'), 'רשת חציר');
-  await app.fill(await app.translate('boards.fields.price'), '60');
+  await app.fill(
+    await app.translate('boards.fields.title'),
+    'שלוש רשתות חציר להאכלה איטית, עם טבעות תלייה וחבל, כמו חדשות',
+  );
+  await app.fill(await app.translate('boards.fields.price'), '1000000');
   await pressKey('boards.categories.stable');
   await pressKey('boards.form.publish');
+}
+
+async function openSoldAd({ app, api }: SceneContext): Promise<void> {
+  const { items } = await api.get('/me/ads');
+  await app.navigate('AdDetail', {
+    adId: items.find(({ status }: { status: string }) => status === 'sold').id,
+  });
+}
+
+async function applyPriceRange(context: SceneContext, minimum: string, maximum: string) {
+  const { app, pressKey } = context;
+  await pressOnBoards(context, 'boards.fields.price');
+  await app.fill(await app.translate('boards.prices.minPrice'), minimum);
+  await app.fill(await app.translate('boards.prices.maxPrice'), maximum);
+  await pressKey('boards.filters.apply');
 }
 
 export const scenes: Scene[] = [
@@ -59,7 +77,8 @@ export const scenes: Scene[] = [
     name: 'mine-unsent',
     account: 'new',
     open: async (context) => {
-      await writeUnsentAd(context);
+      await context.app.setOnline(false);
+      await publishLongAd(context);
       await context.app.navigate('MyAds');
     },
   },
@@ -67,5 +86,50 @@ export const scenes: Scene[] = [
     name: 'favorites',
     states: ['loaded', 'empty'],
     open: ({ app }) => app.navigate('FavoriteAds'),
+  },
+
+  { name: 'category', open: (context) => pressOnBoards(context, 'boards.fields.category') },
+  { name: 'price-error', open: (context) => applyPriceRange(context, '20,000', '500') },
+  { name: 'no-matches', open: (context) => applyPriceRange(context, '200,000', '300,000') },
+  { name: 'sold-detail', open: openSoldAd },
+  {
+    name: 'owner-menu',
+    open: async (context) => {
+      await openFirstAd(context, '/me/ads');
+      await context.pressKey('common.actions.more');
+    },
+  },
+  {
+    name: 'delete',
+    open: async (context) => {
+      await openSoldAd(context);
+      await context.pressKey('common.actions.more');
+      await context.pressKey('common.actions.delete');
+    },
+  },
+  {
+    name: 'choose-board',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('MyAds');
+      await pressKey('boards.add');
+    },
+  },
+  {
+    name: 'refused',
+    open: async (context) => {
+      await refuseWrites(context.app, '/ads');
+      await publishLongAd(context);
+    },
+  },
+  { name: 'mine-hidden', account: 'seller@example.com', open: ({ app }) => app.navigate('MyAds') },
+  {
+    name: 'restored-draft',
+    open: async ({ app }) => {
+      await app.navigate('AdForm', { board: 'equipment' });
+      await app.fill(await app.translate('boards.fields.title'), 'רשת חציר');
+      await app.waitUntilIdle();
+      await app.launch();
+      await app.navigate('AdForm', { board: 'equipment' });
+    },
   },
 ];

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAccount } from '../support/ApiClient';
+import { hideItem } from './harness/hideItem';
+import { refuseWrites } from './harness/refuseWrites';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -86,8 +88,7 @@ export const scenes: Scene[] = [
       const { id } = await api.post(path, { id: randomUUID(), text: 'טעות' });
       await api.delete(`/messages/${id}`);
       await app.waitUntilIdle();
-      const json = { code: 'invalid_input', message: 'refused' };
-      await app.page.route(`**${path}`, (route) => route.fulfill({ status: 422, json }));
+      await refuseWrites(app, path);
       await sendMessage(context, 'נפגשים בשבע ליד השער');
     },
   },
@@ -161,6 +162,42 @@ export const scenes: Scene[] = [
     open: async (context) => {
       const { group } = await findConversation(context);
       await context.app.navigate('GroupDetail', { groupId: group?.id });
+    },
+  },
+
+  {
+    name: 'hidden-message',
+    account: 'new',
+    open: async (context) => {
+      const { api } = context;
+      const conversationId = await openNewGroupChat(context);
+      const { group } = await api.get(`/conversations/${conversationId}`);
+      const { id } = await api.post(`/conversations/${conversationId}/messages`, {
+        id: randomUUID(),
+        text: 'הלוואות בלי ריבית, פרטים בפרטי',
+      });
+      await hideItem('message', id, async (member) => {
+        await member.api.post(`/groups/${group.id}/join`);
+        await api.post(`/groups/${group.id}/members/${member.me.id}/approve`);
+      });
+    },
+  },
+  {
+    name: 'cancelled-proposal',
+    account: 'new',
+    open: async (context) => {
+      const { api } = context;
+      const conversationId = await openNewGroupChat(context);
+      const startsAt = new Date(Date.now() + 86_400_000).toISOString();
+      const rideProposal = {
+        startsAt,
+        meetingPoint: 'החניון העליון שליד השער הצהוב, אחרי הפנייה לבית אורן',
+      };
+      const { proposalId } = await api.post(`/conversations/${conversationId}/messages`, {
+        id: randomUUID(),
+        rideProposal,
+      });
+      await api.post(`/proposals/${proposalId}/cancel`);
     },
   },
 ];

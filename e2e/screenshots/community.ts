@@ -1,5 +1,12 @@
+import { randomUUID } from 'node:crypto';
+
+import { createAccount } from '../support/ApiClient';
+import { hideItem } from './harness/hideItem';
+import { refuseWrites } from './harness/refuseWrites';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
+
+const LONG_GROUP_NAME = 'רוכבי שישי בבוקר של עמק יזרעאל, הגלבוע ובקעת בית שאן';
 
 async function findFirstId({ api }: SceneContext, path: string, query: string): Promise<string> {
   return (await api.get(`${path}?q=${encodeURIComponent(query)}`)).items[0].id;
@@ -31,6 +38,17 @@ async function findTripId({ api }: SceneContext, title: string): Promise<string>
   return items.find((trip: { title: string }) => trip.title === title).id;
 }
 
+async function submitGroupWithLongName({ app, pressKey }: SceneContext) {
+  await app.navigate('GroupForm');
+  await app.fill(await app.translate('community.form.name'), LONG_GROUP_NAME);
+  await pressKey('community.form.create');
+}
+
+async function createGroup({ api }: SceneContext): Promise<string> {
+  const group = { id: randomUUID(), name: LONG_GROUP_NAME, region: 'north', isPrivate: true };
+  return (await api.post('/groups', group)).id;
+}
+
 export const scenes: Scene[] = [
   { name: 'notifications', states: LIST_STATES, open: ({ app }) => app.navigate('Notifications') },
   { name: 'groups', states: LIST_STATES, open: (context) => openTab(context, 'groups') },
@@ -51,11 +69,10 @@ export const scenes: Scene[] = [
   { name: 'group-form', states: FORM_STATES, open: ({ app }) => app.navigate('GroupForm') },
   {
     name: 'unsent-group',
-    open: async ({ app, pressKey }) => {
-      await app.navigate('GroupForm');
-      await app.setOnline(false);
-      await app.fill(await app.translate('community.form.name'), 'רוכבי שישי בעמק');
-      await pressKey('community.form.create');
+    open: async (context) => {
+      await context.app.waitUntilIdle();
+      await context.app.setOnline(false);
+      await submitGroupWithLongName(context);
     },
   },
   { name: 'members', open: (context) => openMembers(context, 'member') },
@@ -115,4 +132,55 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'joined-trips', open: ({ app }) => app.navigate('MyTrips') },
+
+  {
+    name: 'refused-group',
+    open: async (context) => {
+      await refuseWrites(context.app, '/groups');
+      await submitGroupWithLongName(context);
+    },
+  },
+  {
+    name: 'hidden-group',
+    account: 'new',
+    open: async (context) => {
+      const groupId = await createGroup(context);
+      await hideItem('group', groupId);
+      await context.app.navigate('GroupDetail', { groupId });
+    },
+  },
+  {
+    name: 'group-menu',
+    open: async (context) => {
+      await openGroup(context, 'רוכבי הכרמל');
+      await context.pressKey('common.actions.more');
+    },
+  },
+  {
+    name: 'no-join-requests',
+    account: 'new',
+    open: async (context) =>
+      context.app.navigate('GroupMembers', {
+        groupId: await createGroup(context),
+        status: 'pending',
+      }),
+  },
+  {
+    name: 'long-name-request',
+    account: 'new',
+    open: async (context) => {
+      const { api } = await createAccount({ displayName: 'אלכסנדרה רוזנבלום־אבוטבול מהגליל' });
+      await api.put(`/friend-requests/${context.me.id}`);
+      await context.app.launch();
+      await openTab(context, 'friends');
+    },
+  },
+  {
+    name: 'requests-to-search',
+    account: 'new',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('FriendRequests');
+      await pressKey('community.friends.discover');
+    },
+  },
 ];

@@ -1,3 +1,4 @@
+import { refuseWrites } from './harness/refuseWrites';
 import { DETAIL_STATES, FORM_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -7,6 +8,13 @@ async function getHorseParams({ api }: SceneContext): Promise<{ horseId: string 
 
 async function openHorse(context: SceneContext): Promise<void> {
   await context.app.navigate('HorseDetail', await getHorseParams(context));
+}
+
+async function saveHorseWithLongName({ app, pressKey }: SceneContext): Promise<void> {
+  await app.navigate('HorseForm');
+  await app.fill(await app.translate('stable.horse.name'), 'ברק של הרי הגליל העליון השלישי');
+  await pressKey('stable.sexes.stallion');
+  await pressKey('common.actions.save');
 }
 
 export const scenes: Scene[] = [
@@ -26,12 +34,10 @@ export const scenes: Scene[] = [
   {
     name: 'unsent-horse',
     account: 'new',
-    open: async ({ app, pressKey }) => {
-      await app.navigate('HorseForm');
-      await app.setOnline(false);
-      await app.fill(await app.translate('stable.horse.name'), 'ברק של הרי הגליל העליון השלישי');
-      await pressKey('stable.sexes.stallion');
-      await pressKey('common.actions.save');
+    open: async (context) => {
+      await context.app.waitUntilIdle();
+      await context.app.setOnline(false);
+      await saveHorseWithLongName(context);
     },
   },
   {
@@ -92,5 +98,45 @@ export const scenes: Scene[] = [
     name: 'contact-form',
     open: async (context) =>
       context.app.navigate('ProfessionalContactForm', await getHorseParams(context)),
+  },
+
+  {
+    name: 'refused-horse',
+    account: 'new',
+    open: async (context) => {
+      await refuseWrites(context.app, '/horses', 'too_many_horses');
+      await saveHorseWithLongName(context);
+    },
+  },
+  {
+    name: 'unsent-list',
+    account: 'new',
+    open: async (context) => {
+      await context.app.waitUntilIdle();
+      await context.app.setOnline(false);
+      await saveHorseWithLongName(context);
+      await context.app.navigate('MyStable');
+    },
+  },
+  {
+    name: 'horse-form-errors',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('HorseForm');
+      await pressKey('common.actions.save');
+    },
+  },
+  {
+    name: 'empty-care-log',
+    open: async (context) => {
+      await context.app.navigate('CareLog', await getHorseParams(context));
+      await context.pressKey('stable.careTypes.other');
+    },
+  },
+  {
+    name: 'professional-menu',
+    open: async (context) => {
+      await openHorse(context);
+      await context.app.press(/^ד״ר עמית/);
+    },
   },
 ];
