@@ -79,11 +79,11 @@ it('C2: schedules only the due-day reminder for care that is due tomorrow', asyn
   ]);
 });
 
-it('C3: schedules the 50 earliest of 72 reminders', async () => {
+it('C3: schedules the 48 earliest of 72 reminders', async () => {
   const times = listTimes(await launch({ api: createStableApi(createYard()) }));
 
-  expect(times).toHaveLength(50);
-  expect([times[0], times[49]]).toEqual(['2027-01-17T07:00:00.000Z', '2027-07-07T06:00:00.000Z']);
+  expect(times).toHaveLength(48);
+  expect([times[0], times[47]]).toEqual(['2027-01-17T07:00:00.000Z', '2027-06-30T06:00:00.000Z']);
 });
 
 it('C3: refills the reminders at a launch with no signal', async () => {
@@ -93,7 +93,7 @@ it('C3: refills the reminders at a launch with no signal', async () => {
 
   const times = listTimes(await relaunch(app));
 
-  expect([times.length, times[49]]).toEqual([50, '2027-07-14T06:00:00.000Z']);
+  expect([times.length, times[47]]).toEqual([48, '2027-07-07T06:00:00.000Z']);
 });
 
 it('C5: replaces the reminders after a newer shoeing entered offline', async () => {

@@ -4,8 +4,8 @@ import { mergeStable } from './changes';
 import { listDueItems } from './dueDates';
 import { planReminders, REMINDER_ID_PREFIX } from './reminderPlan';
 
-/** Notifee's limit on Android, for all of the app's triggers together. iOS allows 64. */
-const MAX_TRIGGER_COUNT = 50;
+/** Notifee allows 50 triggers on Android; two stay free for a ride's return-time reminders. */
+const MAX_REMINDER_COUNT = 48;
 
 let latestRun: Promise<void> = Promise.resolve();
 
@@ -20,7 +20,7 @@ async function applyPlan(runtime: Runtime, isSuperseded: () => boolean): Promise
   const ownIds = scheduledIds.filter((id) => id.startsWith(REMINDER_ID_PREFIX));
   // Until the stable has loaded, a scheduled reminder cannot be told from a stale one.
   const replaceableIds = stored ? ownIds : [];
-  const availableCount = MAX_TRIGGER_COUNT - (scheduledIds.length - replaceableIds.length);
+  const availableCount = MAX_REMINDER_COUNT - (ownIds.length - replaceableIds.length);
   const reminders = planReminders(listDueItems(stable)).slice(0, Math.max(0, availableCount));
 
   const staleIds = replaceableIds.filter((id) => !reminders.some((planned) => planned.id === id));
