@@ -5,8 +5,9 @@ from functools import partial
 
 import structlog
 from celery import Celery
+from celery.beat import ScheduleEntry, Scheduler
 from celery.signals import setup_logging
-from kombu import Connection, Queue
+from kombu import Connection, Producer, Queue
 from sqlalchemy import NullPool, func, select, text
 
 from dahara.ads.tasks import SWEEPS as AD_SWEEPS
@@ -34,6 +35,18 @@ SWEEPS: list[Sweep] = [
 ]
 
 logger = structlog.get_logger()
+
+
+class ReconnectingScheduler(Scheduler):
+    """Sends each task on a new channel.
+
+    A channel of the PostgreSQL transport stays unusable after one failed send, and beat keeps its
+    channel forever. The schedule is in memory: every sweep runs at start-up, so it needs no file.
+    """
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, producer=Producer(connection, auto_declare=False))
 
 
 async def delete_consumed_broker_messages(context: AppContext) -> None:
@@ -83,8 +96,7 @@ def create_worker(settings: Settings, gateways: Gateways) -> Celery:
         # Sweeps wait for I/O, and each runs its own event loop.
         worker_pool="threads",
         worker_concurrency=4,
-        # In memory: every sweep runs at start-up, so the schedule needs no state file.
-        beat_scheduler="celery.beat:Scheduler",
+        beat_scheduler="dahara.worker:ReconnectingScheduler",
     )
     sweeps_by_name = {get_task_name(sweep): sweep for sweep in sweeps}
 
