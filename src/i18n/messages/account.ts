@@ -60,7 +60,7 @@ export default defineMessages({
         },
         icons: {
           title: 'Icons',
-          source: 'Ionicons (MIT)\nMaterial Design Icons by Pictogrammers (Apache 2.0)',
+          source: 'Ionicons (MIT)\nMaterial Design Icons by Pictogrammers (Apache\u00a02.0)',
         },
       },
     },
@@ -126,7 +126,7 @@ export default defineMessages({
         icons: {
           title: 'סמלים',
           source:
-            '\u2066Ionicons (MIT)\u2069\n\u2066Material Design Icons by Pictogrammers (Apache 2.0)\u2069',
+            '\u2066Ionicons (MIT)\u2069\n\u2066Material Design Icons by Pictogrammers (Apache\u00a02.0)\u2069',
         },
       },
     },

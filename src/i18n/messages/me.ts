@@ -62,7 +62,7 @@ export default defineMessages({
       },
       privacy: {
         title: 'Who sees what',
-        body: 'Other riders see your name, photo, region, level and roles, but not your e-mail, nor your phone unless you put it in a business listing. Rides are private unless you share them, and a shared ride hides its start and end. Anyone who has your live link sees your name and position, and an overdue alert sends such a link to your emergency contacts. Photos and videos lose their location data. A hazard report shows on the map and goes to the authority without your identity. Editors can find your account by its phone or e-mail, and can read reported content, messages included.',
+        body: 'Other riders see your name, photo, region, level and roles, but not your e-mail, nor your phone unless you put it in a business listing.\n\nRides are private unless you share them, and a shared ride hides its start and end. Anyone who has your live link sees your name and position, and an overdue alert sends such a link to your emergency contacts.\n\nPhotos and videos lose their location data. A hazard report shows on the map and goes to the authority without your identity. Editors can find your account by its phone or e-mail, and can read reported content, messages included.',
       },
       data: {
         title: 'Your data',
@@ -134,7 +134,7 @@ export default defineMessages({
       },
       privacy: {
         title: 'מי רואה מה',
-        body: 'רוכבים אחרים רואים את השם, התמונה, האזור, הרמה והקשר שלך לסוסים, אבל לא את הדוא״ל, וגם לא את הטלפון, אלא אם פרסמת אותו בכרטיס עסק. רכיבות הן פרטיות אלא אם שיתפת אותן, וברכיבה משותפת ההתחלה והסיום מוסתרים. הקישור החי מציג את שמך ואת מיקומך לכל מי שקיבל אותו, והתראת איחור שולחת קישור כזה לאנשי הקשר לחירום. נתוני המיקום נמחקים מתמונות ומסרטונים. דיווח על מפגע מוצג במפה ומועבר לרשות בלי פרטיך. צוות המערכת יכול לאתר את החשבון לפי הטלפון או הדוא״ל, ולקרוא תוכן שדווח, כולל הודעות.',
+        body: 'רוכבים אחרים רואים את השם, התמונה, האזור, הרמה והקשר שלך לסוסים, אבל לא את הדוא״ל, וגם לא את הטלפון, אלא אם פרסמת אותו בכרטיס עסק.\n\nרכיבות הן פרטיות אלא אם שיתפת אותן, וברכיבה משותפת ההתחלה והסיום מוסתרים. הקישור החי מציג את שמך ואת מיקומך לכל מי שקיבל אותו, והתראת איחור שולחת קישור כזה לאנשי הקשר לחירום.\n\nנתוני המיקום נמחקים מתמונות ומסרטונים. דיווח על מפגע מוצג במפה ומועבר לרשות בלי פרטיך. צוות המערכת יכול לאתר את החשבון לפי הטלפון או הדוא״ל, ולקרוא תוכן שדווח, כולל הודעות.',
       },
       data: {
         title: 'המידע שלך',
