@@ -31,6 +31,7 @@ class User(Hideable, Entity):
         Index(None, "created_at", "id"),
         Index(None, "region", "created_at", "id"),
         Index("ix_users_suspended", "id", postgresql_where=text("suspended_at IS NOT NULL")),
+        Index(None, "display_name", "id"),
         define_search_index("users"),
     )
 
