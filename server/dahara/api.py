@@ -29,9 +29,13 @@ from dahara.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
     health_router,
-    # Routers are tried in order, and these two serve the most costly frequent reads.
+    # Routers are tried in order, and these six serve the most costly reads.
     routes_router,
     trips_router,
+    home_router,
+    horses_router,
+    hazards_router,
+    gpx_router,
     account_router,
     ads_router,
     articles_router,
@@ -43,11 +47,7 @@ ROUTERS: list[APIRouter] = [
     editor_router,
     events_router,
     friends_router,
-    gpx_router,
     groups_router,
-    hazards_router,
-    home_router,
-    horses_router,
     live_rides_router,
     media_router,
     moderation_router,

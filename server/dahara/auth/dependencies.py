@@ -30,7 +30,8 @@ class Caller:
 
 async def load_caller(session: AsyncSession, *, user_id: UUID) -> Caller:
     """Read the account on every call, so that deletion and suspension apply at once."""
-    row = (await session.execute(_SELECT_CALLER, {"user_id": user_id})).first()
+    connection = await session.connection()
+    row = (await connection.execute(_SELECT_CALLER, {"user_id": user_id})).first()
     if row is None:
         raise UnauthorizedError("unauthorized", "The account no longer exists")
     if row.suspended_at is not None:

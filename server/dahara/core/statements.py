@@ -91,3 +91,12 @@ def convert_to_dicts(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:
     """Pydantic validates a dict several times faster than it reads the attributes of a `Row`."""
     names = rows[0]._fields if rows else ()
     return [dict(zip(names, row, strict=True)) for row in rows]
+
+
+async def fetch_dicts(
+    session: AsyncSession, statement: Select[Any], values: Values
+) -> list[dict[str, Any]]:
+    """Run a select of plain columns without the ORM's row loading. It sees unflushed changes."""
+    await session.flush()
+    connection = await session.connection()
+    return convert_to_dicts((await connection.execute(statement, values)).all())

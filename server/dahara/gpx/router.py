@@ -12,7 +12,8 @@ from dahara.gpx.schemas import ParsedGpx
 from dahara.media.receiving import UPLOAD_OPENAPI, stream_file_field
 from dahara.routes.queries import fetch_visible_route
 from dahara.tracks.models import read_track
-from dahara.tracks.offloading import run_in_process
+from dahara.tracks.offloading import is_small_track, run_in_process
+from dahara.tracks.track import Track
 from dahara.tracks.trimming import build_hidden_track_error
 from dahara.trips.queries import get_trip_track
 
@@ -26,7 +27,13 @@ class GpxResponse(Response):
     media_type = "application/gpx+xml"
 
 
-def _build_download(document: str, *, title: str) -> GpxResponse:
+async def _build_download(
+    title: str, track: Track, source_credit: str | None = None
+) -> GpxResponse:
+    if is_small_track(track):
+        document = build_gpx(title, track, source_credit)
+    else:
+        document = await run_in_process(build_gpx, title, track, source_credit)
     disposition = f"attachment; filename*=UTF-8''{quote(title, safe='')}.gpx"
     return GpxResponse(document, headers={"Content-Disposition": disposition})
 
@@ -46,9 +53,7 @@ async def parse_gpx_file(_: StreamingCaller, request: Request) -> Response:
 async def export_route_gpx(context: Context, caller: StreamingCaller, route_id: UUID) -> Response:
     async with context.open_read_session() as session:
         route = await fetch_visible_route(session, route_id=route_id, viewer_id=caller.id)
-    title = route["title"]
-    document = await run_in_process(build_gpx, title, read_track(route), route["source_credit"])
-    return _build_download(document, title=title)
+    return await _build_download(route["title"], read_track(route), route["source_credit"])
 
 
 @router.get("/trips/{trip_id}/gpx", response_class=GpxResponse)
@@ -57,4 +62,4 @@ async def export_trip_gpx(context: Context, caller: StreamingCaller, trip_id: UU
         title, track = await get_trip_track(session, trip_id=trip_id, viewer_id=caller.id)
     if track is None:
         raise build_hidden_track_error()
-    return _build_download(await run_in_process(build_gpx, title, track), title=title)
+    return await _build_download(title, track)

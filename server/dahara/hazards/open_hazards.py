@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
 from dahara.core.positions import MapBounds
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.statements import VIEWER_ID, fetch_dicts
 from dahara.hazards.models import HazardReport
 from dahara.hazards.predicates import is_hazard_open_for
 from dahara.hazards.projection import find_closest_passes
@@ -79,23 +79,24 @@ _SELECT_ROUTE_WITH_CANDIDATES = select(
 async def get_hazard_map(session: AsyncSession, *, viewer_id: UUID, bounds: MapBounds) -> HazardMap:
     is_wide = bounds.north - bounds.south > _MAX_NARROW_SPAN_DEGREES
     statement = _SELECT_WIDE_VIEW if is_wide else _SELECT_NARROW_VIEW
-    rows = (await session.execute(statement, vars(bounds) | {"viewer_id": viewer_id})).all()
-    items = convert_to_dicts(rows[:MAX_MARKER_COUNT])
+    rows = await fetch_dicts(session, statement, vars(bounds) | {"viewer_id": viewer_id})
+    items = rows[:MAX_MARKER_COUNT]
     return HazardMap.model_validate({"items": items, "is_truncated": len(rows) > len(items)})
 
 
 async def list_nearby_hazards(
     session: AsyncSession, *, viewer_id: UUID, position: HazardPosition
 ) -> NearbyHazards:
-    rows = (await session.execute(_SELECT_NEARBY, vars(position) | {"viewer_id": viewer_id})).all()
-    return NearbyHazards.model_validate({"items": convert_to_dicts(rows)})
+    rows = await fetch_dicts(session, _SELECT_NEARBY, vars(position) | {"viewer_id": viewer_id})
+    return NearbyHazards.model_validate({"items": rows})
 
 
 async def list_route_hazards(
     session: AsyncSession, *, viewer_id: UUID, route_id: UUID
 ) -> RouteHazards:
     values = {"route_id": route_id, "viewer_id": viewer_id}
-    route = (await session.execute(_SELECT_ROUTE_WITH_CANDIDATES, values)).first()
+    connection = await session.connection()
+    route = (await connection.execute(_SELECT_ROUTE_WITH_CANDIDATES, values)).first()
     if route is None:
         raise NotFoundError("Route", route_id)
     if route.hazards is None:

@@ -1,16 +1,15 @@
 """Reads of a stable. Every statement is limited to the horses of the bound `viewer_id`."""
 
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, func, select, true
+from sqlalchemy import and_, bindparam, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.businesses.models import Business
 from dahara.businesses.predicates import is_business_visible_to
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.statements import VIEWER_ID, convert_to_dicts, fetch_dicts
 from dahara.horses.models import CareRecord, Horse, HorseProfessional
 from dahara.horses.schemas import CareRecordDetail, DueCareItem, HorseDetail, Stable
 from dahara.trips.models import Trip
@@ -99,12 +98,6 @@ _SELECT_DUE_ITEMS = (
 )
 
 
-async def _fetch_dicts(
-    session: AsyncSession, statement: Select[Any], **values: object
-) -> list[dict[str, Any]]:
-    return convert_to_dicts((await session.execute(statement, values)).all())
-
-
 async def get_stable(session: AsyncSession, *, owner_id: UUID) -> Stable:
     statements = {
         "horses": _SELECT_HORSES,
@@ -113,14 +106,16 @@ async def get_stable(session: AsyncSession, *, owner_id: UUID) -> Stable:
         "recent_rides": _SELECT_RECENT_RIDES,
     }
     lists = {
-        name: await _fetch_dicts(session, statement, viewer_id=owner_id)
+        name: await fetch_dicts(session, statement, {"viewer_id": owner_id})
         for name, statement in statements.items()
     }
     return Stable.model_validate(lists)
 
 
 async def get_horse(session: AsyncSession, *, horse_id: UUID, owner_id: UUID) -> HorseDetail:
-    horses = await _fetch_dicts(session, _SELECT_HORSE, viewer_id=owner_id, horse_id=horse_id)
+    horses = await fetch_dicts(
+        session, _SELECT_HORSE, {"viewer_id": owner_id, "horse_id": horse_id}
+    )
     if not horses:
         raise NotFoundError("Horse", horse_id)
     return HorseDetail.model_validate(horses[0])
@@ -142,5 +137,5 @@ async def list_care_records(
 
 async def list_due_care(session: AsyncSession, *, owner_id: UUID, limit: int) -> list[DueCareItem]:
     """Return the `limit` items that are due first, overdue ones included, in one query."""
-    items = await _fetch_dicts(session, _SELECT_DUE_ITEMS, viewer_id=owner_id, limit=limit)
+    items = await fetch_dicts(session, _SELECT_DUE_ITEMS, {"viewer_id": owner_id, "limit": limit})
     return [DueCareItem.model_validate(item) for item in items]

@@ -11,7 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement
 from dahara.core.positions import build_distance_m
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.statements import VIEWER_ID, convert_to_dicts, fetch_dicts
 from dahara.routes.duration import estimate_duration_s
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
@@ -123,10 +123,10 @@ async def fetch_visible_route(
     session: AsyncSession, *, route_id: UUID, viewer_id: UUID
 ) -> dict[str, Any]:
     values = {"route_id": route_id, "viewer_id": viewer_id}
-    rows = (await session.execute(_SELECT_ROUTE_DETAIL, values)).all()
+    rows = await fetch_dicts(session, _SELECT_ROUTE_DETAIL, values)
     if not rows:
         raise NotFoundError("Route", route_id)
-    return convert_to_dicts(rows)[0]
+    return rows[0]
 
 
 async def get_route_detail(

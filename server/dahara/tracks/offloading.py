@@ -21,9 +21,13 @@ _MAX_INLINE_BODY_BYTES = 64 * 1024
 _PROCESS_LIMITER = CapacityLimiter(2)
 
 
+def is_small_track(track: Track) -> bool:
+    return len(track.coordinates) <= _MAX_INLINE_POINT_COUNT
+
+
 async def run_on_track(function: Callable[[Track], ResultT], track: Track) -> ResultT:
     """Run NumPy and GEOS work, which releases the GIL, in a thread if `track` is large."""
-    if len(track.coordinates) <= _MAX_INLINE_POINT_COUNT:
+    if is_small_track(track):
         return function(track)
     return await to_thread.run_sync(function, track)
 

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts, is_among
+from dahara.core.statements import VIEWER_ID, convert_to_dicts, fetch_dicts, is_among
 from dahara.participants.predicates import select_joined_trip_ids, select_shown_participant_ids
 from dahara.tracks.models import list_track_columns, read_track, unpack_outline
 from dahara.tracks.offloading import run_on_track
@@ -87,8 +87,7 @@ MY_TRIPS = define_trip_list(
 )
 
 
-def _read_trips(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:
-    trips = convert_to_dicts(rows)
+def _add_users(trips: list[dict[str, Any]]) -> list[dict[str, Any]]:
     for trip in trips:
         trip["user"] = {
             "id": trip["user_id"],
@@ -99,7 +98,7 @@ def _read_trips(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:
 
 
 def build_trip_summaries(rows: Sequence[Row[Any]]) -> list[TripSummary]:
-    trips = _read_trips(rows)
+    trips = _add_users(convert_to_dicts(rows))
     for trip in trips:
         trip["geometry"] = unpack_outline(trip["outline"]) if trip["outline"] else None
     return _SUMMARIES_ADAPTER.validate_python(trips)
@@ -132,10 +131,10 @@ async def sum_own_trips(session: AsyncSession, *, user_id: UUID) -> TripTotals:
 
 async def _fetch_trip(session: AsyncSession, *, trip_id: UUID, viewer_id: UUID) -> dict[str, Any]:
     values = {"trip_id": trip_id, "viewer_id": viewer_id}
-    rows = (await session.execute(_SELECT_TRIP_DETAIL, values)).all()
+    rows = await fetch_dicts(session, _SELECT_TRIP_DETAIL, values)
     if not rows:
         raise NotFoundError("Trip", trip_id)
-    return _read_trips(rows)[0]
+    return _add_users(rows)[0]
 
 
 async def _read_track_for(trip: dict[str, Any], *, viewer_id: UUID) -> Track | None:

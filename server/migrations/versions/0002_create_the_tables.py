@@ -150,6 +150,7 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_users_phone")),
     )
     op.create_index(op.f("ix_users_created_at_id"), "users", ["created_at", "id"], unique=False)
+    op.create_index(op.f("ix_users_display_name_id"), "users", ["display_name", "id"], unique=False)
     op.create_index(
         op.f("ix_users_region_created_at_id"), "users", ["region", "created_at", "id"], unique=False
     )
@@ -2073,6 +2074,7 @@ def downgrade() -> None:
         postgresql_ops={"search_text": "gin_trgm_ops"},
     )
     op.drop_index(op.f("ix_users_region_created_at_id"), table_name="users")
+    op.drop_index(op.f("ix_users_display_name_id"), table_name="users")
     op.drop_index(op.f("ix_users_created_at_id"), table_name="users")
     op.drop_table("users")
     op.drop_index(

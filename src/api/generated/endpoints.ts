@@ -3,23 +3,23 @@ export const addTagTypes = [
   'health',
   'routes',
   'trips',
+  'home',
+  'events',
+  'articles',
+  'horses',
+  'friends',
+  'businesses',
+  'ads',
+  'hazards',
+  'gpx',
   'account',
   'users',
-  'ads',
-  'articles',
   'auth',
   'authorities',
-  'businesses',
   'chat',
   'distress',
   'editor',
-  'events',
-  'friends',
-  'gpx',
   'groups',
-  'hazards',
-  'home',
-  'horses',
   'live_rides',
   'media',
   'moderation',
@@ -158,6 +158,189 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['trips'],
+      }),
+      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
+        query: () => ({ url: `/home` }),
+        providesTags: ['home', 'events', 'articles', 'horses'],
+      }),
+      searchDomains: build.query<SearchDomainsApiResponse, SearchDomainsApiArg>({
+        query: (queryArg) => ({
+          url: `/search`,
+          params: {
+            q: queryArg.q,
+          },
+        }),
+        providesTags: ['home', 'routes', 'friends', 'businesses', 'ads'],
+      }),
+      getStable: build.query<GetStableApiResponse, GetStableApiArg>({
+        query: () => ({ url: `/stable` }),
+        providesTags: ['horses', 'trips', 'businesses'],
+      }),
+      listDueCare: build.query<ListDueCareApiResponse, ListDueCareApiArg>({
+        query: (queryArg) => ({
+          url: `/stable/due`,
+          params: {
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['horses'],
+      }),
+      getCareIntervals: build.query<GetCareIntervalsApiResponse, GetCareIntervalsApiArg>({
+        query: () => ({ url: `/stable/care-intervals` }),
+        providesTags: ['horses'],
+      }),
+      createHorse: build.mutation<CreateHorseApiResponse, CreateHorseApiArg>({
+        query: (queryArg) => ({ url: `/horses`, method: 'POST', body: queryArg.horseCreate }),
+        invalidatesTags: ['horses'],
+      }),
+      getHorse: build.query<GetHorseApiResponse, GetHorseApiArg>({
+        query: (queryArg) => ({ url: `/horses/${encodeURIComponent(String(queryArg.horseId))}` }),
+        providesTags: ['horses'],
+      }),
+      updateHorse: build.mutation<UpdateHorseApiResponse, UpdateHorseApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}`,
+          method: 'PUT',
+          body: queryArg.horseUpdate,
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      deleteHorse: build.mutation<DeleteHorseApiResponse, DeleteHorseApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      listCareRecords: build.query<ListCareRecordsApiResponse, ListCareRecordsApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['horses'],
+      }),
+      createCareRecord: build.mutation<CreateCareRecordApiResponse, CreateCareRecordApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records`,
+          method: 'POST',
+          body: queryArg.careRecordCreate,
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      updateCareRecord: build.mutation<UpdateCareRecordApiResponse, UpdateCareRecordApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records/${encodeURIComponent(String(queryArg.recordId))}`,
+          method: 'PUT',
+          body: queryArg.careRecordUpdate,
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      deleteCareRecord: build.mutation<DeleteCareRecordApiResponse, DeleteCareRecordApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records/${encodeURIComponent(String(queryArg.recordId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      linkProfessional: build.mutation<LinkProfessionalApiResponse, LinkProfessionalApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/professionals`,
+          method: 'POST',
+          body: queryArg.professionalCreate,
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      updateProfessional: build.mutation<UpdateProfessionalApiResponse, UpdateProfessionalApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/professionals/${encodeURIComponent(String(queryArg.professionalId))}`,
+          method: 'PUT',
+          body: queryArg.professionalUpdate,
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      unlinkProfessional: build.mutation<UnlinkProfessionalApiResponse, UnlinkProfessionalApiArg>({
+        query: (queryArg) => ({
+          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/professionals/${encodeURIComponent(String(queryArg.professionalId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['horses'],
+      }),
+      createHazardReport: build.mutation<CreateHazardReportApiResponse, CreateHazardReportApiArg>({
+        query: (queryArg) => ({
+          url: `/hazard-reports`,
+          method: 'POST',
+          body: queryArg.hazardReportCreate,
+        }),
+        invalidatesTags: ['hazards'],
+      }),
+      listMyHazardReports: build.query<ListMyHazardReportsApiResponse, ListMyHazardReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/hazard-reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['hazards'],
+      }),
+      getHazardReport: build.query<GetHazardReportApiResponse, GetHazardReportApiArg>({
+        query: (queryArg) => ({
+          url: `/hazard-reports/${encodeURIComponent(String(queryArg.reportId))}`,
+        }),
+        providesTags: ['hazards'],
+      }),
+      setHazardAnswer: build.mutation<SetHazardAnswerApiResponse, SetHazardAnswerApiArg>({
+        query: (queryArg) => ({
+          url: `/hazard-reports/${encodeURIComponent(String(queryArg.reportId))}/answer`,
+          method: 'PUT',
+          body: queryArg.hazardAnswerUpdate,
+        }),
+        invalidatesTags: ['hazards'],
+      }),
+      getHazardMap: build.query<GetHazardMapApiResponse, GetHazardMapApiArg>({
+        query: (queryArg) => ({
+          url: `/hazards/map`,
+          params: {
+            south: queryArg.south,
+            west: queryArg.west,
+            north: queryArg.north,
+            east: queryArg.east,
+          },
+        }),
+        providesTags: ['hazards'],
+      }),
+      listNearbyHazards: build.query<ListNearbyHazardsApiResponse, ListNearbyHazardsApiArg>({
+        query: (queryArg) => ({
+          url: `/hazards/nearby`,
+          params: {
+            lat: queryArg.lat,
+            lng: queryArg.lng,
+          },
+        }),
+        providesTags: ['hazards'],
+      }),
+      listRouteHazards: build.query<ListRouteHazardsApiResponse, ListRouteHazardsApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/hazards`,
+        }),
+        providesTags: ['hazards'],
+      }),
+      parseGpxFile: build.mutation<ParseGpxFileApiResponse, ParseGpxFileApiArg>({
+        query: (queryArg) => ({ url: `/gpx/parse`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['gpx'],
+      }),
+      exportRouteGpx: build.query<ExportRouteGpxApiResponse, ExportRouteGpxApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/gpx`,
+        }),
+        providesTags: ['gpx'],
+      }),
+      exportTripGpx: build.query<ExportTripGpxApiResponse, ExportTripGpxApiArg>({
+        query: (queryArg) => ({ url: `/trips/${encodeURIComponent(String(queryArg.tripId))}/gpx` }),
+        providesTags: ['gpx'],
       }),
       exportMyData: build.query<ExportMyDataApiResponse, ExportMyDataApiArg>({
         query: () => ({ url: `/me/export` }),
@@ -933,20 +1116,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['friends'],
       }),
-      parseGpxFile: build.mutation<ParseGpxFileApiResponse, ParseGpxFileApiArg>({
-        query: (queryArg) => ({ url: `/gpx/parse`, method: 'POST', body: queryArg.body }),
-        invalidatesTags: ['gpx'],
-      }),
-      exportRouteGpx: build.query<ExportRouteGpxApiResponse, ExportRouteGpxApiArg>({
-        query: (queryArg) => ({
-          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/gpx`,
-        }),
-        providesTags: ['gpx'],
-      }),
-      exportTripGpx: build.query<ExportTripGpxApiResponse, ExportTripGpxApiArg>({
-        query: (queryArg) => ({ url: `/trips/${encodeURIComponent(String(queryArg.tripId))}/gpx` }),
-        providesTags: ['gpx'],
-      }),
       listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
         query: (queryArg) => ({
           url: `/groups`,
@@ -1036,175 +1205,6 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: ['groups'],
-      }),
-      createHazardReport: build.mutation<CreateHazardReportApiResponse, CreateHazardReportApiArg>({
-        query: (queryArg) => ({
-          url: `/hazard-reports`,
-          method: 'POST',
-          body: queryArg.hazardReportCreate,
-        }),
-        invalidatesTags: ['hazards'],
-      }),
-      listMyHazardReports: build.query<ListMyHazardReportsApiResponse, ListMyHazardReportsApiArg>({
-        query: (queryArg) => ({
-          url: `/hazard-reports`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['hazards'],
-      }),
-      getHazardReport: build.query<GetHazardReportApiResponse, GetHazardReportApiArg>({
-        query: (queryArg) => ({
-          url: `/hazard-reports/${encodeURIComponent(String(queryArg.reportId))}`,
-        }),
-        providesTags: ['hazards'],
-      }),
-      setHazardAnswer: build.mutation<SetHazardAnswerApiResponse, SetHazardAnswerApiArg>({
-        query: (queryArg) => ({
-          url: `/hazard-reports/${encodeURIComponent(String(queryArg.reportId))}/answer`,
-          method: 'PUT',
-          body: queryArg.hazardAnswerUpdate,
-        }),
-        invalidatesTags: ['hazards'],
-      }),
-      getHazardMap: build.query<GetHazardMapApiResponse, GetHazardMapApiArg>({
-        query: (queryArg) => ({
-          url: `/hazards/map`,
-          params: {
-            south: queryArg.south,
-            west: queryArg.west,
-            north: queryArg.north,
-            east: queryArg.east,
-          },
-        }),
-        providesTags: ['hazards'],
-      }),
-      listNearbyHazards: build.query<ListNearbyHazardsApiResponse, ListNearbyHazardsApiArg>({
-        query: (queryArg) => ({
-          url: `/hazards/nearby`,
-          params: {
-            lat: queryArg.lat,
-            lng: queryArg.lng,
-          },
-        }),
-        providesTags: ['hazards'],
-      }),
-      listRouteHazards: build.query<ListRouteHazardsApiResponse, ListRouteHazardsApiArg>({
-        query: (queryArg) => ({
-          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/hazards`,
-        }),
-        providesTags: ['hazards'],
-      }),
-      getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
-        query: () => ({ url: `/home` }),
-        providesTags: ['home', 'events', 'articles', 'horses'],
-      }),
-      searchDomains: build.query<SearchDomainsApiResponse, SearchDomainsApiArg>({
-        query: (queryArg) => ({
-          url: `/search`,
-          params: {
-            q: queryArg.q,
-          },
-        }),
-        providesTags: ['home', 'routes', 'friends', 'businesses', 'ads'],
-      }),
-      getStable: build.query<GetStableApiResponse, GetStableApiArg>({
-        query: () => ({ url: `/stable` }),
-        providesTags: ['horses', 'trips', 'businesses'],
-      }),
-      listDueCare: build.query<ListDueCareApiResponse, ListDueCareApiArg>({
-        query: (queryArg) => ({
-          url: `/stable/due`,
-          params: {
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['horses'],
-      }),
-      getCareIntervals: build.query<GetCareIntervalsApiResponse, GetCareIntervalsApiArg>({
-        query: () => ({ url: `/stable/care-intervals` }),
-        providesTags: ['horses'],
-      }),
-      createHorse: build.mutation<CreateHorseApiResponse, CreateHorseApiArg>({
-        query: (queryArg) => ({ url: `/horses`, method: 'POST', body: queryArg.horseCreate }),
-        invalidatesTags: ['horses'],
-      }),
-      getHorse: build.query<GetHorseApiResponse, GetHorseApiArg>({
-        query: (queryArg) => ({ url: `/horses/${encodeURIComponent(String(queryArg.horseId))}` }),
-        providesTags: ['horses'],
-      }),
-      updateHorse: build.mutation<UpdateHorseApiResponse, UpdateHorseApiArg>({
-        query: (queryArg) => ({
-          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}`,
-          method: 'PUT',
-          body: queryArg.horseUpdate,
-        }),
-        invalidatesTags: ['horses'],
-      }),
-      deleteHorse: build.mutation<DeleteHorseApiResponse, DeleteHorseApiArg>({
-        query: (queryArg) => ({
-          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['horses'],
-      }),
-      listCareRecords: build.query<ListCareRecordsApiResponse, ListCareRecordsApiArg>({
-        query: (queryArg) => ({
-          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['horses'],
-      }),
-      createCareRecord: build.mutation<CreateCareRecordApiResponse, CreateCareRecordApiArg>({
-        query: (queryArg) => ({
-          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records`,
-          method: 'POST',
-          body: queryArg.careRecordCreate,
-        }),
-        invalidatesTags: ['horses'],
-      }),
-      updateCareRecord: build.mutation<UpdateCareRecordApiResponse, UpdateCareRecordApiArg>({
-        query: (queryArg) => ({
-          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records/${encodeURIComponent(String(queryArg.recordId))}`,
-          method: 'PUT',
-          body: queryArg.careRecordUpdate,
-        }),
-        invalidatesTags: ['horses'],
-      }),
-      deleteCareRecord: build.mutation<DeleteCareRecordApiResponse, DeleteCareRecordApiArg>({
-        query: (queryArg) => ({
-          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/care-records/${encodeURIComponent(String(queryArg.recordId))}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['horses'],
-      }),
-      linkProfessional: build.mutation<LinkProfessionalApiResponse, LinkProfessionalApiArg>({
-        query: (queryArg) => ({
-          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/professionals`,
-          method: 'POST',
-          body: queryArg.professionalCreate,
-        }),
-        invalidatesTags: ['horses'],
-      }),
-      updateProfessional: build.mutation<UpdateProfessionalApiResponse, UpdateProfessionalApiArg>({
-        query: (queryArg) => ({
-          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/professionals/${encodeURIComponent(String(queryArg.professionalId))}`,
-          method: 'PUT',
-          body: queryArg.professionalUpdate,
-        }),
-        invalidatesTags: ['horses'],
-      }),
-      unlinkProfessional: build.mutation<UnlinkProfessionalApiResponse, UnlinkProfessionalApiArg>({
-        query: (queryArg) => ({
-          url: `/horses/${encodeURIComponent(String(queryArg.horseId))}/professionals/${encodeURIComponent(String(queryArg.professionalId))}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['horses'],
       }),
       getCurrentLiveRide: build.query<GetCurrentLiveRideApiResponse, GetCurrentLiveRideApiArg>({
         query: () => ({ url: `/live-rides/current` }),
@@ -1443,6 +1443,126 @@ export type PreviewTripRouteApiResponse = /** status 200 Successful Response */ 
 export type PreviewTripRouteApiArg = {
   tripId: string;
   trimsEndpoints?: boolean;
+};
+export type GetHomeApiResponse = /** status 200 Successful Response */ Home;
+export type GetHomeApiArg = void;
+export type SearchDomainsApiResponse = /** status 200 Successful Response */ SearchResults;
+export type SearchDomainsApiArg = {
+  q: string;
+};
+export type GetStableApiResponse = /** status 200 Successful Response */ Stable;
+export type GetStableApiArg = void;
+export type ListDueCareApiResponse = /** status 200 Successful Response */ DueCareList;
+export type ListDueCareApiArg = {
+  limit?: number;
+};
+export type GetCareIntervalsApiResponse = /** status 200 Successful Response */ CareIntervals;
+export type GetCareIntervalsApiArg = void;
+export type CreateHorseApiResponse = /** status 201 Successful Response */ HorseDetail;
+export type CreateHorseApiArg = {
+  horseCreate: HorseCreate;
+};
+export type GetHorseApiResponse = /** status 200 Successful Response */ HorseDetail;
+export type GetHorseApiArg = {
+  horseId: string;
+};
+export type UpdateHorseApiResponse = /** status 200 Successful Response */ HorseDetail;
+export type UpdateHorseApiArg = {
+  horseId: string;
+  horseUpdate: HorseUpdate;
+};
+export type DeleteHorseApiResponse = unknown;
+export type DeleteHorseApiArg = {
+  horseId: string;
+};
+export type ListCareRecordsApiResponse = /** status 200 Successful Response */ PageCareRecordDetail;
+export type ListCareRecordsApiArg = {
+  horseId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateCareRecordApiResponse = /** status 201 Successful Response */ CareRecordDetail;
+export type CreateCareRecordApiArg = {
+  horseId: string;
+  careRecordCreate: CareRecordCreate;
+};
+export type UpdateCareRecordApiResponse = /** status 200 Successful Response */ CareRecordDetail;
+export type UpdateCareRecordApiArg = {
+  recordId: string;
+  horseId: string;
+  careRecordUpdate: CareRecordUpdate;
+};
+export type DeleteCareRecordApiResponse = unknown;
+export type DeleteCareRecordApiArg = {
+  recordId: string;
+  horseId: string;
+};
+export type LinkProfessionalApiResponse = /** status 201 Successful Response */ ProfessionalDetail;
+export type LinkProfessionalApiArg = {
+  horseId: string;
+  professionalCreate: ProfessionalCreate;
+};
+export type UpdateProfessionalApiResponse =
+  /** status 200 Successful Response */ ProfessionalDetail;
+export type UpdateProfessionalApiArg = {
+  professionalId: string;
+  horseId: string;
+  professionalUpdate: ProfessionalUpdate;
+};
+export type UnlinkProfessionalApiResponse = unknown;
+export type UnlinkProfessionalApiArg = {
+  professionalId: string;
+  horseId: string;
+};
+export type CreateHazardReportApiResponse =
+  /** status 201 Successful Response */ HazardReportDetail;
+export type CreateHazardReportApiArg = {
+  hazardReportCreate: HazardReportCreate;
+};
+export type ListMyHazardReportsApiResponse =
+  /** status 200 Successful Response */ PageHazardReportSummary;
+export type ListMyHazardReportsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetHazardReportApiResponse = /** status 200 Successful Response */ HazardReportDetail;
+export type GetHazardReportApiArg = {
+  reportId: string;
+};
+export type SetHazardAnswerApiResponse = unknown;
+export type SetHazardAnswerApiArg = {
+  reportId: string;
+  hazardAnswerUpdate: HazardAnswerUpdate;
+};
+export type GetHazardMapApiResponse = /** status 200 Successful Response */ HazardMap;
+export type GetHazardMapApiArg = {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+};
+export type ListNearbyHazardsApiResponse = /** status 200 Successful Response */ NearbyHazards;
+export type ListNearbyHazardsApiArg = {
+  lat: number;
+  lng: number;
+};
+export type ListRouteHazardsApiResponse = /** status 200 Successful Response */ RouteHazards;
+export type ListRouteHazardsApiArg = {
+  routeId: string;
+};
+export type ParseGpxFileApiResponse = /** status 200 Successful Response */ ParsedGpx;
+export type ParseGpxFileApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type ExportRouteGpxApiResponse = unknown;
+export type ExportRouteGpxApiArg = {
+  routeId: string;
+};
+export type ExportTripGpxApiResponse = unknown;
+export type ExportTripGpxApiArg = {
+  tripId: string;
 };
 export type ExportMyDataApiResponse = /** status 200 Successful Response */ unknown;
 export type ExportMyDataApiArg = void;
@@ -1882,20 +2002,6 @@ export type UnblockRiderApiResponse = unknown;
 export type UnblockRiderApiArg = {
   riderId: string;
 };
-export type ParseGpxFileApiResponse = /** status 200 Successful Response */ ParsedGpx;
-export type ParseGpxFileApiArg = {
-  body: {
-    file: Blob;
-  };
-};
-export type ExportRouteGpxApiResponse = unknown;
-export type ExportRouteGpxApiArg = {
-  routeId: string;
-};
-export type ExportTripGpxApiResponse = unknown;
-export type ExportTripGpxApiArg = {
-  tripId: string;
-};
 export type ListGroupsApiResponse = /** status 200 Successful Response */ PageGroupSummary;
 export type ListGroupsApiArg = {
   cursor?: string | null;
@@ -1957,112 +2063,6 @@ export type RemoveGroupMemberApiResponse = unknown;
 export type RemoveGroupMemberApiArg = {
   groupId: string;
   userId: string;
-};
-export type CreateHazardReportApiResponse =
-  /** status 201 Successful Response */ HazardReportDetail;
-export type CreateHazardReportApiArg = {
-  hazardReportCreate: HazardReportCreate;
-};
-export type ListMyHazardReportsApiResponse =
-  /** status 200 Successful Response */ PageHazardReportSummary;
-export type ListMyHazardReportsApiArg = {
-  cursor?: string | null;
-  limit?: number;
-};
-export type GetHazardReportApiResponse = /** status 200 Successful Response */ HazardReportDetail;
-export type GetHazardReportApiArg = {
-  reportId: string;
-};
-export type SetHazardAnswerApiResponse = unknown;
-export type SetHazardAnswerApiArg = {
-  reportId: string;
-  hazardAnswerUpdate: HazardAnswerUpdate;
-};
-export type GetHazardMapApiResponse = /** status 200 Successful Response */ HazardMap;
-export type GetHazardMapApiArg = {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-};
-export type ListNearbyHazardsApiResponse = /** status 200 Successful Response */ NearbyHazards;
-export type ListNearbyHazardsApiArg = {
-  lat: number;
-  lng: number;
-};
-export type ListRouteHazardsApiResponse = /** status 200 Successful Response */ RouteHazards;
-export type ListRouteHazardsApiArg = {
-  routeId: string;
-};
-export type GetHomeApiResponse = /** status 200 Successful Response */ Home;
-export type GetHomeApiArg = void;
-export type SearchDomainsApiResponse = /** status 200 Successful Response */ SearchResults;
-export type SearchDomainsApiArg = {
-  q: string;
-};
-export type GetStableApiResponse = /** status 200 Successful Response */ Stable;
-export type GetStableApiArg = void;
-export type ListDueCareApiResponse = /** status 200 Successful Response */ DueCareList;
-export type ListDueCareApiArg = {
-  limit?: number;
-};
-export type GetCareIntervalsApiResponse = /** status 200 Successful Response */ CareIntervals;
-export type GetCareIntervalsApiArg = void;
-export type CreateHorseApiResponse = /** status 201 Successful Response */ HorseDetail;
-export type CreateHorseApiArg = {
-  horseCreate: HorseCreate;
-};
-export type GetHorseApiResponse = /** status 200 Successful Response */ HorseDetail;
-export type GetHorseApiArg = {
-  horseId: string;
-};
-export type UpdateHorseApiResponse = /** status 200 Successful Response */ HorseDetail;
-export type UpdateHorseApiArg = {
-  horseId: string;
-  horseUpdate: HorseUpdate;
-};
-export type DeleteHorseApiResponse = unknown;
-export type DeleteHorseApiArg = {
-  horseId: string;
-};
-export type ListCareRecordsApiResponse = /** status 200 Successful Response */ PageCareRecordDetail;
-export type ListCareRecordsApiArg = {
-  horseId: string;
-  cursor?: string | null;
-  limit?: number;
-};
-export type CreateCareRecordApiResponse = /** status 201 Successful Response */ CareRecordDetail;
-export type CreateCareRecordApiArg = {
-  horseId: string;
-  careRecordCreate: CareRecordCreate;
-};
-export type UpdateCareRecordApiResponse = /** status 200 Successful Response */ CareRecordDetail;
-export type UpdateCareRecordApiArg = {
-  recordId: string;
-  horseId: string;
-  careRecordUpdate: CareRecordUpdate;
-};
-export type DeleteCareRecordApiResponse = unknown;
-export type DeleteCareRecordApiArg = {
-  recordId: string;
-  horseId: string;
-};
-export type LinkProfessionalApiResponse = /** status 201 Successful Response */ ProfessionalDetail;
-export type LinkProfessionalApiArg = {
-  horseId: string;
-  professionalCreate: ProfessionalCreate;
-};
-export type UpdateProfessionalApiResponse =
-  /** status 200 Successful Response */ ProfessionalDetail;
-export type UpdateProfessionalApiArg = {
-  professionalId: string;
-  horseId: string;
-  professionalUpdate: ProfessionalUpdate;
-};
-export type UnlinkProfessionalApiResponse = unknown;
-export type UnlinkProfessionalApiArg = {
-  professionalId: string;
-  horseId: string;
 };
 export type GetCurrentLiveRideApiResponse = /** status 200 Successful Response */ CurrentLiveRide;
 export type GetCurrentLiveRideApiArg = void;
@@ -2369,29 +2369,77 @@ export type TripUpdate = {
   participants?: string[] | null;
   horseId?: string | null;
 };
+export type EventType = 'competition' | 'show' | 'funday' | 'workshop';
+export type EventSummary = {
+  id: string;
+  title: string;
+  type: EventType;
+  startsAt: string;
+  endsAt: string;
+  region: Region;
+  venue: string;
+  imageUrl: string | null;
+  publishedAt: string | null;
+  isInterested: boolean;
+};
+export type ArticleCategory = 'riding' | 'grooming' | 'competition' | 'news' | 'interview';
+export type ArticleSummary = {
+  id: string;
+  title: string;
+  category: ArticleCategory;
+  coverUrl: string | null;
+  videoId: string | null;
+  readingMinutes: number;
+  isLead: boolean;
+  publishedAt: string | null;
+};
+export type CareType = 'shoeing' | 'deworming' | 'vaccination' | 'vet' | 'dental' | 'other';
+export type Vaccine = 'influenza' | 'tetanus' | 'rabies' | 'west_nile' | 'herpes' | 'other';
+export type DueCareItem = {
+  id: string;
+  horseId: string;
+  horseName: string;
+  horsePhotoUrl: string | null;
+  type: CareType;
+  vaccine: Vaccine | null;
+  nextDue: string;
+};
+export type Home = {
+  events: EventSummary[];
+  articles: ArticleSummary[];
+  dueCare: DueCareItem[];
+};
 export type RiderLevel = 'beginner' | 'intermediate' | 'advanced' | 'pro';
-export type UserRole = 'rider' | 'owner' | 'trainer' | 'provider' | 'enthusiast';
-export type Me = {
+export type FriendshipState = 'none' | 'outgoing' | 'incoming' | 'friends';
+export type Rider = {
   id: string;
   displayName: string;
   avatarUrl: string | null;
-  phone: string | null;
-  email: string | null;
-  region: Region | null;
-  level: RiderLevel | null;
-  roles: UserRole[];
-  isEditor: boolean;
-  termsAcceptedAt: string | null;
-  hiddenAt: string | null;
-  createdAt: string;
+  region: Region;
+  level: RiderLevel;
+  friendshipState: FriendshipState;
 };
-export type MeUpdate = {
-  displayName?: string | null;
-  region?: Region | null;
-  level?: RiderLevel | null;
-  roles?: UserRole[] | null;
-  avatarUrl?: string | null;
-  acceptsTerms?: boolean;
+export type PageRider = {
+  items: Rider[];
+  nextCursor: string | null;
+};
+export type BusinessType =
+  'farrier' | 'vet' | 'trainer' | 'boarding' | 'shop' | 'transport' | 'other';
+export type BusinessSummary = {
+  id: string;
+  name: string;
+  type: BusinessType;
+  phone: string;
+  lat: number;
+  lng: number;
+  serviceArea: string;
+  verified: boolean;
+  hiddenAt: string | null;
+  distanceKm: number | null;
+};
+export type PageBusinessSummary = {
+  items: BusinessSummary[];
+  nextCursor: string | null;
 };
 export type AdBoard = 'horses' | 'equipment';
 export type HorseSex = 'mare' | 'gelding' | 'stallion';
@@ -2415,6 +2463,268 @@ export type AdSummary = {
 export type PageAdSummary = {
   items: AdSummary[];
   nextCursor: string | null;
+};
+export type SearchResults = {
+  routes: PageRouteSummary;
+  riders: PageRider;
+  businesses: PageBusinessSummary;
+  ads: PageAdSummary;
+};
+export type HorseDetail = {
+  id: string;
+  name: string;
+  sex: HorseSex;
+  breed: string | null;
+  birthYear: number | null;
+  color: string | null;
+  photoUrl: string | null;
+  rideCount: number;
+  distanceKm: number;
+};
+export type CareRecordDetail = {
+  id: string;
+  horseId: string;
+  type: CareType;
+  vaccine: Vaccine | null;
+  date: string;
+  nextDue: string | null;
+  notes: string;
+  performedBy: string | null;
+  businessId: string | null;
+};
+export type ProfessionalDetail = {
+  id: string;
+  horseId: string;
+  businessId: string | null;
+  role: BusinessType;
+  name: string;
+  phone: string;
+};
+export type HorseRide = {
+  id: string;
+  horseId: string;
+  title: string;
+  startedAt: string;
+  distanceKm: number;
+};
+export type Stable = {
+  horses: HorseDetail[];
+  careRecords: CareRecordDetail[];
+  professionals: ProfessionalDetail[];
+  recentRides: HorseRide[];
+};
+export type DueCareList = {
+  items: DueCareItem[];
+};
+export type CareInterval = {
+  weeks: number;
+  months: number;
+};
+export type CareIntervals = {
+  shoeing?: CareInterval;
+  deworming?: CareInterval;
+  vaccination?: CareInterval;
+};
+export type HorseCreate = {
+  name: string;
+  sex: HorseSex;
+  breed?: string | null;
+  birthYear?: number | null;
+  color?: string | null;
+  photoUrl?: string | null;
+  id: string;
+};
+export type HorseUpdate = {
+  name: string;
+  sex: HorseSex;
+  breed?: string | null;
+  birthYear?: number | null;
+  color?: string | null;
+  photoUrl?: string | null;
+};
+export type PageCareRecordDetail = {
+  items: CareRecordDetail[];
+  nextCursor: string | null;
+};
+export type CareRecordCreate = {
+  type: CareType;
+  /** Ignored unless `type` is vaccination; then `other` by default. */
+  vaccine?: Vaccine | null;
+  date: string;
+  /** Omitted: the default interval of `type`. Null: nothing is due. */
+  nextDue?: string | null;
+  notes?: string;
+  performedBy?: string | null;
+  businessId?: string | null;
+  id: string;
+};
+export type CareRecordUpdate = {
+  type: CareType;
+  /** Ignored unless `type` is vaccination; then `other` by default. */
+  vaccine?: Vaccine | null;
+  date: string;
+  /** Omitted: the default interval of `type`. Null: nothing is due. */
+  nextDue?: string | null;
+  notes?: string;
+  performedBy?: string | null;
+  businessId?: string | null;
+};
+export type ProfessionalCreate = {
+  id: string;
+  role: BusinessType;
+  businessId?: string | null;
+  name?: string | null;
+  phone?: string | null;
+};
+export type ProfessionalUpdate = {
+  role: BusinessType;
+  name: string;
+  phone: string;
+};
+export type HazardCategory = 'fence' | 'blocked' | 'waste' | 'danger' | 'other';
+export type HazardStatus = 'submitted' | 'forwarded' | 'resolved' | 'rejected';
+export type AuthorityKind = 'municipality' | 'parks' | 'editors';
+export type Authority = {
+  kind: AuthorityKind;
+  code: string | null;
+  nameHe: string;
+  nameEn: string;
+  hasAddress: boolean;
+};
+export type HazardActor = 'reporter' | 'riders' | 'editor' | 'system';
+export type HazardStatusChange = {
+  status: HazardStatus;
+  changedAt: string;
+  actor: HazardActor;
+  note: string;
+  authorityNameHe: string;
+  authorityNameEn: string;
+};
+export type HazardAnswerKind = 'still_there' | 'cleared';
+export type HazardReportDetail = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+  description: string;
+  mediaUrls: string[];
+  observedAt: string;
+  confirmedAt: string | null;
+  status: HazardStatus;
+  authority: Authority;
+  hiddenAt: string | null;
+  createdAt: string;
+  isMine: boolean;
+  history: HazardStatusChange[];
+  isDeliveryDelayed: boolean;
+  confirmationCount: number;
+  clearedCount: number;
+  myAnswer: HazardAnswerKind | null;
+};
+export type HazardReportCreate = {
+  lat: number;
+  lng: number;
+  id: string;
+  category: HazardCategory;
+  description?: string;
+  mediaUrls?: string[];
+  observedAt?: string | null;
+};
+export type HazardReportSummary = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+  description: string;
+  mediaUrls: string[];
+  observedAt: string;
+  confirmedAt: string | null;
+  status: HazardStatus;
+  authority: Authority;
+  hiddenAt: string | null;
+  createdAt: string;
+};
+export type PageHazardReportSummary = {
+  items: HazardReportSummary[];
+  nextCursor: string | null;
+};
+export type HazardAnswerUpdate = {
+  answer: HazardAnswerKind;
+  answeredAt?: string | null;
+};
+export type HazardMarker = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+};
+export type HazardMap = {
+  items: HazardMarker[];
+  isTruncated: boolean;
+};
+export type NearbyHazard = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+  description: string;
+  mediaUrls: string[];
+  observedAt: string;
+  confirmedAt: string | null;
+  distanceM: number;
+};
+export type NearbyHazards = {
+  items: NearbyHazard[];
+};
+export type RouteHazard = {
+  id: string;
+  category: HazardCategory;
+  lat: number;
+  lng: number;
+  description: string;
+  mediaUrls: string[];
+  observedAt: string;
+  confirmedAt: string | null;
+  distanceAlongKm: number;
+  distanceFromRouteM: number;
+};
+export type RouteHazards = {
+  items: RouteHazard[];
+};
+export type ParsedGpx = {
+  name: string | null;
+  distanceKm: number;
+  elevationM: number | null;
+  startedAt: string | null;
+  endedAt: string | null;
+  region: Region;
+  geometry: LineString;
+  segmentStartIndexes: number[];
+  /** Altitudes in metres at equal distances along the line; may be empty. */
+  elevationProfile: number[];
+};
+export type UserRole = 'rider' | 'owner' | 'trainer' | 'provider' | 'enthusiast';
+export type Me = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  phone: string | null;
+  email: string | null;
+  region: Region | null;
+  level: RiderLevel | null;
+  roles: UserRole[];
+  isEditor: boolean;
+  termsAcceptedAt: string | null;
+  hiddenAt: string | null;
+  createdAt: string;
+};
+export type MeUpdate = {
+  displayName?: string | null;
+  region?: Region | null;
+  level?: RiderLevel | null;
+  roles?: UserRole[] | null;
+  avatarUrl?: string | null;
+  acceptsTerms?: boolean;
 };
 export type AdDetail = {
   id: string;
@@ -2477,17 +2787,6 @@ export type AdStatusUpdate = {
 };
 export type AdFavoriteUpdate = {
   isFavorite: boolean;
-};
-export type ArticleCategory = 'riding' | 'grooming' | 'competition' | 'news' | 'interview';
-export type ArticleSummary = {
-  id: string;
-  title: string;
-  category: ArticleCategory;
-  coverUrl: string | null;
-  videoId: string | null;
-  readingMinutes: number;
-  isLead: boolean;
-  publishedAt: string | null;
 };
 export type PageArticleSummary = {
   items: ArticleSummary[];
@@ -2575,33 +2874,6 @@ export type CodeVerification = {
 };
 export type RefreshRequest = {
   refreshToken: string;
-};
-export type AuthorityKind = 'municipality' | 'parks' | 'editors';
-export type Authority = {
-  kind: AuthorityKind;
-  code: string | null;
-  nameHe: string;
-  nameEn: string;
-  hasAddress: boolean;
-};
-export type HazardCategory = 'fence' | 'blocked' | 'waste' | 'danger' | 'other';
-export type BusinessType =
-  'farrier' | 'vet' | 'trainer' | 'boarding' | 'shop' | 'transport' | 'other';
-export type BusinessSummary = {
-  id: string;
-  name: string;
-  type: BusinessType;
-  phone: string;
-  lat: number;
-  lng: number;
-  serviceArea: string;
-  verified: boolean;
-  hiddenAt: string | null;
-  distanceKm: number | null;
-};
-export type PageBusinessSummary = {
-  items: BusinessSummary[];
-  nextCursor: string | null;
 };
 export type ClaimStatus = 'pending' | 'approved' | 'rejected';
 export type BusinessDetail = {
@@ -2752,25 +3024,6 @@ export type EditorCounts = {
   caseCount: number;
   claimCount: number;
 };
-export type HazardStatus = 'submitted' | 'forwarded' | 'resolved' | 'rejected';
-export type HazardReportSummary = {
-  id: string;
-  category: HazardCategory;
-  lat: number;
-  lng: number;
-  description: string;
-  mediaUrls: string[];
-  observedAt: string;
-  confirmedAt: string | null;
-  status: HazardStatus;
-  authority: Authority;
-  hiddenAt: string | null;
-  createdAt: string;
-};
-export type PageHazardReportSummary = {
-  items: HazardReportSummary[];
-  nextCursor: string | null;
-};
 export type ReportAuthorityUpdate = {
   code: string;
 };
@@ -2878,19 +3131,6 @@ export type PageEditorActionItem = {
   items: EditorActionItem[];
   nextCursor: string | null;
 };
-export type EventType = 'competition' | 'show' | 'funday' | 'workshop';
-export type EventSummary = {
-  id: string;
-  title: string;
-  type: EventType;
-  startsAt: string;
-  endsAt: string;
-  region: Region;
-  venue: string;
-  imageUrl: string | null;
-  publishedAt: string | null;
-  isInterested: boolean;
-};
 export type PageEventSummary = {
   items: EventSummary[];
   nextCursor: string | null;
@@ -2941,19 +3181,6 @@ export type EventUpdate = {
   imageUrl?: string | null;
   isPublished: boolean;
 };
-export type FriendshipState = 'none' | 'outgoing' | 'incoming' | 'friends';
-export type Rider = {
-  id: string;
-  displayName: string;
-  avatarUrl: string | null;
-  region: Region;
-  level: RiderLevel;
-  friendshipState: FriendshipState;
-};
-export type PageRider = {
-  items: Rider[];
-  nextCursor: string | null;
-};
 export type RiderProfile = {
   id: string;
   displayName: string;
@@ -2971,18 +3198,6 @@ export type RequestDirection = 'incoming' | 'outgoing';
 export type PageUserSummary = {
   items: UserSummary[];
   nextCursor: string | null;
-};
-export type ParsedGpx = {
-  name: string | null;
-  distanceKm: number;
-  elevationM: number | null;
-  startedAt: string | null;
-  endedAt: string | null;
-  region: Region;
-  geometry: LineString;
-  segmentStartIndexes: number[];
-  /** Altitudes in metres at equal distances along the line; may be empty. */
-  elevationProfile: number[];
 };
 export type MemberStatus = 'pending' | 'member';
 export type GroupSummary = {
@@ -3055,221 +3270,6 @@ export type PageGroupMemberItem = {
 };
 export type GroupMemberUpdate = {
   isAdmin: boolean;
-};
-export type HazardActor = 'reporter' | 'riders' | 'editor' | 'system';
-export type HazardStatusChange = {
-  status: HazardStatus;
-  changedAt: string;
-  actor: HazardActor;
-  note: string;
-  authorityNameHe: string;
-  authorityNameEn: string;
-};
-export type HazardAnswerKind = 'still_there' | 'cleared';
-export type HazardReportDetail = {
-  id: string;
-  category: HazardCategory;
-  lat: number;
-  lng: number;
-  description: string;
-  mediaUrls: string[];
-  observedAt: string;
-  confirmedAt: string | null;
-  status: HazardStatus;
-  authority: Authority;
-  hiddenAt: string | null;
-  createdAt: string;
-  isMine: boolean;
-  history: HazardStatusChange[];
-  isDeliveryDelayed: boolean;
-  confirmationCount: number;
-  clearedCount: number;
-  myAnswer: HazardAnswerKind | null;
-};
-export type HazardReportCreate = {
-  lat: number;
-  lng: number;
-  id: string;
-  category: HazardCategory;
-  description?: string;
-  mediaUrls?: string[];
-  observedAt?: string | null;
-};
-export type HazardAnswerUpdate = {
-  answer: HazardAnswerKind;
-  answeredAt?: string | null;
-};
-export type HazardMarker = {
-  id: string;
-  category: HazardCategory;
-  lat: number;
-  lng: number;
-};
-export type HazardMap = {
-  items: HazardMarker[];
-  isTruncated: boolean;
-};
-export type NearbyHazard = {
-  id: string;
-  category: HazardCategory;
-  lat: number;
-  lng: number;
-  description: string;
-  mediaUrls: string[];
-  observedAt: string;
-  confirmedAt: string | null;
-  distanceM: number;
-};
-export type NearbyHazards = {
-  items: NearbyHazard[];
-};
-export type RouteHazard = {
-  id: string;
-  category: HazardCategory;
-  lat: number;
-  lng: number;
-  description: string;
-  mediaUrls: string[];
-  observedAt: string;
-  confirmedAt: string | null;
-  distanceAlongKm: number;
-  distanceFromRouteM: number;
-};
-export type RouteHazards = {
-  items: RouteHazard[];
-};
-export type CareType = 'shoeing' | 'deworming' | 'vaccination' | 'vet' | 'dental' | 'other';
-export type Vaccine = 'influenza' | 'tetanus' | 'rabies' | 'west_nile' | 'herpes' | 'other';
-export type DueCareItem = {
-  id: string;
-  horseId: string;
-  horseName: string;
-  horsePhotoUrl: string | null;
-  type: CareType;
-  vaccine: Vaccine | null;
-  nextDue: string;
-};
-export type Home = {
-  events: EventSummary[];
-  articles: ArticleSummary[];
-  dueCare: DueCareItem[];
-};
-export type SearchResults = {
-  routes: PageRouteSummary;
-  riders: PageRider;
-  businesses: PageBusinessSummary;
-  ads: PageAdSummary;
-};
-export type HorseDetail = {
-  id: string;
-  name: string;
-  sex: HorseSex;
-  breed: string | null;
-  birthYear: number | null;
-  color: string | null;
-  photoUrl: string | null;
-  rideCount: number;
-  distanceKm: number;
-};
-export type CareRecordDetail = {
-  id: string;
-  horseId: string;
-  type: CareType;
-  vaccine: Vaccine | null;
-  date: string;
-  nextDue: string | null;
-  notes: string;
-  performedBy: string | null;
-  businessId: string | null;
-};
-export type ProfessionalDetail = {
-  id: string;
-  horseId: string;
-  businessId: string | null;
-  role: BusinessType;
-  name: string;
-  phone: string;
-};
-export type HorseRide = {
-  id: string;
-  horseId: string;
-  title: string;
-  startedAt: string;
-  distanceKm: number;
-};
-export type Stable = {
-  horses: HorseDetail[];
-  careRecords: CareRecordDetail[];
-  professionals: ProfessionalDetail[];
-  recentRides: HorseRide[];
-};
-export type DueCareList = {
-  items: DueCareItem[];
-};
-export type CareInterval = {
-  weeks: number;
-  months: number;
-};
-export type CareIntervals = {
-  shoeing?: CareInterval;
-  deworming?: CareInterval;
-  vaccination?: CareInterval;
-};
-export type HorseCreate = {
-  name: string;
-  sex: HorseSex;
-  breed?: string | null;
-  birthYear?: number | null;
-  color?: string | null;
-  photoUrl?: string | null;
-  id: string;
-};
-export type HorseUpdate = {
-  name: string;
-  sex: HorseSex;
-  breed?: string | null;
-  birthYear?: number | null;
-  color?: string | null;
-  photoUrl?: string | null;
-};
-export type PageCareRecordDetail = {
-  items: CareRecordDetail[];
-  nextCursor: string | null;
-};
-export type CareRecordCreate = {
-  type: CareType;
-  /** Ignored unless `type` is vaccination; then `other` by default. */
-  vaccine?: Vaccine | null;
-  date: string;
-  /** Omitted: the default interval of `type`. Null: nothing is due. */
-  nextDue?: string | null;
-  notes?: string;
-  performedBy?: string | null;
-  businessId?: string | null;
-  id: string;
-};
-export type CareRecordUpdate = {
-  type: CareType;
-  /** Ignored unless `type` is vaccination; then `other` by default. */
-  vaccine?: Vaccine | null;
-  date: string;
-  /** Omitted: the default interval of `type`. Null: nothing is due. */
-  nextDue?: string | null;
-  notes?: string;
-  performedBy?: string | null;
-  businessId?: string | null;
-};
-export type ProfessionalCreate = {
-  id: string;
-  role: BusinessType;
-  businessId?: string | null;
-  name?: string | null;
-  phone?: string | null;
-};
-export type ProfessionalUpdate = {
-  role: BusinessType;
-  name: string;
-  phone: string;
 };
 export type LiveRideState = {
   id: string;
@@ -3411,6 +3411,32 @@ export const {
   useUpdateTripMutation,
   useDeleteTripMutation,
   usePreviewTripRouteQuery,
+  useGetHomeQuery,
+  useSearchDomainsQuery,
+  useGetStableQuery,
+  useListDueCareQuery,
+  useGetCareIntervalsQuery,
+  useCreateHorseMutation,
+  useGetHorseQuery,
+  useUpdateHorseMutation,
+  useDeleteHorseMutation,
+  useListCareRecordsQuery,
+  useCreateCareRecordMutation,
+  useUpdateCareRecordMutation,
+  useDeleteCareRecordMutation,
+  useLinkProfessionalMutation,
+  useUpdateProfessionalMutation,
+  useUnlinkProfessionalMutation,
+  useCreateHazardReportMutation,
+  useListMyHazardReportsQuery,
+  useGetHazardReportQuery,
+  useSetHazardAnswerMutation,
+  useGetHazardMapQuery,
+  useListNearbyHazardsQuery,
+  useListRouteHazardsQuery,
+  useParseGpxFileMutation,
+  useExportRouteGpxQuery,
+  useExportTripGpxQuery,
   useExportMyDataQuery,
   useGetMeQuery,
   useDeleteMeMutation,
@@ -3501,9 +3527,6 @@ export const {
   useListBlockedUsersQuery,
   useBlockRiderMutation,
   useUnblockRiderMutation,
-  useParseGpxFileMutation,
-  useExportRouteGpxQuery,
-  useExportTripGpxQuery,
   useListGroupsQuery,
   useCreateGroupMutation,
   useGetGroupQuery,
@@ -3516,29 +3539,6 @@ export const {
   useRejectJoinRequestMutation,
   useUpdateGroupMemberMutation,
   useRemoveGroupMemberMutation,
-  useCreateHazardReportMutation,
-  useListMyHazardReportsQuery,
-  useGetHazardReportQuery,
-  useSetHazardAnswerMutation,
-  useGetHazardMapQuery,
-  useListNearbyHazardsQuery,
-  useListRouteHazardsQuery,
-  useGetHomeQuery,
-  useSearchDomainsQuery,
-  useGetStableQuery,
-  useListDueCareQuery,
-  useGetCareIntervalsQuery,
-  useCreateHorseMutation,
-  useGetHorseQuery,
-  useUpdateHorseMutation,
-  useDeleteHorseMutation,
-  useListCareRecordsQuery,
-  useCreateCareRecordMutation,
-  useUpdateCareRecordMutation,
-  useDeleteCareRecordMutation,
-  useLinkProfessionalMutation,
-  useUpdateProfessionalMutation,
-  useUnlinkProfessionalMutation,
   useGetCurrentLiveRideQuery,
   useShareLiveRideMutation,
   useRevokeLiveLinkMutation,
