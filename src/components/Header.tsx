@@ -31,8 +31,15 @@ export default function Header({ title, hasBackButton, actions }: HeaderProps) {
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top, minHeight: insets.top + sizes.header }]}>
-      <View style={styles.side}>{hasBackButton && <BackButton />}</View>
-      <Text variant="header" role="heading" numberOfLines={1} isCentered style={styles.title}>
+      <View style={[styles.side, styles.back]}>{hasBackButton && <BackButton />}</View>
+      <Text
+        variant="header"
+        role="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={[styles.side, styles.actions]}>{actions}</View>
@@ -50,6 +57,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   side: { flexDirection: 'row', flexGrow: 1, flexBasis: sizes.touchTarget * 2, flexShrink: 0 },
+  // It shrinks before the title does, so a long title moves off centre instead of being truncated.
+  back: { flexShrink: 1000, minWidth: sizes.touchTarget },
   actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

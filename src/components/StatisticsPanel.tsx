@@ -21,7 +21,12 @@ export default function StatisticsPanel({ statistics }: { statistics: Statistic[
           <Text variant="title" color={colors.accent} numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Text>
-          <Text variant="metadata" color={colors.secondaryOnDark} isCentered>
+          <Text
+            variant="metadata"
+            color={colors.secondaryOnDark}
+            isCentered
+            maxFontSizeMultiplier={1.2}
+          >
             {label}
           </Text>
         </View>

@@ -21,8 +21,9 @@ interface TextProps extends NativeTextProps {
   isAuthored?: boolean;
 }
 
-function isMostlyHebrew(content: unknown): boolean {
-  if (typeof content !== 'string') return false;
+/** An English sentence that ends with a long Hebrew name is not Hebrew text. */
+function isHebrewText(content: unknown): boolean {
+  if (typeof content !== 'string' || /^\P{L}*[a-z]/iu.test(content)) return false;
   return (content.match(/[א-ת]/g)?.length ?? 0) > (content.match(/[a-z]/gi)?.length ?? 0);
 }
 
@@ -42,7 +43,7 @@ export default function Text({
       style={[
         typography[variant],
         { color: color ?? DEFAULT_COLORS[variant] ?? colors.heading, writingDirection },
-        !isAuthored && direction === 'ltr' && isMostlyHebrew(props.children) && styles.hebrewInLtr,
+        !isAuthored && direction === 'ltr' && isHebrewText(props.children) && styles.hebrewInLtr,
         isCentered && { textAlign: 'center' },
         style,
       ]}
