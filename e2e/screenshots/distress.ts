@@ -72,6 +72,24 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'holding-over-sheet',
+    open: async (context) => {
+      await context.app.navigate('Routes');
+      await context.pressKey('common.actions.filter');
+      await context.app.waitUntilIdle();
+      await pressDistressButton(context);
+    },
+  },
+  {
+    name: 'holding-over-camera',
+    open: async (context) => {
+      await context.app.navigate('ReportHazard');
+      await context.pressKey('common.media.camera');
+      await context.app.waitUntilIdle();
+      await pressDistressButton(context);
+    },
+  },
+  {
     name: 'contact-errors',
     open: async ({ app, pressKey }) => {
       await app.navigate('EmergencyContactForm', {});

@@ -1,4 +1,5 @@
-import { DETAIL_STATES, LIST_STATES } from './harness/scene';
+import { markAsHidden, refuseWrites } from './harness/overrideResponses';
+import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
 interface Report {
@@ -51,13 +52,35 @@ async function openNewestEntry({ app }: SceneContext) {
   await app.press(/גדר תיל קרועה על השביל/);
 }
 
+async function openCamera({ app, pressKey }: SceneContext) {
+  await app.navigate('ReportHazard');
+  await pressKey('common.media.camera');
+}
+
 export const scenes: Scene[] = [
-  { name: 'form', open: fillForm },
+  { name: 'form', states: FORM_STATES, open: fillForm },
   {
     name: 'form-media',
     open: async (context) => {
       await fillForm(context);
       await context.app.pickPhoto(() => context.pressKey('common.media.gallery'));
+    },
+  },
+  { name: 'camera', open: openCamera },
+  {
+    name: 'camera-recording',
+    open: async (context) => {
+      await openCamera(context);
+      await context.pressKey('common.media.video');
+      await context.pressKey('common.media.startVideo');
+    },
+  },
+  {
+    name: 'detail-hidden',
+    states: ['scrolled'],
+    open: async (context) => {
+      await markAsHidden(context, '/hazard-reports/*');
+      await openOwnReport('submitted')(context);
     },
   },
   {
@@ -119,11 +142,7 @@ export const scenes: Scene[] = [
   {
     name: 'detail-refused',
     open: async (context) => {
-      await context.app.page.route('**/hazard-reports', (route) =>
-        route.request().method() === 'POST'
-          ? route.fulfill({ status: 422, json: { code: 'unsupported_media', message: '' } })
-          : route.fallback(),
-      );
+      await refuseWrites(context, '/hazard-reports', 'unsupported_media');
       await submitReport(context);
       await openNewestEntry(context);
     },

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { createGpxFile } from '../support/gpxFiles';
+import { markAsHidden, refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
+
+const LONG_TITLE = 'מהאורווה בכרם מהר״ל דרך נחל המערות ויער עופר ועד חוף הבונים וחזרה';
 
 async function openOwnRoute({ app, api, me }: SceneContext): Promise<string> {
   const { items } = await api.get(`/routes?authorId=${me.id}`);
@@ -37,6 +40,15 @@ async function openMap({ app, pressKey }: SceneContext): Promise<void> {
 async function pressOnRoutesTab({ app, pressKey }: SceneContext, key: string): Promise<void> {
   await app.navigate('Routes');
   await pressKey(key);
+}
+
+async function importRoute(context: SceneContext, title?: string): Promise<void> {
+  const { app, pressKey } = context;
+  await pickGpxFile(context);
+  if (title) await app.fill(await app.translate('routes.fields.title'), title);
+  await pressKey('routes.difficulties.easy');
+  await app.setOnline(false);
+  await pressKey('routes.import.submit');
 }
 
 async function pressOnOwnRoute(context: SceneContext, key: string): Promise<void> {
@@ -118,13 +130,43 @@ export const scenes: Scene[] = [
   { name: 'import', open: ({ app }) => app.navigate('ImportGpx') },
   { name: 'import-refused', open: (context) => pickGpxFile(context, '<kml></kml>') },
   { name: 'import-form', open: (context) => pickGpxFile(context) },
+  { name: 'pending', open: importRoute },
+  { name: 'long-title', states: FORM_STATES, open: (context) => importRoute(context, LONG_TITLE) },
   {
-    name: 'pending',
+    name: 'long-title-list',
     open: async (context) => {
-      await pickGpxFile(context);
-      await context.pressKey('routes.difficulties.easy');
-      await context.app.setOnline(false);
-      await context.pressKey('routes.import.submit');
+      await importRoute(context, LONG_TITLE);
+      await context.app.navigate('Routes');
+    },
+  },
+  {
+    name: 'refused',
+    open: async (context) => {
+      await refuseWrites(context, '/routes', 'route_hidden_by_trimming');
+      await importRoute(context);
+      await context.app.setOnline(true);
+    },
+  },
+  {
+    name: 'hidden',
+    open: async (context) => {
+      await markAsHidden(context, '/routes/*');
+      await openOwnRoute(context);
+    },
+  },
+  {
+    name: 'delete',
+    open: async (context) => {
+      await pressOnOwnRoute(context, 'common.actions.more');
+      await context.pressKey('common.actions.delete');
+    },
+  },
+  {
+    name: 'no-matches',
+    open: async ({ app }) => {
+      await app.navigate('Routes');
+      await app.page.getByRole('searchbox').fill('zzz');
+      await app.getText(await app.translate('routes.noMatches.title')).waitFor();
     },
   },
   { name: 'saved-detail', open: (context) => pressOnOwnRoute(context, 'routes.saved.save') },

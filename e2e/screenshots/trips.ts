@@ -2,6 +2,7 @@ import type { TripSummary } from '../../src/api/generated/endpoints';
 import type { Position } from '../../src/services/map';
 import { getDistanceM, toLatLng } from '../../src/utils/geo';
 import { signInAccount } from '../support/ApiClient';
+import { markAsHidden, refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -108,6 +109,18 @@ export const scenes: Scene[] = [
     await saveOffline(context);
     await context.app.navigate('MyTrips');
   }),
+  afterRide('refused-trip', async (context) => {
+    await refuseWrites(context, '/trips', 'invalid_track');
+    await saveOffline(context);
+    await context.app.setOnline(true);
+  }),
+  {
+    name: 'hidden-trip',
+    open: async (context) => {
+      await markAsHidden(context, '/trips/*');
+      await openOwnTrip(context);
+    },
+  },
   { name: 'list', states: LIST_STATES, open: ({ app }) => app.navigate('MyTrips') },
   { name: 'detail', states: DETAIL_STATES, open: openOwnTrip },
   {

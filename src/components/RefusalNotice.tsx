@@ -4,17 +4,25 @@ import { getErrorMessage } from '../i18n/errorMessages';
 import { useEntityOperation } from '../outbox/useEntityOperation';
 import Notice from './Notice';
 
+interface RefusalNoticeProps {
+  entityId: string;
+  /** Opens the form in which a refused creation or edit can be corrected. */
+  onEdit?: () => void;
+}
+
 /** Says why the server refused a queued write of the entity; otherwise shows nothing. */
-export default function RefusalNotice({ entityId }: { entityId: string }) {
+export default function RefusalNotice({ entityId, onEdit }: RefusalNoticeProps) {
   const { t } = useTranslation();
-  const error = useEntityOperation(entityId)?.error;
-  if (!error) return null;
+  const operation = useEntityOperation(entityId);
+  if (!operation?.error) return null;
+  const isEditable = onEdit && !operation.isDeletion;
   return (
     <Notice
       tone="red"
       icon="alert-circle-outline"
       title={t('common.notSent')}
-      message={getErrorMessage(error)}
+      message={getErrorMessage(operation.error)}
+      action={isEditable ? { label: t('common.actions.edit'), onPress: onEdit } : undefined}
     />
   );
 }

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../services/common';
 import type { Device } from '../services/device';
 import type { Fix } from '../services/location';
 import type { Position } from '../services/map';
+import { Observable } from '../utils/Observable';
 import { FixFilter, isSampleDue } from './FixFilter';
 import type { FixVerdict } from './FixFilter';
 import { Ride } from './Ride';
@@ -39,25 +40,18 @@ export type RideEvent =
 type RideEventListener = (event: RideEvent) => void | Promise<void>;
 
 /** Records one ride at a time for the signed-in account, with or without a UI. */
-export class Recorder {
+export class Recorder extends Observable<RecorderState> {
   private accountId: string | null = null;
   private log: RideLog | null = null;
   private ride: Ride | null = null;
   private filter = new FixFilter();
   private reception: Reception | null = null;
-  private state = this.buildState();
   private lastCommand: Promise<unknown> = Promise.resolve();
-  private readonly stateListeners = new Set<() => void>();
   private readonly eventListeners = new Set<RideEventListener>();
 
-  constructor(private readonly device: Pick<Device, 'files' | 'location'>) {}
-
-  readonly getState = (): RecorderState => this.state;
-
-  readonly subscribe = (listener: () => void): Unsubscribe => {
-    this.stateListeners.add(listener);
-    return () => this.stateListeners.delete(listener);
-  };
+  constructor(private readonly device: Pick<Device, 'files' | 'location'>) {
+    super({ ride: null, reception: null, lastTrustedFix: null, isStorageFailing: false });
+  }
 
   subscribeToEvents(listener: RideEventListener): Unsubscribe {
     this.eventListeners.add(listener);
@@ -240,17 +234,12 @@ export class Recorder {
     return Promise.allSettled([...this.eventListeners].map(async (listener) => listener(event)));
   }
 
-  private buildState(): RecorderState {
-    return {
+  private publishState(): void {
+    this.setState({
       ride: this.ride?.summary ?? null,
       reception: this.reception,
       lastTrustedFix: this.filter.lastTrustedFix,
       isStorageFailing: this.log?.isFailing ?? false,
-    };
-  }
-
-  private publishState(): void {
-    this.state = this.buildState();
-    this.stateListeners.forEach((listener) => listener());
+    });
   }
 }

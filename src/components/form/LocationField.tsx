@@ -90,7 +90,7 @@ export default function LocationField<Values extends FieldValues, Output>({
             {isLocating ? (
               <ActivityIndicator size="small" color={colors.accentText} />
             ) : (
-              <Icon name="move-outline" size={16} />
+              <Icon name="expand-outline" size={16} />
             )}
             <Text variant="label" maxFontSizeMultiplier={1.2}>
               {status === 'locating' ? t('common.location.locating') : pickLabel}

@@ -129,7 +129,7 @@ export default defineMessages({
     },
     location: {
       choose: 'Choose on the map',
-      move: 'Move the pin',
+      move: 'Tap to move the pin',
       useMine: 'Use my location',
       locating: 'Finding your location…',
       slow: 'No precise GPS fix yet',
@@ -297,7 +297,7 @@ export default defineMessages({
     },
     location: {
       choose: 'בחירה במפה',
-      move: 'הזזת הסיכה',
+      move: 'הקשה להזזת הסיכה',
       useMine: 'המיקום שלי',
       locating: 'איתור המיקום שלך…',
       slow: 'עדיין אין מיקום GPS מדויק',

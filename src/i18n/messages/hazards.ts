@@ -230,7 +230,7 @@ export default defineMessages({
         system: 'המפגע טופל',
       },
       rejected: 'צוות דהרה דחה את הדיווח',
-      states: { done: 'הושלם', current: 'בהמתנה', future: 'טרם', stopped: 'נעצר' },
+      states: { done: 'הושלם', current: 'בהמתנה', future: 'טרם החל', stopped: 'נעצר' },
     },
     route: {
       title_one: 'מפגע פתוח במסלול',

@@ -108,7 +108,6 @@ export default defineMessages({
       tooShort: 'A route must be at least {{minimum}} m long.',
       published: 'Open the published route',
       trimmed: 'The start and end of this ride are hidden for privacy.',
-      exportGpx: 'Export GPX',
       shareText: '{{title}}: {{distance}} on horseback, recorded with Dahara',
       deleteTitle: 'Delete this ride?',
       deleteMessage: 'Its track and photos will be deleted. A route published from it stays.',
@@ -168,7 +167,7 @@ export default defineMessages({
       undetermined: {
         title: 'הרכיבה שלך על המפה',
         message:
-          'דהרה משתמשת במיקום כדי להקליט את הדרך, גם כשהטלפון בכיס. הרכיבה פרטית, אלא אם בחרת לשתף אותה.',
+          'דהרה משתמשת במיקום כדי להקליט את הדרך, גם כשהטלפון בכיס. הרכיבה נשארת פרטית עד שמחליטים לשתף אותה.',
       },
       denied: { title: 'המיקום כבוי', message: 'אי אפשר להקליט רכיבה בלי גישה למיקום.' },
       blocked: {
@@ -209,7 +208,7 @@ export default defineMessages({
       title: 'הרכיבות שלי',
       partial: 'הרכיבות הקודמות לא נטענו',
       empty: 'הרכיבה הראשונה מחכה',
-      emptyMessage: 'מקליטים רכיבה, והדרך, המרחק והתמונות נשמרים כאן.',
+      emptyMessage: 'כל רכיבה שמקליטים נשמרת כאן, עם הדרך, המרחק והתמונות.',
     },
     detail: {
       title: 'רכיבה',
@@ -219,7 +218,6 @@ export default defineMessages({
       tooShort: 'אורך מסלול הוא {{minimum}} מ׳ לפחות.',
       published: 'למסלול שפורסם',
       trimmed: 'תחילת הרכיבה וסופה מוסתרים לשמירה על הפרטיות.',
-      exportGpx: 'ייצוא GPX',
       shareText: '{{title}}: {{distance}} על הסוס, הוקלט בדהרה',
       deleteTitle: 'למחוק את הרכיבה?',
       deleteMessage: 'ההקלטה והתמונות יימחקו. מסלול שפורסם ממנה יישאר.',

@@ -15,7 +15,7 @@ export default function StepHeading({ icon, title, message }: StepHeadingProps) 
   return (
     <View style={styles.heading}>
       <IconTile icon={icon} tone="amber" size={56} />
-      <Text variant="title" role="heading">
+      <Text variant="title" role="heading" maxFontSizeMultiplier={1.2}>
         {title}
       </Text>
       <Text>{message}</Text>

@@ -40,10 +40,10 @@ export default function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>
             <Logo />
           </View>
           <View>
-            <Text variant="display" role="heading">
+            <Text variant="display" role="heading" maxFontSizeMultiplier={1.2}>
               {t('common.appName')}
             </Text>
-            <Text variant="title" color={colors.accentText}>
+            <Text variant="title" color={colors.accentText} maxFontSizeMultiplier={1.2}>
               {t('auth.tagline')}
             </Text>
           </View>

@@ -29,7 +29,13 @@ export function CountdownHero({ state }: { state: CountdownState }) {
 
   return (
     <>
-      <Text variant="title" role="heading" color={colors.onDark} isCentered>
+      <Text
+        variant="title"
+        role="heading"
+        color={colors.onDark}
+        isCentered
+        maxFontSizeMultiplier={1.2}
+      >
         {t(`distress.countdown.titles.${state.number}`)}
       </Text>
       <View style={[styles.ring, { width: ringSize, height: ringSize }]}>

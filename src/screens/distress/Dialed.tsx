@@ -72,7 +72,13 @@ export function DialedHero({ state: { call } }: { state: DialedState }) {
   const { distress } = useRuntime();
   return (
     <Row>
-      <Text variant="title" role="heading" color={colors.onDark} style={styles.fill}>
+      <Text
+        variant="title"
+        role="heading"
+        color={colors.onDark}
+        maxFontSizeMultiplier={1.2}
+        style={styles.fill}
+      >
         {t('distress.dialed.title', { service: t(`distress.services.${call.number}`) })}
       </Text>
       <Button

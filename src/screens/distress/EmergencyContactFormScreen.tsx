@@ -6,14 +6,12 @@ import Button from '../../components/Button';
 import FormScreen from '../../components/form/FormScreen';
 import TextField from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
-import Notice from '../../components/Notice';
 import { useToast } from '../../components/overlays/ToastHost';
-import { useConfirm } from '../../components/overlays/useConfirm';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
+import RefusalNotice from '../../components/RefusalNotice';
 import type { Contact } from '../../distress/ContactBook';
 import { useRuntime } from '../../hooks/useRuntime';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
-import { useOperations } from '../../outbox/useOperations';
 import { spellPhone } from '../../utils/phones';
 import { createContactSchema } from './contactSchema';
 import { useEmergencyContacts } from './hooks';
@@ -24,14 +22,12 @@ export default function EmergencyContactFormScreen({
 }: RootScreenProps<'EmergencyContactForm'>) {
   const { t } = useTranslation();
   const toast = useToast();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmedDeletion();
   const { emergencyContacts } = useRuntime();
   const { contacts } = useEmergencyContacts();
   const [id] = useState(() => route.params.contactId ?? createUuid());
   const [editedContact] = useState(() => contacts.find((contact) => contact.id === id));
   const [isDeleted, setIsDeleted] = useState(false);
-  const operations = useOperations('saveEmergencyContact');
-  const refusal = operations.find(({ entityId }) => entityId === id)?.error;
   const otherPhones = contacts.filter((other) => other.id !== id).map(({ phone }) => phone);
 
   const form = useAppForm({
@@ -48,16 +44,15 @@ export default function EmergencyContactFormScreen({
     },
   });
 
-  const handleDelete = async (contact: Contact) => {
-    const isConfirmed = await confirm({
+  const handleDelete = (contact: Contact) =>
+    confirmDeletion({
       title: t('distress.form.deleteTitle', { name: contact.name }),
       message: t('distress.form.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+      onDelete: async () => {
+        await emergencyContacts.deleteContact(contact);
+        setIsDeleted(true);
+      },
     });
-    if (!isConfirmed) return;
-    await emergencyContacts.deleteContact(contact).then(() => setIsDeleted(true), toast.showError);
-  };
 
   // In an effect, so that the form has stopped guarding its unsaved changes by then.
   useEffect(() => {
@@ -69,9 +64,7 @@ export default function EmergencyContactFormScreen({
       title={t(editedContact ? 'distress.form.editTitle' : 'distress.form.addTitle')}
       form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleted }}
     >
-      {refusal && (
-        <Notice tone="red" title={t('common.notSent')} message={getErrorMessage(refusal)} />
-      )}
+      <RefusalNotice entityId={id} />
       <TextField
         control={form.control}
         name="name"

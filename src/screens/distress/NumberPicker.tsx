@@ -43,7 +43,7 @@ export default function NumberPicker({ value, onChange, palette }: NumberPickerP
             <Text variant="header" color={text}>
               {number}
             </Text>
-            <Text variant="label" color={text} isCentered>
+            <Text variant="label" color={text} isCentered maxFontSizeMultiplier={1.3}>
               {service}
             </Text>
           </Touchable>

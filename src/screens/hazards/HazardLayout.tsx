@@ -57,7 +57,11 @@ export default function HazardLayout({ hazard, badges, children, ...props }: Haz
           </View>
         </Row>
         <Row wraps>{badges}</Row>
-        {!!description && <Text selectable>{description}</Text>}
+        {!!description && (
+          <Text selectable isAuthored>
+            {description}
+          </Text>
+        )}
         <PhotoGallery urls={mediaUrls} />
       </View>
       {children}

@@ -10,19 +10,17 @@ import { readQueuedReport } from './reportForm';
 import type { ReportOperation } from './reportForm';
 import Timeline from './Timeline';
 import { buildQueuedSteps } from './timelineSteps';
-import { useConfirmDiscard } from './useUnsentReports';
+import { useConfirmedDiscard } from './useUnsentReports';
 
 export default function QueuedReportDetail({ operation }: { operation: ReportOperation }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { outbox } = useRuntime();
-  const confirmDiscard = useConfirmDiscard();
 
-  const handleDiscard = async () => {
-    if (!(await confirmDiscard())) return;
+  const handleDiscard = useConfirmedDiscard(async () => {
     navigation.goBack();
     await outbox.discard(operation.id);
-  };
+  });
   const handleEdit = () => navigation.navigate('ReportHazard', { reportId: operation.entityId });
 
   return (

@@ -33,13 +33,12 @@ import {
   REPORT_DRAFT_KEY,
   reportSchema,
 } from './reportForm';
-import { useConfirmDiscard, useQueuedReport } from './useUnsentReports';
+import { useConfirmedDiscard, useQueuedReport } from './useUnsentReports';
 
 export default function ReportHazardScreen({ route, navigation }: RootScreenProps<'ReportHazard'>) {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
   const toast = useToast();
-  const confirmDiscard = useConfirmDiscard();
   const isOnline = useAppSelector(({ network }) => network.isOnline);
   const reportId = route.params?.reportId;
   const refused = useQueuedReport(reportId);
@@ -63,9 +62,7 @@ export default function ReportHazardScreen({ route, navigation }: RootScreenProp
   const nearby = useListNearbyHazardsQuery(position ?? skipToken).currentData?.items ?? [];
   const likelyDuplicate = nearby.find((hazard) => hazard.category === category) ?? nearby[0];
 
-  const handleStartOver = async () => {
-    if (await confirmDiscard()) form.discardDraft();
-  };
+  const handleStartOver = useConfirmedDiscard(async () => form.discardDraft());
 
   return (
     <FormScreen title={t('hazards.report')} form={form} submitLabel={t('hazards.form.submit')}>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '../../components/overlays/useConfirm';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useOperations } from '../../outbox/useOperations';
 import { useAppSelector } from '../../stores/hooks';
@@ -18,14 +18,14 @@ export function useQueuedReport(reportId: string | undefined): ReportOperation |
   return useOperations('createHazardReport').find(({ entityId }) => entityId === reportId);
 }
 
-export function useConfirmDiscard(): () => Promise<boolean> {
+/** Confirms the deletion of a draft or a queued report, then calls `onDelete`. */
+export function useConfirmedDiscard(onDelete: () => Promise<void>): () => Promise<void> {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmedDeletion();
   return () =>
-    confirm({
+    confirmDeletion({
       title: t('hazards.form.discardTitle'),
       message: t('hazards.form.discardMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+      onDelete,
     });
 }

@@ -7,8 +7,8 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { translateErrorCode } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
-import { useOperations } from '../../outbox/useOperations';
 import type { ViewedTrip } from '../trips/pendingTrips';
+import { usePublishedRouteId } from '../trips/usePublishedRouteId';
 import { useTrip } from '../trips/useTrip';
 import { MIN_ROUTE_DISTANCE_KM } from './routeCreation';
 import RouteForm from './RouteForm';
@@ -19,22 +19,18 @@ export default function PublishRouteScreen({ route, navigation }: RootScreenProp
   const { t } = useTranslation();
   const query = useTrip(tripId);
   const { routeId: newRouteId, createRoute } = useCreateRoute();
-  const creation = useOperations('createRoute').find(
-    ({ args }) => args.routeCreate.tripId === tripId,
-  );
+  const routeId = usePublishedRouteId(query.currentData);
   const title = t('routes.publish.title');
 
-  const renderPublishedNotice = (routeId: string | null | undefined) =>
-    routeId &&
-    routeId !== newRouteId && (
-      <Notice
-        title={t('routes.publish.alreadyPublished')}
-        action={{
-          label: t('routes.publish.openRoute'),
-          onPress: () => navigation.navigate('RouteDetail', { routeId }),
-        }}
-      />
-    );
+  const publishedNotice = routeId && routeId !== newRouteId && (
+    <Notice
+      title={t('routes.publish.alreadyPublished')}
+      action={{
+        label: t('routes.publish.openRoute'),
+        onPress: () => navigation.navigate('RouteDetail', { routeId }),
+      }}
+    />
+  );
 
   const renderForm = (trip: ViewedTrip) =>
     trip.distanceKm < MIN_ROUTE_DISTANCE_KM ? (
@@ -56,7 +52,7 @@ export default function PublishRouteScreen({ route, navigation }: RootScreenProp
           ...trip,
           sentTripId: trip.operation?.endpoint === 'createTrip' ? undefined : tripId,
         }}
-        notice={renderPublishedNotice(creation?.entityId ?? trip.publishedRouteId)}
+        notice={publishedNotice}
         defaultValues={{ title: trip.title, region: trip.region, visibility: 'public' }}
         onSubmit={(values) => createRoute({ ...values, tripId })}
       />

@@ -12,16 +12,16 @@ import Photo from '../../components/Photo';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import TrackOutline from '../../components/TrackOutline';
+import { useEntityOperation } from '../../outbox/useEntityOperation';
 import { colors, radii, spacing } from '../../theme';
 import { formatDistance, formatNumber } from '../../utils/format';
 import type { RouteView } from './pendingRoutes';
 import { DIFFICULTY_TONES, getRouteTitle } from './routeLabels';
-import { useRouteOperation } from './useRoute';
 
 export default function RouteCard({ route }: { route: RouteSummary | RouteView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const operation = useRouteOperation(route.id);
+  const operation = useEntityOperation(route.id);
   // A summary has `photoUrls` too while an edit is unsent.
   const coverUrl = 'photoUrls' in route ? route.photoUrls[0] : route.coverUrl;
   const distanceToStartKm = 'distanceToStartKm' in route ? route.distanceToStartKm : null;

@@ -3,8 +3,14 @@ import { act, screen } from '@testing-library/react-native';
 import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
 import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
-import { createOwnRoute, createRoute, ROUTE_ID } from '../../../dev/testing/routeFactories';
-import { ME, startRuntime } from '../../../dev/testing/startRuntime';
+import {
+  createOwnRoute,
+  createRoute,
+  createRouteFields,
+  ROUTE_ID,
+} from '../../../dev/testing/routeFactories';
+import { flushPromises, ME, startRuntime } from '../../../dev/testing/startRuntime';
+import { buildRouteCreation } from './routeCreation';
 import RouteDetailScreen from './RouteDetailScreen';
 
 const params = { routeId: ROUTE_ID };
@@ -21,6 +27,14 @@ async function startWithSavedRoute() {
   const app = await startRuntime();
   await app.runtime.savedRoutes.save(createRoute());
   return app;
+}
+
+async function renderRefusedRoute() {
+  const api = new FakeApi().on('POST /routes', replyWithError(422, 'route_too_short'));
+  const app = await startRuntime({ api });
+  await app.runtime.outbox.enqueue(buildRouteCreation(createRouteFields()));
+  await flushPromises();
+  return renderScreen(RouteDetailScreen, { params, app });
 }
 
 it('starts a trip on the route', async () => {
@@ -89,6 +103,20 @@ it('tells the author that the route is hidden', async () => {
   await renderDetail(createOwnRoute({ hiddenAt: '2027-01-02T00:00:00Z' }));
 
   expect(screen.getByText('The route is hidden from others')).toBeOnTheScreen();
+});
+
+it('says why the server refused the route', async () => {
+  await renderRefusedRoute();
+
+  expect(screen.getByText('A route must be at least 200 m long.')).toBeOnTheScreen();
+});
+
+it('opens the form from the notice of a refused route', async () => {
+  const { navigations } = await renderRefusedRoute();
+
+  await press('Edit');
+
+  expect(navigations).toEqual([{ name: 'EditRoute', params }]);
 });
 
 it('offers no deletion to another rider', async () => {

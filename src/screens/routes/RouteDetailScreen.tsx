@@ -97,7 +97,7 @@ function RouteDetailContent({ route, result }: { route: RouteView; result: Route
       <RouteFacts facts={route.facts} />
       {route.description !== '' && (
         <Section title={t('routes.detail.about')}>
-          <Text selectable style={styles.description}>
+          <Text selectable isAuthored>
             {route.description}
           </Text>
         </Section>
@@ -123,7 +123,5 @@ export default function RouteDetailScreen({ route: { params } }: RootScreenProps
 }
 
 const styles = StyleSheet.create({
-  // The author's language can differ from the reader's.
-  description: { writingDirection: 'auto' },
   startButton: { flex: 1 },
 });

@@ -9,7 +9,7 @@ import { useOperations } from '../../outbox/useOperations';
 import { dedupeById } from '../../utils/lists';
 import { applyPendingChanges, applyRouteUpdates } from './pendingRoutes';
 import RouteCard from './RouteCard';
-import type { RouteSearch } from './RouteSearchControls';
+import type { RouteSearch } from './useRouteSearch';
 import { usePendingRoute } from './useRoute';
 
 function PendingRouteCard({ creation }: { creation: Operation<'createRoute'> }) {

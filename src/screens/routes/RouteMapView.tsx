@@ -17,7 +17,7 @@ import { splitSegments } from '../../utils/geo';
 import { buildClusterMarkers, getClusterCamera } from '../../utils/mapClusters';
 import { useMapHazardMarkers } from '../hazards/hazardMarkers';
 import RouteRow from './RouteRow';
-import type { RouteSearch } from './RouteSearchControls';
+import type { RouteSearch } from './useRouteSearch';
 import { useRoute } from './useRoute';
 
 export default function RouteMapView({ search }: { search: RouteSearch }) {

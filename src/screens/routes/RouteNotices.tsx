@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../components/Notice';
-import { getErrorMessage } from '../../i18n/errorMessages';
+import RefusalNotice from '../../components/RefusalNotice';
 import HiddenNotice from '../moderation/HiddenNotice';
 import type { RouteView } from './pendingRoutes';
-import { useRouteOperation } from './useRoute';
 import type { RouteResult } from './useRoute';
 
 interface RouteNoticesProps extends Pick<RouteResult, 'creation' | 'isWithdrawn'> {
@@ -15,22 +14,13 @@ interface RouteNoticesProps extends Pick<RouteResult, 'creation' | 'isWithdrawn'
 export default function RouteNotices({ route, creation, isWithdrawn }: RouteNoticesProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const error = useRouteOperation(route.id)?.error;
   return (
     <>
-      {error && (
-        <Notice
-          tone="red"
-          icon="alert-circle-outline"
-          title={t('common.notSent')}
-          message={getErrorMessage(error)}
-          action={{
-            label: t('common.actions.edit'),
-            onPress: () => navigation.navigate('EditRoute', { routeId: route.id }),
-          }}
-        />
-      )}
-      {creation && !error && (
+      <RefusalNotice
+        entityId={route.id}
+        onEdit={() => navigation.navigate('EditRoute', { routeId: route.id })}
+      />
+      {creation && !creation.error && (
         <Notice
           tone="blue"
           icon="time-outline"

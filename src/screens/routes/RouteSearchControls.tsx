@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,41 +7,12 @@ import ChipRow from '../../components/ChipRow';
 import { getRegionChoices } from '../../components/form/commonChoices';
 import { NearMeChip, NearMeNotice } from '../../components/NearMe';
 import { useOverlay } from '../../components/overlays/OverlayHost';
-import SearchField, { useSearchText } from '../../components/SearchField';
-import { useNearMe } from '../../hooks/useNearMe';
+import SearchField from '../../components/SearchField';
 import { useSavedRoutes } from '../../savedRoutes/useSavedRoutes';
-import { useAppSelector } from '../../stores/hooks';
 import { spacing } from '../../theme';
 import { countFilters, toggleFilter } from '../../utils/filters';
-import { buildRouteQuery } from './routeFilters';
-import type { RouteFilters } from './routeFilters';
 import RouteFilterSheet from './RouteFilterSheet';
-
-export type RouteSearch = ReturnType<typeof useRouteSearch>;
-
-/** What the rider is looking for. It is kept across the list and the map. */
-export function useRouteSearch() {
-  const accountId = useAppSelector((state) => state.session.accountId);
-  const searchText = useSearchText();
-  const nearMe = useNearMe();
-  const [filters, setFilters] = useState<RouteFilters>({});
-  const [isMineOnly, setIsMineOnly] = useState(false);
-  const authorId = isMineOnly && accountId ? accountId : undefined;
-  return {
-    searchText,
-    nearMe,
-    filters,
-    setFilters,
-    isMineOnly,
-    setIsMineOnly,
-    query: { ...buildRouteQuery(filters), q: searchText.query, authorId },
-    isFiltered: countFilters(filters) > 0 || !!searchText.query,
-    clearFilters: () => {
-      setFilters({});
-      searchText.setText('');
-    },
-  };
-}
+import type { RouteSearch } from './useRouteSearch';
 
 export default function RouteSearchControls({ search }: { search: RouteSearch }) {
   const { searchText, nearMe, filters, setFilters, isMineOnly, setIsMineOnly } = search;

@@ -13,16 +13,16 @@ import Section from '../../components/Section';
 import StatisticsPanel from '../../components/StatisticsPanel';
 import Text from '../../components/Text';
 import { useDevice } from '../../hooks/useRuntime';
+import { useEntityOperation } from '../../outbox/useEntityOperation';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { formatDuration, formatNumber, isolateLtr } from '../../utils/format';
 import type { RouteView } from './pendingRoutes';
 import { DIFFICULTY_TONES, FACT_ICONS, getRouteTitle } from './routeLabels';
-import { useRouteOperation } from './useRoute';
 
 export function RouteHeading({ route }: { route: RouteView }) {
   const { t } = useTranslation();
-  const operation = useRouteOperation(route.id);
+  const operation = useEntityOperation(route.id);
   const { distanceKm, elevationM, estimatedDurationS } = route;
   const statistics = [
     { value: formatNumber(distanceKm, 1), label: t('routes.statistics.distance') },

@@ -7,7 +7,8 @@ import { useActionMenu } from '../../components/overlays/useActionMenu';
 import Screen from '../../components/Screen';
 import RouteList from './RouteList';
 import RouteMapView from './RouteMapView';
-import RouteSearchControls, { useRouteSearch } from './RouteSearchControls';
+import RouteSearchControls from './RouteSearchControls';
+import { useRouteSearch } from './useRouteSearch';
 
 export default function RoutesScreen() {
   const { t } = useTranslation();

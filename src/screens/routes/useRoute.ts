@@ -54,11 +54,3 @@ export function useRoute(routeId: string | undefined): RouteResult {
     isWithdrawn: !!savedRoute && isGone(query.error),
   };
 }
-
-/** The route's first refused write, or else its first unsent one. */
-export function useRouteOperation(routeId: string) {
-  const operations = [...useOperations('createRoute'), ...useOperations('updateRoute')].filter(
-    ({ entityId }) => entityId === routeId,
-  );
-  return operations.find(({ error }) => error) ?? operations[0];
-}

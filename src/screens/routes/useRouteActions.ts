@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../components/overlays/ToastHost';
 import { useActionMenu } from '../../components/overlays/useActionMenu';
-import { useConfirm } from '../../components/overlays/useConfirm';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import { LINK_PREFIX } from '../../config/links';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShareGpx } from '../../hooks/useShareGpx';
@@ -17,7 +17,7 @@ export function useRouteActions(route: RouteView, { creation, isWithdrawn }: Rou
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { device, outbox, savedRoutes, session } = useRuntime();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmedDeletion();
   const showMenu = useActionMenu();
   const shareGpx = useShareGpx();
   const toast = useToast();
@@ -32,13 +32,6 @@ export function useRouteActions(route: RouteView, { creation, isWithdrawn }: Rou
   };
 
   const deleteRoute = async () => {
-    const isConfirmed = await confirm({
-      title: t('routes.delete.title'),
-      message: t('routes.delete.message'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
     await savedRoutes.remove(route.id);
     await outbox.enqueue({
       endpoint: 'deleteRoute',
@@ -68,7 +61,12 @@ export function useRouteActions(route: RouteView, { creation, isWithdrawn }: Rou
         label: t('common.actions.delete'),
         icon: 'trash-outline',
         isDestructive: true,
-        onPress: () => deleteRoute().catch(toast.showError),
+        onPress: () =>
+          confirmDeletion({
+            title: t('routes.delete.title'),
+            message: t('routes.delete.message'),
+            onDelete: deleteRoute,
+          }),
       },
       isOnServer && !isEditable && reportAction,
     ]);

@@ -5,11 +5,12 @@ import Button from '../../components/Button';
 import Text from '../../components/Text';
 import { MIN_ROUTE_DISTANCE_KM } from '../routes/routeCreation';
 import type { ViewedTrip } from './pendingTrips';
+import { usePublishedRouteId } from './usePublishedRouteId';
 
 export default function PublishFooter({ trip }: { trip: ViewedTrip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { publishedRouteId } = trip;
+  const publishedRouteId = usePublishedRouteId(trip);
   if (publishedRouteId) {
     return (
       <Button

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createRideFixes } from '../../../dev/fakes/createRideFixes';
+import { createPhoto } from '../../../dev/fakes/FakeMediaService';
+import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -15,25 +17,33 @@ async function renderAfterRide(distanceM) {
   return renderScreen(SaveTripScreen, { app });
 }
 
-async function pressSave() {
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await act(flushPromises);
-}
-
 it('moves the ride to the outbox as a private trip while offline', async () => {
   const { runtime } = await renderAfterRide(500);
   fireEvent.changeText(screen.getByLabelText('Title'), ' Carmel ');
-  await pressSave();
+  await press('Save');
   expect(runtime.outbox.getOperations()).toMatchObject([
     { args: { tripCreate: { title: 'Carmel', visibility: 'private' } } },
   ]);
   expect(runtime.recorder.getState().ride).toBeNull();
 });
 
+it('uploads an attached photo and sends the trip with its URL when the signal returns', async () => {
+  const { api, device, setOnline } = await renderAfterRide(500);
+  api.on('POST /media', { url: '/media/a.jpg' }).on('POST /trips', {});
+  device.media.queueGalleryPick(createPhoto());
+  await press(/Gallery/);
+  await press('Save');
+
+  act(() => setOnline(true));
+  await act(flushPromises);
+
+  expect(api.getRequests('POST /trips')[0].body.photoUrls).toEqual(['/media/a.jpg']);
+});
+
 it('keeps the ride when the outbox cannot be written', async () => {
   const { runtime, device, navigations } = await renderAfterRide(500);
   device.files.isFull = true;
-  await pressSave();
+  await press('Save');
   expect(runtime.recorder.getState().ride.status).toBe('stopped');
   expect(navigations).toEqual([]);
 });
@@ -41,7 +51,7 @@ it('keeps the ride when the outbox cannot be written', async () => {
 it('refuses a blank title', async () => {
   await renderAfterRide(500);
   fireEvent.changeText(screen.getByLabelText('Title'), '  ');
-  await pressSave();
+  await press('Save');
   expect(screen.getByText('This field is required')).toBeOnTheScreen();
 });
 
@@ -60,7 +70,7 @@ it('saves the distance that was ridden while another screen covered the form', a
     await runtime.recorder.stopRide();
   });
   act(() => navigationRef.goBack());
-  await pressSave();
+  await press('Save');
   const { tripCreate } = runtime.outbox.getOperations()[0].args;
   expect(tripCreate.segmentStartIndexes).toEqual([0, 21]);
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import IconButton from '../../components/IconButton';
 import { useToast } from '../../components/overlays/ToastHost';
 import { useActionMenu } from '../../components/overlays/useActionMenu';
-import { useConfirm } from '../../components/overlays/useConfirm';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import { LINK_PREFIX } from '../../config/links';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useShareGpx } from '../../hooks/useShareGpx';
@@ -18,7 +18,7 @@ export default function TripActions({ trip, isOwner }: { trip: ViewedTrip; isOwn
   const navigation = useNavigation();
   const { device, outbox } = useRuntime();
   const toast = useToast();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmedDeletion();
   const showMenu = useActionMenu();
   const shareGpx = useShareGpx();
   const reportAction = useReportContent({ targetType: 'trip', targetId: trip.id });
@@ -34,22 +34,16 @@ export default function TripActions({ trip, isOwner }: { trip: ViewedTrip; isOwn
     device.share.shareText(message).catch(toast.showError);
   };
 
-  const handleDelete = async () => {
-    const isConfirmed = await confirm({
+  const handleDelete = () =>
+    confirmDeletion({
       title: t('trips.detail.deleteTitle'),
       message: t('trips.detail.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+      onDelete: async () => {
+        await enqueueTripDeletion(outbox, trip);
+        toast.show(t('trips.detail.deleted'));
+        navigation.goBack();
+      },
     });
-    if (!isConfirmed) return;
-    try {
-      await enqueueTripDeletion(outbox, trip);
-      toast.show(t('trips.detail.deleted'));
-      navigation.goBack();
-    } catch (error) {
-      toast.showError(error);
-    }
-  };
 
   const handleMore = () =>
     showMenu(trip.title, [
@@ -59,8 +53,8 @@ export default function TripActions({ trip, isOwner }: { trip: ViewedTrip; isOwn
         onPress: () => navigation.navigate('EditTrip', { tripId: trip.id }),
       },
       canExport && {
-        label: t('trips.detail.exportGpx'),
-        icon: 'download-outline',
+        label: t('common.track.exportGpx'),
+        icon: 'document-outline',
         onPress: () => shareGpx('trips', trip),
       },
       !isOwner && reportAction,

@@ -1,9 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { FakeApi } from '../../../dev/testing/FakeApi';
+import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
+import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
+import { createRouteFields, ROUTE_ID } from '../../../dev/testing/routeFactories';
 import { createPage, flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
 import { createStoredTrip, createTripInput } from '../../../dev/testing/trips';
+import { buildRouteCreation } from '../routes/routeCreation';
 import EditTripScreen from './EditTripScreen';
 import MyTripsScreen from './MyTripsScreen';
 import TripDetailScreen from './TripDetailScreen';
@@ -14,11 +17,6 @@ const params = { tripId: 'trip-1' };
 function renderTrip(fields, Component = TripDetailScreen) {
   const api = new FakeApi().on('GET /trips/trip-1', createStoredTrip(fields));
   return renderScreen(Component, { params, api });
-}
-
-async function press(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await act(flushPromises);
 }
 
 it('opens publishing for a 200 m trip', async () => {
@@ -36,7 +34,7 @@ it('disables publishing for a 199 m trip and gives the reason', async () => {
 it('offers another viewer no action of the owner', async () => {
   await renderTrip({ user: { id: 'other', displayName: 'Yoav', avatarUrl: null } });
   await press('More actions');
-  expect(screen.getByRole('button', { name: 'Export GPX' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Export GPX file' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Publish|Edit|Delete/ })).toBeNull();
 });
 
@@ -47,6 +45,45 @@ it.each([
   const { device } = await renderTrip({ visibility });
   await press('Share');
   expect(device.share.sharedTexts).toEqual([expectedText]);
+});
+
+it('opens the profile of the rider whose trip it is', async () => {
+  const user = { id: 'yoav', displayName: 'Yoav', avatarUrl: null };
+  const { navigations } = await renderTrip({ user });
+
+  await press(/Yoav/);
+
+  expect(navigations).toEqual([{ name: 'RiderProfile', params: { userId: 'yoav' } }]);
+});
+
+it('opens the route that was published from the trip while it is still unsent', async () => {
+  const { runtime, setOnline, navigations } = await renderTrip();
+  act(() => setOnline(false));
+  await act(() => runtime.outbox.enqueue(buildRouteCreation(createRouteFields(params))));
+
+  await press('Open the published route');
+
+  expect(navigations).toEqual([{ name: 'RouteDetail', params: { routeId: ROUTE_ID } }]);
+});
+
+it('shares the GPX file that the server exports', async () => {
+  const { api, device } = await renderTrip();
+  api.on('GET /trips/trip-1/gpx', '<gpx/>');
+
+  await press('More actions');
+  await press('Export GPX file');
+
+  expect(await device.files.readText(device.share.sharedFiles[0].path)).toBe('<gpx/>');
+});
+
+it('shares no file when the GPX export fails', async () => {
+  const { api, device } = await renderTrip();
+  api.on('GET /trips/trip-1/gpx', replyWithError(404, 'not_found'));
+
+  await press('More actions');
+  await press('Export GPX file');
+
+  expect(device.share.sharedFiles).toEqual([]);
 });
 
 it('deletes a trip after confirmation', async () => {

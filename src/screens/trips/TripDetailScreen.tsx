@@ -10,13 +10,12 @@ import ListRow from '../../components/ListRow';
 import Notice from '../../components/Notice';
 import PhotoGallery from '../../components/PhotoGallery';
 import QueryScreen from '../../components/QueryScreen';
-import Row from '../../components/Row';
+import RefusalNotice from '../../components/RefusalNotice';
 import Section from '../../components/Section';
 import StatisticsPanel from '../../components/StatisticsPanel';
 import Text from '../../components/Text';
 import TrackMap from '../../components/TrackMap';
 import { useRuntime } from '../../hooks/useRuntime';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { formatDate, formatDay } from '../../utils/dates';
@@ -36,7 +35,7 @@ function TripContent({ trip }: { trip: ViewedTrip }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session } = useRuntime();
-  const { id, title, user, region, routeId, operation } = trip;
+  const { id, title, user, region, routeId } = trip;
   const isOwner = !user || user.id === session.accountId;
   const times = `${formatDate(trip.startedAt, 'time')}–${formatDate(trip.endedAt, 'time')}`;
   const hero = trip.geometry ? (
@@ -53,16 +52,7 @@ function TripContent({ trip }: { trip: ViewedTrip }) {
       footer={isOwner && <PublishFooter trip={trip} />}
     >
       <View style={styles.heading}>
-        {isOwner ? (
-          <TripBadges trip={trip} />
-        ) : (
-          <Row>
-            <Avatar user={user} size={32} />
-            <Text variant="cardTitle" style={styles.name}>
-              {user.displayName}
-            </Text>
-          </Row>
-        )}
+        {isOwner && <TripBadges trip={trip} />}
         <Text variant="title" role="heading">
           {title}
         </Text>
@@ -75,21 +65,19 @@ function TripContent({ trip }: { trip: ViewedTrip }) {
         </Text>
       </View>
       {isOwner && <UnsentEndNotice />}
-      {operation?.error && (
-        <Notice
-          tone="red"
-          title={t('common.notSent')}
-          message={getErrorMessage(operation.error)}
-          action={{
-            label: t('common.actions.edit'),
-            onPress: () => navigation.navigate('EditTrip', { tripId: id }),
-          }}
-        />
-      )}
+      <RefusalNotice entityId={id} onEdit={() => navigation.navigate('EditTrip', { tripId: id })} />
       {trip.hiddenAt && <HiddenNotice targetType="trip" targetId={trip.id} />}
       <StatisticsPanel statistics={getTripStatistics(trip)} />
       {!isOwner && (
         <Notice tone="slate" icon="shield-checkmark-outline" title={t('trips.detail.trimmed')} />
+      )}
+      {!isOwner && (
+        <ListRow
+          title={user.displayName}
+          leading={<Avatar user={user} />}
+          hasDivider={false}
+          onPress={() => navigation.navigate('RiderProfile', { userId: user.id })}
+        />
       )}
       {trip.horseId && <TripHorseRow horseId={trip.horseId} />}
       <ParticipantsSection tripId={id} participantIds={trip.participants} />
@@ -122,5 +110,4 @@ export default function TripDetailScreen({ route }: RootScreenProps<'TripDetail'
 
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
-  name: { flex: 1 },
 });

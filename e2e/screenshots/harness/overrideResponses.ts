@@ -1,0 +1,20 @@
+import { apiUrl } from '../../support/stackAddresses';
+import type { SceneContext } from './scene';
+
+/** Answers each POST to `path` with a 422 and `code`, until the next load. */
+export async function refuseWrites({ app }: SceneContext, path: string, code: string) {
+  await app.page.route(`${apiUrl}${path}`, (route) =>
+    route.request().method() === 'POST'
+      ? route.fulfill({ status: 422, json: { code, message: 'Simulated refusal' } })
+      : route.fallback(),
+  );
+}
+
+/** Sets `hiddenAt` in the responses of `pathGlob`, without hiding demo data from other scenes. */
+export async function markAsHidden({ app }: SceneContext, pathGlob: string) {
+  await app.page.route(`${apiUrl}${pathGlob}`, async (route) => {
+    const response = await route.fetch();
+    const json = { ...(await response.json()), hiddenAt: new Date().toISOString() };
+    await route.fulfill({ response, json });
+  });
+}
