@@ -85,7 +85,7 @@ async function enterState(app: AppDriver, state: SceneState, previousState?: Sce
     await app.waitUntilIdle();
   }
   if (state.startsWith('large-text')) {
-    await app.page.evaluate((scale) => window.preview.scaleText(scale), LARGE_FONT_SCALE);
+    await app.page.evaluate((scale) => window.preview?.scaleText(scale), LARGE_FONT_SCALE);
   }
   if (state.endsWith('scrolled')) await scrollContent(app.page, 'end');
   else if (previousState === 'scrolled') await scrollContent(app.page, 'start');
@@ -108,7 +108,8 @@ async function captureLoad(
     const fileName = `${scene.name}.${state}.${language}.${size}.png`;
     const path = resolve(OUTPUT_DIRECTORY, scene.area, fileName);
     await app.page.screenshot({ path });
-    const findings = await app.page.evaluate(() => window.preview.auditScreen());
+    // A scene can end on a page of the server, which has no `preview`.
+    const findings = await app.page.evaluate(() => window.preview?.auditScreen() ?? []);
     captures.push({ label: `${scene.name} · ${state}`, path, findings });
   }
   return captures;
