@@ -1,6 +1,6 @@
 """Imports third-party trails from GeoJSON as public routes without an author."""
 
-from dataclasses import dataclass, field
+from pathlib import Path
 from typing import Annotated, Any
 from uuid import NAMESPACE_URL, uuid5
 
@@ -10,6 +10,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.enums import Region, Visibility
 from dahara.core.errors import ApiError
+from dahara.core.imports import (
+    ImportFileError,
+    ImportResult,
+    describe_validation_error,
+    read_import_text,
+)
 from dahara.core.schemas import NO_NUL, Title, limit_text
 from dahara.routes.models import Difficulty, RidingType, Route, build_route_columns
 from dahara.routes.service import check_route_distance
@@ -39,16 +45,10 @@ class _Trail(BaseModel):
     geometry: LineStringInput
 
 
-class TrailCollection(BaseModel):
+class _TrailCollection(BaseModel):
     """Features are validated one at a time, so that a bad one does not reject the file."""
 
     features: list[Any]
-
-
-@dataclass
-class ImportReport:
-    imported_count: int = 0
-    rejections: list[str] = field(default_factory=list)
 
 
 def _estimate_difficulty(track: Track) -> Difficulty:
@@ -79,20 +79,25 @@ async def _upsert_trail(session: AsyncSession, *, trail: _Trail, credit: str) ->
     )
 
 
+def _read_features(path: Path) -> list[Any]:
+    try:
+        return _TrailCollection.model_validate_json(read_import_text(path)).features
+    except ValidationError as error:
+        cause = describe_validation_error(error)
+        raise ImportFileError(f"{path.name} is not a GeoJSON FeatureCollection: {cause}") from error
+
+
 async def import_trails(
-    session: AsyncSession, *, collection: TrailCollection, credit: str = DEFAULT_CREDIT
-) -> ImportReport:
+    session: AsyncSession, *, path: Path, credit: str = DEFAULT_CREDIT
+) -> ImportResult:
     """Insert or update each trail by its `id` property. A hidden route stays hidden."""
-    report = ImportReport()
-    for index, feature in enumerate(collection.features):
+    features = _read_features(path)
+    rejections = []
+    for number, feature in enumerate(features, start=1):
         try:
             await _upsert_trail(session, trail=_Trail.model_validate(feature), credit=credit)
         except ValidationError as error:
-            detail = error.errors()[0]
-            location = ".".join(map(str, detail["loc"]))
-            report.rejections.append(f"Feature {index}: {location}: {detail['msg']}")
+            rejections.append(f"Feature {number}: {describe_validation_error(error)}")
         except ApiError as error:
-            report.rejections.append(f"Feature {index}: {error.message}")
-        else:
-            report.imported_count += 1
-    return report
+            rejections.append(f"Feature {number}: {error.message}")
+    return ImportResult(len(features) - len(rejections), rejections)

@@ -6,7 +6,7 @@ from uuid import NAMESPACE_URL, UUID, uuid5
 
 from dahara.core.clock import get_now
 from dahara.core.enums import Visibility
-from dahara.routes.importing import TrailCollection, import_trails
+from dahara.routes.importing import import_trails
 from dahara.routes.models import Difficulty, RidingType, Route, build_route_columns
 from dahara.tracks.regions import estimate_region
 from dahara.tracks.track import Track
@@ -197,8 +197,7 @@ def generate_demo_track(key: str) -> Track:
 
 async def seed_routes(demo: Demo) -> None:
     if trails_path := find_data_path("geodata/trails.geojson"):
-        collection = TrailCollection.model_validate_json(trails_path.read_bytes())
-        await import_trails(demo.session, collection=collection)
+        await import_trails(demo.session, path=trails_path)
 
     now = get_now()
     for index, (key, route) in enumerate(DEMO_ROUTES.items()):

@@ -4,7 +4,7 @@ import pytest
 from typer.testing import CliRunner
 
 from dahara.cli import app as cli
-from dahara.routes.importing import TrailCollection, import_trails
+from dahara.routes.importing import import_trails
 
 
 def build_feature(coordinates=((35, 32.7, 100), (35, 32.72, 150)), **properties):
@@ -19,10 +19,12 @@ def build_feature(coordinates=((35, 32.7, 100), (35, 32.72, 150)), **properties)
 
 
 @pytest.fixture
-def import_features(context):
+def import_features(context, tmp_path):
     async def run_import(*features):
+        path = tmp_path / "trails.geojson"
+        path.write_text(json.dumps({"features": features}))
         async with context.open_transaction() as session:
-            return await import_trails(session, collection=TrailCollection(features=features))
+            return await import_trails(session, path=path)
 
     return run_import
 
@@ -56,8 +58,8 @@ async def test_invalid_features_are_reported_and_the_rest_imported(import_featur
 
     assert report.imported_count == 1
     assert report.rejections == [
-        "Feature 0: properties.name_he: Input should be a valid string",
-        "Feature 1: Point 1 is outside longitude -180..180 or latitude -90..90",
+        "Feature 1: properties.name_he None: Input should be a valid string",
+        "Feature 2: Point 1 is outside longitude -180..180 or latitude -90..90",
     ]
 
 
@@ -72,7 +74,7 @@ async def test_real_trails_keep_their_published_lengths(rider, import_features, 
     assert lengths == pytest.approx(expected_lengths, rel=0.01)
 
 
-def test_command_reports_the_counts(context, settings, tmp_path):
+def test_command_reports_the_counts_and_fails_on_a_rejection(context, settings, tmp_path):
     path = tmp_path / "trails.geojson"
     path.write_text(json.dumps({"features": [build_feature(), {}]}))
 
@@ -80,4 +82,4 @@ def test_command_reports_the_counts(context, settings, tmp_path):
         cli, ["import-routes", str(path)], env={"DATABASE_URL": settings.database_url}
     )
 
-    assert result.stdout == "Imported 1 routes; rejected 1.\n"
+    assert (result.stdout, result.exit_code) == ("Imported 1 routes; rejected 1.\n", 1)
