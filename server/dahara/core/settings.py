@@ -1,6 +1,7 @@
 from pathlib import Path
+from typing import Annotated
 
-from pydantic import Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -16,7 +17,8 @@ class Settings(DatabaseSettings):
     """Read from the environment; `.env.example` documents each variable."""
 
     secret_key: SecretStr = Field(min_length=32)
-    public_url: str
+    # Without a trailing slash, so that a path can be appended.
+    public_url: Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
     media_directory: Path
     redis_url: str | None = None
 

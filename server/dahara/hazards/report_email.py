@@ -26,7 +26,7 @@ def build_email_text(report: HazardReport, *, public_url: str) -> str:
     lat, lng = f"{report.lat:.5f}", f"{report.lng:.5f}"
     # Quoted, so that the rider's words cannot pass for the operator's.
     description_lines = [f"> {line}" for line in report.description.splitlines()]
-    media_links = [f"{public_url.rstrip('/')}{url}" for url in report.media_urls]
+    media_links = [f"{public_url}{url}" for url in report.media_urls]
     paragraphs = [
         [f"לכבוד {report.authority_name_he},"],
         ["באפליקציית דהרה לרוכבי סוסים התקבל דיווח על מפגע בשטח. נודה לבדיקתכם."],

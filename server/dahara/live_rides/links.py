@@ -11,4 +11,4 @@ def create_token() -> str:
 
 
 def build_page_url(settings: Settings, token: str) -> str:
-    return f"{settings.public_url.rstrip('/')}/live/{token}"
+    return f"{settings.public_url}/live/{token}"

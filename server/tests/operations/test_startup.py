@@ -74,3 +74,9 @@ def test_migrate_needs_only_database_url():
     result = CliRunner().invoke(app, ["migrate"])
 
     assert (result.exit_code, result.output) == (0, "The database schema is current.\n")
+
+
+def test_public_url_loses_its_trailing_slash(settings):
+    values = dict(settings) | {"public_url": "https://dahara.test/"}
+
+    assert Settings(**values).public_url == "https://dahara.test"
