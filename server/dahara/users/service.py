@@ -14,7 +14,8 @@ async def get_user(session: AsyncSession, *, user_id: UUID) -> User:
 
 
 async def update_profile(session: AsyncSession, *, user_id: UUID, update: MeUpdate) -> User:
-    user = await get_user(session, user_id=user_id)
+    # Without the lock, a request and its retry would both insert the avatar's attachment.
+    user = await session.get_one(User, user_id, with_for_update={"key_share": True})
     changes = update.model_dump(
         by_alias=False, exclude_none=True, exclude={"avatar_url", "accepts_terms"}
     )

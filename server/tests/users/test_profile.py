@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from dahara.core.clock import get_now
@@ -67,3 +69,11 @@ async def test_removing_avatar_deletes_file(rider, save, settings):
     await rider.patch("/me", json={"avatarUrl": None})
 
     assert not path.exists()
+
+
+async def test_concurrent_replays_of_an_avatar_change_all_succeed(rider, save):
+    body = {"avatarUrl": (await save(build_media(rider.user))).url}
+
+    responses = await asyncio.gather(*(rider.patch("/me", json=body) for _ in range(3)))
+
+    assert [response.status_code for response in responses] == [200, 200, 200]
