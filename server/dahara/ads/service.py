@@ -11,15 +11,15 @@ from dahara.ads.predicates import is_ad_visible_to
 from dahara.ads.schemas import AdCreate, AdHorseFields, AdUpdate
 from dahara.core.errors import InvalidInputError, NotFoundError
 from dahara.core.idempotency import find_replayed_entity
+from dahara.core.ownership import lock_owned_entity
 from dahara.media.attachments import delete_item_media, set_item_media
+from dahara.notifications.sending import withdraw_notifications
 
 
 async def lock_own_ad(session: AsyncSession, *, ad_id: UUID, user_id: UUID) -> Ad:
-    statement = select(Ad).where(Ad.id == ad_id, Ad.user_id == user_id)
-    ad = await session.scalar(statement.with_for_update())
-    if ad is None:
-        raise NotFoundError("Ad", ad_id)
-    return ad
+    return await lock_owned_entity(
+        session, Ad, entity_id=ad_id, owner_column=Ad.user_id, owner_id=user_id
+    )
 
 
 async def update_ad(session: AsyncSession, *, ad: Ad, update: AdUpdate) -> None:
@@ -54,6 +54,7 @@ def set_ad_status(*, ad: Ad, status: AdStatus) -> None:
 async def delete_ad(session: AsyncSession, *, ad: Ad) -> None:
     await session.delete(ad)
     await delete_item_media(session, item_ids=[ad.id])
+    await withdraw_notifications(session, target_id=ad.id)
 
 
 async def set_ad_favorite(

@@ -74,7 +74,7 @@ async def update_business(
 @router.delete("/businesses/{business_id}", status_code=204)
 async def delete_business(session: Session, caller: CurrentCaller, business_id: UUID) -> None:
     business = await service.lock_own_business(session, business_id=business_id, owner_id=caller.id)
-    await session.delete(business)
+    await service.delete_business(session, business=business)
 
 
 @router.put("/businesses/{business_id}/claim", dependencies=[ACCEPTED_TERMS])

@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.businesses.models import Business
 from dahara.businesses.schemas import BusinessCreate, BusinessUpdate
-from dahara.core.errors import NotFoundError
 from dahara.core.idempotency import find_replayed_entity
+from dahara.core.ownership import lock_owned_entity
+from dahara.notifications.sending import withdraw_notifications
 
 
 async def create_business(session: AsyncSession, *, owner_id: UUID, body: BusinessCreate) -> None:
@@ -22,16 +22,19 @@ async def create_business(session: AsyncSession, *, owner_id: UUID, body: Busine
 async def lock_own_business(
     session: AsyncSession, *, business_id: UUID, owner_id: UUID
 ) -> Business:
-    statement = select(Business).where(Business.id == business_id, Business.owner_id == owner_id)
-    business = await session.scalar(statement.with_for_update())
-    if business is None:
-        raise NotFoundError("Business", business_id)
-    return business
+    return await lock_owned_entity(
+        session, Business, entity_id=business_id, owner_column=Business.owner_id, owner_id=owner_id
+    )
 
 
 def update_business(*, business: Business, update: BusinessUpdate) -> None:
-    # The mark vouches for the name and the phone that an editor checked.
+    # `verified` applies only to the name and the phone that an editor checked.
     if (update.name, update.phone) != (business.name, business.phone):
         business.verified = False
     for name, value in update:
         setattr(business, name, value)
+
+
+async def delete_business(session: AsyncSession, *, business: Business) -> None:
+    await session.delete(business)
+    await withdraw_notifications(session, target_id=business.id)

@@ -1,16 +1,13 @@
 from functools import cache
-from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import CompoundSelect, Table, Uuid, bindparam, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import InstrumentedAttribute
 
 from dahara.core.database import acquire_transaction_lock
 from dahara.core.errors import ConflictError
-from dahara.core.models import Base, Entity
-
-EntityT = TypeVar("EntityT", bound=Entity)
+from dahara.core.models import Base
+from dahara.core.ownership import EntityT, OwnerColumn
 
 # The tables without media URLs whose rows a notification can target.
 _OTHER_TARGET_TABLE_NAMES = {"businesses", "ride_proposals"}
@@ -43,7 +40,7 @@ async def find_replayed_entity(
     model: type[EntityT],
     *,
     entity_id: UUID,
-    owner_column: InstrumentedAttribute[UUID] | InstrumentedAttribute[UUID | None],
+    owner_column: OwnerColumn,
     owner_id: UUID,
 ) -> EntityT | None:
     """Return the row that an earlier attempt of the same create stored, if any.

@@ -15,6 +15,7 @@ from dahara.groups.predicates import select_joined_group_ids, select_member_ids
 from dahara.groups.schemas import GroupCreate, GroupUpdate
 from dahara.media.attachments import delete_item_media, set_item_media
 from dahara.notifications.sending import withdraw_notifications
+from dahara.proposals.models import RideProposal
 from dahara.users.models import User
 
 
@@ -60,7 +61,9 @@ async def update_group(
 async def delete_locked_group(session: AsyncSession, group: Group) -> None:
     member_ids = (await session.scalars(select_member_ids(group.id))).all()
     emit_membership_event(session, event="member:removed", group=group, user_ids=member_ids)
-    await withdraw_notifications(session, target_id=group.id)
+    proposal_ids = await session.scalars(select(RideProposal.id).filter_by(group_id=group.id))
+    for target_id in [group.id, *proposal_ids]:
+        await withdraw_notifications(session, target_id=target_id)
     await delete_item_media(session, item_ids=[group.id])
     await delete_conversation(session, conversation_id=group.conversation_id)
 

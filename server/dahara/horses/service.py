@@ -6,8 +6,9 @@ from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.database import acquire_transaction_lock
-from dahara.core.errors import ConflictError, NotFoundError
+from dahara.core.errors import ConflictError
 from dahara.core.idempotency import find_replayed_entity
+from dahara.core.ownership import lock_owned_entity
 from dahara.horses.models import Horse
 from dahara.horses.schemas import HorseCreate, HorseUpdate
 from dahara.media.attachments import delete_item_media, set_item_media
@@ -18,12 +19,9 @@ MAX_HORSE_COUNT = 100
 
 async def lock_own_horse(session: AsyncSession, *, horse_id: UUID, owner_id: UUID) -> Horse:
     """Serialise the writes of one horse, its records and its professionals."""
-    horse = await session.scalar(
-        select(Horse).where(Horse.id == horse_id, Horse.owner_id == owner_id).with_for_update()
+    return await lock_owned_entity(
+        session, Horse, entity_id=horse_id, owner_column=Horse.owner_id, owner_id=owner_id
     )
-    if horse is None:
-        raise NotFoundError("Horse", horse_id)
-    return horse
 
 
 async def find_own_horse_id(

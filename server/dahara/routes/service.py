@@ -2,11 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dahara.core.errors import InvalidInputError, NotFoundError
+from dahara.core.errors import InvalidInputError
 from dahara.core.idempotency import find_replayed_entity
+from dahara.core.ownership import lock_owned_entity
 from dahara.media.attachments import delete_item_media, set_item_media
 from dahara.routes.models import Route, build_route_columns
 from dahara.routes.schemas import RouteCreate, RoutePreview, RouteUpdate
@@ -69,12 +69,9 @@ async def create_route(session: AsyncSession, *, author_id: UUID, body: RouteCre
 
 
 async def _lock_own_route(session: AsyncSession, *, route_id: UUID, author_id: UUID) -> Route:
-    route = await session.scalar(
-        select(Route).where(Route.id == route_id, Route.author_id == author_id).with_for_update()
+    return await lock_owned_entity(
+        session, Route, entity_id=route_id, owner_column=Route.author_id, owner_id=author_id
     )
-    if route is None:
-        raise NotFoundError("Route", route_id)
-    return route
 
 
 async def update_route(

@@ -5,8 +5,8 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dahara.core.errors import NotFoundError
 from dahara.core.idempotency import find_replayed_entity
+from dahara.core.ownership import lock_owned_entity
 from dahara.horses.service import find_own_horse_id
 from dahara.media.attachments import delete_item_media, set_item_media
 from dahara.notifications.sending import withdraw_notifications
@@ -54,12 +54,9 @@ async def create_trip(session: AsyncSession, *, user_id: UUID, body: TripCreate)
 
 
 async def lock_own_trip(session: AsyncSession, *, trip_id: UUID, user_id: UUID) -> Trip:
-    trip = await session.scalar(
-        select(Trip).where(Trip.id == trip_id, Trip.user_id == user_id).with_for_update()
+    return await lock_owned_entity(
+        session, Trip, entity_id=trip_id, owner_column=Trip.user_id, owner_id=user_id
     )
-    if trip is None:
-        raise NotFoundError("Trip", trip_id)
-    return trip
 
 
 async def update_trip(

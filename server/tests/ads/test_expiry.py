@@ -80,3 +80,12 @@ async def test_renewed_ad_is_notified_again_before_its_next_expiry(context, ride
         await notify_expiring_ads(context)
 
     assert len(await list_notifications(context)) == 1
+
+
+async def test_deleting_an_ad_withdraws_its_expiry_notification(context, rider, publish_ad):
+    ad = await publish_ad(age=timedelta(days=58))
+    await notify_expiring_ads(context)
+
+    await rider.delete(f"/ads/{ad.id}")
+
+    assert await list_notifications(context) == []

@@ -121,3 +121,11 @@ async def test_sixth_pending_claim_is_refused(rider, business, save):
     response = await rider.put(f"/businesses/{business.id}/claim", json={})
 
     assert response.json()["code"] == "too_many_claims"
+
+
+async def test_deleting_a_listing_withdraws_its_claim_notifications(rider, business, save, decide):
+    await decide(approve_claim, await save(build_claim(business, rider.user)))
+
+    await rider.delete(f"/businesses/{business.id}")
+
+    assert (await rider.get("/notifications")).json()["items"] == []

@@ -191,3 +191,13 @@ async def test_proposal_is_deleted_only_after_it_is_cancelled(rider, conversatio
     deleted = await rider.delete(f"/messages/{message['id']}")
 
     assert (refused.json()["code"], deleted.json()["proposalId"]) == ("proposal_open", None)
+
+
+async def test_deleting_the_group_withdraws_its_proposal_notifications(
+    context, rider, group, propose
+):
+    await propose()
+
+    await rider.delete(f"/groups/{group.id}")
+
+    assert await list_notified_ids(context, "ride_proposal") == []
