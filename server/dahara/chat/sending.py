@@ -11,9 +11,9 @@ from dahara.chat.messages import fetch_message
 from dahara.chat.models import Conversation, Message
 from dahara.chat.schemas import ChatMessage, MessageCreate
 from dahara.core.database import acquire_transaction_lock
-from dahara.core.errors import ConflictError, InvalidInputError, RateLimitError
+from dahara.core.errors import ConflictError, InvalidInputError
 from dahara.core.idempotency import find_replayed_entity
-from dahara.core.rate_limits import get_retry_delay
+from dahara.core.rate_limits import enforce_rate_limit
 from dahara.media.attachments import set_item_media
 from dahara.proposals.service import create_proposal
 from dahara.realtime.events import emit_after_commit
@@ -31,18 +31,16 @@ _ALLOCATE_SEQUENCE = (
 )
 
 
-async def _enforce_rate_limit(session: AsyncSession, *, sender_id: UUID) -> None:
+async def _enforce_message_limit(session: AsyncSession, *, sender_id: UUID) -> None:
     await acquire_transaction_lock(session, f"messages:{sender_id}")
-    retry_after = await get_retry_delay(
+    await enforce_rate_limit(
         session,
         Message,
         Message.sender_id == sender_id,
         limit=MAX_MESSAGES_PER_MINUTE,
         window=timedelta(minutes=1),
+        error_code="message_rate_limited",
     )
-    if retry_after > timedelta():
-        message = f"The limit of {MAX_MESSAGES_PER_MINUTE} messages a minute is reached"
-        raise RateLimitError("message_rate_limited", message, retry_after=retry_after)
 
 
 async def _check_ad(
@@ -71,7 +69,7 @@ async def send_message(
         return await fetch_message(session, message_id=body.id)
     if conversation.group_id is None and conversation.peer_id is None:
         raise ConflictError("recipient_deleted", "The other account no longer exists")
-    await _enforce_rate_limit(session, sender_id=sender_id)
+    await _enforce_message_limit(session, sender_id=sender_id)
 
     if body.ad_id:
         await _check_ad(session, ad_id=body.ad_id, conversation=conversation, sender_id=sender_id)

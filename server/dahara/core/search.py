@@ -35,8 +35,3 @@ def matches_search_patterns(
     column: InstrumentedAttribute[str], patterns: Sequence[str | BindParameter[str]]
 ) -> ColumnElement[bool]:
     return and_(true(), *(column.like(func.normalize_search_text(item)) for item in patterns))
-
-
-def matches_search(column: InstrumentedAttribute[str], query: str | None) -> ColumnElement[bool]:
-    """Match rows whose `column` contains every word of `query`."""
-    return matches_search_patterns(column, build_search_patterns(query))

@@ -1,10 +1,10 @@
-from datetime import date, datetime, time, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import bindparam, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dahara.core.clock import ISRAEL_TIME_ZONE, get_now
+from dahara.core.clock import get_israel_day_start, get_now
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
 from dahara.core.statements import VIEWER_ID, FilteredStatement, convert_to_dicts
@@ -61,21 +61,19 @@ _EVENT_DETAIL = FilteredStatement(
 )
 
 
-def _get_start_of_day(day: date) -> datetime:
-    return datetime.combine(day, time.min, ISRAEL_TIME_ZONE)
-
-
 async def list_events(
     session: AsyncSession, *, viewer_id: UUID, query: EventListQuery
 ) -> Page[EventSummary]:
-    range_start = _get_start_of_day(query.from_date) if query.from_date else get_now()
+    range_start = get_israel_day_start(query.from_date) if query.from_date else get_now()
     rows, next_cursor = await _PUBLISHED_EVENTS.fetch_page(
         session,
         query=query,
         viewer_id=viewer_id,
         range_start=range_start,
         earliest_start=range_start - MAX_EVENT_DURATION,
-        range_end=_get_start_of_day(query.to_date + timedelta(days=1)) if query.to_date else None,
+        range_end=get_israel_day_start(query.to_date + timedelta(days=1))
+        if query.to_date
+        else None,
     )
     return Page[EventSummary](items=convert_to_dicts(rows), next_cursor=next_cursor)
 

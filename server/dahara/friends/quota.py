@@ -1,11 +1,11 @@
-from datetime import datetime, time, timedelta
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import case
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dahara.core.clock import ISRAEL_TIME_ZONE, get_israel_date, get_now
+from dahara.core.clock import get_israel_date, get_israel_day_start, get_now
 from dahara.core.errors import RateLimitError
 from dahara.friends.models import FriendRequestQuota
 
@@ -28,7 +28,7 @@ async def consume_request_quota(session: AsyncSession, *, user_id: UUID) -> None
         .returning(FriendRequestQuota.request_count)
     )
     if result.scalar_one() > _MAX_REQUESTS_PER_DAY:
-        midnight = datetime.combine(today + timedelta(days=1), time(), ISRAEL_TIME_ZONE)
+        midnight = get_israel_day_start(today + timedelta(days=1))
         raise RateLimitError(
             "friend_request_limit",
             f"The limit of {_MAX_REQUESTS_PER_DAY} friend requests a day is reached",

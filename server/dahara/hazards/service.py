@@ -1,14 +1,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.authorities.service import find_responsible_authority
 from dahara.core.clock import get_now
 from dahara.core.database import acquire_transaction_lock
-from dahara.core.errors import RateLimitError
 from dahara.core.idempotency import find_replayed_entity
+from dahara.core.rate_limits import enforce_rate_limit
 from dahara.hazards.models import HazardReport
 from dahara.hazards.schemas import HazardActor, HazardReportCreate
 from dahara.hazards.transitions import submit_report
@@ -19,19 +18,16 @@ MAX_REPORTS_PER_WINDOW = 30
 _REPORT_WINDOW = timedelta(hours=24)
 
 
-async def _check_report_limit(session: AsyncSession, *, user_id: UUID) -> None:
+async def _enforce_report_limit(session: AsyncSession, *, user_id: UUID) -> None:
     await acquire_transaction_lock(session, f"hazard_reports:{user_id}")
-    window_start = get_now() - _REPORT_WINDOW
-    statement = select(func.count(), func.min(HazardReport.created_at)).where(
-        HazardReport.user_id == user_id, HazardReport.created_at > window_start
+    await enforce_rate_limit(
+        session,
+        HazardReport,
+        HazardReport.user_id == user_id,
+        limit=MAX_REPORTS_PER_WINDOW,
+        window=_REPORT_WINDOW,
+        error_code="report_limit_reached",
     )
-    report_count, oldest_created_at = (await session.execute(statement)).one()
-    if report_count >= MAX_REPORTS_PER_WINDOW:
-        raise RateLimitError(
-            "report_limit_reached",
-            f"The limit is {MAX_REPORTS_PER_WINDOW} hazard reports in 24 hours",
-            retry_after=oldest_created_at - window_start,
-        )
 
 
 async def create_report(session: AsyncSession, *, user_id: UUID, body: HazardReportCreate) -> None:
@@ -43,7 +39,7 @@ async def create_report(session: AsyncSession, *, user_id: UUID, body: HazardRep
         owner_id=user_id,
     ):
         return
-    await _check_report_limit(session, user_id=user_id)
+    await _enforce_report_limit(session, user_id=user_id)
     await set_item_media(
         session, item_id=body.id, uploader_id=user_id, urls=body.media_urls, allows_video=True
     )

@@ -7,7 +7,7 @@ from dahara.authorities.models import AuthorityAddress
 from dahara.core.clock import get_now
 from dahara.core.context import AppContext
 from dahara.core.gateways import DeliveryError
-from dahara.core.sweeps import Sweep
+from dahara.core.sweeps import Sweep, compute_next_attempt
 from dahara.hazards.models import HazardReport, HazardStatus
 from dahara.hazards.report_email import build_email_subject, build_email_text
 from dahara.hazards.schemas import HazardActor
@@ -45,9 +45,10 @@ async def _forward_next_report(context: AppContext, *, due_at: datetime) -> bool
                 text=build_email_text(report, public_url=context.settings.public_url),
             )
         except DeliveryError as error:
-            delay = _RETRY_DELAYS[min(report.forward_failure_count, len(_RETRY_DELAYS) - 1)]
             report.forward_failure_count += 1
-            report.next_forward_at = get_now() + delay
+            report.next_forward_at = compute_next_attempt(
+                _RETRY_DELAYS, failure_count=report.forward_failure_count
+            )
             logger.warning("hazard_forward_failed", report_id=str(report.id), cause=str(error))
         else:
             mark_forwarded(session, report=report, actor=HazardActor.SYSTEM)

@@ -5,14 +5,13 @@ from fastapi import APIRouter, Depends, Query
 
 from dahara.auth.dependencies import CurrentCaller
 from dahara.core.dependencies import Session
-from dahara.core.pagination import Page
+from dahara.core.pagination import Page, PageQuery
 from dahara.horses import care, professionals, queries, service
 from dahara.horses.intervals import DEFAULT_INTERVALS, CareIntervals
 from dahara.horses.models import Horse
 from dahara.horses.schemas import (
     CareRecordCreate,
     CareRecordDetail,
-    CareRecordListQuery,
     CareRecordUpdate,
     DueCareList,
     HorseCreate,
@@ -79,7 +78,7 @@ async def list_care_records(
     session: Session,
     caller: CurrentCaller,
     horse_id: UUID,
-    query: Annotated[CareRecordListQuery, Query()],
+    query: Annotated[PageQuery, Query()],
 ) -> Page[CareRecordDetail]:
     return await queries.list_care_records(
         session, horse_id=horse_id, owner_id=caller.id, query=query

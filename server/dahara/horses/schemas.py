@@ -7,7 +7,6 @@ from pydantic import Field, field_validator, model_validator
 from dahara.businesses.models import BusinessType
 from dahara.businesses.phones import BusinessPhone
 from dahara.core.clock import get_israel_date
-from dahara.core.pagination import PageQuery
 from dahara.core.schemas import NO_NUL, ApiModel, Name, Title, limit_text
 from dahara.horses.intervals import compute_default_next_due
 from dahara.horses.models import CareType, HorseSex, Vaccine
@@ -88,10 +87,6 @@ class CareRecordUpdate(ApiModel):
 
 class CareRecordCreate(CareRecordUpdate):
     id: UUID
-
-
-class CareRecordListQuery(PageQuery):
-    pass
 
 
 class CareRecordDetail(ApiModel):

@@ -7,9 +7,9 @@ from sqlalchemy import bindparam, case, func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.clock import get_now
-from dahara.core.errors import ConflictError, RateLimitError
+from dahara.core.errors import ConflictError
 from dahara.core.gateways import Gateways
-from dahara.core.rate_limits import get_retry_delay
+from dahara.core.rate_limits import enforce_rate_limit
 from dahara.distress.models import EmergencyContact
 from dahara.live_rides.links import create_token
 from dahara.live_rides.models import LiveRide, OverdueMessage, OverdueMessageStatus
@@ -61,19 +61,14 @@ async def list_reachable_contacts(
 async def require_deliverable_alert(
     session: AsyncSession, gateways: Gateways, *, user_id: UUID
 ) -> None:
-    retry_after = await get_retry_delay(
+    await enforce_rate_limit(
         session,
         OverdueMessage,
         (OverdueMessage.user_id == user_id) & (OverdueMessage.contact_index == 0),
         limit=_MAX_ALERTS_PER_RIDER,
         window=RATE_LIMIT_WINDOW,
+        error_code="too_many_overdue_alerts",
     )
-    if retry_after > timedelta():
-        raise RateLimitError(
-            "too_many_overdue_alerts",
-            f"user {user_id} raised {_MAX_ALERTS_PER_RIDER} alerts within a day",
-            retry_after=retry_after,
-        )
     if not await list_reachable_contacts(session, gateways, user_id=user_id):
         raise ConflictError(
             "no_reachable_contact", f"user {user_id} has no contact that a gateway can reach"

@@ -3,10 +3,10 @@ from datetime import datetime, timedelta
 import structlog
 from sqlalchemy import select
 
-from dahara.core.clock import get_now
 from dahara.core.context import AppContext
 from dahara.core.gateways import DeliveryError, Gateways
 from dahara.core.settings import Settings
+from dahara.core.sweeps import compute_next_attempt
 from dahara.live_rides.links import build_page_url
 from dahara.live_rides.messages import ALL_CLEARS, Message, build_alert
 from dahara.live_rides.models import LiveRide, OverdueMessage, OverdueMessageStatus
@@ -62,9 +62,10 @@ async def deliver_next_message(context: AppContext, *, due_at: datetime) -> bool
         try:
             await _send_message(context.gateways, recipient, message)
         except DeliveryError as error:
-            delay = _RETRY_DELAYS[min(recipient.failure_count, len(_RETRY_DELAYS) - 1)]
             recipient.failure_count += 1
-            recipient.next_attempt_at = get_now() + delay
+            recipient.next_attempt_at = compute_next_attempt(
+                _RETRY_DELAYS, failure_count=recipient.failure_count
+            )
             logger.warning("overdue_delivery_failed", ride_id=str(ride.id), cause=str(error))
         else:
             recipient.next_attempt_at = None

@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dahara.core.clock import get_now
 from dahara.core.context import AppContext
 from dahara.core.database import acquire_transaction_lock
-from dahara.core.errors import ConflictError, InvalidInputError, NotFoundError, RateLimitError
+from dahara.core.errors import ConflictError, InvalidInputError, NotFoundError
 from dahara.core.gateways import Gateways
 from dahara.core.idempotency import find_replayed_entity
-from dahara.core.rate_limits import get_retry_delay
+from dahara.core.rate_limits import enforce_rate_limit
 from dahara.live_rides import alerts
 from dahara.live_rides.links import build_page_url, create_token
 from dahara.live_rides.models import LiveRide, LiveRideLanguage, LiveTrack
@@ -70,17 +70,14 @@ async def lock_or_create_ride(
 
 
 async def _enforce_creation_limit(session: AsyncSession, *, user_id: UUID) -> None:
-    retry_after = await get_retry_delay(
+    await enforce_rate_limit(
         session,
         LiveRide,
         LiveRide.user_id == user_id,
         limit=_MAX_RIDES_PER_DAY,
         window=alerts.RATE_LIMIT_WINDOW,
+        error_code="rate_limited",
     )
-    if retry_after > timedelta():
-        raise RateLimitError(
-            "rate_limited", "The daily limit of live rides is reached", retry_after=retry_after
-        )
 
 
 async def _delete_unneeded_track(session: AsyncSession, ride: LiveRide) -> None:

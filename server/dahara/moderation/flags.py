@@ -6,8 +6,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.database import acquire_transaction_lock
-from dahara.core.errors import ConflictError, NotFoundError, RateLimitError
-from dahara.core.rate_limits import get_retry_delay
+from dahara.core.errors import ConflictError, NotFoundError
+from dahara.core.rate_limits import enforce_rate_limit
 from dahara.moderation.cases import lock_case, set_case_status, set_hidden_reason
 from dahara.moderation.models import CaseStatus, ContentFlag, ModerationCase
 from dahara.moderation.schemas import ContentFlagCreate
@@ -37,17 +37,15 @@ async def _check_target(session: AsyncSession, *, user_id: UUID, body: ContentFl
         raise ConflictError("own_content", f"{body.target_type} {body.target_id} is the caller's")
 
 
-async def _check_flag_rate(session: AsyncSession, *, user_id: UUID) -> None:
-    delay = await get_retry_delay(
+async def _enforce_flag_limit(session: AsyncSession, *, user_id: UUID) -> None:
+    await enforce_rate_limit(
         session,
         ContentFlag,
         ContentFlag.user_id == user_id,
         limit=MAX_DAILY_FLAG_COUNT,
         window=timedelta(days=1),
+        error_code="too_many_flags",
     )
-    if delay > timedelta():
-        message = f"An account flags at most {MAX_DAILY_FLAG_COUNT} items in 24 hours"
-        raise RateLimitError("too_many_flags", message, retry_after=delay)
 
 
 async def flag_content(session: AsyncSession, *, user_id: UUID, body: ContentFlagCreate) -> None:
@@ -56,7 +54,7 @@ async def flag_content(session: AsyncSession, *, user_id: UUID, body: ContentFla
     if await _has_flagged(session, user_id=user_id, body=body):
         return
     await _check_target(session, user_id=user_id, body=body)
-    await _check_flag_rate(session, user_id=user_id)
+    await _enforce_flag_limit(session, user_id=user_id)
 
     case = await lock_case(session, target_type=body.target_type, target_id=body.target_id)
     session.add(ContentFlag(case_id=case.id, user_id=user_id, reason=body.reason))

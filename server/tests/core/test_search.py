@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import select
 
-from dahara.core.search import matches_search
+from dahara.core.search import build_search_patterns, matches_search_patterns
 from dahara.users.models import User
 from tests.factories.users import build_user
 
@@ -22,7 +22,9 @@ from tests.factories.users import build_user
 async def test_search_normalizes_both_sides(context, save, stored_name, query, expected_count):
     await save(build_user(display_name=stored_name))
 
+    is_match = matches_search_patterns(User.search_text, build_search_patterns(query))
+
     async with context.open_read_session() as session:
-        rows = await session.scalars(select(User.id).where(matches_search(User.search_text, query)))
+        rows = await session.scalars(select(User.id).where(is_match))
 
     assert len(rows.all()) == expected_count
