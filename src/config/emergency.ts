@@ -6,7 +6,7 @@ export const DEFAULT_EMERGENCY_NUMBER: EmergencyNumber = '101';
 
 /**
  * The services' SMS lines for callers who cannot speak; the short numbers may not accept SMS.
- * They come from secondary sources: see docs/features/distress.md before a release.
+ * They come from secondary sources: see docs/release-checklist.md.
  */
 export const TEXT_LINES = [
   { service: '101', phone: '+972527000101' },
