@@ -12,6 +12,7 @@ export interface Size {
 export interface Projection {
   /** Returns the point's distances from the view's top left corner. */
   project(point: LatLng): { x: number; y: number };
+  unproject(x: number, y: number): LatLng;
   viewport: MapViewport;
 }
 
@@ -59,6 +60,8 @@ export function createProjection(
       const world = projectToWorld(point);
       return { x: (world.x - originX) * scale, y: (world.y - originY) * scale };
     },
+    unproject: (viewX, viewY) =>
+      unprojectFromWorld(originX + viewX / scale, originY + viewY / scale),
     viewport: {
       center: unprojectFromWorld(x, y),
       bounds: { west, south, east, north },
