@@ -28,7 +28,8 @@ export default function Input({
   onBlur,
   ...props
 }: InputProps) {
-  const direction = useDirection();
+  const appDirection = useDirection();
+  const direction = isLtr ? 'ltr' : appDirection;
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -52,7 +53,7 @@ export default function Input({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, { writingDirection: isLtr ? 'ltr' : direction }, style]}
+        style={[styles.input, styles[direction], style]}
         {...props}
       />
       {trailing}
@@ -77,6 +78,11 @@ export const inputStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
+  // A phone otherwise aligns an input by its own language, its keyboard or the first letter.
+  /* eslint-disable no-restricted-syntax -- unlike Text, TextInput does not swap sides in RTL */
+  rtl: { writingDirection: 'rtl', textAlign: 'right' },
+  ltr: { writingDirection: 'ltr', textAlign: 'left' },
+  /* eslint-enable no-restricted-syntax */
   focused: { borderColor: colors.heading },
   input: {
     flex: 1,

@@ -40,6 +40,8 @@ export default function Photo({
     <View style={[styles.frame, style]}>
       {uri && uri !== failedUri ? (
         <Image
+          // A recycled row would show its previous photo until this one loads.
+          key={uri}
           source={{ uri }}
           accessibilityIgnoresInvertColors
           onError={() => setFailedUri(uri)}

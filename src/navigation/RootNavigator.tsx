@@ -1,7 +1,9 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import type { ComponentType } from 'react';
 
 import { useGetMeQuery } from '../api/generated/endpoints';
+import { useDismissOverlays } from '../components/overlays/OverlayHost';
 import { authScreens } from '../screens/auth/screens';
 import CompleteProfileScreen from '../screens/auth/CompleteProfileScreen';
 import SuspendedScreen from '../screens/moderation/SuspendedScreen';
@@ -26,6 +28,9 @@ export default function RootNavigator({ isReady }: { isReady: boolean }) {
   // The app opens without waiting for the profile, which may be unreachable.
   const needsProfile = !isSuspended && me?.termsAcceptedAt === null;
   const isInApp = isSignedIn && !isSuspended && !needsProfile;
+  const dismissOverlays = useDismissOverlays();
+  // An overlay would outlive the screen that opened it, and show the account's data.
+  useEffect(() => dismissOverlays, [dismissOverlays, isInApp, isSignedIn]);
   useDeepLinks(isReady && isInApp);
 
   return (

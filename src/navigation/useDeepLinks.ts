@@ -1,19 +1,14 @@
-import { getStateFromPath, StackActions } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Linking } from 'react-native';
+import { Keyboard, Linking } from 'react-native';
 
+import { useDismissOverlays } from '../components/overlays/OverlayHost';
+import { useToast } from '../components/overlays/ToastHost';
 import { LINK_PREFIX } from '../config/links';
 import { useDevice } from '../hooks/useRuntime';
+import { i18n } from '../i18n';
+import { isShowingLink, parseLink } from './links';
 import { navigationRef } from './navigationRef';
-import { SIGNED_IN_SCREENS } from './signedInScreens';
-
-function openPath(path: string): void {
-  const paths = Object.entries(SIGNED_IN_SCREENS).flatMap(([name, screen]) =>
-    screen.path ? [[name, screen.path]] : [],
-  );
-  const route = getStateFromPath(path, { screens: Object.fromEntries(paths) })?.routes[0];
-  if (route) navigationRef.dispatch(StackActions.push(route.name, route.params));
-}
 
 /**
  * Opens `dahara://` links and tapped notifications. A link that arrives before `canOpen`, at
@@ -21,6 +16,8 @@ function openPath(path: string): void {
  */
 export function useDeepLinks(canOpen: boolean): void {
   const { pushScheduler } = useDevice();
+  const dismissOverlays = useDismissOverlays();
+  const toast = useToast();
   const [pendingPath, setPendingPath] = useState<string | null>(null);
 
   useEffect(() => {
@@ -40,6 +37,11 @@ export function useDeepLinks(canOpen: boolean): void {
   useEffect(() => {
     if (!canOpen || !pendingPath) return;
     setPendingPath(null);
-    openPath(pendingPath);
-  }, [canOpen, pendingPath]);
+    const link = parseLink(pendingPath);
+    if (!link) return toast.show(i18n.t('device.invalidLink'), 'error');
+    dismissOverlays();
+    Keyboard.dismiss();
+    if (isShowingLink(navigationRef.getCurrentRoute(), link)) return;
+    navigationRef.dispatch(StackActions.push(link.name, link.params));
+  }, [canOpen, dismissOverlays, pendingPath, toast]);
 }

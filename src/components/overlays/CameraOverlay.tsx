@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDevice } from '../../hooks/useRuntime';
@@ -68,6 +68,7 @@ export default function CameraOverlay({ allowsVideo, onClose }: CameraOverlayPro
   const videoLabel = t(isRecording ? 'common.media.stopVideo' : 'common.media.startVideo');
   return (
     <View style={styles.container}>
+      <StatusBar barStyle="light-content" />
       <views.Camera
         ref={camera}
         {...{ mode, facing, recordsAudio }}

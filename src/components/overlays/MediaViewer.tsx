@@ -1,6 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Image, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ActivityIndicator,
+  Image,
+  StatusBar,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -77,6 +84,7 @@ function MediaViewer({ urls, initialIndex }: { urls: readonly string[]; initialI
 
   return (
     <>
+      <StatusBar barStyle="light-content" />
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill}>
           <Animated.View style={[styles.fill, rowStyle]}>{urls.map(renderPage)}</Animated.View>

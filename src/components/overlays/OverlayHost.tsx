@@ -1,4 +1,4 @@
-import { createContext, use, useCallback, useState } from 'react';
+import { createContext, use, useCallback, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -16,6 +16,7 @@ interface OpenOverlay {
 }
 
 const OverlayContext = createContext<ShowOverlay | null>(null);
+const DismissOverlaysContext = createContext<() => void>(() => {});
 let nextKey = 0;
 
 /**
@@ -26,6 +27,11 @@ export function useOverlay(): ShowOverlay {
   const showOverlay = use(OverlayContext);
   if (!showOverlay) throw new Error('useOverlay requires an OverlayHost');
   return showOverlay;
+}
+
+/** For a change of screen that the user did not make inside the overlay, such as a link. */
+export function useDismissOverlays(): () => void {
+  return use(DismissOverlaysContext);
 }
 
 function OverlayLayer({ content, dismiss }: Omit<OpenOverlay, 'key'>) {
@@ -55,10 +61,17 @@ export default function OverlayHost({ children }: { children: ReactNode }) {
     [],
   );
 
+  const latestOverlays = useRef(overlays);
+  latestOverlays.current = overlays;
+  const dismissOverlays = useCallback(() => {
+    latestOverlays.current.forEach(({ dismiss }) => dismiss());
+  }, []);
+
   return (
     <OverlayContext value={showOverlay}>
-      <View aria-hidden={overlays.length > 0} style={styles.fill}>
-        {children}
+      {/* If it could be flattened, each change of aria-hidden would re-parent the native screens. */}
+      <View collapsable={false} aria-hidden={overlays.length > 0} style={styles.fill}>
+        <DismissOverlaysContext value={dismissOverlays}>{children}</DismissOverlaysContext>
       </View>
       {overlays.map(({ key, ...overlay }) => (
         <OverlayLayer key={key} {...overlay} />

@@ -17,7 +17,7 @@ export default function DistressLayer({ children }: { children: ReactNode }) {
 
   return (
     <>
-      <View aria-hidden={state.phase !== 'idle'} style={styles.app}>
+      <View collapsable={false} aria-hidden={state.phase !== 'idle'} style={styles.app}>
         {children}
       </View>
       {state.phase === 'idle' ? (

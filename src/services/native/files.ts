@@ -72,7 +72,7 @@ export const files: FileStore = {
     // A missing file would otherwise surface as a network error, which callers retry.
     if (!(await fs.exists(resolvePath(path)))) throw new Error(`File ${path} does not exist`);
     const body = new FormData();
-    // React Native streams a part that has a `uri` from the disk; the DOM types lack that form.
+    // React Native reads a part that has a `uri` from the disk; the DOM types lack that form.
     const part = { uri: files.getUri(path), name: getFileName(path), type: mimeType };
     body.append('file', part as unknown as Blob);
     return body;

@@ -1,5 +1,6 @@
 import * as Keychain from 'react-native-keychain';
 
+import { files } from './files';
 import { secureStorage } from './secureStorage';
 
 jest.mock('react-native-keychain', () => ({
@@ -7,6 +8,9 @@ jest.mock('react-native-keychain', () => ({
   STORAGE_TYPE: { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' },
   getGenericPassword: jest.fn(),
   setGenericPassword: jest.fn(),
+}));
+jest.mock('./files', () => ({
+  files: jest.requireActual('../../../dev/fakes/createFakeDevice').createFakeDevice().files,
 }));
 
 it('stores a value that is readable while the phone is locked, on this device only', async () => {
@@ -25,6 +29,21 @@ it('rejects when the keychain stores nothing', async () => {
   Keychain.setGenericPassword.mockResolvedValue(false);
 
   await expect(secureStorage.write('tokens', 'value')).rejects.toThrow('did not store');
+});
+
+it('reads a value that this installation wrote', async () => {
+  Keychain.setGenericPassword.mockResolvedValue({ service: 'tokens' });
+  Keychain.getGenericPassword.mockResolvedValue({ password: 'value' });
+  await secureStorage.write('tokens', 'value');
+
+  expect(await secureStorage.read('tokens')).toBe('value');
+});
+
+it('ignores a value that survived an uninstall', async () => {
+  Keychain.getGenericPassword.mockResolvedValue({ password: 'value' });
+  await files.remove('keychain');
+
+  expect(await secureStorage.read('tokens')).toBeNull();
 });
 
 it('reads a missing key as null', async () => {

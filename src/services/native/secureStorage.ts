@@ -1,9 +1,19 @@
 import * as Keychain from 'react-native-keychain';
 
 import type { SecureStorage } from '../files';
+import { files } from './files';
+
+// iOS keeps the keychain after an uninstall but deletes the files, so a value without its marker
+// file belongs to an earlier installation.
+const getMarkerPath = (key: string) => `keychain/${key}`;
+
+async function hasMarker(key: string): Promise<boolean> {
+  return (await files.readText(getMarkerPath(key))) !== null;
+}
 
 export const secureStorage: SecureStorage = {
   async read(key) {
+    if (!(await hasMarker(key))) return null;
     const credentials = await Keychain.getGenericPassword({ service: key });
     return credentials ? credentials.password : null;
   },
@@ -16,6 +26,7 @@ export const secureStorage: SecureStorage = {
       storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
     });
     if (!result) throw new Error(`The keychain did not store key ${key}`);
+    if (!(await hasMarker(key))) await files.writeText(getMarkerPath(key), '');
   },
 
   async remove(key) {
