@@ -21,12 +21,16 @@ import { Outbox } from './outbox/Outbox';
 import { sendOperation } from './outbox/sendOperation';
 import { Recorder } from './recording/Recorder';
 import { SavedRouteStore } from './savedRoutes/SavedRouteStore';
+import { retainSentChanges } from './screens/stable/sentChanges';
 import type { Device } from './services/device';
 import { connectivityChanged } from './stores/network';
 import { sessionChanged } from './stores/session';
 import { createStore } from './stores/store';
 import type { AppStore } from './stores/store';
 import { watchForSuspension } from './stores/suspension';
+
+/** A shorter absence is a permission dialog, a picker or a share sheet, and refetches nothing. */
+const MIN_ABSENCE_TO_REFETCH_MS = 30_000;
 
 interface RuntimeOptions {
   device: Device;
@@ -55,6 +59,8 @@ export class Runtime {
   readonly store: AppStore;
   /** Resolves when the preferences, the session, its outbox and its ride have been read. */
   readonly ready: Promise<void>;
+  /** A read of the session or of its files failed, and the next return to the app repeats it. */
+  private needsRestore = false;
 
   constructor({ device, apiUrl, httpAdapter, socketTransport }: RuntimeOptions) {
     const axios = createAxios(apiUrl, httpAdapter);
@@ -75,6 +81,7 @@ export class Runtime {
     this.savedRoutes = new SavedRouteStore(device);
     this.liveRide = new LiveRide(this);
     this.routeGuide = new RouteGuide(device, this.recorder);
+    retainSentChanges();
     this.store = createStore(this, this.messages) as AppStore;
     watchForSuspension(axios, this);
     this.ready = this.start();
@@ -91,20 +98,32 @@ export class Runtime {
     });
     this.followLanguage(persistor);
     this.followDevice();
-    await this.session.restore();
-    void removeUnreferencedMedia(this);
+    await this.restoreSession();
+    // Without the outbox, the media of its operations would count as unreferenced.
+    if (!this.needsRestore) void removeUnreferencedMedia(this);
+  }
+
+  private restoreSession(): Promise<void> {
+    this.needsRestore = false;
+    return this.session.restore().catch((error: unknown) => this.handleRestoreError(error));
+  }
+
+  private handleRestoreError(error: unknown): void {
+    this.needsRestore = true;
+    console.warn('Restoring the account failed', error);
   }
 
   private async applySession(status: SessionStatus): Promise<void> {
     const previousAccountId = this.store.getState().session.accountId;
     this.outbox.setSendingEnabled(false);
     this.messages.switchAccount(status.accountId);
-    await this.outbox.switchAccount(status.accountId);
-    await this.emergencyContacts.switchAccount(status.accountId);
-    await this.recorder.switchAccount(status.accountId);
-    await this.savedRoutes.switchAccount(status.accountId);
-    await this.liveRide.switchAccount(status.accountId);
-    await this.routeGuide.switchAccount(status.accountId);
+    // In order of dependency. One that fails must block neither the others nor the first screen.
+    const { outbox, emergencyContacts, recorder, savedRoutes, liveRide, routeGuide } = this;
+    for (const part of [outbox, emergencyContacts, recorder, savedRoutes, liveRide, routeGuide]) {
+      await part
+        .switchAccount(status.accountId)
+        .catch((error: unknown) => this.handleRestoreError(error));
+    }
     if (status.isSignedIn && status.accountId !== previousAccountId) {
       this.store.dispatch(api.util.resetApiState());
     }
@@ -119,16 +138,22 @@ export class Runtime {
 
   private followDevice(): void {
     const { dispatch, getState } = this.store;
-    const { onFocus, onFocusLost, onOffline, onOnline } = api.internalActions;
+    const { onFocus, onOffline, onOnline } = api.internalActions;
     this.device.network.subscribe((isOnline) => {
       if (isOnline === getState().network.isOnline) return;
       dispatch(connectivityChanged(isOnline));
       dispatch(isOnline ? onOnline() : onOffline());
       this.resumeSending();
     });
+    let leftAtMs = Date.now();
     this.device.system.subscribeToForeground((isForeground) => {
-      dispatch(isForeground ? onFocus() : onFocusLost());
-      if (isForeground) this.resumeSending();
+      if (!isForeground) {
+        leftAtMs = Date.now();
+        return;
+      }
+      if (Date.now() - leftAtMs >= MIN_ABSENCE_TO_REFETCH_MS) dispatch(onFocus());
+      this.resumeSending();
+      if (this.needsRestore) void this.restoreSession();
     });
   }
 

@@ -37,11 +37,15 @@ export class Session {
     return this.stored?.tokens ?? null;
   }
 
+  /** Rejects if secure storage is unreadable, as it is until a restarted phone is first unlocked. */
   async restore(): Promise<void> {
-    // An unreadable keychain leads to sign-in; the account's files are untouched.
-    const text = await this.secureStorage.read(STORAGE_KEY).catch(() => null);
-    this.stored = text ? (JSON.parse(text) as StoredSession) : null;
-    await this.reportChange();
+    try {
+      const text = await this.secureStorage.read(STORAGE_KEY);
+      // A sign-in during the read is newer.
+      this.stored ??= text ? (JSON.parse(text) as StoredSession) : null;
+    } finally {
+      await this.reportChange();
+    }
   }
 
   async start(tokens: TokenPair): Promise<void> {

@@ -56,7 +56,8 @@ export class Outbox {
   }
 
   async switchAccount(accountId: string | null): Promise<void> {
-    if (accountId === this.accountId) return;
+    // Without a store, the account's earlier read failed.
+    if (accountId === this.accountId && this.store) return;
     this.accountId = accountId;
     this.store = null;
     this.clearBackoffs();
@@ -64,6 +65,7 @@ export class Outbox {
     if (!accountId) return;
     const store = new OperationStore(this.files, accountId);
     const operations = await store.readAll();
+    if (accountId !== this.accountId) return;
     this.store = store;
     this.lastSequence = operations.at(-1)?.sequence ?? 0;
     this.setOperations(operations);

@@ -162,8 +162,10 @@ it('cancels nothing while the stable has not loaded', async () => {
 it('follows a change from another phone on return to the foreground', async () => {
   const app = await launchWithRecords([createCareRecord()]);
   app.api.on('GET /stable', createStable());
+  act(() => app.device.system.setForeground(false));
+  jest.setSystemTime(Date.now() + 60_000);
 
-  await applyChange(() => app.device.system.leaveAndReturn());
+  await applyChange(() => app.device.system.setForeground(true));
 
   expect(listTimes(app)).toEqual([]);
 });

@@ -4,10 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetStableQuery } from '../../api/generated/endpoints';
 import { useRuntime } from '../../hooks/useRuntime';
 import { reconcileReminders } from './reminders';
-import { retainSentChanges } from './sentChanges';
 import { useDueCare } from './useStable';
-
-retainSentChanges();
 
 /** Keeps the whole stable on the phone, and its reminders current, while a user is signed in. */
 export function useStableSync(): void {
