@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 
 import { callEndpoint } from '../api/endpointTypes';
@@ -28,11 +29,22 @@ export interface ListSource<Item> {
   loadMoreError?: unknown;
 }
 
+interface FirstPageResult<Item> {
+  currentData?: Page<Item>;
+  error?: unknown;
+  isUninitialized: boolean;
+}
+
+/** Leaves out `isFetching`, so that a refetch with an unchanged response renders nothing. */
+function selectFromResult<Item>({ currentData, error, isUninitialized }: FirstPageResult<Item>) {
+  return { currentData, error, isUninitialized };
+}
+
 interface PagedEndpoint<Item> {
   useQuery(
     args: unknown,
-    options: { skip?: boolean },
-  ): { currentData?: Page<Item>; error?: unknown; isUninitialized: boolean; refetch(): unknown };
+    options: { skip?: boolean; refetchOnFocus: boolean; selectFromResult: typeof selectFromResult },
+  ): FirstPageResult<Item> & { refetch(): unknown };
 }
 
 interface LaterPages<Item> {
@@ -53,7 +65,8 @@ export function usePagedQuery<Name extends PagedName>(
   type Item = ItemOf<Name>;
   const dispatch = useAppDispatch();
   const endpoint = api.endpoints[name] as unknown as PagedEndpoint<Item>;
-  const query = endpoint.useQuery(args, { skip });
+  // A return to the app refetches only the visible lists; `List` refetches when it is shown again.
+  const query = endpoint.useQuery(args, { skip, refetchOnFocus: useIsFocused(), selectFromResult });
   const firstPage = query.currentData;
   const argsKey = JSON.stringify(args);
   const [later, setLater] = useState<LaterPages<Item>>({ argsKey, pages: [], requestedCount: 0 });

@@ -1,7 +1,12 @@
+import { useSyncExternalStore } from 'react';
+
+import { useRuntime } from '../hooks/useRuntime';
 import type { Operation } from './operations';
-import { useAllOperations } from './useOperations';
 
 /** The entity's first unsent operation. If that one was refused, it holds the later ones. */
-export function useEntityOperation(entityId: string): Operation | undefined {
-  return useAllOperations().find((operation) => operation.entityId === entityId);
+export function useEntityOperation(entityId: string | undefined): Operation | undefined {
+  const { outbox } = useRuntime();
+  return useSyncExternalStore(outbox.subscribe, () =>
+    outbox.getOperations().find((operation) => operation.entityId === entityId),
+  );
 }

@@ -1,4 +1,6 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { useMemo, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { MutationName } from '../api/endpointTypes';
 import { useRuntime } from '../hooks/useRuntime';
@@ -11,11 +13,18 @@ export function useAllOperations(): readonly Operation[] {
 
 /** The unsent operations of one endpoint, oldest first, for a screen to merge into its data. */
 export function useOperations<Name extends MutationName>(endpoint: Name): Operation<Name>[] {
-  const operations = useAllOperations();
-  return useMemo(
-    () => operations.filter((operation) => operation.endpoint === endpoint) as Operation<Name>[],
-    [operations, endpoint],
+  const { outbox } = useRuntime();
+  // Returns the previous array while its items are the same, so other endpoints cause no render.
+  const selectOperations = useMemo(
+    () =>
+      lruMemoize(
+        (operations: readonly Operation[]) =>
+          operations.filter((operation) => operation.endpoint === endpoint) as Operation<Name>[],
+        { resultEqualityCheck: shallowEqual },
+      ),
+    [endpoint],
   );
+  return useSyncExternalStore(outbox.subscribe, () => selectOperations(outbox.getOperations()));
 }
 
 export function useUploadProgress(operationId: string): number | null {

@@ -1,4 +1,7 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+// Not the package's index or its formatInTimeZone, which load all of date-fns.
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
+import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { he } from 'date-fns/locale/he';
 
@@ -24,12 +27,12 @@ const PATTERNS = {
 export function formatDate(value: DateInput, style: keyof typeof PATTERNS): string {
   const language = getLanguage();
   const locale = language === 'he' ? he : enGB;
-  return formatInTimeZone(new Date(value), TIME_ZONE, PATTERNS[style][language], { locale });
+  return format(toZonedTime(new Date(value), TIME_ZONE), PATTERNS[style][language], { locale });
 }
 
 /** The calendar date in Israel, as `2027-01-10`. */
 export function toIsraelDate(value: DateInput = Date.now()): string {
-  return formatInTimeZone(new Date(value), TIME_ZONE, 'yyyy-MM-dd');
+  return format(toZonedTime(new Date(value), TIME_ZONE), 'yyyy-MM-dd');
 }
 
 /** The instant at which clocks in Israel show `time` (`09:00`) on `date` (`2027-01-10`). */

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { AdSummary } from '../../api/generated/endpoints';
 import Card from '../../components/Card';
@@ -39,6 +41,9 @@ function AdCard({ ad }: { ad: AdSummary }) {
   );
 }
 
+// Applying the unsent changes copies every ad on each render, so ads are compared by their fields.
+const MemoizedAdCard = memo(AdCard, (previous, next) => shallowEqual(previous.ad, next.ad));
+
 function groupIntoPairs(ads: readonly AdSummary[]) {
   return ads.flatMap((first, index) =>
     index % 2 === 0 ? { id: first.id, first, second: ads[index + 1] } : [],
@@ -61,9 +66,9 @@ export default function AdGrid({ source, ...listProps }: AdGridProps) {
       renderItem={({ first, second }) => (
         <View style={styles.row}>
           <View style={styles.column}>
-            <AdCard ad={first} />
+            <MemoizedAdCard ad={first} />
           </View>
-          <View style={styles.column}>{second && <AdCard ad={second} />}</View>
+          <View style={styles.column}>{second && <MemoizedAdCard ad={second} />}</View>
         </View>
       )}
     />

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,7 +23,7 @@ interface EventCardProps {
   onPress?: () => void;
 }
 
-export default function EventCard({ event, onPress }: EventCardProps) {
+function EventCard({ event, onPress }: EventCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isInterested } = applyInterest(event, useOperations('setEventInterest'));
@@ -54,6 +55,8 @@ export default function EventCard({ event, onPress }: EventCardProps) {
     </Card>
   );
 }
+
+export default memo(EventCard);
 
 const styles = StyleSheet.create({
   photo: { width: 92, height: 92, borderRadius: radii.thumbnail },

@@ -1,5 +1,4 @@
 import type { EventSummary, EventType } from '../../api/generated/endpoints';
-import { zEventType } from '../../api/generated/schemas/zod.gen';
 import type { IconName } from '../../components/Icon';
 import { i18n } from '../../i18n';
 import type { Tone } from '../../theme';
@@ -23,7 +22,7 @@ const TYPE_ICONS: Record<EventType, IconName> = {
 };
 
 export function getTypeChoices() {
-  return zEventType.options.map((value) => ({
+  return (Object.keys(TYPE_ICONS) as EventType[]).map((value) => ({
     value,
     icon: TYPE_ICONS[value],
     label: i18n.t(`events.types.${value}`),

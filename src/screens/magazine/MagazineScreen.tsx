@@ -13,7 +13,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { colors } from '../../theme';
 import ArticleRow from './ArticleRow';
 import LeadStory from './LeadStory';
-import { getCategoryChoices } from './presentation';
+import { getCategoryChoices } from './categoryChoices';
 
 export default function MagazineScreen({ navigation }: RootScreenProps<'Magazine'>) {
   const { t } = useTranslation();

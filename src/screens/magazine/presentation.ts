@@ -1,15 +1,7 @@
 import type { ArticleSummary } from '../../api/generated/endpoints';
-import { zArticleCategory } from '../../api/generated/schemas/zod.gen';
 import { i18n } from '../../i18n';
 import { formatDay } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-
-export function getCategoryChoices() {
-  return zArticleCategory.options.map((value) => ({
-    value,
-    label: i18n.t(`magazine.categories.${value}`),
-  }));
-}
 
 export function describeArticle({ publishedAt, readingMinutes, videoId }: ArticleSummary): string {
   return joinDetails(

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +19,7 @@ import { formatDistance, formatNumber } from '../../utils/format';
 import type { RouteView } from './pendingRoutes';
 import { DIFFICULTY_TONES, getRouteTitle } from './routeLabels';
 
-export default function RouteCard({ route }: { route: RouteSummary | RouteView }) {
+function RouteCard({ route }: { route: RouteSummary | RouteView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const operation = useEntityOperation(route.id);
@@ -88,6 +89,8 @@ export default function RouteCard({ route }: { route: RouteSummary | RouteView }
     </Card>
   );
 }
+
+export default memo(RouteCard);
 
 const styles = StyleSheet.create({
   cover: { height: 150, justifyContent: 'space-between', padding: spacing.md - 2 },

@@ -2,10 +2,17 @@ import { v5 as hashToUuid } from 'uuid';
 import { z } from 'zod';
 
 import type { CareInterval, CareRecordUpdate, CareType } from '../../api/generated/endpoints';
-import { zCareRecordUpdate, zCareType, zVaccine } from '../../api/generated/schemas/zod.gen';
+import {
+  zCareIntervals,
+  zCareRecordUpdate,
+  zCareType,
+  zVaccine,
+} from '../../api/generated/schemas/zod.gen';
 import { i18n } from '../../i18n';
 import { toIsraelDate } from '../../utils/dates';
-import { addToDate, DEFAULT_INTERVALS, getDefaultNextDue } from './dueDates';
+import { addToDate } from './dueDates';
+
+const DEFAULT_INTERVALS: Partial<Record<CareType, CareInterval>> = zCareIntervals.parse({});
 
 /** Shortcuts beside the date picker. */
 export const INTERVAL_CHOICES: CareInterval[] = [
@@ -47,6 +54,11 @@ export function getNewCareValues(horseIds: string[], type: CareType = 'shoeing')
   const date = toIsraelDate();
   const nextDue = getDefaultNextDue(type, date);
   return { horseIds, type, vaccine: null, date, nextDue, performedBy: null, notes: '' };
+}
+
+export function getDefaultNextDue(type: CareType, date: string): string | null {
+  const interval = DEFAULT_INTERVALS[type];
+  return interval ? addToDate(date, interval) : null;
 }
 
 /** A new type brings its default. A new date moves an interval along, and leaves a chosen day. */

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { createCareRecord, createStable, freezeDate } from '../../../dev/testing/stable';
 import vectors from '../../../server/tests/horses/due_vectors.json';
-import { adjustNextDue, getNewCareValues } from './careValues';
-import { addToDate, getDefaultNextDue, getDueTone, listDueItems } from './dueDates';
+import { adjustNextDue, getDefaultNextDue, getNewCareValues } from './careValues';
+import { addToDate, getDueTone, listDueItems } from './dueDates';
 
 const SEEDED = { seed: 1 };
 const dates = fc.integer({ min: 0, max: 40_000 }).map((days) => addToDate('1990-01-01', { days }));

@@ -6,28 +6,19 @@ import { parseISO } from 'date-fns/parseISO';
 import type {
   CareInterval,
   CareRecordDetail,
-  CareType,
   DueCareItem,
   Stable,
 } from '../../api/generated/endpoints';
-import { zCareIntervals } from '../../api/generated/schemas/zod.gen';
 import type { Tone } from '../../theme';
 import { countDaysFromToday } from '../../utils/dates';
 
 const DUE_SOON_DAY_COUNT = 7;
-
-export const DEFAULT_INTERVALS: Partial<Record<CareType, CareInterval>> = zCareIntervals.parse({});
 
 export type CareKind = Pick<CareRecordDetail, 'type' | 'vaccine'>;
 
 /** Calendar arithmetic on `2027-01-10`, which the phone's time zone does not affect. */
 export function addToDate(date: string, duration: CareInterval | { days: number }): string {
   return formatISO(add(parseISO(date), duration), { representation: 'date' });
-}
-
-export function getDefaultNextDue(type: CareType, date: string): string | null {
-  const interval = DEFAULT_INTERVALS[type];
-  return interval ? addToDate(date, interval) : null;
 }
 
 /** `records` are in creation order, so of two with one date the one entered last comes first. */

@@ -41,6 +41,14 @@ export function createNativeDevice({ mapboxToken }: { mapboxToken: string | null
     secureStorage,
     share,
     system,
-    views: { Map, Camera, DatePicker, RichText, EmbeddedPlayer, Video },
+    // The wrappers delay loading each view's library until the view is first rendered.
+    views: {
+      Map,
+      Camera: (props) => <Camera {...props} />,
+      DatePicker: (props) => <DatePicker {...props} />,
+      RichText: (props) => <RichText {...props} />,
+      EmbeddedPlayer: (props) => <EmbeddedPlayer {...props} />,
+      Video: (props) => <Video {...props} />,
+    },
   };
 }

@@ -22,7 +22,7 @@ import Section from '../../../components/Section';
 import { useMediaUpload } from '../../../media/useMediaUpload';
 import type { RootScreenProps } from '../../../navigation/types';
 import ArticleContent from '../ArticleContent';
-import { getCategoryChoices } from '../presentation';
+import { getCategoryChoices } from '../categoryChoices';
 import {
   articleSchema,
   createArticleValues,
