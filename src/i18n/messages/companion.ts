@@ -132,17 +132,17 @@ export default defineMessages({
       muted: 'ההתראות בטלפון כבויות, ולכן לא תופיע תזכורת.',
       contacts_one: 'לאיש הקשר שלך',
       contacts_two: 'לשני אנשי הקשר שלך',
-      contacts_other: 'ל-{{count}} אנשי הקשר שלך',
+      contacts_other: 'ל־{{count}} אנשי הקשר שלך',
       armed: {
         title: 'חזרה עד {{time}}',
         message: 'אם הרכיבה לא תסתיים עד {{alertTime}}, תישלח התראה {{contacts}}.',
       },
       late: {
         title: 'שעת החזרה ({{time}}) עברה',
-        message: 'ב-{{alertTime}} תישלח התראה {{contacts}}. אפשר להאריך או לסיים את הרכיבה.',
+        message: 'ב־{{alertTime}} תישלח התראה {{contacts}}. אפשר להאריך או לסיים את הרכיבה.',
       },
       raised: {
-        title: 'ההתראה יצאה ב-{{alertTime}}',
+        title: 'ההתראה יצאה ב־{{alertTime}}',
         message: 'הארכה, כיבוי ההתראה או סיום הרכיבה יודיעו לאנשי הקשר שהכול בסדר.',
       },
       unreachable: {
@@ -153,7 +153,7 @@ export default defineMessages({
     reminders: {
       riding: {
         title: 'שעת החזרה שלך: {{time}}',
-        body: 'בלי הארכה או סיום הרכיבה, אנשי הקשר יקבלו התראה ב-{{alertTime}}.',
+        body: 'בלי הארכה או סיום הרכיבה, אנשי הקשר יקבלו התראה ב־{{alertTime}}.',
       },
       unsentEnd: {
         title: 'סיום הרכיבה עוד לא נשלח',
@@ -164,11 +164,11 @@ export default defineMessages({
       link: 'הקישור יציג את המיקום האחרון עד שתהיה קליטה.',
       raised: 'ייתכן שאנשי הקשר כבר קיבלו התראה. כדאי לעדכן אותם שהכול בסדר.',
     },
-    operations: { endLiveRide: 'סיום רכיבה משותפת', revokeLiveLink: 'הפסקת שיתוף מיקום' },
+    operations: { endLiveRide: 'סיום רכיבה עם שיתוף מיקום', revokeLiveLink: 'הפסקת שיתוף מיקום' },
     signOut: {
-      warning: 'שיתוף המיקום והתראת האיחור יכובו.',
+      warning: 'שיתוף המיקום והתראת האיחור יופסקו.',
       title: 'אין חיבור לשרת',
-      message: 'ביציאה עכשיו הקישור יישאר פתוח, והתראת איחור שהופעלה עדיין תישלח.',
+      message: 'אם יוצאים עכשיו, הקישור יישאר פתוח, והתראת איחור שהופעלה עדיין תישלח.',
       action: 'יציאה בכל זאת',
     },
     route: {
@@ -182,7 +182,7 @@ export default defineMessages({
       no_reachable_contact:
         'אי אפשר להשיג אף איש קשר לחירום. יש להוסיף כתובת דוא״ל לאחד מהם, או איש קשר נוסף.',
       too_many_overdue_alerts: 'אנשי הקשר כבר קיבלו שלוש התראות ביממה האחרונה.',
-      invalid_return_time: 'יש לבחור שעת חזרה ב-24 השעות הקרובות.',
+      invalid_return_time: 'יש לבחור שעת חזרה ב־24 השעות הקרובות.',
       live_ride_ended: 'השיתוף הקודם הסתיים. ניסיון נוסף יתחיל שיתוף חדש.',
     },
   },

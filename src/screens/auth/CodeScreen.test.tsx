@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
+import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createTokens } from '../../../dev/testing/startRuntime';
 import CodeScreen from './CodeScreen';
@@ -16,6 +17,8 @@ async function enterCode(text, response, language = 'en') {
   return app;
 }
 
+afterEach(() => jest.useRealTimers());
+
 it.each(['123456', '\u200f123 456\u200e'])('T3: sends %j in Hebrew as 123456', async (text) => {
   const { api, runtime } = await enterCode(text, createTokens(), 'he');
 
@@ -30,4 +33,17 @@ it('says that a code is wrong', async () => {
   expect(
     await screen.findByText('That code is not right. Check it and try again.'),
   ).toBeOnTheScreen();
+});
+
+it('sends a new code after 30 s in another app, during which no timer ran', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  const { api } = await enterCode('', createTokens());
+  jest.setSystemTime(Date.now() + 30_000);
+  act(() => jest.advanceTimersByTime(1000));
+
+  await press('Send a new code');
+
+  expect(api.getRequests('POST /auth/request-code')).toMatchObject([
+    { body: { email: 'noa@example.com' } },
+  ]);
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { LiveRideState } from '../../api/generated/endpoints';
 import { formatReturnTimes } from '../../companion/returnTime';
 import Notice from '../../components/Notice';
-import { useClock } from '../trips/recorder/useClock';
+import { useClock } from '../../hooks/useClock';
 import { ALERT_STYLES, getAlertStatus } from './alertStatus';
 
 interface AlertStatusNoticeProps {

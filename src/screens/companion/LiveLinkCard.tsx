@@ -16,10 +16,10 @@ export default function LiveLinkCard({ isOnline }: { isOnline: boolean }) {
   const { device, liveRide } = useRuntime();
   const shareUrl = useLiveRide().confirmed?.shareUrl;
   const isRevoking = useOperations('revokeLiveLink').length > 0;
-  const { runningName, errorMessage, run } = useSafetyCommand();
+  const { runningName, errorMessage, runCommand } = useSafetyCommand();
 
   const handleShare = () =>
-    run('share', async () => {
+    runCommand('share', async () => {
       const url = shareUrl ?? (await liveRide.share());
       if (url) await device.share.shareText(`${t('companion.link.invitation')}\n${url}`);
     });
@@ -49,7 +49,7 @@ export default function LiveLinkCard({ isOnline }: { isOnline: boolean }) {
           <Button
             variant="outline"
             label={t('companion.link.revoke')}
-            onPress={() => run('revoke', () => liveRide.revokeLink())}
+            onPress={() => runCommand('revoke', () => liveRide.revokeLink())}
             style={styles.button}
           />
         )}
@@ -58,4 +58,4 @@ export default function LiveLinkCard({ isOnline }: { isOnline: boolean }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1, alignSelf: 'stretch' } });

@@ -28,10 +28,10 @@ function MutedReminderNotice() {
   const { device } = useRuntime();
   const [isMuted, setIsMuted] = useState(false);
   useEffect(() => {
-    const check = async () =>
+    const readPermission = async () =>
       setIsMuted((await device.pushScheduler.getPermission()) !== 'granted');
-    void check();
-    return device.system.subscribeToForeground(() => void check());
+    void readPermission();
+    return device.system.subscribeToForeground(() => void readPermission());
   }, [device]);
   if (!isMuted) return null;
   return (
@@ -51,13 +51,13 @@ export default function OverdueAlertCard({ isOnline, onOpenContacts }: OverdueAl
   const { device, liveRide } = useRuntime();
   const { confirmed } = useLiveRide();
   const { contacts, isKnown } = useEmergencyContacts();
-  const { runningName, errorMessage, run } = useSafetyCommand();
+  const { runningName, errorMessage, runCommand } = useSafetyCommand();
   const [returnAtMs, setReturnAtMs] = useState(() => getReturnTimeMs(DEFAULT_DELAY_MINUTES));
   const returnAt = confirmed?.returnAt;
   const isReachable = (confirmed?.reachableContactCount ?? 0) > 0;
 
   const handleArm = () =>
-    run('arm', async () => {
+    runCommand('arm', async () => {
       // First, because iOS refuses to schedule the reminders until it is granted.
       await device.pushScheduler.requestPermission();
       await liveRide.setReturnTime(returnAtMs);
@@ -88,7 +88,7 @@ export default function OverdueAlertCard({ isOnline, onOpenContacts }: OverdueAl
                 isBusy={runningName === `extend${minutes}`}
                 isDisabled={!isOnline}
                 onPress={() =>
-                  run(`extend${minutes}`, () =>
+                  runCommand(`extend${minutes}`, () =>
                     liveRide.setReturnTime(extendReturnTime(returnAt, minutes)),
                   )
                 }
@@ -101,7 +101,7 @@ export default function OverdueAlertCard({ isOnline, onOpenContacts }: OverdueAl
             label={t('companion.alert.disarm')}
             isBusy={runningName === 'disarm'}
             isDisabled={!isOnline}
-            onPress={() => run('disarm', () => liveRide.clearReturnTime())}
+            onPress={() => runCommand('disarm', () => liveRide.clearReturnTime())}
           />
         </>
       );
@@ -143,4 +143,4 @@ export default function OverdueAlertCard({ isOnline, onOpenContacts }: OverdueAl
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flex: 1, alignSelf: 'stretch' } });

@@ -10,9 +10,9 @@ import Chip from '../../components/Chip';
 import IconButton from '../../components/IconButton';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import { useClock } from '../../hooks/useClock';
 import { colors, radii } from '../../theme';
 import { formatDate, formatDay } from '../../utils/dates';
-import { useClock } from '../trips/recorder/useClock';
 
 const PRESET_HOURS = [1, 2, 4, 8];
 
@@ -25,10 +25,9 @@ interface ReturnTimePickerProps {
 export default function ReturnTimePicker({ valueMs, onChange }: ReturnTimePickerProps) {
   const { t } = useTranslation();
   const nowMs = useClock();
-  const handleStep = (stepCount: number) => {
-    const nextMs = valueMs + stepCount * RETURN_TIME_STEP_MS;
-    if (stepCount > 0 ? nextMs <= nowMs + MAX_RETURN_DELAY_MS : nextMs > nowMs) onChange(nextMs);
-  };
+  const earlierMs = valueMs - RETURN_TIME_STEP_MS;
+  const laterMs = valueMs + RETURN_TIME_STEP_MS;
+
   return (
     <>
       <Row style={styles.stepper}>
@@ -36,7 +35,8 @@ export default function ReturnTimePicker({ valueMs, onChange }: ReturnTimePicker
           isLarge
           icon="remove"
           label={t('companion.alert.earlier')}
-          onPress={() => handleStep(-1)}
+          isDisabled={earlierMs <= nowMs}
+          onPress={() => onChange(earlierMs)}
         />
         <View accessible aria-live="polite" style={styles.value}>
           <Text variant="title" isCentered>
@@ -50,7 +50,8 @@ export default function ReturnTimePicker({ valueMs, onChange }: ReturnTimePicker
           isLarge
           icon="add"
           label={t('companion.alert.later')}
-          onPress={() => handleStep(1)}
+          isDisabled={laterMs > nowMs + MAX_RETURN_DELAY_MS}
+          onPress={() => onChange(laterMs)}
         />
       </Row>
       <Row wraps style={styles.presets}>

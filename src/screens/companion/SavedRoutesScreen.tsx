@@ -15,7 +15,8 @@ import { joinDetails } from '../../utils/format';
 import { getRouteTitle } from '../routes/routeLabels';
 import RouteRow from '../routes/RouteRow';
 import { formatTotalMapSize } from './mapSize';
-import { useMapStatus, useRemoveSavedRoute } from './SavedRouteControls';
+import { useMapStatus } from './useMapStatus';
+import { useRemoveSavedRoute } from './useRemoveSavedRoute';
 
 function SavedRouteRow({ savedRoute }: { savedRoute: SavedRoute }) {
   const { t } = useTranslation();

@@ -4,9 +4,9 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { formatReturnTimes, getAlertTimeMs } from '../../companion/returnTime';
 import Notice from '../../components/Notice';
+import { useClock } from '../../hooks/useClock';
 import { useOperations } from '../../outbox/useOperations';
 import { useAppSelector } from '../../stores/hooks';
-import { useClock } from '../trips/recorder/useClock';
 import { useLiveRide } from './hooks';
 
 /** With a signal the end arrives sooner than this, and the warning would only flash. */

@@ -6,18 +6,18 @@ export interface SafetyCommand {
   runningName: string | null;
   /** Why the last command failed. It stays in the sheet, since a toast is missed in the saddle. */
   errorMessage: string | null;
-  run(name: string, command: () => Promise<void>): Promise<void>;
+  runCommand(name: string, command: () => Promise<void>): Promise<void>;
 }
 
 export function useSafetyCommand(): SafetyCommand {
   const [runningName, setRunningName] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const run = async (name: string, command: () => Promise<void>) => {
+  const runCommand = async (name: string, command: () => Promise<void>) => {
     if (runningName) return;
     setRunningName(name);
     setErrorMessage(null);
     await command().catch((error: unknown) => setErrorMessage(getErrorMessage(error)));
     setRunningName(null);
   };
-  return { runningName, errorMessage, run };
+  return { runningName, errorMessage, runCommand };
 }

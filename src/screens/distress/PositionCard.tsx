@@ -1,4 +1,3 @@
-import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -7,14 +6,13 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { isLocationMissing } from '../../distress/DistressLocator';
 import { formatAccuracy, formatCoordinate } from '../../distress/distressMessage';
+import { useClock } from '../../hooks/useClock';
 import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Fix } from '../../services/location';
 import { colors, spacing, tones } from '../../theme';
 import { formatAge } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
-
-const AGE_REFRESH_INTERVAL_MS = 10_000;
 
 function Coordinate({ label, degrees }: { label: string; degrees: number }) {
   return (
@@ -29,11 +27,8 @@ function Coordinate({ label, degrees }: { label: string; degrees: number }) {
 
 function FixDetails({ fix, isCurrent }: { fix: Fix; isCurrent: boolean }) {
   const { t } = useTranslation();
-  const [, refreshAge] = useReducer((renderCount: number) => renderCount + 1, 0);
-  useEffect(() => {
-    const timer = setInterval(refreshAge, AGE_REFRESH_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+  // Renders again as the fix ages.
+  useClock();
 
   return (
     <>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { HazardAnswerKind, HazardReportDetail } from '../../api/generated/endpoints';
-import Button from '../../components/Button';
+import ButtonPair from '../../components/ButtonPair';
 import { useToast } from '../../components/overlays/ToastHost';
 import { useConfirm } from '../../components/overlays/useConfirm';
 import PendingBadge from '../../components/PendingBadge';
@@ -10,7 +10,6 @@ import Row from '../../components/Row';
 import Text from '../../components/Text';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useOperations } from '../../outbox/useOperations';
-import { spacing } from '../../theme';
 
 export default function HazardAnswerBar({ report }: { report: HazardReportDetail }) {
   const { t } = useTranslation();
@@ -49,31 +48,22 @@ export default function HazardAnswerBar({ report }: { report: HazardReportDetail
   return (
     <>
       <Row wraps style={styles.prompt}>
-        <Text variant="label" isCentered>
+        <Text variant="label" isCentered maxFontSizeMultiplier={1.2}>
           {t(myAnswer ? `hazards.detail.answered.${myAnswer}` : 'hazards.detail.question')}
         </Text>
         {queued && <PendingBadge operation={queued} />}
       </Row>
-      <Row gap={spacing.md}>
-        <Button
-          label={t('hazards.detail.still_there')}
-          icon="warning-outline"
-          onPress={() => handleAnswer('still_there')}
-          style={styles.button}
-        />
-        <Button
-          variant="outline"
-          label={t('hazards.detail.cleared')}
-          icon="checkmark"
-          onPress={() => handleAnswer('cleared')}
-          style={styles.button}
-        />
-      </Row>
+      <ButtonPair
+        primary={{
+          label: t('hazards.detail.still_there'),
+          onPress: () => handleAnswer('still_there'),
+        }}
+        secondary={{ label: t('hazards.detail.cleared'), onPress: () => handleAnswer('cleared') }}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   prompt: { justifyContent: 'center' },
-  button: { flex: 1 },
 });

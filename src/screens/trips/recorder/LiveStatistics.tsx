@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import StatisticsPanel from '../../../components/StatisticsPanel';
 import Text from '../../../components/Text';
+import { useClock } from '../../../hooks/useClock';
 import { getDurationS, getSpeedMps } from '../../../recording/Ride';
 import { colors } from '../../../theme';
 import { formatDuration } from '../../../utils/format';
 import { useFollowStatus } from '../../companion/hooks';
 import { formatAverageSpeed } from '../statistics';
 import { useRecorder } from '../useRecorder';
-import { useClock } from './useClock';
 
 const KMH_PER_MPS = 3.6;
 

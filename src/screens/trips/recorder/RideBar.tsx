@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
+import { useClock } from '../../../hooks/useClock';
 import { getDurationS } from '../../../recording/Ride';
 import type { RideSummary } from '../../../recording/Ride';
 import { colors, sizes, spacing } from '../../../theme';
 import { formatDistance, formatDuration, joinDetails } from '../../../utils/format';
 import { useRecorder } from '../useRecorder';
-import { useClock } from './useClock';
 
 const ICONS = {
   recording: 'radio-button-on',

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
+import { useClock } from '../../../hooks/useClock';
 import type { Reception } from '../../../recording/Recorder';
 import { colors, radii, shadows, spacing, tones } from '../../../theme';
 import { formatNumber, joinDetails } from '../../../utils/format';
 import { useRecorder } from '../useRecorder';
 import { getGpsStatus } from './gpsStatus';
-import { useClock } from './useClock';
 
 /** The state of the ride and of the GPS signal. */
 export default function StatusPill({ reception }: { reception: Reception | null }) {
