@@ -63,7 +63,10 @@ function listCoveredControls(): Element[] {
     .map((stack) => stack.find((element) => !button.contains(element)))
     .flatMap((element) => element?.closest(CONTROL_SELECTOR) ?? [])
     // A backdrop or a map stays reachable around the button.
-    .filter((control) => control.clientHeight < window.innerHeight / 3);
+    .filter(
+      (control) =>
+        !control.closest(IGNORED_SELECTOR) && control.clientHeight < window.innerHeight / 3,
+    );
 
   for (const { element, scrollTop } of scrollers) element.scrollTop = scrollTop;
   return controls;

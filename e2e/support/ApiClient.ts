@@ -56,13 +56,14 @@ export async function listSentMessages(destination: string): Promise<{ text: str
   return (await anonymousApi.get(`/dev/messages?to=${encodeURIComponent(destination)}`)).items;
 }
 
-/** Waits until more than `previousCount` messages were sent, and returns the newest one's code. */
-export async function waitForCode(destination: string, previousCount = 0): Promise<string> {
-  await expect
-    .poll(async () => (await listSentMessages(destination)).length)
-    .toBeGreaterThan(previousCount);
-  const [message] = await listSentMessages(destination);
-  const code = message?.text.match(/\b\d{6}\b/)?.[0];
+async function getLatestText(destination: string): Promise<string | undefined> {
+  return (await listSentMessages(destination))[0]?.text;
+}
+
+/** Waits for a message other than `previousText`. A count would stop at the list's size limit. */
+export async function waitForCode(destination: string, previousText?: string): Promise<string> {
+  await expect.poll(() => getLatestText(destination)).not.toBe(previousText);
+  const code = (await getLatestText(destination))?.match(/\b\d{6}\b/)?.[0];
   if (!code) throw new Error(`The latest message to ${destination} has no code`);
   return code;
 }
@@ -82,9 +83,9 @@ export function signInAccount(email: string): Promise<Account> {
 }
 
 async function exchangeCode(email: string): Promise<Account> {
-  const previousCount = (await listSentMessages(email)).length;
+  const previousText = await getLatestText(email);
   await anonymousApi.post('/auth/request-code', { email });
-  const code = await waitForCode(email, previousCount);
+  const code = await waitForCode(email, previousText);
   const tokens: TokenPair = await anonymousApi.post('/auth/verify', { email, code });
   const api = new ApiClient(tokens.accessToken);
   return { me: await api.get('/me'), tokens, api };

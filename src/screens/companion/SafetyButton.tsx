@@ -37,8 +37,10 @@ export default function SafetyButton({ style }: { style?: StyleProp<ViewStyle> }
     >
       <Icon name={icon} size={22} color={tones[tone].text} />
       <View style={styles.texts}>
-        <Text variant="cardTitle">{t('companion.title')}</Text>
-        <Text variant="metadata" color={tones[tone].text}>
+        <Text variant="cardTitle" maxFontSizeMultiplier={1.2}>
+          {t('companion.title')}
+        </Text>
+        <Text variant="metadata" maxFontSizeMultiplier={1.2} color={tones[tone].text}>
           {description}
         </Text>
       </View>

@@ -24,7 +24,12 @@ export default function LiveStatistics() {
   return (
     <>
       <View accessible role="timer">
-        <Text variant="metadata" color={colors.secondaryOnDark} isCentered>
+        <Text
+          variant="metadata"
+          maxFontSizeMultiplier={1.2}
+          color={colors.secondaryOnDark}
+          isCentered
+        >
           {t('trips.statistics.duration')}
         </Text>
         <Text

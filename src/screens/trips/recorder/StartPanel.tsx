@@ -18,15 +18,32 @@ export default function StartPanel({ route, onStart }: StartPanelProps) {
   return (
     <>
       <View>
-        <Text variant="title" role="heading" color={colors.onDark} isCentered>
+        <Text
+          variant="title"
+          role="heading"
+          maxFontSizeMultiplier={1.2}
+          color={colors.onDark}
+          isCentered
+        >
           {t('trips.recorder.ready')}
         </Text>
         {route && (
-          <Text variant="cardTitle" color={colors.accent} numberOfLines={2} isCentered>
+          <Text
+            variant="cardTitle"
+            maxFontSizeMultiplier={1.2}
+            color={colors.accent}
+            numberOfLines={2}
+            isCentered
+          >
             {joinDetails(formatDistance(route.distanceKm), getRouteTitle(route))}
           </Text>
         )}
-        <Text variant="metadata" color={colors.secondaryOnDark} isCentered>
+        <Text
+          variant="metadata"
+          maxFontSizeMultiplier={1.2}
+          color={colors.secondaryOnDark}
+          isCentered
+        >
           {t('trips.recorder.readyHint')}
         </Text>
       </View>

@@ -36,7 +36,7 @@ export default function StatusPill({ reception }: { reception: Reception | null 
   return (
     <Row gap={spacing.sm - 2} style={styles.pill}>
       <Icon name={icon} size={icon === 'ellipse' ? 10 : 16} color={tone.text} />
-      <Text variant="label" style={styles.label}>
+      <Text variant="label" maxFontSizeMultiplier={1.2} style={styles.label}>
         {label}
       </Text>
     </Row>
