@@ -124,7 +124,8 @@ export class Outbox {
     if (!current) return;
     const updated = { ...current, ...changes };
     this.setOperations(this.operations.map((other) => (other === current ? updated : other)));
-    await this.store?.write(updated);
+    // A full disk must not stop sending. The stored copy stays valid: a restart repeats the step.
+    await this.store?.write(updated).catch(() => undefined);
   }
 
   private setOperations(operations: readonly Operation[]): void {
