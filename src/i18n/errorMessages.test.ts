@@ -6,8 +6,8 @@ import { AREAS } from './areas';
 const SERVER_DIRECTORY = join(__dirname, '../../server/dahara');
 const ERROR_CLASSES =
   '(?:Api|Unauthorized|Forbidden|Conflict|TooLarge|InvalidInput|RateLimit|Unavailable)Error';
-// The codes of the computed arguments below, and of the handler of unexpected errors.
-const COMPUTED_ARGUMENTS = ['code', 'f"{kind}_too_large"'];
+const COMPUTED_ARGUMENTS = ['code', 'error_code', 'f"{kind}_too_large"'];
+// The codes that no literal argument names.
 const COMPUTED_CODES = [
   'gpx_is_kml',
   'gpx_invalid',
@@ -33,12 +33,14 @@ it('finds no computed error code in the server besides the known ones', () => {
 });
 
 it.each(['en', 'he'])('translates every error code of the server into %s', (language) => {
-  const literalCodes = listMatches(`(?:${ERROR_CLASSES}|__init__)\\(\\s*"(\\w+)"`);
+  const literalCodes = listMatches(`(?:(?:${ERROR_CLASSES}|__init__)\\(\\s*|error_code=)"(\\w+)"`);
   const translations = Object.assign(
     {},
     ...Object.values(AREAS).map((area) => area[language].errors),
   );
 
-  expect(literalCodes).toEqual(expect.arrayContaining(['not_found', 'last_admin']));
+  expect(literalCodes).toEqual(
+    expect.arrayContaining(['not_found', 'last_admin', 'too_many_flags']),
+  );
   expect([...literalCodes, ...COMPUTED_CODES].filter((code) => !translations[code])).toEqual([]);
 });
