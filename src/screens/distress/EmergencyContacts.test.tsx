@@ -1,16 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
-import { flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
+import { startRuntime } from '../../../dev/testing/startRuntime';
 import EmergencyContactFormScreen from './EmergencyContactFormScreen';
 import LocationPermissionCard from './LocationPermissionCard';
 
 const MOTHER = { id: 'mother', name: 'Mom', phone: '+972525551234', email: null };
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(flushPromises);
-}
 
 async function renderForm(params = {}) {
   const app = await startRuntime();
@@ -32,7 +28,7 @@ describe('contact form', () => {
       const { runtime } = await renderForm();
 
       fillFields({ Name: 'Eitan', Phone: phone });
-      await pressButton('Save');
+      await press('Save');
 
       expect(runtime.emergencyContacts.getState().contacts[1]).toMatchObject({
         phone: '+972545551234',
@@ -45,7 +41,7 @@ describe('contact form', () => {
     await renderForm();
 
     fillFields({ Name: 'Rina', Phone: '052-555-1234' });
-    await pressButton('Save');
+    await press('Save');
 
     expect(screen.getByText('Another contact already has this number')).toBeOnTheScreen();
   });
@@ -54,7 +50,7 @@ describe('contact form', () => {
     const { runtime } = await renderForm({ contactId: 'mother' });
 
     fillFields({ 'E-mail': 'Rina@example.com ' });
-    await pressButton('Save');
+    await press('Save');
 
     expect(runtime.emergencyContacts.getState().contacts).toEqual([
       { ...MOTHER, email: 'rina@example.com' },
@@ -65,8 +61,8 @@ describe('contact form', () => {
     const { runtime, hasGoneBack } = await renderForm({ contactId: 'mother' });
     fillFields({ Name: 'Rina' });
 
-    await pressButton('Delete contact');
-    await pressButton('Delete');
+    await press('Delete contact');
+    await press('Delete');
 
     expect([runtime.emergencyContacts.getState().contacts, hasGoneBack()]).toEqual([[], true]);
   });
@@ -82,7 +78,7 @@ describe('location explanation', () => {
   it('prompts when the rider agrees', async () => {
     const { device } = await renderCard();
 
-    await pressButton('Allow location');
+    await press('Allow location');
 
     expect(device.location.permissionRequestCount).toBe(1);
   });
@@ -90,7 +86,7 @@ describe('location explanation', () => {
   it('disappears when dismissed', async () => {
     await renderCard();
 
-    await pressButton('Not now');
+    await press('Not now');
 
     expect(screen.queryByText('So that help can find you')).toBeNull();
   });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi } from '../../../dev/testing/FakeApi';
 import {
@@ -7,8 +7,9 @@ import {
   createReportRequest,
   createStatusChange,
 } from '../../../dev/testing/hazardFixtures';
+import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
-import { flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
+import { startRuntime } from '../../../dev/testing/startRuntime';
 import HazardDetailScreen from './HazardDetailScreen';
 
 const params = { reportId: 'report' };
@@ -18,11 +19,6 @@ async function renderReport(fields) {
   const app = await renderScreen(HazardDetailScreen, { api, params });
   await screen.findByText('Torn wire');
   return app;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(flushPromises);
 }
 
 it('tells the reporter that an authority without an address has not been reached', async () => {
@@ -45,15 +41,15 @@ it("shows the editor's reason for a rejection, and no answer buttons", async () 
 it('queues only the latest answer given offline', async () => {
   const app = await renderReport({ isMine: false, history: [] });
   act(() => app.setOnline(false));
-  await pressButton('Still there');
-  await pressButton('Cleared');
+  await press('Still there');
+  await press('Cleared');
   const answers = app.runtime.outbox.getOperations().map(({ args }) => args.hazardAnswerUpdate);
   expect(answers).toMatchObject([{ answer: 'cleared' }]);
 });
 
 it('asks the reporter before closing the report', async () => {
   const app = await renderReport();
-  await pressButton('Cleared');
+  await press('Cleared');
   expect(screen.getByText('Close your report?')).toBeTruthy();
   expect(app.runtime.outbox.getOperations()).toEqual([]);
 });

@@ -7,6 +7,7 @@ import {
   createReport,
   createReportRequest,
 } from '../../../dev/testing/hazardFixtures';
+import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { flushPromises, ME, startRuntime } from '../../../dev/testing/startRuntime';
 import ReportHazardScreen from './ReportHazardScreen';
@@ -22,21 +23,16 @@ function createApi() {
     .on('GET /authorities/lookup', createAuthority());
 }
 
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await act(flushPromises);
-}
-
 async function fillForm(app) {
   await renderScreen(ReportHazardScreen, { app });
   await act(() => app.device.location.emitFix({ lat: 32.73, lng: 35.005 }));
-  await pressControl('Fence', 'radio');
+  await press('Fence', 'radio');
   fireEvent.changeText(screen.getByLabelText('Description'), 'Torn wire');
 }
 
 async function attachMedia({ device }, ...media) {
   device.media.queueGalleryPick(...media);
-  await pressControl('Gallery');
+  await press('Gallery');
 }
 
 function getDraft({ runtime }) {
@@ -48,7 +44,7 @@ it('acceptance 4: queues a report with 2 photos offline and sends it on reconnec
   app.setOnline(false);
   await fillForm(app);
   await attachMedia(app, createPhoto(), createPhoto());
-  await pressControl('Send report');
+  await press('Send report');
   expect(app.runtime.outbox.getOperations()).toHaveLength(1);
 
   await act(async () => app.setOnline(true));
@@ -128,13 +124,13 @@ it('keeps the position of a restored draft when the rider is elsewhere', async (
   screen.unmount();
   await renderScreen(ReportHazardScreen, { app });
   await act(() => app.device.location.emitFix({ lat: 31, lng: 35 }));
-  await pressControl('Send report');
+  await press('Send report');
   expect(app.api.getRequests('POST /hazard-reports')[0].body.lat).toBe(32.73);
 });
 
 it('does not pin a restored draft that had no position to where the rider is now', async () => {
   const app = await renderScreen(ReportHazardScreen, { api: createApi() });
-  await pressControl('Fence', 'radio');
+  await press('Fence', 'radio');
   screen.unmount();
   await renderScreen(ReportHazardScreen, { app });
   await act(() => app.device.location.emitFix({ lat: 31, lng: 35 }));
@@ -150,7 +146,7 @@ it('sends an edited refused report under its original id', async () => {
 
   await renderScreen(ReportHazardScreen, { app, params: { reportId: 'refused' } });
   fireEvent.changeText(screen.getByLabelText('Description'), 'Edited');
-  await pressControl('Send report');
+  await press('Send report');
 
   const { body } = api.getRequests('POST /hazard-reports').at(-1);
   expect(body).toMatchObject({ id: 'refused', description: 'Edited' });

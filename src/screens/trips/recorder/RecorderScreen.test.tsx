@@ -1,15 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../../dev/fakes/createFakeDevice';
 import { createRideFixes } from '../../../../dev/fakes/createRideFixes';
+import { press } from '../../../../dev/testing/press';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { flushPromises, startRuntime } from '../../../../dev/testing/startRuntime';
+import { startRuntime } from '../../../../dev/testing/startRuntime';
 import RecorderScreen from './RecorderScreen';
-
-async function press(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await act(flushPromises);
-}
 
 async function startRide(distanceM, options) {
   const app = await startRuntime(options);
@@ -27,6 +23,10 @@ function renderWithPermission(permission) {
 it('explains the permission before it prompts', async () => {
   const { device } = await renderWithPermission('undetermined');
   expect(device.location.permissionRequestCount).toBe(0);
+});
+
+it('offers to start once the permission is granted', async () => {
+  await renderWithPermission('undetermined');
   await press('Allow location');
   expect(screen.getByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
@@ -41,8 +41,12 @@ it.each(['blocked', 'approximate'])(
 );
 
 it('waits for GPS until the first fix', async () => {
-  const { device } = await renderScreen(RecorderScreen);
+  await renderScreen(RecorderScreen);
   expect(screen.getByText('Waiting for GPS')).toBeOnTheScreen();
+});
+
+it('shows the accuracy of the first fix', async () => {
+  const { device } = await renderScreen(RecorderScreen);
   await act(() => device.location.emitFix({ lat: 32, lng: 35 }));
   expect(screen.getByText('GPS ready · accuracy 5 m')).toBeOnTheScreen();
 });
