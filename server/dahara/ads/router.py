@@ -18,7 +18,6 @@ from dahara.auth.dependencies import CurrentCaller
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page, PageQuery
 from dahara.core.query_strings import describe_query, parse_query
-from dahara.users.terms import ACCEPTED_TERMS
 
 router = APIRouter(tags=["ads"])
 
@@ -48,7 +47,7 @@ async def get_ad(session: Session, caller: CurrentCaller, ad_id: UUID) -> AdDeta
     return await queries.get_ad_detail(session, ad_id=ad_id, viewer_id=caller.id)
 
 
-@router.post("/ads", status_code=201, dependencies=[ACCEPTED_TERMS])
+@router.post("/ads", status_code=201)
 async def create_ad(session: Session, caller: CurrentCaller, body: AdCreate) -> AdDetail:
     await service.create_ad(session, user_id=caller.id, body=body)
     return await queries.get_ad_detail(session, ad_id=body.id, viewer_id=caller.id)

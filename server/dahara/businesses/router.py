@@ -18,7 +18,6 @@ from dahara.businesses.schemas import (
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page, PageQuery
 from dahara.core.query_strings import describe_query, parse_query
-from dahara.users.terms import ACCEPTED_TERMS
 
 router = APIRouter(tags=["businesses"])
 
@@ -54,7 +53,7 @@ async def get_business(
     return await queries.get_business_detail(session, business_id=business_id, viewer_id=caller.id)
 
 
-@router.post("/businesses", status_code=201, dependencies=[ACCEPTED_TERMS])
+@router.post("/businesses", status_code=201)
 async def create_business(
     session: Session, caller: CurrentCaller, body: BusinessCreate
 ) -> BusinessDetail:
@@ -77,7 +76,7 @@ async def delete_business(session: Session, caller: CurrentCaller, business_id: 
     await service.delete_business(session, business=business)
 
 
-@router.put("/businesses/{business_id}/claim", dependencies=[ACCEPTED_TERMS])
+@router.put("/businesses/{business_id}/claim")
 async def claim_business(
     session: Session, caller: CurrentCaller, business_id: UUID, body: BusinessClaimInput
 ) -> BusinessDetail:

@@ -17,7 +17,6 @@ from dahara.groups.schemas import (
     GroupSummary,
     GroupUpdate,
 )
-from dahara.users.terms import ACCEPTED_TERMS
 
 router = APIRouter(tags=["groups"])
 
@@ -34,7 +33,7 @@ async def get_group(session: Session, caller: CurrentCaller, group_id: UUID) -> 
     return await queries.get_group_detail(session, group_id=group_id, viewer_id=caller.id)
 
 
-@router.post("/groups", status_code=201, dependencies=[ACCEPTED_TERMS])
+@router.post("/groups", status_code=201)
 async def create_group(session: Session, caller: CurrentCaller, body: GroupCreate) -> GroupDetail:
     await service.create_group(session, user_id=caller.id, body=body)
     return await queries.get_group_detail(session, group_id=body.id, viewer_id=caller.id)
@@ -53,7 +52,7 @@ async def delete_group(session: Session, caller: CurrentCaller, group_id: UUID) 
     await service.delete_group(session, group_id=group_id, admin_id=caller.id)
 
 
-@router.post("/groups/{group_id}/join", dependencies=[ACCEPTED_TERMS])
+@router.post("/groups/{group_id}/join")
 async def join_group(session: Session, caller: CurrentCaller, group_id: UUID) -> GroupDetail:
     await membership.join_group(session, group_id=group_id, user_id=caller.id)
     return await queries.get_group_detail(session, group_id=group_id, viewer_id=caller.id)

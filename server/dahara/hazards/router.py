@@ -18,12 +18,11 @@ from dahara.hazards.schemas import (
     NearbyHazards,
     RouteHazards,
 )
-from dahara.users.terms import ACCEPTED_TERMS
 
 router = APIRouter(tags=["hazards"])
 
 
-@router.post("/hazard-reports", status_code=201, dependencies=[ACCEPTED_TERMS])
+@router.post("/hazard-reports", status_code=201)
 async def create_hazard_report(
     session: Session, caller: CurrentCaller, body: HazardReportCreate
 ) -> HazardReportDetail:
@@ -45,7 +44,7 @@ async def get_hazard_report(
     return await queries.get_report_detail(session, report_id=report_id, viewer=caller)
 
 
-@router.put("/hazard-reports/{report_id}/answer", status_code=204, dependencies=[ACCEPTED_TERMS])
+@router.put("/hazard-reports/{report_id}/answer", status_code=204)
 async def set_hazard_answer(
     session: Session, caller: CurrentCaller, report_id: UUID, update: HazardAnswerUpdate
 ) -> None:

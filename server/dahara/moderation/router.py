@@ -7,12 +7,11 @@ from dahara.core.dependencies import Session
 from dahara.moderation import cases, flags
 from dahara.moderation.models import FlagTargetType
 from dahara.moderation.schemas import ContentFlagCreate, HiddenReason
-from dahara.users.terms import ACCEPTED_TERMS
 
 router = APIRouter(tags=["moderation"])
 
 
-@router.post("/content-flags", status_code=204, dependencies=[ACCEPTED_TERMS])
+@router.post("/content-flags", status_code=204)
 async def flag_content(session: Session, caller: CurrentCaller, body: ContentFlagCreate) -> None:
     """A user's second flag of an item has no effect."""
     await flags.flag_content(session, user_id=caller.id, body=body)

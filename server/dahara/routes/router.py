@@ -20,7 +20,6 @@ from dahara.routes.schemas import (
     RouteUpdate,
 )
 from dahara.tracks.offloading import TrackRoute
-from dahara.users.terms import ACCEPTED_TERMS
 
 router = APIRouter(tags=["routes"], route_class=TrackRoute)
 
@@ -49,7 +48,7 @@ async def preview_geometry_route(_: CurrentCaller, body: RoutePreviewInput) -> R
     return await service.preview_route(body.build_track(), trims_endpoints=body.trims_endpoints)
 
 
-@router.post("/routes", status_code=201, dependencies=[ACCEPTED_TERMS])
+@router.post("/routes", status_code=201)
 async def create_route(session: Session, caller: CurrentCaller, body: RouteCreate) -> RouteDetail:
     await service.create_route(session, author_id=caller.id, body=body)
     return await queries.get_route_detail(session, route_id=body.id, viewer_id=caller.id)

@@ -17,6 +17,6 @@ async def _require_accepted_terms(session: Session, caller: CurrentCaller) -> No
         )
 
 
-# For an operation that reaches other people. Until it accepts the terms an account is in no list
-# of riders, so nobody could find, block or flag it.
+# For an operation addressed to a person. Until it accepts the terms an account has no profile,
+# so the recipient could not open it to block it.
 ACCEPTED_TERMS = Depends(_require_accepted_terms)

@@ -87,7 +87,7 @@ async def test_suspended_editor_is_refused_everywhere(sign_in, scene):
     assert codes == {"account_suspended"}
 
 
-async def test_writes_that_reach_other_people_require_the_terms(sign_in, scene):
+async def test_writes_addressed_to_a_person_require_the_terms(sign_in, scene):
     newcomer = await sign_in(display_name="", terms_accepted_at=None)
     rows = [row for row in list_first_rows(WRITE_ROWS) if row.url_template != "/me"]
 
@@ -98,16 +98,7 @@ async def test_writes_that_reach_other_people_require_the_terms(sign_in, scene):
     }
 
     assert refused_operation_ids == {
-        "claim_business",
-        "create_ad",
-        "create_business",
-        "create_group",
-        "create_hazard_report",
-        "create_route",
-        "flag_content",
-        "join_group",
         "open_direct_conversation",
         "send_friend_request",
-        "set_hazard_answer",
         "set_return_time",
     }
