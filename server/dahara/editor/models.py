@@ -19,7 +19,7 @@ class EditorAction(Entity):
     # A snake_case verb and noun, such as publish_article.
     action: Mapped[str]
     # The id of a row of any table, so it has no foreign key.
-    target_id: Mapped[UUID | None]
+    target_id: Mapped[UUID | None] = mapped_column(index=True)
     # Names the target after it is deleted.
     summary: Mapped[str]
     # The account that the action affected. Its id and name are in no other column, so that its

@@ -538,6 +538,9 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_editor_actions_editor_id"), "editor_actions", ["editor_id"], unique=False
     )
+    op.create_index(
+        op.f("ix_editor_actions_target_id"), "editor_actions", ["target_id"], unique=False
+    )
     op.create_table(
         "emergency_contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -2009,6 +2012,7 @@ def downgrade() -> None:
     op.drop_table("events")
     op.drop_index(op.f("ix_emergency_contacts_user_id"), table_name="emergency_contacts")
     op.drop_table("emergency_contacts")
+    op.drop_index(op.f("ix_editor_actions_target_id"), table_name="editor_actions")
     op.drop_index(op.f("ix_editor_actions_editor_id"), table_name="editor_actions")
     op.drop_index(op.f("ix_editor_actions_created_at_id"), table_name="editor_actions")
     op.drop_index(op.f("ix_editor_actions_account_id"), table_name="editor_actions")
