@@ -49,6 +49,7 @@ async function importRoute(context: SceneContext, title?: string): Promise<void>
   await pressKey('routes.difficulties.easy');
   await app.setOnline(false);
   await pressKey('routes.import.submit');
+  await app.getControl(await app.translate('routes.detail.startTrip')).waitFor();
 }
 
 async function pressOnOwnRoute(context: SceneContext, key: string): Promise<void> {

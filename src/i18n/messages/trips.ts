@@ -34,7 +34,7 @@ export default defineMessages({
       stopped: 'Ride not saved yet',
     },
     gps: {
-      good: 'accuracy {{accuracy}} m',
+      good: '±{{accuracy}} m',
       ready: 'GPS ready',
       searching: 'Waiting for GPS',
       weak: 'Weak GPS',

@@ -5,7 +5,7 @@ import { describeRouteAlert } from '../../companion/routeAlertTexts';
 import Notice from '../../components/Notice';
 import { radii, shadows } from '../../theme';
 import { useRecorder } from '../trips/useRecorder';
-import { useFollowStatus, useLiveRide } from './hooks';
+import { useFollowStatus, useIsSafetyCollapsed, useLiveRide } from './hooks';
 import SafetyButton from './SafetyButton';
 import UnsentEndNotice from './UnsentEndNotice';
 
@@ -25,11 +25,12 @@ function RouteNotice() {
 export default function CompanionBanners() {
   const { t } = useTranslation();
   const { endedRecordingId } = useLiveRide();
+  const isSafetyCollapsed = useIsSafetyCollapsed();
   const wasEndedByStop = useRecorder(({ ride }) => ride?.id === endedRecordingId);
   return (
     <>
-      <SafetyButton style={styles.button} />
       <RouteNotice />
+      {!isSafetyCollapsed && <SafetyButton style={styles.button} />}
       <UnsentEndNotice />
       {wasEndedByStop && <Notice icon="shield-outline" title={t('companion.endedByStop')} />}
     </>

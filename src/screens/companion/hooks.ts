@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import type { StoredLiveRide } from '../../companion/LiveRideStore';
+import { isActive, type StoredLiveRide } from '../../companion/LiveRideStore';
 import type { FollowStatus } from '../../companion/RouteFollower';
 import { useObservable } from '../../hooks/useObservable';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -12,6 +12,13 @@ import { useRecorder } from '../trips/useRecorder';
 
 export function useLiveRide(): StoredLiveRide {
   return useObservable(useRuntime().liveRide.store);
+}
+
+/** During a ride with no link and no alert, the map needs the space of the summary. */
+export function useIsSafetyCollapsed(): boolean {
+  const hasRide = useRecorder(({ ride }) => ride !== null);
+  const liveRide = useLiveRide();
+  return hasRide && !isActive(liveRide);
 }
 
 export function useFollowStatus(): FollowStatus {

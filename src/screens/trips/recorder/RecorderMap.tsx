@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import IconButton from '../../../components/IconButton';
@@ -13,6 +13,7 @@ import type { MapCamera, MapLine, MapMarker, MapViewport } from '../../../servic
 import { radii, sizes, spacing } from '../../../theme';
 import { getBounds, splitSegments, toLatLng } from '../../../utils/geo';
 import type { Track } from '../../../utils/geo';
+import SafetyShortcut from '../../companion/SafetyShortcut';
 import { useRouteHazardMarkers } from '../../hazards/hazardMarkers';
 import { useRecorder } from '../useRecorder';
 import RecorderNotices from './RecorderNotices';
@@ -83,7 +84,7 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
         onViewportChange={handleViewportChange}
         style={styles.map}
       />
-      <View style={styles.report}>
+      <Row style={styles.shortcuts}>
         <IconButton
           isFloating
           isLarge
@@ -91,30 +92,39 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
           label={t('hazards.report')}
           onPress={() => navigation.navigate('ReportHazard')}
         />
-      </View>
-      <View
-        onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
-        style={[styles.overlay, { top }]}
-      >
-        <Row style={styles.bar}>
-          <IconButton
-            isFloating
-            isLarge
-            icon="chevron-down"
-            label={t('trips.recorder.minimise')}
-            onPress={navigation.goBack}
-          />
-          <StatusPill reception={reception} />
-          <IconButton
-            isFloating
-            isLarge
-            icon="locate-outline"
-            label={t('trips.recorder.recentre')}
-            onPress={() => setCameraMode('following')}
-          />
-        </Row>
-        {children}
-        <RecorderNotices isGpsUnreliable={reception?.verdict === 'implausible'} />
+        <SafetyShortcut />
+      </Row>
+      <View style={[styles.overlayBounds, { top }]}>
+        <View
+          onLayout={({ nativeEvent }) => setOverlayHeight(nativeEvent.layout.height)}
+          style={styles.overlay}
+        >
+          <Row style={styles.bar}>
+            <IconButton
+              isFloating
+              isLarge
+              icon="chevron-down"
+              label={t('trips.recorder.minimise')}
+              onPress={navigation.goBack}
+            />
+            <StatusPill reception={reception} />
+            <IconButton
+              isFloating
+              isLarge
+              icon="locate-outline"
+              label={t('trips.recorder.recentre')}
+              onPress={() => setCameraMode('following')}
+            />
+          </Row>
+          <ScrollView
+            bounces={false}
+            style={styles.banners}
+            contentContainerStyle={styles.bannerList}
+          >
+            <RecorderNotices isGpsUnreliable={reception?.verdict === 'implausible'} />
+            {children}
+          </ScrollView>
+        </View>
       </View>
     </>
   );
@@ -123,14 +133,22 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
 const styles = StyleSheet.create({
   // It extends under the rounded corners of the panel.
   map: { position: 'absolute', top: 0, start: 0, end: 0, bottom: -radii.sheet },
-  overlay: {
+  // It ends above the shortcuts and the distress button; banners that do not fit scroll.
+  overlayBounds: {
     position: 'absolute',
-    start: spacing.gutter,
-    end: spacing.gutter,
-    gap: spacing.sm,
+    start: 0,
+    end: 0,
+    bottom: spacing.gutter + sizes.largeTouchTarget + spacing.xs,
     pointerEvents: 'box-none',
   },
+  overlay: { flexShrink: 1, pointerEvents: 'box-none' },
+  bar: {
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.gutter,
+    pointerEvents: 'box-none',
+  },
+  banners: { flexGrow: 0 },
+  bannerList: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   // Opposite the distress button.
-  report: { position: 'absolute', bottom: spacing.gutter, start: spacing.gutter },
-  bar: { justifyContent: 'space-between', pointerEvents: 'box-none' },
+  shortcuts: { position: 'absolute', bottom: spacing.gutter, start: spacing.gutter },
 });

@@ -48,7 +48,7 @@ it('waits for GPS until the first fix', async () => {
 it('shows the accuracy of the first fix', async () => {
   const { device } = await renderScreen(RecorderScreen);
   await act(() => device.location.emitFix({ lat: 32, lng: 35 }));
-  expect(screen.getByText('GPS ready · accuracy 5 m')).toBeOnTheScreen();
+  expect(screen.getByText('GPS ready · ±5 m')).toBeOnTheScreen();
 });
 
 it('R4: tells the rider that GPS is unreliable', async () => {
@@ -62,6 +62,12 @@ it('R8: keeps the ride and follows the route that was opened', async () => {
   await renderScreen(RecorderScreen, { app, params: { routeId: 'second-route' } });
   expect(screen.getByLabelText('0.50 km')).toBeOnTheScreen();
   expect(app.runtime.recorder.getState().ride.routeId).toBe('second-route');
+});
+
+it('opens the safety sheet during a ride', async () => {
+  await renderScreen(RecorderScreen, { app: await startRide(100) });
+  await press(/^Ride safety/);
+  expect(screen.getByRole('button', { name: 'Share a link' })).toBeOnTheScreen();
 });
 
 it('R9: offers to resume or finish a restored ride', async () => {

@@ -5,7 +5,7 @@ import { LiveRideApi, SHARE_URL } from '../../../dev/testing/LiveRideApi';
 import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createPage, flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
-import CompanionBanners from './CompanionBanners';
+import RecorderScreen from '../trips/recorder/RecorderScreen';
 
 const CONTACT = { id: 'mom', name: 'Mom', phone: '+12025550101', email: null };
 
@@ -17,12 +17,12 @@ async function openSheet(contacts = [CONTACT]) {
   const app = await startRuntime({ api });
   await app.runtime.emergencyContacts.synchronize();
   await app.runtime.recorder.startRide();
-  const rendered = await renderScreen(CompanionBanners, { app });
+  const rendered = await renderScreen(RecorderScreen, { app });
   await press(/^Ride safety/);
   return rendered;
 }
 
-async function run(action) {
+async function runAction(action) {
   await act(async () => {
     await action();
     await flushPromises();
@@ -44,7 +44,7 @@ it('shows the alert as armed only after the server confirms it', async () => {
 
   await press('Turn on the alert');
   expect(screen.queryByText('Back by 12:00')).toBeNull();
-  await run(release);
+  await runAction(release);
 
   expect(screen.getByText(/ends by 12:15, we alert your emergency contact/)).toBeTruthy();
 });
@@ -78,8 +78,8 @@ it('warns while a finished ride has not reached the server', async () => {
   await press('Turn on the alert');
   await press('Close');
 
-  await run(() => setOnline(false));
-  await run(() => runtime.recorder.stopRide());
+  await runAction(() => setOnline(false));
+  await runAction(() => runtime.recorder.stopRide());
 
   expect(screen.getByText(/^Open Dahara with a signal before 12:15/)).toBeTruthy();
 });
@@ -89,8 +89,8 @@ it('says that resuming a stopped ride does not restore the alert', async () => {
   await press('Turn on the alert');
   await press('Close');
 
-  await run(() => runtime.recorder.stopRide());
-  await run(() => runtime.recorder.resumeRide());
+  await runAction(() => runtime.recorder.stopRide());
+  await runAction(() => runtime.recorder.resumeRide());
 
   expect(screen.getByText(/^Stopping the ride turned off/)).toBeTruthy();
 });
