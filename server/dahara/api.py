@@ -10,6 +10,7 @@ from dahara.chat.router import router as chat_router
 from dahara.distress.router import router as distress_router
 from dahara.editor.router import router as editor_router
 from dahara.events.router import router as events_router
+from dahara.fonts.router import router as fonts_router
 from dahara.friends.router import router as friends_router
 from dahara.gpx.router import router as gpx_router
 from dahara.groups.router import router as groups_router
@@ -46,6 +47,7 @@ ROUTERS: list[APIRouter] = [
     distress_router,
     editor_router,
     events_router,
+    fonts_router,
     friends_router,
     groups_router,
     live_rides_router,

@@ -1,10 +1,8 @@
 from asyncio import to_thread
-from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query, Request
-from fastapi.responses import FileResponse
 
 from dahara.articles import queries, service
 from dahara.articles.models import Article
@@ -27,9 +25,6 @@ from dahara.editor.publishing import delete_publication, load_publication
 
 router = APIRouter(tags=["articles"])
 
-_FONT_DIRECTORY = Path(__file__).with_name("fonts")
-_FONT_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable"}
-
 
 @router.get("/articles", openapi_extra=describe_query(ArticleListQuery))
 async def list_articles(
@@ -43,12 +38,6 @@ async def get_article(session: Session, caller: CurrentCaller, article_id: UUID)
     return await queries.get_article(
         session, article_id=article_id, includes_drafts=caller.is_editor
     )
-
-
-@router.get("/articles/fonts/{font_name}.ttf", include_in_schema=False)
-async def get_article_font(font_name: Literal["Heebo-Medium", "Heebo-ExtraBold"]) -> FileResponse:
-    """The app's typeface, for the web view that shows an article and sends no token."""
-    return FileResponse(_FONT_DIRECTORY / f"{font_name}.ttf", headers=_FONT_HEADERS)
 
 
 @router.get("/editor/articles")

@@ -5,7 +5,7 @@ const FONT_SIZE = 17;
 // A web view cannot load the app's bundled fonts on Android, so the API serves the same files.
 function declareFont(name: string, weight: number): string {
   return `@font-face { font-family: Heebo; font-weight: ${weight}; font-display: swap;
-    src: local('${name}'), url('/articles/fonts/${name}.ttf'); }`;
+    src: local('${name}'), url('/fonts/${name}.ttf'); }`;
 }
 
 const STYLE_SHEET = `

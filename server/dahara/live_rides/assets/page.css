@@ -3,13 +3,13 @@
   font-family: Heebo;
   font-weight: 500;
   font-display: swap;
-  src: url(Heebo-Medium.ttf);
+  src: url(../../fonts/Heebo-Medium.ttf);
 }
 @font-face {
   font-family: Heebo;
   font-weight: 900;
   font-display: swap;
-  src: url(Heebo-Black.ttf);
+  src: url(../../fonts/Heebo-Black.ttf);
 }
 :root {
   --accent: #ffb800;
