@@ -1,33 +1,19 @@
 """Two API processes that share a Redis server, which the tests start on a free port."""
 
-import asyncio
-import subprocess
-
 import pytest
 from httpx import AsyncClient
-from redis import Redis
-from redis.backoff import ConstantBackoff
-from redis.retry import Retry
 
-from benchmarks.server import find_free_port, run_server
+from benchmarks.server import run_server
 from dahara.core.context import AppContext
 from dahara.realtime.connections import close_user_sockets
 from tests.factories.chat import open_direct_conversation, post_message
-from tests.factories.sockets import TIMEOUT_S
+from tests.factories.services import HOST, create_redis, wait_until_subscribed
 
 
 @pytest.fixture(scope="module")
-def redis_url(tmp_path_factory):
-    port = find_free_port()
-    command = ["redis-server", "--bind", "127.0.0.1", "--port", str(port), "--save", ""]
-    directory = tmp_path_factory.mktemp("redis")
-    with subprocess.Popen(command, cwd=directory, stdout=subprocess.DEVNULL) as process:
-        try:
-            with Redis("127.0.0.1", port, retry=Retry(ConstantBackoff(0.05), 200)) as client:
-                client.ping()
-            yield f"redis://127.0.0.1:{port}"
-        finally:
-            process.terminate()
+async def redis_url(tmp_path_factory):
+    async with create_redis(tmp_path_factory.mktemp("redis")) as redis:
+        yield f"redis://{HOST}:{redis.port}"
 
 
 @pytest.fixture(scope="module")
@@ -52,10 +38,7 @@ async def admin_on_first_process(process_urls, rider):
 async def socket_on_second_process(process_urls, redis_url, connect, member):
     socket = await connect(member, url=process_urls[1])
     # A process subscribes to Redis in the background, from its first connection.
-    with Redis.from_url(redis_url) as client:
-        async with asyncio.timeout(TIMEOUT_S):
-            while not client.pubsub_channels():  # noqa: ASYNC110
-                await asyncio.sleep(0.01)
+    await wait_until_subscribed(redis_url)
     return socket
 
 

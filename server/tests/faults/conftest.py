@@ -6,7 +6,7 @@ import pytest
 
 from dev.message_log import MessageLog
 from dev.smtp_sink import start_smtp_sink
-from tests.faults.services import create_postgresql, create_redis
+from tests.factories.services import create_postgresql, create_redis
 from tests.faults.stack import Stack
 
 

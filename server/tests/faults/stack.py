@@ -14,9 +14,9 @@ from dev.database import prepare_database
 from dev.gateways import RecordingGateway
 from tests.factories.groups import save_group
 from tests.factories.hazards import store_layers
+from tests.factories.services import HOST, create_api, create_worker
 from tests.factories.users import build_user
 from tests.faults.clients import OutboxClient
-from tests.faults.services import HOST, create_api, create_worker
 
 _CLIENT_COUNT = 3
 # A client rotates through its accounts, to stay below the rate limits of each.

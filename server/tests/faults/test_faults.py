@@ -4,11 +4,10 @@ import asyncio
 from contextlib import asynccontextmanager
 
 import pytest
-from redis.asyncio import Redis
 
 from dahara.media.paths import get_media_path
+from tests.factories.services import wait_until, wait_until_subscribed
 from tests.factories.sockets import RecordingSocket
-from tests.faults.services import wait_until
 
 WRITTEN_TABLES = ["hazard_reports", "horses", "care_records", "trips", "messages"]
 
@@ -49,14 +48,6 @@ async def wait_until_reports_are_forwarded(stack):
         return await stack.query_values(query) == ["forwarded"]
 
     await wait_until(are_forwarded)
-
-
-async def wait_until_api_is_subscribed(stack):
-    async def is_subscribed():
-        async with Redis.from_url(stack.settings.redis_url) as redis:
-            return b"socketio" in await redis.pubsub_channels()
-
-    await wait_until(is_subscribed)
 
 
 async def assert_writes_exist_exactly_once(stack):
@@ -102,7 +93,7 @@ async def test_every_acknowledged_write_exists_once_after_each_kind_of_fault(sta
 
     await assert_writes_exist_exactly_once(stack)
     assert {code for client in stack.clients for code in client.server_error_codes} == {503}
-    await wait_until_api_is_subscribed(stack)
+    await wait_until_subscribed(stack.settings.redis_url)
     await socket.client.disconnect()
 
 

@@ -1,11 +1,6 @@
 """Real worker processes on their own database, with a local SMS gateway."""
 
 import asyncio
-import os
-import signal
-import subprocess
-import sys
-from contextlib import contextmanager, suppress
 from datetime import timedelta
 
 import pytest
@@ -21,9 +16,8 @@ from dahara.live_rides.models import LiveRide
 from dev.database import get_database_url, prepare_database
 from dev.gateways import RecordingGateway
 from tests.factories.live_rides import build_contact
+from tests.factories.services import HOST, TIMEOUT_S, create_worker
 from tests.factories.users import build_user
-
-TIMEOUT_S = 60
 
 
 @pytest.fixture
@@ -65,30 +59,12 @@ async def sms():
         yield gateway
 
 
-@contextmanager
-def run_worker_until_killed(settings, sms_url):
-    environment = os.environ | {
-        "DATABASE_URL": settings.database_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "PUBLIC_URL": settings.public_url,
-        "MEDIA_DIRECTORY": str(settings.media_directory),
-        "SMTP_HOST": settings.smtp_host,
-        "SMTP_SENDER": settings.smtp_sender,
-        "SMS_GATEWAY_URL": sms_url,
-        "REDIS_URL": "",
-        "NO_PROXY": "127.0.0.1",
-        "PYTHONPATH": os.pathsep.join(sys.path),
-    }
-    command = [sys.executable, "-m", "dahara", "worker"]
-    # In a directory without .env, and in its own process group, which includes beat.
-    with subprocess.Popen(
-        command, env=environment, cwd=settings.media_directory, start_new_session=True
-    ) as process:
-        try:
-            yield
-        finally:
-            with suppress(ProcessLookupError):
-                os.killpg(process.pid, signal.SIGKILL)
+@pytest.fixture
+def worker(worker_context, sms, tmp_path, monkeypatch):
+    """Leaving `async with worker` kills its process group."""
+    monkeypatch.setenv("NO_PROXY", HOST)
+    settings = worker_context.settings.model_copy(update={"sms_gateway_url": sms.url})
+    return create_worker(tmp_path, settings)
 
 
 async def create_ride(context, *, phone, overdue_minutes, is_ended=False):
@@ -109,7 +85,7 @@ async def create_ride(context, *, phone, overdue_minutes, is_ended=False):
     return ride
 
 
-async def test_alerts_are_sent_after_worker_is_killed_around_deadline(worker_context, sms):
+async def test_alerts_are_sent_after_worker_is_killed_around_deadline(worker_context, worker, sms):
     context = worker_context
     interrupted_phone, later_phone, ended_phone = "+12025550101", "+12025550102", "+12025550103"
     await create_ride(context, phone=ended_phone, overdue_minutes=20, is_ended=True)
@@ -117,7 +93,7 @@ async def test_alerts_are_sent_after_worker_is_killed_around_deadline(worker_con
     later_ride = await create_ride(context, phone=later_phone, overdue_minutes=10)
 
     # The kill interrupts one delivery. The other deadline passes while no worker runs.
-    with run_worker_until_killed(context.settings, sms.url):
+    async with worker:
         assert await sms.receive_phone() == interrupted_phone
     async with context.open_transaction() as session:
         await session.execute(
@@ -126,7 +102,7 @@ async def test_alerts_are_sent_after_worker_is_killed_around_deadline(worker_con
             .values(return_at=func.now() - timedelta(minutes=15))
         )
     sms.is_accepting = True
-    with run_worker_until_killed(context.settings, sms.url):
+    async with worker:
         phones = {await sms.receive_phone(), await sms.receive_phone()}
 
     assert phones == {interrupted_phone, later_phone}

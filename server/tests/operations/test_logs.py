@@ -14,8 +14,8 @@ from tests.factories.ads import build_ad
 from tests.factories.hazards import build_report_body
 from tests.factories.live_rides import LiveRideClient
 from tests.factories.media_files import build_photo
+from tests.factories.services import HOST, create_api, create_redis, create_worker, wait_until
 from tests.factories.sockets import RecordingSocket
-from tests.faults.services import HOST, create_api, create_redis, create_worker, wait_until
 
 LAT, LNG = 32.71234, 35.04321
 

@@ -10,6 +10,8 @@ import sys
 from contextlib import suppress
 from pathlib import Path
 
+from redis.asyncio import Redis
+
 from benchmarks.server import find_free_port
 
 HOST = "127.0.0.1"
@@ -22,6 +24,16 @@ async def wait_until(predicate):
     async with asyncio.timeout(TIMEOUT_S):
         while not await predicate():  # noqa: ASYNC110
             await asyncio.sleep(0.05)
+
+
+async def wait_until_subscribed(redis_url):
+    """Wait for the Socket.IO subscription of an API process."""
+
+    async def is_subscribed():
+        async with Redis.from_url(redis_url) as redis:
+            return b"socketio" in await redis.pubsub_channels()
+
+    await wait_until(is_subscribed)
 
 
 class Service:
