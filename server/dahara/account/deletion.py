@@ -18,7 +18,7 @@ from dahara.editor.models import EditorAction
 from dahara.friends.predicates import select_blocked_ids
 from dahara.groups.models import Group
 from dahara.groups.predicates import is_group_open_to
-from dahara.groups.service import hand_over_groups
+from dahara.groups.service import transfer_admin_roles
 from dahara.hazards.answers import withdraw_answers
 from dahara.horses.models import CareRecord, Horse, HorseProfessional
 from dahara.live_rides.models import OverdueMessage, OverdueMessageStatus
@@ -44,7 +44,7 @@ async def delete_account(session: AsyncSession, *, user_id: UUID) -> None:
     await _require_no_overdue_alert(session, user_id)
 
     await _cancel_open_proposals(session, user_id)
-    await hand_over_groups(session, user_id=user_id)
+    await transfer_admin_roles(session, user_id=user_id)
     await _delete_unreadable_conversations(session, user_id)
     await withdraw_answers(session, user_id=user_id)
     item_ids = [

@@ -11,7 +11,7 @@ from dahara.ads.schemas import AdDetail, AdListQuery, AdSummary, MyAdPage
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
 from dahara.core.statements import VIEWER_ID, convert_to_dicts
-from dahara.users.columns import AUTHOR_COLUMNS
+from dahara.users.columns import AUTHOR_COLUMNS, extract_user_summary
 from dahara.users.models import User
 
 _COMMON_COLUMNS = (
@@ -113,4 +113,4 @@ async def get_ad_detail(session: AsyncSession, *, ad_id: UUID, viewer_id: UUID) 
     if not rows:
         raise NotFoundError("Ad", ad_id)
     [ad] = convert_to_dicts(rows)
-    return AdDetail.model_validate(ad | {"seller": ad | {"id": ad["user_id"]}})
+    return AdDetail.model_validate(ad | {"seller": extract_user_summary(ad, id_name="user_id")})

@@ -54,6 +54,6 @@ async def update_article(
     session: AsyncSession, *, article_id: UUID, editor_id: UUID, body: ArticleUpdate
 ) -> Article:
     await acquire_transaction_lock(session, _SAVE_LOCK)
-    article = await load_publication(session, Article, item_id=article_id, locks=True)
+    article = await load_publication(session, Article, item_id=article_id, for_update=True)
     await _save_article(session, article=article, editor_id=editor_id, body=body)
     return article

@@ -13,8 +13,8 @@ from dahara.authorities.layers import read_polygon_layer
 from dahara.authorities.models import Municipality, MunicipalityPart, ProtectedAreaPart
 from dahara.core.database import acquire_transaction_lock
 from dahara.core.imports import ImportResult
+from dahara.core.positions import WGS84_SRID
 from dahara.core.schemas import Title
-from dahara.tracks.models import WGS84_SRID
 
 _MAX_PART_VERTEX_COUNT = 64
 # The ministry's codes for land that belongs to no authority.

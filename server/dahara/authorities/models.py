@@ -5,7 +5,7 @@ from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dahara.core.models import Base
-from dahara.tracks.models import WGS84_SRID
+from dahara.core.positions import WGS84_SRID
 
 
 class AuthorityKind(StrEnum):

@@ -1,6 +1,6 @@
 """Decides which authority receives a hazard report."""
 
-from sqlalchemy import Float, bindparam, exists, func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.authorities.models import (
@@ -12,8 +12,8 @@ from dahara.authorities.models import (
 )
 from dahara.authorities.schemas import Authority
 from dahara.core.errors import NotFoundError
+from dahara.core.positions import BOUND_POINT
 from dahara.hazards.models import HazardCategory
-from dahara.tracks.models import WGS84_SRID
 
 PARKS_CODE = "parks"
 
@@ -25,7 +25,6 @@ EDITORS = Authority(
     has_address=False,
 )
 
-_POINT = func.ST_Point(bindparam("lng", type_=Float), bindparam("lat", type_=Float), WGS84_SRID)
 _PARKS_HAS_ADDRESS = exists().where(AuthorityAddress.code == PARKS_CODE)
 
 _SELECT_MUNICIPALITIES = select(
@@ -36,11 +35,13 @@ _SELECT_MUNICIPALITIES = select(
 )
 
 _POINT_FACTS = select(
-    exists().where(func.ST_Intersects(ProtectedAreaPart.geometry, _POINT)).label("is_protected"),
+    exists()
+    .where(func.ST_Intersects(ProtectedAreaPart.geometry, BOUND_POINT))
+    .label("is_protected"),
     _PARKS_HAS_ADDRESS.label("parks_has_address"),
     # Overlapping boundaries give several codes, and therefore no municipality.
     select(func.min(MunicipalityPart.code))
-    .where(func.ST_Intersects(MunicipalityPart.geometry, _POINT))
+    .where(func.ST_Intersects(MunicipalityPart.geometry, BOUND_POINT))
     .having(func.min(MunicipalityPart.code) == func.max(MunicipalityPart.code))
     .scalar_subquery()
     .label("municipality_code"),

@@ -16,7 +16,7 @@ from dahara.core.pagination import Page, PagedStatement, PageQuery
 from dahara.core.statements import VIEWER_ID, convert_to_dicts
 from dahara.friends.predicates import is_unblocked_for
 from dahara.groups.models import Group, GroupMember
-from dahara.users.columns import AUTHOR_COLUMNS
+from dahara.users.columns import AUTHOR_COLUMNS, extract_user_summary
 from dahara.users.models import User
 
 # Only this many of a conversation's newest messages are counted, which bounds the cost.
@@ -83,7 +83,7 @@ _INBOX = PagedStatement(
         *(_LAST_MESSAGE.c[name].label(label) for name, label in _LAST_MESSAGE_LABELS.items()),
     )
     .outerjoin(_LAST_MESSAGE, true())
-    # A direct conversation that was only opened is nobody's news.
+    # A direct conversation is listed only once it has a message.
     .where(or_(_OPEN.group_id.is_not(None), _OPEN.last_sequence > 0)),
     sort_keys=[
         func.coalesce(_LAST_MESSAGE.c.sent_at, _OPEN.created_at, type_=DateTime(timezone=True)),
@@ -96,7 +96,7 @@ def _nest_detail(row: dict[str, Any]) -> dict[str, Any]:
     return {
         "id": row["id"],
         "group": row | {"id": row["group_id"]} if row["group_id"] else None,
-        "peer": row | {"id": row["peer_id"]} if row["peer_id"] else None,
+        "peer": extract_user_summary(row, id_name="peer_id"),
     }
 
 

@@ -11,7 +11,7 @@ from dahara.chat.models import Message
 from dahara.chat.schemas import ChatMessage, MessageListQuery, MessagePage
 from dahara.core.pagination import PagedStatement
 from dahara.core.statements import convert_to_dicts
-from dahara.users.columns import AUTHOR_COLUMNS
+from dahara.users.columns import AUTHOR_COLUMNS, extract_user_summary
 from dahara.users.models import User
 
 SELECT_MESSAGES: Select[Any] = select(
@@ -52,12 +52,7 @@ _OLDEST_FIRST = _build_paged_statement(is_descending=False)
 
 def nest_sender(message: dict[str, Any]) -> dict[str, Any]:
     """Turn a row of `SELECT_MESSAGES` into the fields of `ChatMessage`."""
-    sender = {
-        "id": message["sender_id"],
-        "display_name": message["display_name"],
-        "avatar_url": message["avatar_url"],
-    }
-    return message | {"sender": sender if message["sender_id"] else None}
+    return message | {"sender": extract_user_summary(message, id_name="sender_id")}
 
 
 async def fetch_message(session: AsyncSession, *, message_id: UUID) -> ChatMessage:

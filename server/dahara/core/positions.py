@@ -14,6 +14,15 @@ from sqlalchemy.orm import InstrumentedAttribute
 from dahara.core.schemas import ApiModel, Latitude, Longitude
 from dahara.core.statements import FilteredStatement, convert_to_dicts
 
+WGS84_SRID = 4326
+# The geometries of the bound `lat` and `lng`, and of the bound fields of `MapBounds`.
+BOUND_POINT = func.ST_Point(
+    bindparam("lng", type_=Float), bindparam("lat", type_=Float), WGS84_SRID
+)
+VIEW_ENVELOPE = func.ST_MakeEnvelope(
+    *(bindparam(name, type_=Float) for name in ("west", "south", "east", "north")), WGS84_SRID
+)
+
 _MAX_CELLS_PER_SIDE = 10
 _MIN_SPAN_DEGREES = 0.001
 
@@ -56,8 +65,7 @@ class MapCluster(ApiModel):
 
 def build_distance_m(point_column: InstrumentedAttribute[WKBElement]) -> ColumnElement[float]:
     """Return the indexable distance from a geography to the bound `lat` and `lng`."""
-    position = func.geography(func.ST_Point(bindparam("lng"), bindparam("lat"), 4326))
-    return point_column.op("<->", return_type=Float)(position)
+    return point_column.op("<->", return_type=Float)(func.geography(BOUND_POINT))
 
 
 def is_in_view(
@@ -71,7 +79,7 @@ def is_in_view(
 
 
 def _compute_cell_size(bounds: MapBounds) -> float:
-    """Return a power of two in degrees, so that clusters stay put while the map pans."""
+    """Return a power of two in degrees, so that clusters are stable while the map pans."""
     span = max(bounds.north - bounds.south, bounds.east - bounds.west, _MIN_SPAN_DEGREES)
     return math.pow(2, math.ceil(math.log2(span / _MAX_CELLS_PER_SIDE)))
 

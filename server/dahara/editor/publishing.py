@@ -34,9 +34,9 @@ PublicationT = TypeVar("PublicationT", bound=Publication)
 
 
 async def load_publication(
-    session: AsyncSession, model: type[PublicationT], *, item_id: UUID, locks: bool = False
+    session: AsyncSession, model: type[PublicationT], *, item_id: UUID, for_update: bool = False
 ) -> PublicationT:
-    publication = await session.get(model, item_id, with_for_update=locks)
+    publication = await session.get(model, item_id, with_for_update=for_update)
     if publication is None:
         raise NotFoundError(model.__name__, item_id)
     return publication
@@ -72,7 +72,7 @@ async def save_publication(
 async def delete_publication(
     session: AsyncSession, model: type[Publication], *, item_id: UUID, editor_id: UUID
 ) -> None:
-    publication = await load_publication(session, model, item_id=item_id, locks=True)
+    publication = await load_publication(session, model, item_id=item_id, for_update=True)
     _record_action(session, publication=publication, editor_id=editor_id, verb="delete")
     await session.delete(publication)
     await delete_item_media(session, item_ids=[item_id])

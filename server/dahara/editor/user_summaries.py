@@ -4,6 +4,7 @@ from typing import Any
 from sqlalchemy import Row
 
 from dahara.core.statements import convert_to_dicts
+from dahara.users.columns import extract_user_summary
 from dahara.users.models import User
 
 # Editors see the name and the photo of a hidden profile too.
@@ -13,6 +14,6 @@ USER_COLUMNS = (User.id.label("user_id"), User.display_name, User.avatar_url)
 def nest_users(rows: Sequence[Row[Any]], *, field_name: str) -> list[dict[str, Any]]:
     """Move the `USER_COLUMNS` of each row into a nullable `UserSummary` field."""
     return [
-        item | {field_name: item["user_id"] and item | {"id": item["user_id"]}}
+        item | {field_name: extract_user_summary(item, id_name="user_id")}
         for item in convert_to_dicts(rows)
     ]

@@ -35,7 +35,7 @@ async def create_event(session: AsyncSession, *, editor_id: UUID, body: EventCre
 async def update_event(
     session: AsyncSession, *, event_id: UUID, editor_id: UUID, body: EventUpdate
 ) -> None:
-    event = await load_publication(session, Event, item_id=event_id, locks=True)
+    event = await load_publication(session, Event, item_id=event_id, for_update=True)
     await _save_event(session, event=event, editor_id=editor_id, body=body)
 
 

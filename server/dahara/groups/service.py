@@ -73,7 +73,7 @@ async def delete_group(session: AsyncSession, *, group_id: UUID, admin_id: UUID)
     await delete_locked_group(session, group)
 
 
-async def hand_over_groups(session: AsyncSession, *, user_id: UUID) -> None:
+async def transfer_admin_roles(session: AsyncSession, *, user_id: UUID) -> None:
     """Prepare the deletion of an account, in the same transaction.
 
     A group left without an admin passes to its longest-standing member; an empty one is deleted.

@@ -12,7 +12,7 @@ from dahara.hazards.predicates import is_report_visible_to
 from dahara.hazards.schemas import HazardActor, HazardAnswerUpdate
 from dahara.hazards.transitions import resolve_report
 
-# One rider may have looked in the wrong spot.
+# A single answer may refer to the wrong location.
 CLEARED_ANSWERS_TO_RESOLVE = 2
 
 

@@ -11,8 +11,8 @@ from sqlalchemy.orm import Mapped, mapped_column
 from dahara.authorities.models import AuthorityKind
 from dahara.core.clock import get_now
 from dahara.core.models import Base, Entity
+from dahara.core.positions import WGS84_SRID
 from dahara.moderation.hiding import Hideable
-from dahara.tracks.models import WGS84_SRID
 
 
 class HazardCategory(StrEnum):
@@ -67,7 +67,7 @@ class HazardReport(Hideable, Entity):
     # Earlier than `created_at` when the report was queued offline.
     observed_at: Mapped[datetime] = mapped_column(default=get_now)
 
-    # A copy, so that a later import of the boundaries does not rewrite history.
+    # A copy, so that a later import of the boundaries does not change past reports.
     authority_kind: Mapped[AuthorityKind]
     authority_code: Mapped[str | None]
     authority_name_he: Mapped[str]

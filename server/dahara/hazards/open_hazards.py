@@ -4,11 +4,11 @@ from functools import partial
 from uuid import UUID
 
 import shapely
-from sqlalchemy import JSON, Float, bindparam, func, select
+from sqlalchemy import JSON, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
-from dahara.core.positions import MapBounds
+from dahara.core.positions import BOUND_POINT, VIEW_ENVELOPE, MapBounds
 from dahara.core.statements import VIEWER_ID, fetch_dicts
 from dahara.hazards.models import HazardReport
 from dahara.hazards.predicates import is_hazard_open_for
@@ -17,7 +17,6 @@ from dahara.hazards.queries import MARKER_COLUMNS, PUBLIC_COLUMNS
 from dahara.hazards.schemas import HazardMap, HazardPosition, NearbyHazards, RouteHazards
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
-from dahara.tracks.models import WGS84_SRID
 from dahara.tracks.offloading import run_on_track
 from dahara.tracks.track import Track
 
@@ -31,28 +30,28 @@ _MIN_METRES_PER_DEGREE = 55_000
 
 _IS_OPEN = is_hazard_open_for(VIEWER_ID)
 
-_VIEW_ENVELOPE = func.ST_MakeEnvelope(
-    *(bindparam(name, type_=Float) for name in ("west", "south", "east", "north")), WGS84_SRID
-)
 _SELECT_NEWEST_MARKERS = (
     select(*MARKER_COLUMNS)
     .where(_IS_OPEN)
     .order_by(HazardReport.created_at.desc())
     .limit(MAX_MARKER_COUNT + 1)
 )
-_SELECT_NARROW_VIEW = _SELECT_NEWEST_MARKERS.where(HazardReport.point.intersects(_VIEW_ENVELOPE))
+_SELECT_NARROW_VIEW = _SELECT_NEWEST_MARKERS.where(HazardReport.point.intersects(VIEW_ENVELOPE))
 # Avoids the spatial index, which would sort most of the country instead of stopping at the limit.
 _SELECT_WIDE_VIEW = _SELECT_NEWEST_MARKERS.where(
     HazardReport.lat.between(bindparam("south"), bindparam("north")),
     HazardReport.lng.between(bindparam("west"), bindparam("east")),
 )
 
-_POINT = func.ST_Point(bindparam("lng", type_=Float), bindparam("lat", type_=Float), WGS84_SRID)
-_DISTANCE_M = func.ST_Distance(func.geography(HazardReport.point), func.geography(_POINT), False)
+_DISTANCE_M = func.ST_Distance(
+    func.geography(HazardReport.point), func.geography(BOUND_POINT), False
+)
 _SELECT_NEARBY = (
     select(*PUBLIC_COLUMNS, func.round(_DISTANCE_M).label("distance_m"))
     .where(
-        func.ST_DWithin(HazardReport.point, _POINT, NEARBY_DISTANCE_M / _MIN_METRES_PER_DEGREE),
+        func.ST_DWithin(
+            HazardReport.point, BOUND_POINT, NEARBY_DISTANCE_M / _MIN_METRES_PER_DEGREE
+        ),
         _DISTANCE_M <= NEARBY_DISTANCE_M,
         _IS_OPEN,
     )

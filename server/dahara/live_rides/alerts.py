@@ -19,7 +19,7 @@ GRACE_PERIOD = timedelta(minutes=15)
 RATE_LIMIT_WINDOW = timedelta(days=1)
 
 _MAX_ALERTS_PER_RIDER = 3
-# Across all riders. It leaves room for a stable owner who is the contact of a whole group.
+# Across all riders. High enough for a stable owner who is the contact of a whole group.
 _MAX_ALERTS_PER_RECIPIENT = 12
 # A search can take days, and needs the last position throughout.
 _ALERTED_RIDE_LIFETIME = timedelta(days=7)

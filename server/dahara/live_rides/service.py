@@ -31,16 +31,16 @@ _LOCKED_OPEN_RIDE = _OPEN_RIDE.with_for_update().execution_options(populate_exis
 
 
 async def find_open_ride(
-    session: AsyncSession, *, user_id: UUID, locks: bool = False
+    session: AsyncSession, *, user_id: UUID, for_update: bool = False
 ) -> LiveRide | None:
     """A rider has at most one."""
-    statement = _LOCKED_OPEN_RIDE if locks else _OPEN_RIDE
+    statement = _LOCKED_OPEN_RIDE if for_update else _OPEN_RIDE
     ride: LiveRide | None = await session.scalar(statement, {"user_id": user_id, "now": get_now()})
     return ride
 
 
 async def lock_ride(session: AsyncSession, *, ride_id: UUID, user_id: UUID) -> LiveRide:
-    ride = await find_open_ride(session, user_id=user_id, locks=True)
+    ride = await find_open_ride(session, user_id=user_id, for_update=True)
     if ride is None or ride.id != ride_id:
         raise NotFoundError("LiveRide", ride_id)
     return ride
@@ -51,7 +51,7 @@ async def lock_or_create_ride(
 ) -> LiveRide:
     """Creating a ride ends the rider's previous one."""
     await acquire_transaction_lock(session, f"live_rides:{user_id}")
-    open_ride = await find_open_ride(session, user_id=user_id, locks=True)
+    open_ride = await find_open_ride(session, user_id=user_id, for_update=True)
     if open_ride and open_ride.id == ride_id:
         open_ride.language = language
         return open_ride

@@ -10,7 +10,7 @@ from dahara.core.statements import VIEWER_ID, convert_to_dicts
 from dahara.friends.predicates import is_rider_visible_to
 from dahara.notifications.models import Notification
 from dahara.notifications.schemas import NotificationItem
-from dahara.users.columns import AUTHOR_COLUMNS
+from dahara.users.columns import AUTHOR_COLUMNS, extract_user_summary
 from dahara.users.models import User
 
 _SELECT_NOTIFICATIONS = (
@@ -43,7 +43,7 @@ async def list_notifications(
 ) -> Page[NotificationItem]:
     rows, next_cursor = await _NOTIFICATIONS.fetch_page(session, query=query, viewer_id=user_id)
     items = [
-        row | {"actor": row | {"id": row["actor_id"]} if row["actor_id"] else None}
+        row | {"actor": extract_user_summary(row, id_name="actor_id")}
         for row in convert_to_dicts(rows)
     ]
     return Page[NotificationItem].model_validate({"items": items, "next_cursor": next_cursor})

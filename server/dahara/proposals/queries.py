@@ -7,7 +7,6 @@ from sqlalchemy import Row, Select, and_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.chat.access import IS_MESSAGE_VISIBLE
-from dahara.chat.messages import nest_sender
 from dahara.chat.models import Message
 from dahara.core.clock import get_now
 from dahara.core.errors import NotFoundError
@@ -20,7 +19,7 @@ from dahara.proposals.models import ProposalAnswer, RideProposal
 from dahara.proposals.schemas import ProposalDetail, ProposalStatus, ProposalSummary
 from dahara.routes.models import Route
 from dahara.routes.queries import SELECT_ROUTE_SUMMARIES, build_route_summaries
-from dahara.users.columns import AUTHOR_COLUMNS
+from dahara.users.columns import AUTHOR_COLUMNS, extract_user_summary
 from dahara.users.models import User
 
 # A ride rarely leaves on time, and latecomers still need its meeting point and route.
@@ -113,7 +112,7 @@ async def _complete_proposals(
         route_id = proposal["route_id"]
         proposal["route"] = routes.get(route_id)
         proposal["is_route_hidden"] = route_id is not None and route_id not in routes
-        proposal["organizer"] = nest_sender(proposal)["sender"]
+        proposal["organizer"] = extract_user_summary(proposal, id_name="sender_id")
         proposal["status"] = get_status(
             starts_at=proposal["starts_at"], cancelled_at=proposal["cancelled_at"]
         )

@@ -2,23 +2,18 @@
 
 from uuid import UUID
 
-from sqlalchemy import Float, bindparam, func
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dahara.core.positions import ClusterStatement, is_in_view
+from dahara.core.positions import VIEW_ENVELOPE, ClusterStatement, is_in_view
 from dahara.core.statements import VIEWER_ID, FilteredStatement
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
 from dahara.routes.queries import ROUTE_FILTERS, SELECT_ROUTE_SUMMARIES, build_route_summaries
 from dahara.routes.schemas import RouteMap, RouteMapQuery
-from dahara.tracks.models import WGS84_SRID
 
 _MAX_LINE_COUNT = 20
 
 _STARTS_IN_VIEW = is_in_view(Route.start_lat, Route.start_lng)
-_VIEW_ENVELOPE = func.ST_MakeEnvelope(
-    *(bindparam(name, type_=Float) for name in ("west", "south", "east", "north")), WGS84_SRID
-)
 
 _CLUSTERS = ClusterStatement(
     id_column=Route.id,
@@ -31,7 +26,7 @@ _CLUSTERS = ClusterStatement(
 
 # Matches the whole line, so that a route stays on the map when its start is out of view.
 _LINES = FilteredStatement(
-    SELECT_ROUTE_SUMMARIES.where(Route.geometry.intersects(_VIEW_ENVELOPE))
+    SELECT_ROUTE_SUMMARIES.where(Route.geometry.intersects(VIEW_ENVELOPE))
     .order_by(_STARTS_IN_VIEW.desc(), Route.id)
     .limit(_MAX_LINE_COUNT),
     filters=ROUTE_FILTERS,

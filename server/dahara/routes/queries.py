@@ -19,7 +19,7 @@ from dahara.routes.schemas import RouteDetail, RouteListQuery, RouteSummary
 from dahara.tracks.models import list_track_columns, read_track, unpack_outline
 from dahara.tracks.offloading import run_on_track
 from dahara.tracks.schemas import serialize_track
-from dahara.users.columns import AUTHOR_COLUMNS
+from dahara.users.columns import AUTHOR_COLUMNS, extract_user_summary
 from dahara.users.models import User
 
 _SUMMARIES_ADAPTER = TypeAdapter(list[RouteSummary])
@@ -134,18 +134,13 @@ async def get_route_detail(
 ) -> RouteDetail:
     route = await fetch_visible_route(session, route_id=route_id, viewer_id=viewer_id)
     _add_estimated_duration(route)
-    author = {
-        "id": route["author_id"],
-        "display_name": route["display_name"],
-        "avatar_url": route["avatar_url"],
-    }
     source = {"url": route["source_url"], "credit": route["source_credit"]}
     is_imported = route["source_url"] is not None
     return RouteDetail.model_validate(
         route
         | await run_on_track(serialize_track, read_track(route))
         | {
-            "author": author if route["author_id"] else None,
+            "author": extract_user_summary(route, id_name="author_id"),
             "source": source if is_imported else None,
             "is_horse_access_unverified": is_imported,
         }

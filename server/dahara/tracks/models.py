@@ -13,12 +13,11 @@ from sqlalchemy import (
 )
 from sqlalchemy.orm import InstrumentedAttribute, Mapped, mapped_column
 
+from dahara.core.positions import WGS84_SRID
 from dahara.tracks.elevation import compute_ascent_m
 from dahara.tracks.outline import simplify_to_outline
 from dahara.tracks.schemas import serialize_line
 from dahara.tracks.track import Track
-
-WGS84_SRID = 4326
 
 
 class TrackColumns:

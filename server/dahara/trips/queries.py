@@ -20,7 +20,7 @@ from dahara.tracks.trimming import trim_endpoints
 from dahara.trips.models import Trip
 from dahara.trips.predicates import is_trip_visible_to
 from dahara.trips.schemas import TripDetail, TripSummary, TripTotals
-from dahara.users.columns import AUTHOR_COLUMNS
+from dahara.users.columns import AUTHOR_COLUMNS, extract_user_summary
 from dahara.users.models import User
 
 _SUMMARIES_ADAPTER = TypeAdapter(list[TripSummary])
@@ -89,11 +89,7 @@ MY_TRIPS = define_trip_list(
 
 def _add_users(trips: list[dict[str, Any]]) -> list[dict[str, Any]]:
     for trip in trips:
-        trip["user"] = {
-            "id": trip["user_id"],
-            "display_name": trip["display_name"],
-            "avatar_url": trip["avatar_url"],
-        }
+        trip["user"] = extract_user_summary(trip, id_name="user_id")
     return trips
 
 

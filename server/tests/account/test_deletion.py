@@ -56,7 +56,7 @@ async def upload_photo(client):
     return (await client.post("/media", files={"file": build_photo()})).json()["url"]
 
 
-async def post(client, path, body):
+async def post_json(client, path, body):
     return (await client.post(path, json=body)).raise_for_status().json()
 
 
@@ -89,11 +89,11 @@ async def test_private_media_is_gone_from_disk(rider, settings):
     urls = [await upload_photo(rider) for _ in range(6)]
     avatar_url, ad_url, horse_url, trip_url, route_url, _unattached_url = urls
     (await rider.patch("/me", json={"avatarUrl": avatar_url})).raise_for_status()
-    await post(rider, "/ads", build_ad_body(photoUrls=[ad_url]))
-    await post(rider, "/horses", build_horse_body(photoUrl=horse_url))
-    trip = await post(rider, "/trips", build_trip_body(photoUrls=[trip_url]))
+    await post_json(rider, "/ads", build_ad_body(photoUrls=[ad_url]))
+    await post_json(rider, "/horses", build_horse_body(photoUrl=horse_url))
+    trip = await post_json(rider, "/trips", build_trip_body(photoUrls=[trip_url]))
     route = build_route_body(tripId=trip["id"], visibility="friends", photoUrls=[route_url])
-    await post(rider, "/routes", route)
+    await post_json(rider, "/routes", route)
     assert len(list_stored_urls(settings, urls)) == 12
 
     await delete_account(rider)
@@ -103,9 +103,9 @@ async def test_private_media_is_gone_from_disk(rider, settings):
 
 async def test_media_of_what_stays_is_kept(rider, stranger, settings):
     route_url, report_url, message_url = urls = [await upload_photo(rider) for _ in range(3)]
-    trip = await post(rider, "/trips", build_trip_body(photoUrls=[route_url]))
-    await post(rider, "/routes", build_route_body(tripId=trip["id"], photoUrls=[route_url]))
-    await post(rider, "/hazard-reports", build_report_body(mediaUrls=[report_url]))
+    trip = await post_json(rider, "/trips", build_trip_body(photoUrls=[route_url]))
+    await post_json(rider, "/routes", build_route_body(tripId=trip["id"], photoUrls=[route_url]))
+    await post_json(rider, "/hazard-reports", build_report_body(mediaUrls=[report_url]))
     conversation_id = await open_direct_conversation(rider, stranger.user)
     await post_message(rider, conversation_id, mediaUrl=message_url)
 
@@ -157,17 +157,22 @@ async def test_blocked_conversation_does_not_reappear(rider, stranger, save):
     assert (await stranger.get(get_messages_path(conversation_id))).status_code == 404
 
 
-async def test_group_passes_to_its_member_and_an_empty_one_is_deleted(
-    context, rider, stranger, save
-):
+async def test_remaining_member_becomes_the_groups_admin(context, rider, stranger, save):
+    await save_group(save, rider.user, members=[stranger.user])
+
+    await delete_account(rider)
+
+    admin_ids = await list_values(context, select(GroupMember.user_id).filter_by(is_admin=True))
+    assert admin_ids == [stranger.user.id]
+
+
+async def test_only_a_group_without_other_members_is_deleted(context, rider, stranger, save):
     group = await save_group(save, rider.user, members=[stranger.user])
     await save_group(save, rider.user)
 
     await delete_account(rider)
 
     assert await list_values(context, select(Group.id)) == [group.id]
-    admin_ids = await list_values(context, select(GroupMember.user_id).filter_by(is_admin=True))
-    assert admin_ids == [stranger.user.id]
 
 
 async def test_riders_are_told_that_the_open_proposal_is_cancelled(rider, stranger, save):

@@ -51,7 +51,7 @@ async def test_approval_gives_ownership_and_the_verified_mark(rider, business, s
     assert await get_claim_state(rider, business) == ("approved", True, True)
 
 
-async def test_approval_notifies_the_winner_and_the_other_claimants(
+async def test_approval_notifies_the_new_owner_and_the_other_claimants(
     context, rider, stranger, business, save, decide
 ):
     claim = await save(build_claim(business, rider.user), build_claim(business, stranger.user))

@@ -1,12 +1,12 @@
 from tests.factories.chat import post_message
-from tests.factories.moderation import Target, decide_only_case, flag
+from tests.factories.moderation import Target, decide_only_case, post_flag
 
 
 async def test_readers_learn_that_a_message_was_hidden(
     conversation_id, rider, member, editor, connect
 ):
     message = (await post_message(rider, conversation_id)).json()
-    await flag(member, Target("message", message["id"]))
+    await post_flag(member, Target("message", message["id"]))
     socket = await connect(member)
 
     await decide_only_case(editor, hidden_reason="offensive")

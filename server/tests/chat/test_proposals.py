@@ -169,8 +169,11 @@ async def test_cancellation_notifies_those_going_once(
     assert await list_notified_ids(context, "ride_cancelled") == [member.user.id]
 
 
-async def test_admin_cancels_a_members_proposal_but_not_the_reverse(rider, member, propose):
+async def test_admin_cancels_a_members_proposal(rider, member, propose):
     assert (await rider.post(f"{await propose(member)}/cancel")).status_code == 204
+
+
+async def test_member_cannot_cancel_another_riders_proposal(rider, member, propose):
     assert (await member.post(f"{await propose(rider)}/cancel")).status_code == 403
 
 

@@ -4,6 +4,7 @@ from datetime import timedelta
 from uuid import uuid4
 
 import pytest
+import time_machine
 from socketio.exceptions import ConnectionError as SocketConnectionError
 from sqlalchemy import delete, update
 
@@ -156,8 +157,10 @@ async def test_connection_of_a_suspended_account_is_refused(connect, sign_in):
 
 
 async def test_socket_is_closed_when_its_token_expires(connect, settings, rider):
-    token = create_access_token(settings, user_id=rider.user.id, lifetime=timedelta(seconds=2))
-    socket = await connect(token=token)
+    # The wall clock is frozen, so that a slow handshake cannot outlast the token.
+    with time_machine.travel(get_now(), tick=False):
+        token = create_access_token(settings, user_id=rider.user.id, lifetime=timedelta(seconds=2))
+        socket = await connect(token=token)
 
     assert (await socket.receive("error"))["code"] == "unauthorized"
     await socket.wait_until_closed()

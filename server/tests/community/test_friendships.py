@@ -138,7 +138,7 @@ async def test_quota_resets_at_midnight_in_israel(sign_in, stranger, save, hour,
         assert (await send_request(rider, stranger.user)).status_code == expected_status
 
 
-async def test_blocking_ends_the_friendship_for_good(rider, stranger, save):
+async def test_blocking_ends_the_friendship_permanently(rider, stranger, save):
     await save(build_friendship(rider.user, stranger.user))
 
     await rider.put(f"/blocks/{stranger.user.id}")

@@ -7,7 +7,7 @@ from sqlalchemy import func, select
 from dahara.chat.models import Conversation
 from dahara.core.clock import get_now
 from dahara.core.enums import Region
-from dahara.groups.service import hand_over_groups
+from dahara.groups.service import transfer_admin_roles
 from dahara.media.models import Media
 from tests.factories.groups import build_member, save_group
 from tests.factories.media import build_media
@@ -127,16 +127,16 @@ async def test_deletion_removes_the_conversation_and_the_photo(rider, save, cont
     assert await count_rows(context, Media) == 0
 
 
-async def hand_over(context, user):
+async def commit_role_transfer(context, user):
     async with context.open_transaction() as session:
-        await hand_over_groups(session, user_id=user.id)
+        await transfer_admin_roles(session, user_id=user.id)
 
 
 async def test_group_passes_to_its_longest_standing_member(rider, stranger, editor, save, context):
     group = await save_group(save, rider.user, members=[editor.user])
     await save(build_member(group, stranger.user, joined_at=datetime(2026, 1, 1, tzinfo=UTC)))
 
-    await hand_over(context, rider.user)
+    await commit_role_transfer(context, rider.user)
 
     assert (await stranger.get(f"/groups/{group.id}")).json()["isAdmin"] is True
     assert (await editor.get(f"/groups/{group.id}")).json()["isAdmin"] is False
@@ -146,7 +146,7 @@ async def test_group_with_another_admin_promotes_nobody(rider, stranger, editor,
     group = await save_group(save, rider.user, members=[stranger.user])
     await save(build_member(group, editor.user, is_admin=True))
 
-    await hand_over(context, rider.user)
+    await commit_role_transfer(context, rider.user)
 
     assert (await stranger.get(f"/groups/{group.id}")).json()["isAdmin"] is False
 
@@ -154,6 +154,6 @@ async def test_group_with_another_admin_promotes_nobody(rider, stranger, editor,
 async def test_group_without_another_member_is_deleted(rider, save, context):
     await save_group(save, rider.user, pending=[await save(build_user())])
 
-    await hand_over(context, rider.user)
+    await commit_role_transfer(context, rider.user)
 
     assert await count_rows(context, Conversation) == 0

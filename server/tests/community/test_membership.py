@@ -120,7 +120,9 @@ async def test_pending_rider_cannot_be_promoted(rider, stranger, save):
     ("method", "path"),
     [("POST", "leave"), ("DELETE", "members/{user_id}"), ("PATCH", "members/{user_id}")],
 )
-async def test_last_admin_cannot_leave_be_removed_or_step_down(rider, stranger, save, method, path):
+async def test_last_admin_cannot_leave_be_removed_or_be_demoted(
+    rider, stranger, save, method, path
+):
     group = await save_group(save, rider.user, members=[stranger.user])
     url = f"/groups/{group.id}/{path.format(user_id=rider.user.id)}"
 

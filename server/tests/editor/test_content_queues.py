@@ -4,9 +4,9 @@ from tests.factories.ads import build_ad
 from tests.factories.businesses import build_business, build_claim
 from tests.factories.moderation import (
     decide_only_case,
-    flag,
     list_cases,
     list_logged_actions,
+    post_flag,
     save_target,
 )
 
@@ -27,7 +27,7 @@ from tests.factories.moderation import (
 async def test_case_previews_the_item(
     save, rider, stranger, editor, target_type, expected_title, expected_text
 ):
-    await flag(stranger, await save_target(save, target_type, owner=rider, viewers=[stranger]))
+    await post_flag(stranger, await save_target(save, target_type, owner=rider, viewers=[stranger]))
 
     [case] = await list_cases(editor)
 
@@ -36,14 +36,14 @@ async def test_case_previews_the_item(
 
 
 async def test_case_does_not_identify_who_flagged(save, rider, stranger, editor):
-    await flag(stranger, await save_target(save, "ad", owner=rider))
+    await post_flag(stranger, await save_target(save, "ad", owner=rider))
 
     assert str(stranger.user.id) not in (await editor.get("/editor/cases")).text
 
 
 async def test_editor_hides_an_item_after_one_flag(save, rider, stranger, editor):
     route = await save_target(save, "route", owner=rider)
-    await flag(stranger, route)
+    await post_flag(stranger, route)
 
     await decide_only_case(editor, hidden_reason="spam")
 
@@ -53,7 +53,7 @@ async def test_editor_hides_an_item_after_one_flag(save, rider, stranger, editor
 
 async def test_item_that_was_kept_hidden_can_be_restored(save, rider, stranger, editor):
     route = await save_target(save, "route", owner=rider)
-    await flag(stranger, route)
+    await post_flag(stranger, route)
     await decide_only_case(editor, hidden_reason="spam")
 
     await decide_only_case(editor, hidden_reason=None, status="hidden")

@@ -6,7 +6,7 @@ from typer.testing import CliRunner
 
 from dahara.cli import app as cli
 from dahara.users.models import User
-from tests.factories.moderation import decide_only_case, flag, save_target
+from tests.factories.moderation import decide_only_case, post_flag, save_target
 
 
 async def set_suspension(editor, client, *, is_suspended):
@@ -69,7 +69,7 @@ async def test_log_names_the_editor_and_the_account(rider, editor):
 
 
 async def test_log_keeps_no_name_of_a_deleted_account(save, context, rider, stranger, editor):
-    await flag(stranger, await save_target(save, "profile", owner=rider))
+    await post_flag(stranger, await save_target(save, "profile", owner=rider))
     await decide_only_case(editor, hidden_reason="offensive")
 
     async with context.open_transaction() as session:

@@ -47,14 +47,14 @@ async def save_target(save, target_type, *, owner, viewers=()):
     return Target(target_type, (await save(build_item(user))).id)
 
 
-async def flag(client, target, reason="spam"):
+async def post_flag(client, target, reason="spam"):
     body = {"targetType": target.type, "targetId": str(target.id), "reason": reason}
     return await client.post("/content-flags", json=body)
 
 
 async def flag_by_all(clients, target, reason="spam"):
     for client in clients:
-        (await flag(client, target, reason)).raise_for_status()
+        (await post_flag(client, target, reason)).raise_for_status()
 
 
 async def list_cases(editor, **params):

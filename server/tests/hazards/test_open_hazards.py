@@ -66,7 +66,7 @@ async def test_route_hazard_has_utc_timestamp(rider, save):
     assert item["observedAt"] == "2025-03-01T06:00:00Z"
 
 
-async def test_crowded_map_is_marked_truncated(rider, save):
+async def test_map_with_over_100_hazards_is_marked_truncated(rider, save):
     await save(*(build_report(rider.user) for _ in range(101)))
 
     hazard_map = (await rider.get(MAP_PATH)).json()

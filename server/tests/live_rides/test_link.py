@@ -132,11 +132,16 @@ async def test_31st_ride_of_day_is_refused(rider):
     assert (await LiveRideClient(rider).share()).status_code == 429
 
 
-def test_drawing_has_north_up_a_true_scale_and_no_line_across_pause():
+@pytest.fixture
+def drawing():
     lats = [32.0, 32.001, 32.009, 32.01]
     track = LiveTrack(lats=lats, lngs=[35] * 4, segment_start_indexes=[0, 2], lat=32.01, lng=35)
+    return draw_track(track)
 
-    drawing = draw_track(track)
 
+def test_drawing_has_north_up_and_no_line_across_pause(drawing):
     assert drawing.path == "M180.0,256.0 180.0,234.8M180.0,65.2 180.0,44.0"
+
+
+def test_drawing_has_a_true_scale(drawing):
     assert (drawing.scale_m, drawing.scale_width) == (500, 95.3)
