@@ -58,10 +58,24 @@ const editorScenes: Scene[] = [
       context.app.navigate('EditorAd', { adId: await getFirstId(context, 'ads') }),
   },
   { name: 'claims', states: ['loaded', 'empty'], open: ({ app }) => app.navigate('EditorClaims') },
+  {
+    name: 'claim-confirmation',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('EditorClaims');
+      await pressKey('editor.claims.approve.action');
+    },
+  },
   { name: 'authorities', open: ({ app }) => app.navigate('EditorAuthorities') },
   { name: 'address', open: ({ app }) => app.navigate('AuthorityAddress', { code: 'parks' }) },
   { name: 'accounts', open: ({ app }) => app.navigate('EditorAccounts') },
   { name: 'account', open: (context) => openAccount(context, 'q=yoav@example.com') },
+  {
+    name: 'suspension-confirmation',
+    open: async (context) => {
+      await openAccount(context, 'q=yoav@example.com');
+      await context.pressKey('editor.accounts.suspend.action');
+    },
+  },
   { name: 'suspended-account', open: (context) => openAccount(context, 'onlySuspended=true') },
   { name: 'log', states: ['loaded', 'empty'], open: ({ app }) => app.navigate('EditorLog') },
 ];

@@ -10,7 +10,7 @@ export const scenes: Scene[] = [
   { name: 'list', states: LIST_STATES, open: ({ app }) => app.navigate('Events') },
   {
     name: 'calendar',
-    states: ['loaded', 'empty'],
+    states: ['loaded', 'scrolled', 'empty'],
     open: async ({ app, pressKey }) => {
       await app.navigate('Events');
       await pressKey('events.views.calendar');
@@ -24,11 +24,33 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'no-match',
+    account: 'new',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('Events');
+      await pressKey('events.interested');
+    },
+  },
+  {
+    name: 'interest-unsent',
+    account: 'new',
+    open: async (scene) => {
+      await scene.app.navigate('EventDetail', await getFirstEventParams(scene));
+      await scene.app.setOnline(false);
+      await scene.pressKey('events.interested');
+    },
+  },
+  {
     name: 'detail',
     states: DETAIL_STATES,
     open: async (scene) => scene.app.navigate('EventDetail', await getFirstEventParams(scene)),
   },
-  { name: 'editor-list', account, open: ({ app }) => app.navigate('EditorEvents') },
+  {
+    name: 'editor-list',
+    account,
+    states: ['loaded', 'offline', 'empty'],
+    open: ({ app }) => app.navigate('EditorEvents'),
+  },
   {
     name: 'editor-errors',
     account,

@@ -9,11 +9,27 @@ async function searchFor({ app }: SceneContext, text: string) {
 
 export const scenes: Scene[] = [
   { name: 'home', states: [...LIST_STATES, 'scrolled'], open: ({ app }) => app.navigate('Home') },
+  {
+    name: 'ride-in-progress',
+    account: 'new',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('Recorder');
+      await pressKey('trips.recorder.start');
+      await app.navigate('Home');
+    },
+  },
   { name: 'search-start', open: ({ app }) => app.navigate('Search') },
   {
     name: 'search',
-    states: ['loaded', 'scrolled', 'failed'],
+    states: ['loaded', 'scrolled', 'offline', 'failed'],
     open: (scene) => searchFor(scene, 'כרמ'),
+  },
+  {
+    name: 'search-domain',
+    open: async (scene) => {
+      await searchFor(scene, 'סוס');
+      await scene.pressKey('home.search.domains.ads');
+    },
   },
   { name: 'search-no-match', open: (scene) => searchFor(scene, 'zzz') },
 ];

@@ -24,7 +24,12 @@ export const scenes: Scene[] = [
       await app.navigate('ArticleDetail', { articleId: article.id });
     },
   },
-  { name: 'editor-list', account, open: ({ app }) => app.navigate('EditorArticles') },
+  {
+    name: 'editor-list',
+    account,
+    states: ['loaded', 'empty'],
+    open: ({ app }) => app.navigate('EditorArticles'),
+  },
   { name: 'editor-new', account, open: ({ app }) => app.navigate('ArticleForm') },
   {
     name: 'editor-blocks',
@@ -33,6 +38,33 @@ export const scenes: Scene[] = [
     open: async (scene) => {
       await scene.app.navigate('ArticleForm', await getArticleParams(scene));
       await scene.pressKey('magazine.editor.link');
+    },
+  },
+  {
+    name: 'block-menu',
+    account,
+    open: async (scene) => {
+      await scene.app.navigate('ArticleForm', await getArticleParams(scene));
+      await scene.pressKey('magazine.editor.blockActions', { position: 2 });
+    },
+  },
+  {
+    name: 'confirm-deletion',
+    account,
+    open: async (scene) => {
+      await scene.app.navigate('ArticleForm', await getArticleParams(scene));
+      await scene.pressKey('common.actions.delete');
+    },
+  },
+  {
+    name: 'restored-draft',
+    account,
+    open: async ({ app }) => {
+      await app.navigate('ArticleForm');
+      await app.fill(await app.translate('magazine.fields.title'), 'רכיבה בבוץ');
+      await app.waitUntilIdle();
+      await app.launch();
+      await app.navigate('ArticleForm');
     },
   },
   {

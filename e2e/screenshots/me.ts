@@ -1,3 +1,4 @@
+import { refuseWrites } from './harness/overrideResponses';
 import { FORM_STATES } from './harness/scene';
 import type { Scene } from './harness/scene';
 
@@ -24,6 +25,18 @@ export const scenes: Scene[] = [
       await app.navigate('EditProfile');
       await app.setOnline(false);
       await pressKey('common.actions.save');
+      await app.navigate('UnsentItems');
+    },
+  },
+  {
+    name: 'refused-item',
+    open: async (context) => {
+      const { app, api, pressKey } = context;
+      await refuseWrites(context, '/content-flags', 'own_content');
+      await app.navigate('AdDetail', { adId: (await api.get('/ads?board=horses')).items[0].id });
+      await pressKey('moderation.report.ad');
+      await pressKey('moderation.reasons.spam');
+      await pressKey('moderation.send');
       await app.navigate('UnsentItems');
     },
   },

@@ -1,5 +1,12 @@
-import { createAccount, signInAccount } from '../support/ApiClient';
-import type { Scene } from './harness/scene';
+import { signInAccount } from '../support/ApiClient';
+import { hideItem } from './harness/hideItem';
+import type { Scene, SceneContext } from './harness/scene';
+
+async function suspendAccount({ app, me }: SceneContext) {
+  const editor = await signInAccount('editor@example.com');
+  await editor.api.put(`/editor/accounts/${me.id}/suspension`, { isSuspended: true });
+  await app.getText(await app.translate('moderation.suspended.title')).waitFor();
+}
 
 export const scenes: Scene[] = [
   {
@@ -20,21 +27,19 @@ export const scenes: Scene[] = [
     name: 'hidden-profile',
     account: 'new',
     open: async ({ app, me }) => {
-      const flag = { targetType: 'profile', targetId: me.id, reason: 'offensive' };
-      for (let count = 0; count < 3; count++) {
-        await (await createAccount()).api.post('/content-flags', flag);
-      }
+      await hideItem('profile', me.id);
       await app.launch();
       await app.navigate('Me');
     },
   },
+  { name: 'suspended', account: 'new', open: suspendAccount },
   {
-    name: 'suspended',
+    name: 'suspended-while-recording',
     account: 'new',
-    open: async ({ app, me }) => {
-      const editor = await signInAccount('editor@example.com');
-      await editor.api.put(`/editor/accounts/${me.id}/suspension`, { isSuspended: true });
-      await app.getText(await app.translate('moderation.suspended.title')).waitFor();
+    open: async (context) => {
+      await context.app.navigate('Recorder');
+      await context.pressKey('trips.recorder.start');
+      await suspendAccount(context);
     },
   },
 ];

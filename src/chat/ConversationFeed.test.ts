@@ -103,6 +103,16 @@ it('drops a message that the server no longer shows', async () => {
   expect(getSequences(app)).toEqual([1, 3]);
 });
 
+it('drops a hidden message on message:moderated, without reconnecting', async () => {
+  const app = await openConversation(3);
+  app.api.messages.splice(1, 1);
+
+  app.socketServer.emit({ name: 'message:moderated', payload: { conversationId: 'chat' } });
+  await flushPromises();
+
+  expect(getSequences(app)).toEqual([1, 3]);
+});
+
 it('keeps a deletion when an older response still has the text', async () => {
   const app = await openConversation(1);
   app.socketServer.emit({ name: 'message:deleted', payload: createMessage(1, DELETION) });

@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -7,15 +8,19 @@ import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
 
+/** True on a screen whose writes bypass the outbox. */
+export const NeedsConnectionContext = createContext(false);
+
 export default function OfflineBanner() {
   const { t } = useTranslation();
+  const needsConnection = use(NeedsConnectionContext);
   const isShown = useAppSelector(({ network, session }) => !network.isOnline && session.isSignedIn);
   if (!isShown) return null;
   return (
     <Row aria-live="polite" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color={colors.onDark} />
       <Text variant="label" color={colors.onDark} style={styles.text}>
-        {t('common.offline')}
+        {t(needsConnection ? 'common.offlineReadOnly' : 'common.offline')}
       </Text>
     </Row>
   );

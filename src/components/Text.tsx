@@ -21,9 +21,9 @@ interface TextProps extends NativeTextProps {
   isAuthored?: boolean;
 }
 
-/** An English sentence that ends with a long Hebrew name is not Hebrew text. */
+/** False for an English sentence with a long Hebrew name, and for a line of isolated parts. */
 function isHebrewText(content: unknown): boolean {
-  if (typeof content !== 'string' || /^\P{L}*[a-z]/iu.test(content)) return false;
+  if (typeof content !== 'string' || /^\P{L}*[a-z]|\u2068/iu.test(content)) return false;
   return (content.match(/[א-ת]/g)?.length ?? 0) > (content.match(/[a-z]/gi)?.length ?? 0);
 }
 

@@ -5,6 +5,8 @@ export interface ScreenDefinition {
   getComponent: () => ComponentType<never>;
   /** The deep-link path, such as `routes/:routeId`. */
   path?: string;
+  /** The screen's writes bypass the outbox, and the offline banner says so. */
+  needsConnection?: boolean;
 }
 
 /** One area's screens. */

@@ -1,4 +1,4 @@
-import { i18n } from '../i18n';
+import { getLanguage, i18n } from '../i18n';
 
 // Hebrew and English write numbers alike.
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
@@ -41,7 +41,12 @@ export function formatDuration(durationS: number, { showsSeconds = false } = {})
   return showsSeconds ? `${hoursAndMinutes}:${pad(durationS)}` : hoursAndMinutes;
 }
 
-/** Joins the parts of a metadata line, skipping the absent ones. */
+/** Joins the parts of a metadata line, skipping the absent ones. They keep the app's direction. */
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  const texts = parts.filter((part): part is string => !!part);
+  if (texts.length === 1) return texts.join('');
+  const oppositeScript = getLanguage() === 'he' ? /[a-z]/i : /[\u05d0-\u06ff]/;
+  return texts
+    .map((text) => (oppositeScript.test(text) ? isolateUserText(text) : text))
+    .join(' · ');
 }

@@ -22,7 +22,7 @@ async def seed_articles(demo: Demo) -> None:
             title=item.title,
             category=item.category,
             summary=item.summary,
-            cover_url=await demo.store_photo(item.cover_name, uploader=editor),
+            cover_url=await demo.store_photo(item.cover_name, uploader=editor, draws=True),
             blocks=blocks,
             video_link=item.video_link,
             is_lead=item.is_lead,

@@ -141,7 +141,9 @@ async def seed_events(demo: Demo) -> None:
             lat=item.venue.lat,
             lng=item.venue.lng,
             description=item.description,
-            image_url=await demo.attach_photo(item.photo_name, item_id=event_id, uploader=editor),
+            image_url=await demo.attach_photo(
+                item.photo_name, item_id=event_id, uploader=editor, draws=True
+            ),
             published_at=None if item.is_draft else get_now(),
         )
         demo.session.add(event)

@@ -34,6 +34,7 @@ export default defineMessages({
       startMessage: 'A trail, a friend, a farrier or a saddle: one search finds them all.',
       emptyTitle: 'Nothing found',
       emptyMessage: 'Check the spelling, or try fewer words.',
+      searchAll: 'Search everything',
     },
   },
   he: {
@@ -69,6 +70,7 @@ export default defineMessages({
       startMessage: 'שביל, חברים, מפרזל או אוכף: הכול בחיפוש אחד.',
       emptyTitle: 'לא נמצאו תוצאות',
       emptyMessage: 'כדאי לבדוק את האיות או לנסות פחות מילים.',
+      searchAll: 'חיפוש בכל התחומים',
     },
   },
 });

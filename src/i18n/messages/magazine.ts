@@ -19,6 +19,7 @@ export default defineMessages({
       title: 'No articles yet',
       categoryTitle: 'Nothing in this section yet',
       message: 'Tips, interviews and news appear here as they are published.',
+      action: 'See upcoming events',
     },
     fields: {
       title: 'Title',
@@ -75,7 +76,7 @@ export default defineMessages({
       news: 'חדשות',
       interview: 'ראיונות',
     },
-    readingTime_one: 'דקת קריאה',
+    readingTime_one: 'דקת קריאה אחת',
     readingTime_two: 'שתי דקות קריאה',
     readingTime_other: '{{count}} דקות קריאה',
     linkFailed: 'הקישור לא נפתח.',
@@ -84,6 +85,7 @@ export default defineMessages({
       title: 'עוד אין כתבות',
       categoryTitle: 'עוד אין כתבות במדור הזה',
       message: 'טיפים, ראיונות וחדשות יופיעו כאן עם פרסומם.',
+      action: 'לאירועים הקרובים',
     },
     fields: {
       title: 'כותרת',

@@ -16,12 +16,16 @@ interface CountTileProps {
 }
 
 export default function CountTile({ icon, label, count, onPress }: CountTileProps) {
-  const figure = count === undefined ? '–' : formatCount(count);
+  const formattedCount = count === undefined ? '–' : formatCount(count);
   return (
-    <Touchable aria-label={`${label}, ${figure}`} onPress={() => onPress()} style={styles.tile}>
+    <Touchable
+      aria-label={`${label}, ${formattedCount}`}
+      onPress={() => onPress()}
+      style={styles.tile}
+    >
       <Icon name={icon} size={22} color={colors.secondaryOnDark} />
       <Text variant="title" color={count ? colors.accent : colors.secondaryOnDark}>
-        {figure}
+        {formattedCount}
       </Text>
       <Text variant="label" color={colors.onDark} isCentered maxFontSizeMultiplier={1.3}>
         {label}

@@ -11,13 +11,14 @@ import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
+import { useServerAction } from '../../hooks/useServerAction';
 import { spacing } from '../../theme';
 import { formatAge } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { formatPhone } from '../../utils/phones';
 import { BUSINESS_TILES } from '../businesses/businessLabels';
-import { useServerAction } from '../community/useServerAction';
 import AccountRow from './accounts/AccountRow';
+import { useBackAction } from './useBackAction';
 
 function ClaimCard({ claim }: { claim: PendingClaim }) {
   const { t } = useTranslation();
@@ -67,7 +68,11 @@ function ClaimCard({ claim }: { claim: PendingClaim }) {
           )}
         />
       </View>
-      {!!claim.note && <Text selectable>{claim.note}</Text>}
+      {!!claim.note && (
+        <Text selectable isAuthored>
+          {claim.note}
+        </Text>
+      )}
       <ButtonPair
         isCompact
         isDisabled={isBusy}
@@ -81,6 +86,7 @@ function ClaimCard({ claim }: { claim: PendingClaim }) {
 export default function EditorClaimsScreen() {
   const { t } = useTranslation();
   const claims = usePagedQuery('listPendingClaims', {});
+  const backAction = useBackAction();
   return (
     <Screen title={t('editor.claims.title')}>
       <List
@@ -90,6 +96,7 @@ export default function EditorClaimsScreen() {
           icon: 'storefront-outline',
           title: t('editor.claims.emptyTitle'),
           message: t('editor.claims.emptyMessage'),
+          action: backAction,
         }}
       />
     </Screen>

@@ -13,6 +13,7 @@ import type { Tone } from '../../theme';
 import { formatDate, formatDay } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { describeAction } from './presentation';
+import { useBackAction } from './useBackAction';
 
 type Tile = { icon: IconName; tone: Tone };
 
@@ -55,6 +56,7 @@ function LogRow({ entry }: { entry: EditorActionItem }) {
 export default function EditorLogScreen() {
   const { t } = useTranslation();
   const entries = usePagedQuery('listEditorActions', {});
+  const backAction = useBackAction();
   return (
     <Screen title={t('editor.log.title')} background={colors.card}>
       <List
@@ -66,6 +68,7 @@ export default function EditorLogScreen() {
           icon: 'time-outline',
           title: t('editor.log.emptyTitle'),
           message: t('editor.log.emptyMessage'),
+          action: backAction,
         }}
       />
     </Screen>

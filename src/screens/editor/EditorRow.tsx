@@ -7,14 +7,16 @@ import { useMe } from '../../hooks/useMe';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { formatCount } from './presentation';
 
-function WaitingItemsRow() {
+function PendingItemsRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { currentData: counts, refetch } = useGetEditorCountsQuery();
   useRefetchOnReturn(refetch);
   const count = counts && counts.reportCount + counts.caseCount + counts.claimCount;
   const describeCount = () =>
-    count ? t('editor.waiting', { count, figure: formatCount(count) }) : t('editor.nothingWaiting');
+    count
+      ? t('editor.waiting', { count, formattedCount: formatCount(count) })
+      : t('editor.nothingWaiting');
   return (
     <MenuRow
       icon="shield-checkmark-outline"
@@ -28,5 +30,5 @@ function WaitingItemsRow() {
 
 /** The Me tab's row, for editors only. */
 export default function EditorRow() {
-  return useMe()?.isEditor ? <WaitingItemsRow /> : null;
+  return useMe()?.isEditor ? <PendingItemsRow /> : null;
 }

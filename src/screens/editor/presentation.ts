@@ -36,10 +36,11 @@ export function describeAction(action: string): string {
   return i18n.t(key, { defaultValue: action });
 }
 
-export function describeNoResults(): EmptyStateProps {
+export function describeNoResults(search: { setText: (text: string) => void }): EmptyStateProps {
   return {
     icon: 'search-outline',
     title: i18n.t('editor.noResults'),
     message: i18n.t('editor.noResultsMessage'),
+    action: { label: i18n.t('common.actions.clearSearch'), onPress: () => search.setText('') },
   };
 }

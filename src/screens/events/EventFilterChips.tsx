@@ -26,7 +26,7 @@ export default function EventFilterChips({ filters, onChange }: EventFilterChips
   const { type, region, onlyInterested } = filters;
 
   const handleRegionPress = async () => {
-    const chosen = await showOverlay<Region | 'all'>((close) => (
+    const selection = await showOverlay<Region | 'all'>((close) => (
       <Sheet title={t('events.fields.region')} onDismiss={close}>
         <Choices<Region | 'all'>
           label={t('events.fields.region')}
@@ -36,7 +36,7 @@ export default function EventFilterChips({ filters, onChange }: EventFilterChips
         />
       </Sheet>
     ));
-    if (chosen) onChange({ ...filters, region: chosen === 'all' ? undefined : chosen });
+    if (selection) onChange({ ...filters, region: selection === 'all' ? undefined : selection });
   };
 
   return (

@@ -13,7 +13,7 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { coversDay, getCurrentMonth, getMonthRange, listSpans } from './calendar';
+import { coversDay, getCurrentMonth, getMonthRange, listSpans, shiftMonth } from './calendar';
 import EventCard from './EventCard';
 import EventFilterChips from './EventFilterChips';
 import type { EventFilters } from './EventFilterChips';
@@ -50,23 +50,28 @@ function MonthEvents({ filters }: { filters: EventFilters }) {
     if (!loadMoreError) loadMore?.();
   }, [loadMore, loadMoreError]);
 
+  const handleMonthChange = (selectedMonth: string) => {
+    setMonth(selectedMonth);
+    setDay(null);
+  };
+  const wholeMonth = { label: t('events.calendar.wholeMonth'), onPress: () => setDay(null) };
+  const nextMonth = {
+    label: t('events.calendar.next'),
+    onPress: () => handleMonthChange(shiftMonth(month, 1)),
+  };
+
   const header = (
     <View style={styles.header}>
       <MonthCalendar
         month={month}
         spans={spans}
         selectedDay={day}
-        onMonthChange={(chosen) => {
-          setMonth(chosen);
-          setDay(null);
-        }}
+        onMonthChange={handleMonthChange}
         onDayPress={(pressed) => setDay(pressed === day ? null : pressed)}
       />
       <Section
         title={day ? formatDate(day, 'weekdayDayMonth') : t('events.calendar.monthEvents')}
-        action={
-          day ? { label: t('events.calendar.wholeMonth'), onPress: () => setDay(null) } : undefined
-        }
+        action={day ? wholeMonth : undefined}
       />
     </View>
   );
@@ -80,6 +85,7 @@ function MonthEvents({ filters }: { filters: EventFilters }) {
         icon: 'calendar-outline',
         title: t(day ? 'events.calendar.emptyDay' : 'events.calendar.emptyMonth'),
         message: t('events.calendar.emptyMessage'),
+        action: day ? wholeMonth : nextMonth,
       }}
       paddingTop={0}
     />

@@ -50,11 +50,17 @@ describe('Events', () => {
 });
 
 describe('EventDetail', () => {
-  it('counts interest marked offline, and sends it on reconnecting', async () => {
+  it('counts interest marked offline', async () => {
     const app = await renderEvent(EventDetailScreen);
     await act(async () => app.setOnline(false));
     await press('Interested');
     expect(screen.getByText('5 riders are interested')).toBeOnTheScreen();
+  });
+
+  it('sends interest marked offline on reconnecting', async () => {
+    const app = await renderEvent(EventDetailScreen);
+    await act(async () => app.setOnline(false));
+    await press('Interested');
     await act(async () => app.setOnline(true));
     await act(flushPromises);
     expect(app.api.getRequests(INTEREST_ROUTE).map(({ body }) => body)).toEqual([

@@ -14,6 +14,6 @@ export type EventsParams = {
 export const eventsScreens: ScreenDefinitions<EventsParams> = {
   Events: { getComponent: () => EventsScreen, path: 'events' },
   EventDetail: { getComponent: () => EventDetailScreen, path: 'events/:eventId' },
-  EditorEvents: { getComponent: () => EditorEventsScreen },
-  EventForm: { getComponent: () => EventFormScreen },
+  EditorEvents: { getComponent: () => EditorEventsScreen, needsConnection: true },
+  EventForm: { getComponent: () => EventFormScreen, needsConnection: true },
 };

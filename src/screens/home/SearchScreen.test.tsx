@@ -20,10 +20,15 @@ async function searchFor(text, riders) {
   return api;
 }
 
-it('searches every domain in one request and shows those that match', async () => {
+it('searches every domain in one request', async () => {
   const api = await searchFor(' dan ', createPage([createRider('Dana')]));
   await screen.findByText('Dana');
   expect(api.getRequests('GET /search').map(({ params }) => params)).toEqual([{ q: 'dan' }]);
+});
+
+it('omits a domain that has no match', async () => {
+  await searchFor('dan', createPage([createRider('Dana')]));
+  await screen.findByText('Dana');
   expect(screen.queryByRole('heading', { name: 'Routes' })).toBeNull();
 });
 

@@ -81,6 +81,9 @@ export default function SearchScreen() {
     icon: 'search-outline',
     title: t('home.search.emptyTitle'),
     message: t('home.search.emptyMessage'),
+    action: domain
+      ? { label: t('home.search.searchAll'), onPress: () => setDomain(undefined) }
+      : { label: t('common.actions.clearSearch'), onPress: () => setText('') },
   };
 
   return (

@@ -23,7 +23,9 @@ export default function MagazineScreen({ navigation }: RootScreenProps<'Magazine
 
   const getEmptyAction = () => {
     if (category) return { label: t('magazine.seeAll'), onPress: () => setCategory(undefined) };
-    if (!isEditor) return undefined;
+    if (!isEditor) {
+      return { label: t('magazine.empty.action'), onPress: () => navigation.navigate('Events') };
+    }
     return {
       label: t('magazine.editor.create'),
       onPress: () => navigation.navigate('ArticleForm'),

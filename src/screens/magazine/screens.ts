@@ -14,6 +14,6 @@ export type MagazineParams = {
 export const magazineScreens: ScreenDefinitions<MagazineParams> = {
   Magazine: { getComponent: () => MagazineScreen, path: 'articles' },
   ArticleDetail: { getComponent: () => ArticleDetailScreen, path: 'articles/:articleId' },
-  EditorArticles: { getComponent: () => EditorArticlesScreen },
-  ArticleForm: { getComponent: () => ArticleFormScreen },
+  EditorArticles: { getComponent: () => EditorArticlesScreen, needsConnection: true },
+  ArticleForm: { getComponent: () => ArticleFormScreen, needsConnection: true },
 };

@@ -18,5 +18,5 @@ export const meScreens: ScreenDefinitions<MeParams> = {
   EditProfile: { getComponent: () => EditProfileScreen },
   UnsentItems: { getComponent: () => UnsentItemsScreen },
   About: { getComponent: () => AboutScreen },
-  DeleteAccount: { getComponent: () => DeleteAccountScreen },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen, needsConnection: true },
 };

@@ -9,7 +9,9 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useAppDispatch } from '../../stores/hooks';
 import { checkReinstatement } from '../../stores/suspension';
+import UnsentEndNotice from '../companion/UnsentEndNotice';
 import { useSignOut } from '../me/useSignOut';
+import RecordingNotice from './RecordingNotice';
 
 export default function SuspendedScreen() {
   const { t } = useTranslation();
@@ -34,6 +36,8 @@ export default function SuspendedScreen() {
   return (
     <Screen title={t('common.appName')} hasBackButton={false} footer={footer}>
       <ScrollContent>
+        <RecordingNotice />
+        <UnsentEndNotice />
         <EmptyState
           icon="lock-closed-outline"
           title={t('moderation.suspended.title')}

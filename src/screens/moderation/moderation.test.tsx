@@ -3,9 +3,10 @@ import { act, screen } from '@testing-library/react-native';
 import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
 import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
-import { flushPromises } from '../../../dev/testing/startRuntime';
+import { flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
 import HiddenNotice from './HiddenNotice';
 import ReportButton from './ReportButton';
+import SuspendedScreen from './SuspendedScreen';
 
 const AdReportButton = () => <ReportButton targetType="ad" targetId="ad-1" />;
 const HiddenAdNotice = () => <HiddenNotice targetType="ad" targetId="ad-1" />;
@@ -59,4 +60,14 @@ it.each([
   });
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('lets a suspended rider stop the recording without losing the ride', async () => {
+  const app = await startRuntime();
+  await app.runtime.recorder.startRide();
+  await renderScreen(SuspendedScreen, { app });
+
+  await press('Stop recording');
+
+  expect(app.runtime.recorder.getState().ride.status).toBe('stopped');
 });

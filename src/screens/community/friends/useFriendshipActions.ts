@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ApiTag } from '../../../api/endpointTypes';
 import type { UserSummary } from '../../../api/generated/endpoints';
-import { useServerAction } from '../useServerAction';
+import { useServerAction } from '../../../hooks/useServerAction';
 
 /** Friendship and blocking decide which trips and routes are visible. */
 const SHARED_CONTENT_TAGS: ApiTag[] = ['trips', 'routes'];

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
-import { useServerAction } from '../useServerAction';
+import { useServerAction } from '../../../hooks/useServerAction';
 import type { GroupView } from './pendingGroups';
 
 export default function GroupFooter({ group }: { group: GroupView }) {

@@ -4,8 +4,8 @@ import type { GroupMemberItem, MemberStatus } from '../../../api/generated/endpo
 import IconButton from '../../../components/IconButton';
 import { useActionMenu } from '../../../components/overlays/useActionMenu';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useServerAction } from '../../../hooks/useServerAction';
 import RequestButtons from '../RequestButtons';
-import { useServerAction } from '../useServerAction';
 
 interface MemberControlsProps {
   groupId: string;

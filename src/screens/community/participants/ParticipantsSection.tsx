@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import Button from '../../../components/Button';
 import Section from '../../../components/Section';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useServerAction } from '../../../hooks/useServerAction';
 import RiderRow from '../RiderRow';
-import { useServerAction } from '../useServerAction';
 import { useParticipant } from './useParticipant';
 
 function ParticipantRow({ riderId }: { riderId: string }) {

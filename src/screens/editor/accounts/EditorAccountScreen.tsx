@@ -14,10 +14,10 @@ import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import Text from '../../../components/Text';
 import { useRuntime } from '../../../hooks/useRuntime';
+import { useServerAction } from '../../../hooks/useServerAction';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
-import { useServerAction } from '../../community/useServerAction';
 import AccountBadges from './AccountBadges';
 
 function AccountContent({ account }: { account: EditorAccount }) {

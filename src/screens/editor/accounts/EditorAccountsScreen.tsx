@@ -25,6 +25,7 @@ export default function EditorAccountsScreen() {
     icon: 'people-outline',
     title: t('editor.accounts.emptyTitle'),
     message: t('editor.accounts.emptyMessage'),
+    action: { label: t('common.actions.seeAll'), onPress: () => setTab('all') },
   };
   return (
     <Screen title={t('editor.accounts.title')} background={colors.card}>
@@ -52,7 +53,7 @@ export default function EditorAccountsScreen() {
             <AccountBadges account={account} />
           </AccountRow>
         )}
-        empty={onlySuspended && !search.query ? noneSuspended : describeNoResults()}
+        empty={onlySuspended && !search.query ? noneSuspended : describeNoResults(search)}
       />
     </Screen>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ModerationCaseItem } from '../../../api/generated/endpoints';
 import Badge from '../../../components/Badge';
+import HiddenBadge from '../HiddenBadge';
 
 export default function CaseBadges({ item }: { item: ModerationCaseItem }) {
   const { t } = useTranslation();
@@ -9,7 +10,7 @@ export default function CaseBadges({ item }: { item: ModerationCaseItem }) {
   return (
     <>
       {item.hiddenReason ? (
-        <Badge tone="red" icon="eye-off-outline" label={t('editor.review.hidden')} />
+        <HiddenBadge />
       ) : (
         <Badge tone="green" icon="eye-outline" label={t('editor.review.visible')} />
       )}

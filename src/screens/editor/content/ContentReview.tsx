@@ -1,10 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { api } from '../../../api/generated/endpoints';
 import type {
   FlagReason,
   FlagTargetType,
@@ -14,7 +12,6 @@ import Button from '../../../components/Button';
 import ButtonPair from '../../../components/ButtonPair';
 import Card from '../../../components/Card';
 import { useOverlay } from '../../../components/overlays/OverlayHost';
-import { useToast } from '../../../components/overlays/ToastHost';
 import { useConfirm } from '../../../components/overlays/useConfirm';
 import PhotoGallery from '../../../components/PhotoGallery';
 import Row from '../../../components/Row';
@@ -22,13 +19,16 @@ import Screen from '../../../components/Screen';
 import ScrollContent from '../../../components/ScrollContent';
 import Section from '../../../components/Section';
 import Text from '../../../components/Text';
-import { useAppDispatch } from '../../../stores/hooks';
+import { useServerAction } from '../../../hooks/useServerAction';
+import type { ActionOptions } from '../../../hooks/useServerAction';
 import { spacing } from '../../../theme';
 import ReasonSheet from '../../moderation/ReasonSheet';
 import AccountRow from '../accounts/AccountRow';
 import { TARGET_KINDS } from '../presentation';
 
 interface ContentReviewProps {
+  /** A flagged item's case, or an ad, which needs no flag to be hidden. */
+  subject: { caseId: string } | { adId: string };
   targetType: FlagTargetType;
   content: Pick<ModerationCaseItem, 'title' | 'text' | 'mediaUrls' | 'author'>;
   badges: ReactNode;
@@ -36,34 +36,29 @@ interface ContentReviewProps {
   /** A pending item offers both outcomes, whichever state it is in. */
   isPending?: boolean;
   suggestedReason?: FlagReason;
-  /** Sends the decision; a null reason restores the item. */
-  onDecide: (hiddenReason: FlagReason | null) => Promise<unknown>;
   children?: ReactNode;
 }
 
 /** An item as an editor reviews it, with the actions that hide and restore it. */
 export default function ContentReview(props: ContentReviewProps) {
-  const { targetType, content, isHidden, isPending, suggestedReason } = props;
+  const { subject, targetType, content, isHidden, isPending, suggestedReason } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const showOverlay = useOverlay();
   const confirm = useConfirm();
-  const toast = useToast();
-  const [isBusy, setIsBusy] = useState(false);
+  const { runAction, isBusy } = useServerAction();
 
-  const submitDecision = async (hiddenReason: FlagReason | null) => {
-    setIsBusy(true);
-    try {
-      await props.onDecide(hiddenReason);
-      dispatch(api.util.invalidateTags(['moderation', ...TARGET_KINDS[targetType].tags]));
-      toast.show(t(hiddenReason ? 'editor.review.hideDone' : 'editor.review.restoreDone'));
-      if (navigation.isFocused()) navigation.goBack();
-    } catch (error) {
-      toast.showError(error);
-    } finally {
-      setIsBusy(false);
-    }
+  /** A null `hiddenReason` restores the item. */
+  const submitDecision = (hiddenReason: FlagReason | null) => {
+    const visibilityDecision = { hiddenReason };
+    const options: ActionOptions = {
+      invalidates: ['moderation', ...TARGET_KINDS[targetType].tags],
+      successMessage: t(hiddenReason ? 'editor.review.hideDone' : 'editor.review.restoreDone'),
+      onSuccess: () => navigation.isFocused() && navigation.goBack(),
+    };
+    return 'caseId' in subject
+      ? runAction('decideModerationCase', { ...subject, visibilityDecision }, options)
+      : runAction('setAdVisibility', { ...subject, visibilityDecision }, options);
   };
 
   const hide = {
@@ -105,11 +100,15 @@ export default function ContentReview(props: ContentReviewProps) {
         <Card style={styles.content}>
           <Row wraps>{props.badges}</Row>
           {!!content.title && (
-            <Text variant="header" role="heading" selectable>
+            <Text variant="header" role="heading" selectable isAuthored>
               {content.title}
             </Text>
           )}
-          {!!content.text && <Text selectable>{content.text}</Text>}
+          {!!content.text && (
+            <Text selectable isAuthored>
+              {content.text}
+            </Text>
+          )}
           <PhotoGallery urls={content.mediaUrls} />
         </Card>
         {props.children}

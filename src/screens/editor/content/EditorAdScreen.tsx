@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useGetEditorAdQuery, useSetAdVisibilityMutation } from '../../../api/generated/endpoints';
+import { useGetEditorAdQuery } from '../../../api/generated/endpoints';
 import type { EditorAd } from '../../../api/generated/endpoints';
 import Badge from '../../../components/Badge';
 import Metadata from '../../../components/Metadata';
@@ -8,17 +8,17 @@ import QueryScreen from '../../../components/QueryScreen';
 import type { RootScreenProps } from '../../../navigation/types';
 import { formatAge } from '../../../utils/dates';
 import { formatPrice } from '../../../utils/format';
+import HiddenBadge from '../HiddenBadge';
 import ContentReview from './ContentReview';
 
 export default function EditorAdScreen({ route }: RootScreenProps<'EditorAd'>) {
   const { t } = useTranslation();
   const { adId } = route.params;
   const query = useGetEditorAdQuery({ adId });
-  const [setVisibility] = useSetAdVisibilityMutation();
 
   const renderBadges = (ad: EditorAd) => (
     <>
-      {ad.hiddenAt && <Badge tone="red" icon="eye-off-outline" label={t('editor.review.hidden')} />}
+      {ad.hiddenAt && <HiddenBadge />}
       <Badge tone="amber" label={formatPrice(ad.priceIls)} />
       <Metadata icon="location-outline" label={t(`common.regions.${ad.region}`)} />
       <Metadata icon="time-outline" label={formatAge(ad.createdAt)} />
@@ -29,6 +29,7 @@ export default function EditorAdScreen({ route }: RootScreenProps<'EditorAd'>) {
     <QueryScreen query={query} title={t('editor.types.ad')}>
       {(ad) => (
         <ContentReview
+          subject={{ adId }}
           targetType="ad"
           content={{
             title: ad.title,
@@ -38,9 +39,6 @@ export default function EditorAdScreen({ route }: RootScreenProps<'EditorAd'>) {
           }}
           badges={renderBadges(ad)}
           isHidden={ad.hiddenAt !== null}
-          onDecide={(hiddenReason) =>
-            setVisibility({ adId, visibilityDecision: { hiddenReason } }).unwrap()
-          }
         />
       )}
     </QueryScreen>

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EditorAd } from '../../../api/generated/endpoints';
-import Badge from '../../../components/Badge';
 import type { EmptyStateProps } from '../../../components/EmptyState';
 import List from '../../../components/List';
 import Screen from '../../../components/Screen';
@@ -12,8 +11,10 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { RootScreenProps } from '../../../navigation/types';
 import { formatAge } from '../../../utils/dates';
 import { formatPrice, joinDetails } from '../../../utils/format';
+import HiddenBadge from '../HiddenBadge';
 import { describeNoResults } from '../presentation';
 import SearchHeader from '../SearchHeader';
+import { useBackAction } from '../useBackAction';
 import ContentCard from './ContentCard';
 
 export default function EditorAdsScreen({ navigation }: RootScreenProps<'EditorAds'>) {
@@ -21,10 +22,15 @@ export default function EditorAdsScreen({ navigation }: RootScreenProps<'EditorA
   const search = useSearchText();
   const [tab, setTab] = useState<'all' | 'hidden'>('all');
   const ads = usePagedQuery('listEditorAds', { q: search.query, onlyHidden: tab === 'hidden' });
+  const backAction = useBackAction();
   const noAds: EmptyStateProps = {
     icon: 'pricetag-outline',
     title: t('editor.emptyTab'),
     message: t('editor.ads.emptyMessage'),
+    action:
+      tab === 'hidden'
+        ? { label: t('common.actions.seeAll'), onPress: () => setTab('all') }
+        : backAction,
   };
 
   const renderAd = (ad: EditorAd) => (
@@ -37,9 +43,7 @@ export default function EditorAdsScreen({ navigation }: RootScreenProps<'EditorA
         ad.seller.displayName,
       )}
       mediaUrl={ad.photoUrls[0]}
-      badges={
-        ad.hiddenAt && <Badge tone="red" icon="eye-off-outline" label={t('editor.review.hidden')} />
-      }
+      badges={ad.hiddenAt && <HiddenBadge />}
       onPress={() => navigation.navigate('EditorAd', { adId: ad.id })}
     />
   );
@@ -55,7 +59,11 @@ export default function EditorAdsScreen({ navigation }: RootScreenProps<'EditorA
         ]}
       />
       <SearchHeader search={search} placeholder={t('editor.ads.search')} />
-      <List source={ads} renderItem={renderAd} empty={search.query ? describeNoResults() : noAds} />
+      <List
+        source={ads}
+        renderItem={renderAd}
+        empty={search.query ? describeNoResults(search) : noAds}
+      />
     </Screen>
   );
 }

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  useDecideModerationCaseMutation,
-  useGetModerationCaseQuery,
-} from '../../../api/generated/endpoints';
+import { useGetModerationCaseQuery } from '../../../api/generated/endpoints';
 import type { ModerationCaseItem } from '../../../api/generated/endpoints';
 import Card from '../../../components/Card';
 import IconTile from '../../../components/IconTile';
@@ -19,19 +16,16 @@ import ContentReview from './ContentReview';
 
 function CaseContent({ item }: { item: ModerationCaseItem }) {
   const { t } = useTranslation();
-  const [decideCase] = useDecideModerationCaseMutation();
   const reasonCounts = countReasons(item.reasons);
   return (
     <ContentReview
+      subject={{ caseId: item.id }}
       targetType={item.targetType}
       content={item}
       badges={<CaseBadges item={item} />}
       isHidden={item.hiddenReason !== null}
       isPending={item.status === 'pending'}
       suggestedReason={item.hiddenReason ?? reasonCounts[0]?.reason}
-      onDecide={(hiddenReason) =>
-        decideCase({ caseId: item.id, visibilityDecision: { hiddenReason } }).unwrap()
-      }
     >
       {item.status === 'hidden' && item.hiddenReason && (
         <Notice

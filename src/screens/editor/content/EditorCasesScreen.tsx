@@ -10,6 +10,7 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { RootScreenProps } from '../../../navigation/types';
 import { formatAge } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/format';
+import { useBackAction } from '../useBackAction';
 import CaseBadges from './CaseBadges';
 import ContentCard from './ContentCard';
 
@@ -17,6 +18,7 @@ export default function EditorCasesScreen({ navigation }: RootScreenProps<'Edito
   const { t } = useTranslation();
   const [status, setStatus] = useState<CaseStatus>('pending');
   const cases = usePagedQuery('listModerationCases', { status });
+  const backAction = useBackAction();
 
   const renderCase = (item: ModerationCaseItem) => {
     const typeName = t(`editor.types.${item.targetType}`);
@@ -53,6 +55,7 @@ export default function EditorCasesScreen({ navigation }: RootScreenProps<'Edito
           icon: 'flag-outline',
           title: t(status === 'pending' ? 'editor.nothingWaiting' : 'editor.emptyTab'),
           message: t('editor.cases.emptyMessage'),
+          action: backAction,
         }}
       />
     </Screen>

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { AuthorityContact } from '../../../api/generated/endpoints';
 import Screen from '../../../components/Screen';
+import { useServerAction } from '../../../hooks/useServerAction';
 import type { RootScreenProps } from '../../../navigation/types';
 import { colors } from '../../../theme';
-import { useServerAction } from '../../community/useServerAction';
 import { getAuthorityName } from '../../hazards/presentation';
 import AuthorityList from './AuthorityList';
 

@@ -14,6 +14,7 @@ import { useAppForm } from '../../../components/form/useAppForm';
 import Notice from '../../../components/Notice';
 import { useToast } from '../../../components/overlays/ToastHost';
 import QueryScreen from '../../../components/QueryScreen';
+import Section from '../../../components/Section';
 import type { RootScreenProps } from '../../../navigation/types';
 import { useAppDispatch } from '../../../stores/hooks';
 import { removeFormatCharacters } from '../../../utils/format';
@@ -45,17 +46,19 @@ function AddressForm({ authority }: { authority: AuthorityContact }) {
   });
 
   return (
-    <FormScreen form={form} title={getAuthorityName(authority)}>
-      <TextField
-        control={form.control}
-        name="email"
-        label={t('editor.authorities.address')}
-        hint={t('editor.authorities.addressHint')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        isLtr
-      />
+    <FormScreen form={form} title={t('editor.authorities.title')}>
+      <Section title={getAuthorityName(authority)}>
+        <TextField
+          control={form.control}
+          name="email"
+          label={t('editor.authorities.address')}
+          hint={t('editor.authorities.addressHint')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          isLtr
+        />
+      </Section>
       <Notice
         icon="mail-outline"
         title={t('editor.authorities.noticeTitle')}
@@ -69,7 +72,7 @@ export default function AuthorityAddressScreen({ route }: RootScreenProps<'Autho
   const { t } = useTranslation();
   const query = useGetAuthorityContactQuery(route.params);
   return (
-    <QueryScreen query={query} title={t('editor.authorities.address')} skeleton="rows">
+    <QueryScreen query={query} title={t('editor.authorities.title')} skeleton="rows">
       {/* The key replaces a cached address in the form with the server's. */}
       {(authority) => <AddressForm key={authority.email} authority={authority} />}
     </QueryScreen>

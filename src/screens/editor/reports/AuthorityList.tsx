@@ -35,7 +35,7 @@ export default function AuthorityList({
             onPress={() => onSelect(authority)}
           />
         )}
-        empty={describeNoResults()}
+        empty={describeNoResults(search)}
       />
     </>
   );

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { useGetHazardReportQuery } from '../../../api/generated/endpoints';
 import type { HazardReportDetail } from '../../../api/generated/endpoints';
-import Badge from '../../../components/Badge';
 import ButtonPair from '../../../components/ButtonPair';
 import MenuRow from '../../../components/MenuRow';
 import QueryScreen from '../../../components/QueryScreen';
@@ -15,6 +14,7 @@ import { getAuthorityName, isOpenStatus } from '../../hazards/presentation';
 import StatusBadge from '../../hazards/StatusBadge';
 import Timeline from '../../hazards/Timeline';
 import { buildReportSteps } from '../../hazards/timelineSteps';
+import HiddenBadge from '../HiddenBadge';
 
 function RoutingSection({ report }: { report: HazardReportDetail }) {
   const { t } = useTranslation();
@@ -74,9 +74,7 @@ export default function EditorReportScreen({ route, navigation }: RootScreenProp
           badges={
             <>
               <StatusBadge status={report.status} />
-              {report.hiddenAt && (
-                <Badge tone="red" icon="eye-off-outline" label={t('editor.review.hidden')} />
-              )}
+              {report.hiddenAt && <HiddenBadge />}
             </>
           }
           footer={

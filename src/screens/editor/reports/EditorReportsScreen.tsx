@@ -12,11 +12,14 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { RootScreenProps } from '../../../navigation/types';
 import { getAuthorityName } from '../../hazards/presentation';
 import ReportCard from '../../hazards/ReportCard';
+import HiddenBadge from '../HiddenBadge';
+import { useBackAction } from '../useBackAction';
 
 export default function EditorReportsScreen({ navigation }: RootScreenProps<'EditorReports'>) {
   const { t } = useTranslation();
   const [status, setStatus] = useState<HazardStatus>('submitted');
   const reports = usePagedQuery('listEditorReports', { status });
+  const backAction = useBackAction();
   return (
     <Screen title={t('editor.reports.title')}>
       <SegmentedTabs
@@ -41,9 +44,7 @@ export default function EditorReportsScreen({ navigation }: RootScreenProps<'Edi
                     label={t(`editor.reports.${authority.code ? 'noAddress' : 'noAuthority'}`)}
                   />
                 )}
-                {report.hiddenAt && (
-                  <Badge tone="red" icon="eye-off-outline" label={t('editor.review.hidden')} />
-                )}
+                {report.hiddenAt && <HiddenBadge />}
                 {authority.code && (
                   <Metadata icon="business-outline" label={getAuthorityName(authority)} />
                 )}
@@ -56,6 +57,7 @@ export default function EditorReportsScreen({ navigation }: RootScreenProps<'Edi
           icon: 'fence',
           title: t(status === 'submitted' ? 'editor.nothingWaiting' : 'editor.emptyTab'),
           message: t('editor.reports.emptyMessage'),
+          action: backAction,
         }}
       />
     </Screen>

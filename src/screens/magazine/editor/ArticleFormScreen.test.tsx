@@ -33,22 +33,32 @@ async function reopenForm(app) {
   await renderScreen(ArticleFormScreen, { app });
 }
 
-it('publishes the blocks in the order that the editor set', async () => {
+it('saves the blocks in the order that the editor set', async () => {
   const app = await writeArticle();
   await press('Heading');
   fireEvent.changeText(screen.getByLabelText('Heading 2'), 'Mud');
   await press('Actions for block 2');
   await press('Move up');
-  await press('Visible to all riders', 'switch');
-  await press('Publish');
+  await press('Save draft');
   expect(app.api.getRequests(CREATE_ROUTE)[0].body).toMatchObject({
-    isPublished: true,
     blocks: [
       { kind: 'heading', text: 'Mud' },
       { kind: 'paragraph', text: 'Pick daily' },
     ],
   });
-  expect(app.hasGoneBack()).toBe(true);
+});
+
+it('publishes an article that is marked visible', async () => {
+  const { api } = await writeArticle();
+  await press('Visible to all riders', 'switch');
+  await press('Publish');
+  expect(api.getRequests(CREATE_ROUTE)[0].body.isPublished).toBe(true);
+});
+
+it('closes the form after a save', async () => {
+  const { hasGoneBack } = await writeArticle();
+  await press('Save draft');
+  expect(hasGoneBack()).toBe(true);
 });
 
 it('links the selected words', async () => {
@@ -61,12 +71,17 @@ it('links the selected words', async () => {
   expect(paragraph).toHaveDisplayValue('[Pick](https://example.com) daily');
 });
 
+it('previews the body that the server renders', async () => {
+  await writeArticle();
+  await press('Preview');
+  expect(screen.getByTestId('rich-text')).toHaveTextContent(/<p>Rendered<\/p>/);
+});
+
 it('uploads an image once for the preview and the save', async () => {
   const { api, device } = await writeArticle();
   device.media.queueGalleryPick(createPhoto());
   await press('Image');
   await press('Preview');
-  expect(screen.getByTestId('rich-text')).toHaveTextContent(/<p>Rendered<\/p>/);
   await press('Close');
   await press('Save draft');
   expect(api.getRequests('POST /media')).toHaveLength(1);

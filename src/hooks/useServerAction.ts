@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import { callEndpoint } from '../../api/endpointTypes';
-import type { ApiTag, EndpointArgs, MutationName } from '../../api/endpointTypes';
-import { api } from '../../api/generated/endpoints';
-import { useToast } from '../../components/overlays/ToastHost';
-import { useConfirm } from '../../components/overlays/useConfirm';
-import { useAppDispatch } from '../../stores/hooks';
+import { callEndpoint } from '../api/endpointTypes';
+import type { ApiTag, EndpointArgs, MutationName } from '../api/endpointTypes';
+import { api } from '../api/generated/endpoints';
+import { useToast } from '../components/overlays/ToastHost';
+import { useConfirm } from '../components/overlays/useConfirm';
+import { useAppDispatch } from '../stores/hooks';
 
-interface ActionOptions {
+export interface ActionOptions {
   confirmation?: Parameters<ReturnType<typeof useConfirm>>[0];
   successMessage?: string;
   /** Tags to refetch besides the endpoint's own. */
