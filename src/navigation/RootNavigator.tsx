@@ -1,9 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { useGetMeQuery } from '../api/generated/endpoints';
 import { useDismissOverlays } from '../components/overlays/OverlayHost';
+import { NeedsConnectionContext } from '../components/OfflineBanner';
 import { authScreens } from '../screens/auth/screens';
 import CompleteProfileScreen from '../screens/auth/CompleteProfileScreen';
 import SuspendedScreen from '../screens/moderation/SuspendedScreen';
@@ -16,9 +17,18 @@ import { useDeepLinks } from './useDeepLinks';
 
 const Stack = createNativeStackNavigator();
 
+function renderConnectedLayout({ children }: { children: ReactNode }) {
+  return <NeedsConnectionContext value>{children}</NeedsConnectionContext>;
+}
+
 function renderScreens(screens: Record<string, ScreenDefinition>) {
-  return Object.entries(screens).map(([name, { getComponent }]) => (
-    <Stack.Screen key={name} name={name} getComponent={getComponent as () => ComponentType} />
+  return Object.entries(screens).map(([name, { getComponent, needsConnection }]) => (
+    <Stack.Screen
+      key={name}
+      name={name}
+      getComponent={getComponent as () => ComponentType}
+      layout={needsConnection ? renderConnectedLayout : undefined}
+    />
   ));
 }
 
