@@ -5,7 +5,7 @@ export default defineMessages({
     dataTitle: 'Your data',
     export: {
       title: 'Export my data',
-      hint: 'One file with your rides, horses, messages and links to your photos',
+      hint: 'Rides, horses and messages in one file',
       preparing: 'Preparing the file…',
     },
     deletion: {
@@ -73,7 +73,7 @@ export default defineMessages({
     dataTitle: 'המידע שלך',
     export: {
       title: 'ייצוא המידע שלי',
-      hint: 'קובץ אחד עם הרכיבות, הסוסים, ההודעות וקישורים לתמונות',
+      hint: 'רכיבות, סוסים והודעות בקובץ אחד',
       preparing: 'מכינים את הקובץ…',
     },
     deletion: {

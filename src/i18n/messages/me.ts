@@ -2,7 +2,8 @@ import { defineMessages } from '../defineMessages';
 
 export default defineMessages({
   en: {
-    rideCount: 'Rides',
+    rideCount_one: 'Ride',
+    rideCount_other: 'Rides',
     kilometers: 'km',
     trips: { title: 'My Trips', last: 'Latest: {{day}}', none: 'Your first ride is waiting' },
     profile: {
@@ -71,7 +72,9 @@ export default defineMessages({
     },
   },
   he: {
-    rideCount: 'רכיבות',
+    rideCount_one: 'רכיבה',
+    rideCount_two: 'רכיבות',
+    rideCount_other: 'רכיבות',
     kilometers: 'ק״מ',
     trips: { title: 'הרכיבות שלי', last: 'האחרונה: {{day}}', none: 'הרכיבה הראשונה מחכה לך' },
     profile: {

@@ -45,7 +45,7 @@ export default defineMessages({
         'Dahara’s editors suspended this account. Your rides, horses and messages have not been deleted.',
       distressTitle: 'The distress button still works',
       distressMessage: 'Hold it to call for help and to text your location.',
-      recordingOpen: 'Your ride has not been stopped',
+      recordingOpen: 'A recording is in progress',
       recordingStopped: 'Recording stopped',
       recordingMessage: 'The ride stays on this phone. You can save it when the suspension ends.',
       stopRecording: 'Stop recording',

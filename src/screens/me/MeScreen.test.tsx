@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { ME, startRuntime } from '../../../dev/testing/startRuntime';
@@ -24,4 +25,13 @@ it('warns about unsent work before signing out', async () => {
   fireEvent.press(screen.getByText('Sign out'));
 
   expect(await screen.findByText(/One change has not been sent yet/)).toBeOnTheScreen();
+});
+
+it('shows that the profile was hidden after a pull to refresh', async () => {
+  const { api } = await renderScreen(MeScreen);
+  api.on('GET /me', { ...ME, hiddenAt: '2027-01-02T00:00:00Z' });
+
+  await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+
+  expect(await screen.findByText('Your profile is hidden from others')).toBeOnTheScreen();
 });

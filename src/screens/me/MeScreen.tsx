@@ -3,10 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { ApiTag } from '../../api/endpointTypes';
+import { api } from '../../api/generated/endpoints';
 import MenuRow from '../../components/MenuRow';
 import OfflineBanner from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
+import { useAppDispatch } from '../../stores/hooks';
 import { colors, spacing } from '../../theme';
 import MyAdsRow from '../boards/MyAdsRow';
 import MyBusinessesRow from '../businesses/MyBusinessesRow';
@@ -20,16 +23,35 @@ import { MyTripsRow, UnsentItemsRow } from './menuRows';
 import ProfileBand from './ProfileBand';
 import { useSignOut } from './useSignOut';
 
+/** The queries behind the profile and the rows' subtitles. */
+const TAGS: ApiTag[] = [
+  'users',
+  'moderation',
+  'editor',
+  'horses',
+  'trips',
+  'ads',
+  'businesses',
+  'hazards',
+];
+
 export default function MeScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const handleSignOut = useSignOut();
+  const dispatch = useAppDispatch();
+
+  const handleRefresh = () => {
+    dispatch(api.util.invalidateTags(TAGS));
+    return Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+  };
+
   return (
     <Screen background={colors.card}>
       <View style={[styles.statusBar, { height: insets.top }]} />
       <OfflineBanner />
-      <ScrollContent isFlush>
+      <ScrollContent isFlush onRefresh={handleRefresh}>
         <ProfileBand />
         {/* Each area supplies its own row, with a live subtitle. */}
         <View style={styles.menu}>

@@ -24,7 +24,10 @@ export default function ProfileBand() {
     <RiderBand
       rider={me}
       statistics={[
-        { value: formatTotal(totals?.tripCount), label: t('me.rideCount') },
+        {
+          value: formatTotal(totals?.tripCount),
+          label: t('me.rideCount', { count: totals?.tripCount ?? 0 }),
+        },
         { value: formatTotal(totals?.distanceKm), label: t('me.kilometers') },
         {
           value: formatTotal(horseCount),

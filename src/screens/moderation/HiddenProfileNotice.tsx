@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useMe } from '../../hooks/useMe';
+import { useGetMeQuery } from '../../api/generated/endpoints';
+import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
 import { spacing } from '../../theme';
 import HiddenNotice from './HiddenNotice';
 
 export default function HiddenProfileNotice() {
-  const me = useMe();
+  const { currentData: me, refetch } = useGetMeQuery();
+  // No event announces that a profile was hidden or restored.
+  useRefetchOnReturn(refetch);
   if (!me?.hiddenAt) return null;
   return (
     <View style={styles.notice}>
@@ -14,4 +17,6 @@ export default function HiddenProfileNotice() {
   );
 }
 
-const styles = StyleSheet.create({ notice: { paddingTop: spacing.gutter } });
+const styles = StyleSheet.create({
+  notice: { paddingTop: spacing.gutter, paddingBottom: spacing.xs },
+});
