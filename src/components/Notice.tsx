@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   action: {
+    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     marginBottom: -spacing.sm,
     alignSelf: 'flex-start',

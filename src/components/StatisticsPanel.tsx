@@ -18,7 +18,13 @@ export default function StatisticsPanel({ statistics }: { statistics: Statistic[
           aria-label={`${value} ${label}`}
           style={[styles.cell, index > 0 && styles.divided]}
         >
-          <Text variant="title" color={colors.accent} numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="title"
+            color={colors.accent}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={1.2}
+          >
             {value}
           </Text>
           <Text

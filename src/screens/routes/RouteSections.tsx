@@ -51,6 +51,7 @@ export function RouteHeading({ route }: { route: RouteView }) {
             label={t(`common.visibility.${route.visibility}`)}
           />
         )}
+        {route.hiddenAt && <Badge tone="red" icon="eye-off-outline" label={t('routes.hidden')} />}
         {operation && <PendingBadge operation={operation} />}
       </Row>
       <Text variant="title" role="heading">

@@ -7,6 +7,7 @@ import { renderScreen } from '../../../dev/testing/renderScreen';
 import { flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
 import { navigationRef } from '../../navigation/navigationRef';
 import SaveTripScreen from './SaveTripScreen';
+import TripDetailScreen from './TripDetailScreen';
 
 async function renderAfterRide(distanceM) {
   const app = await startRuntime();
@@ -38,6 +39,16 @@ it('uploads an attached photo and sends the trip with its URL when the signal re
   await act(flushPromises);
 
   expect(api.getRequests('POST /trips')[0].body.photoUrls).toEqual(['/media/a.jpg']);
+});
+
+it('opens the detail of a ride that was saved offline', async () => {
+  const app = await renderAfterRide(500);
+  await press('Save');
+  const { params } = app.navigations[0];
+
+  await renderScreen(TripDetailScreen, { params, app });
+
+  expect(screen.getByRole('button', { name: 'Publish as route' })).toBeEnabled();
 });
 
 it('keeps the ride when the outbox cannot be written', async () => {

@@ -39,7 +39,13 @@ function SaveForm({ trip, onSaved, children }: SaveFormProps) {
   const defaultTitle = getDefaultTitle(trip.startedAt);
   const form = useAppForm({
     schema: tripSchema,
-    defaultValues: { title: defaultTitle, horseId: null, visibility: 'private', photoUrls: [] },
+    defaultValues: {
+      title: defaultTitle,
+      horseId: null,
+      visibility: 'private',
+      photoUrls: [],
+      participants: [],
+    },
     draftKey: getRideDraftKey(trip.id),
     onSubmit: async (values) => {
       // In this order, so that a kill or a full disk leaves the ride in at least one of the two.

@@ -17,7 +17,7 @@ export const tripSchema = z.object({
   horseId: z.string().nullable(),
   visibility: zVisibility,
   photoUrls: z.array(z.string()).max(MAX_PHOTO_COUNT),
-  participants: zTripCreate.shape.participants.unwrap(),
+  participants: zTripCreate.shape.participants.unwrap().unwrap(),
 });
 
 export type TripValues = z.infer<typeof tripSchema>;

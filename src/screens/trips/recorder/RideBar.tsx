@@ -22,7 +22,12 @@ const ICONS = {
 function RideProgress({ ride }: { ride: RideSummary }) {
   const duration = formatDuration(getDurationS(ride, useClock()), { showsSeconds: true });
   return (
-    <Text variant="cardTitle" color={colors.accent} style={styles.progress}>
+    <Text
+      variant="cardTitle"
+      maxFontSizeMultiplier={1.2}
+      color={colors.accent}
+      style={styles.progress}
+    >
       {joinDetails(formatDistance(ride.distanceM / 1000), duration)}
     </Text>
   );
@@ -40,7 +45,13 @@ export default function RideBar() {
       style={styles.bar}
     >
       <Icon name={ICONS[ride.status]} size={18} color={colors.accent} />
-      <Text variant="cardTitle" color={colors.onDark} numberOfLines={2} style={styles.status}>
+      <Text
+        variant="cardTitle"
+        maxFontSizeMultiplier={1.2}
+        color={colors.onDark}
+        numberOfLines={2}
+        style={styles.status}
+      >
         {t(`trips.status.${ride.status}`)}
       </Text>
       <RideProgress ride={ride} />
