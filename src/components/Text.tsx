@@ -39,6 +39,8 @@ export default function Text({
   const writingDirection = isAuthored ? 'auto' : direction;
   return (
     <NativeText
+      // On a phone, only View translates aria-live.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         typography[variant],
