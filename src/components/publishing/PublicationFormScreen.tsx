@@ -19,7 +19,7 @@ interface PublicationFormScreenProps<Input extends PublicationValues, Output> {
   title: string;
   form: AppForm<Input, Output>;
   /** The item as the server holds it; undefined for a new one. */
-  stored: { id: string; title: string; publishedAt: string | null } | undefined;
+  stored: { id: string; publishedAt: string | null } | undefined;
   onPreview: () => Promise<unknown>;
   onDelete: (id: string) => Promise<unknown>;
   /** More fields for the publishing section. */
@@ -61,7 +61,7 @@ export default function PublicationFormScreen<Input extends PublicationValues, O
 
   const handleDelete = async (item: NonNullable<typeof stored>) => {
     const isConfirmed = await confirm({
-      title: t('publishing.deleteTitle', { title: item.title }),
+      title: t('publishing.deleteTitle'),
       message: t('publishing.deleteMessage'),
       confirmLabel: t('common.actions.delete'),
       isDestructive: true,

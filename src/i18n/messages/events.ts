@@ -17,6 +17,7 @@ export default defineMessages({
     noMatch: {
       title: 'No matching events',
       message: 'Try another region or another kind of event.',
+      interestedMessage: 'Events that you mark “Interested” appear here.',
       action: 'Clear filters',
     },
     calendar: {
@@ -93,6 +94,7 @@ export default defineMessages({
     noMatch: {
       title: 'אין אירועים מתאימים',
       message: 'אפשר לנסות אזור אחר או סוג אירוע אחר.',
+      interestedMessage: 'אירועים שסימנת ב״מעניין אותי״ יופיעו כאן.',
       action: 'ניקוי הסינון',
     },
     calendar: {

@@ -29,6 +29,7 @@ export default defineMessages({
     search: {
       title: 'Search',
       placeholder: 'Search routes, riders, services, ads',
+      fieldLabel: 'Search Dahara',
       domains: { routes: 'Routes', riders: 'Riders', businesses: 'Services', ads: 'Ads' },
       startTitle: 'What are you looking for?',
       startMessage: 'A trail, a friend, a farrier or a saddle: one search finds them all.',
@@ -65,6 +66,7 @@ export default defineMessages({
     search: {
       title: 'חיפוש',
       placeholder: 'חיפוש מסלול, רוכב, שירות או מודעה',
+      fieldLabel: 'חיפוש בדהרה',
       domains: { routes: 'מסלולים', riders: 'רוכבים', businesses: 'שירותים', ads: 'מודעות' },
       startTitle: 'מה מחפשים?',
       startMessage: 'שביל, חברים, מפרזל או אוכף: הכול בחיפוש אחד.',

@@ -76,7 +76,7 @@ export default defineMessages({
       news: 'חדשות',
       interview: 'ראיונות',
     },
-    readingTime_one: 'דקת קריאה אחת',
+    readingTime_one: 'דקת קריאה',
     readingTime_two: 'שתי דקות קריאה',
     readingTime_other: '{{count}} דקות קריאה',
     linkFailed: 'הקישור לא נפתח.',

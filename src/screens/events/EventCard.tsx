@@ -30,7 +30,7 @@ function EventCard({ event, onPress }: EventCardProps) {
   return (
     <Card onPress={onPress ?? (() => navigation.navigate('EventDetail', { eventId: event.id }))}>
       <Row gap={spacing.md}>
-        <View aria-hidden>
+        <View aria-hidden style={styles.thumbnail}>
           <Photo url={event.imageUrl} region={event.region} seed={event.id} style={styles.photo} />
           <View style={styles.date}>
             <Text variant="section" maxFontSizeMultiplier={1} style={styles.day}>
@@ -59,6 +59,7 @@ function EventCard({ event, onPress }: EventCardProps) {
 export default memo(EventCard);
 
 const styles = StyleSheet.create({
+  thumbnail: { alignSelf: 'flex-start' },
   photo: { width: 92, height: 92, borderRadius: radii.thumbnail },
   date: {
     position: 'absolute',

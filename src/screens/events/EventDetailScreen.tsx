@@ -58,7 +58,7 @@ function EventFooter({ event }: { event: EventDetail }) {
   return (
     <>
       {unsent && (!isOnline || unsent.error) && <PendingBadge operation={unsent} />}
-      <Row>
+      <Row wraps>
         <Button
           label={t(event.isInterested ? 'events.detail.marked' : 'events.interested')}
           icon={event.isInterested ? 'star' : 'star-outline'}
@@ -120,5 +120,5 @@ export default function EventDetailScreen({ route, navigation }: RootScreenProps
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexShrink: 1 },
+  button: { flexGrow: 1 },
 });

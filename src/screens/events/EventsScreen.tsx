@@ -102,7 +102,7 @@ export default function EventsScreen({ navigation }: RootScreenProps<'Events'>) 
     ? {
         icon: 'options-outline',
         title: t('events.noMatch.title'),
-        message: t('events.noMatch.message'),
+        message: t(`events.noMatch.${filters.onlyInterested ? 'interestedMessage' : 'message'}`),
         action: { label: t('events.noMatch.action'), onPress: () => setFilters({}) },
       }
     : {

@@ -29,8 +29,9 @@ export function getTypeChoices() {
   }));
 }
 
+/** U+2060 prevents a line break after the dash. */
 function formatHours({ startsAt, endsAt }: EventTimes): string {
-  return isolateLtr(`${formatDate(startsAt, 'time')}–${formatDate(endsAt, 'time')}`);
+  return isolateLtr(`${formatDate(startsAt, 'time')}–\u2060${formatDate(endsAt, 'time')}`);
 }
 
 /** One line for a card. */

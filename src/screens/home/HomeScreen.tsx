@@ -45,7 +45,7 @@ export default function HomeScreen() {
         <HomeHeader />
         <View style={styles.sections}>
           <Shortcuts />
-          <OfflineBanner />
+          <OfflineBanner style={styles.banner} />
           <LocationPermissionCard isOneTime />
           <HomeSection
             {...status}
@@ -112,5 +112,6 @@ export default function HomeScreen() {
 
 const styles = StyleSheet.create({
   sections: { gap: spacing.section, paddingHorizontal: spacing.gutter, paddingTop: spacing.gutter },
+  banner: { marginHorizontal: -spacing.gutter },
   statusBar: { position: 'absolute', top: 0, start: 0, end: 0, backgroundColor: colors.page },
 });

@@ -91,7 +91,7 @@ export default function SearchScreen() {
       <SearchField
         value={text}
         onChange={setText}
-        placeholder={t('home.search.placeholder')}
+        placeholder={t('home.search.fieldLabel')}
         autoFocus
         style={styles.field}
       />

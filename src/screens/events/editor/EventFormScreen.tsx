@@ -79,7 +79,7 @@ function EventForm({ event }: { event?: EventDetail }) {
           name="type"
           label={t('events.fields.type')}
           choices={getTypeChoices()}
-          tileColumnCount={4}
+          tileColumnCount={2}
         />
         <TextField
           control={control}
