@@ -32,6 +32,7 @@ async function openSoldAd({ app, api }: SceneContext): Promise<void> {
 async function applyPriceRange(context: SceneContext, minimum: string, maximum: string) {
   const { app, pressKey } = context;
   await pressOnBoards(context, 'boards.fields.price');
+  await app.waitUntilIdle();
   await app.fill(await app.translate('boards.prices.minPrice'), minimum);
   await app.fill(await app.translate('boards.prices.maxPrice'), maximum);
   await pressKey('boards.filters.apply');

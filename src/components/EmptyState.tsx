@@ -19,13 +19,15 @@ export interface EmptyStateProps {
   message: string;
   action?: { label: string; icon?: IconName; onPress: () => void };
   region?: Region;
+  isIllustrated?: boolean;
 }
 
-export default function EmptyState({ icon, title, message, action, region }: EmptyStateProps) {
+function Illustration({ icon, region }: Pick<EmptyStateProps, 'icon' | 'region'>) {
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const size = isCompact ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
   return (
-    <View style={styles.container}>
+    <>
+      {' '}
       <Landscape
         region={region}
         seed={icon}
@@ -35,6 +37,21 @@ export default function EmptyState({ icon, title, message, action, region }: Emp
       <View style={styles.tile}>
         <Icon name={icon} size={34} />
       </View>
+    </>
+  );
+}
+
+export default function EmptyState({
+  icon,
+  title,
+  message,
+  action,
+  region,
+  isIllustrated = true,
+}: EmptyStateProps) {
+  return (
+    <View style={styles.container}>
+      {isIllustrated && <Illustration icon={icon} region={region} />}
       <Text variant="title" role="heading" isCentered>
         {title}
       </Text>

@@ -7,9 +7,10 @@ import EmptyState from './EmptyState';
 interface ErrorStateProps {
   error: unknown;
   onRetry: () => void;
+  isIllustrated?: boolean;
 }
 
-export default function ErrorState({ error, onRetry }: ErrorStateProps) {
+export default function ErrorState({ error, onRetry, isIllustrated }: ErrorStateProps) {
   const { t } = useTranslation();
   const message = getErrorMessage(error);
   if (isGone(error)) {
@@ -18,6 +19,7 @@ export default function ErrorState({ error, onRetry }: ErrorStateProps) {
   const isOffline = toApiError(error).code === 'network';
   return (
     <EmptyState
+      isIllustrated={isIllustrated}
       region="jerusalem"
       icon={isOffline ? 'cloud-offline-outline' : 'alert-circle-outline'}
       title={t(isOffline ? 'common.offlineTitle' : 'common.loadFailed')}

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
@@ -14,6 +15,9 @@ import ErrorState from './ErrorState';
 import { useBottomClearance, useRefreshControl } from './scrolling';
 import Skeleton from './Skeleton';
 import type { SkeletonShape } from './Skeleton';
+
+/** In a shorter list, an illustration would push the empty state's action out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 400;
 
 interface ListProps<Item> {
   source: ListSource<Item>;
@@ -41,11 +45,13 @@ export default function List<Item extends { id: string }>({
   const { error, refetch, loadMore, isLoadingMore, loadMoreError } = source;
   const items = isGone(error) ? undefined : source.items;
   const paddingBottom = useBottomClearance();
+  const [isIllustrated, setIsIllustrated] = useState(true);
   useRefetchOnReturn(refetch);
 
   const renderPlaceholder = () => {
-    if (items) return <EmptyState {...empty} />;
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape={skeleton} />;
+    if (items) return <EmptyState isIllustrated={isIllustrated} {...empty} />;
+    if (!error) return <Skeleton shape={skeleton} />;
+    return <ErrorState error={error} onRetry={refetch} isIllustrated={isIllustrated} />;
   };
   const renderFooter = () => {
     if (isLoadingMore)
@@ -65,6 +71,9 @@ export default function List<Item extends { id: string }>({
       ListHeaderComponentStyle={header && styles.header}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={renderFooter()}
+      onLayout={({ nativeEvent }) =>
+        setIsIllustrated(nativeEvent.layout.height >= MIN_ILLUSTRATED_HEIGHT)
+      }
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       refreshControl={useRefreshControl(refetch)}

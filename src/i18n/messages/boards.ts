@@ -196,9 +196,9 @@ export default defineMessages({
       upTo: 'עד {{maximum}}',
       from: '{{minimum}} ומעלה',
       between: '{{minimum}} עד {{maximum}}',
-      minPrice: 'ממחיר',
-      maxPrice: 'עד מחיר',
-      belowMinimum: 'נמוך מהמחיר ההתחלתי',
+      minPrice: 'מינימום',
+      maxPrice: 'מקסימום',
+      belowMinimum: 'נמוך מהמינימום',
     },
     filters: { title: 'סינון מודעות', apply: 'הצגת המודעות' },
     noMatches: {

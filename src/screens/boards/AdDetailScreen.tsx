@@ -21,6 +21,7 @@ import { FavoriteButton, ShareAdButton } from './AdHeroButtons';
 import { AdHeading, HorseFacts, SellerRow } from './AdSections';
 import { useAdOwnerActions } from './useAdOwnerActions';
 import { useAd } from './useAds';
+import { useIsAdUnsent } from './useIsAdUnsent';
 
 function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }) {
   const { t } = useTranslation();
@@ -28,11 +29,12 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
   const isMine = ad.userId === useRuntime().session.accountId;
   const { primaryAction, secondaryAction, openMenu } = useAdOwnerActions(ad, navigation.goBack);
   const isActive = ad.status === 'active';
+  const isShareable = !useIsAdUnsent(ad.id) && isActive && !ad.hiddenAt;
 
   const actions = (
     <>
       {!isMine && <FavoriteButton ad={ad} />}
-      {isActive && <ShareAdButton ad={ad} />}
+      {isShareable && <ShareAdButton ad={ad} />}
       {!isMine && <ReportButton isFloating targetType="ad" targetId={ad.id} />}
       {isMine && (
         <IconButton
@@ -48,7 +50,7 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
     <Row>
       <Button
         {...primaryAction}
-        variant={primaryAction.isDestructive ? 'dangerLink' : 'primary'}
+
         style={styles.mainButton}
       />
       <Button variant="outline" {...secondaryAction} />

@@ -5,11 +5,13 @@ import Text from '../../components/Text';
 import { tones } from '../../theme';
 import { countDaysFromToday } from '../../utils/dates';
 import { isExpiringSoon } from './useAdOwnerActions';
+import { useIsAdUnsent } from './useIsAdUnsent';
 
 /** How long the owner's ad stays on the board. */
 export default function AdExpiry({ ad }: { ad: Omit<AdSummary, 'coverUrl'> }) {
   const { t } = useTranslation();
-  if (ad.status !== 'active') return null;
+  const isUnsent = useIsAdUnsent(ad.id);
+  if (ad.status !== 'active' || isUnsent) return null;
   const count = countDaysFromToday(ad.expiresAt);
   return (
     <Text variant="metadata" color={isExpiringSoon(ad) ? tones.amber.text : undefined}>

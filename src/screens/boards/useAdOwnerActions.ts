@@ -7,8 +7,8 @@ import { useActionMenu } from '../../components/overlays/useActionMenu';
 import type { MenuAction } from '../../components/overlays/useActionMenu';
 import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useOperations } from '../../outbox/useOperations';
 import { countDaysFromToday } from '../../utils/dates';
+import { useIsAdUnsent } from './useIsAdUnsent';
 
 const RENEWAL_PERIOD_DAYS = 7;
 
@@ -33,7 +33,7 @@ export function useAdOwnerActions(ad: OwnAd, onDeleted?: () => void) {
   const confirmDeletion = useConfirmedDeletion();
   const toast = useToast();
   const { id: adId, board, title } = ad;
-  const isUnsent = useOperations('createAd').some(({ entityId }) => entityId === adId);
+  const isUnsent = useIsAdUnsent(adId);
   const isOnBoard = ad.status === 'active' && !isUnsent;
 
   const createStatusAction = (status: AdStatusUpdate['status']): MenuAction => ({
@@ -81,9 +81,13 @@ export function useAdOwnerActions(ad: OwnAd, onDeleted?: () => void) {
       }),
   };
 
+  const [primaryAction = edit, secondaryAction = deletion] = [markSold, renew, edit].filter(
+    (action) => action !== false,
+  );
+
   return {
-    primaryAction: markSold || renew || deletion,
-    secondaryAction: markSold && renew ? renew : edit,
+    primaryAction,
+    secondaryAction,
     openMenu: () =>
       showMenu(title, [
         edit,

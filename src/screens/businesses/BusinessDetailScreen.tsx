@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -32,6 +33,7 @@ interface BusinessContentProps {
 
 function BusinessContent({ business, onRefresh }: BusinessContentProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const navigateToPlace = useNavigateToPlace();
   const { id, name, phone, lat, lng, description } = business;
   const { dialNumber } = useBusinessContact(phone);
@@ -71,7 +73,10 @@ function BusinessContent({ business, onRefresh }: BusinessContentProps) {
           {name}
         </Text>
       </View>
-      <RefusalNotice entityId={id} />
+      <RefusalNotice
+        entityId={id}
+        onEdit={() => navigation.navigate('BusinessForm', { businessId: id })}
+      />
       {business.hiddenAt && <HiddenNotice targetType="business" targetId={id} />}
       <ContactSection business={business} />
       {description !== '' && (

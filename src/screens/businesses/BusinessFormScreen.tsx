@@ -12,6 +12,7 @@ import { useAppForm } from '../../components/form/useAppForm';
 import Notice from '../../components/Notice';
 import { useToast } from '../../components/overlays/ToastHost';
 import QueryScreen from '../../components/QueryScreen';
+import RefusalNotice from '../../components/RefusalNotice';
 import Section from '../../components/Section';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
@@ -73,6 +74,7 @@ function BusinessForm({ business }: { business?: BusinessDetail }) {
       title={t(business ? 'businesses.form.editTitle' : 'businesses.add')}
       submitLabel={business ? undefined : t('businesses.form.publish')}
     >
+      {business && <RefusalNotice entityId={business.id} />}
       {business?.verified && (
         <Notice icon="shield-checkmark-outline" title={t('businesses.form.verifiedNotice')} />
       )}

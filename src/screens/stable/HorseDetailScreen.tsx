@@ -87,7 +87,10 @@ function HorseContent({ stable, horse, onRefresh }: HorseProps & { onRefresh: ()
         <Text color={colors.secondary}>{describeHorse(horse)}</Text>
         <EntityPendingBadge entityId={horseId} />
       </View>
-      <RefusalNotice entityId={horseId} />
+      <RefusalNotice
+        entityId={horseId}
+        onEdit={() => navigation.navigate('HorseForm', { horseId })}
+      />
       {dueItems.length > 0 && (
         <Section title={t('stable.due.title')}>
           <DueTiles items={dueItems} />

@@ -60,6 +60,7 @@ export default function FriendsTab({ filter, requests }: FriendsTabProps) {
 
   const noFriends: EmptyStateProps = {
     icon: 'people',
+
     title: t('community.friends.empty'),
     message: t('community.friends.emptyMessage'),
     action: { label: t('community.friends.discover'), icon: 'search', onPress: filter.showAll },

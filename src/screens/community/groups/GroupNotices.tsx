@@ -2,27 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import Notice from '../../../components/Notice';
-import { getErrorMessage } from '../../../i18n/errorMessages';
+import RefusalNotice from '../../../components/RefusalNotice';
 import HiddenNotice from '../../moderation/HiddenNotice';
 import type { GroupView } from './pendingGroups';
 
 export default function GroupNotices({ group }: { group: GroupView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: groupId, operation, memberStatus, pendingCount } = group;
+  const { id: groupId, memberStatus, pendingCount } = group;
   return (
     <>
-      {operation?.error && (
-        <Notice
-          tone="red"
-          title={t('common.notSent')}
-          message={getErrorMessage(operation.error)}
-          action={{
-            label: t('common.actions.edit'),
-            onPress: () => navigation.navigate('GroupForm', { groupId }),
-          }}
-        />
-      )}
+      <RefusalNotice
+        entityId={groupId}
+        onEdit={() => navigation.navigate('GroupForm', { groupId })}
+      />
       {group.hiddenAt && <HiddenNotice targetType="group" targetId={groupId} />}
       {pendingCount > 0 && (
         <Notice
