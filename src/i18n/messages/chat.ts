@@ -22,7 +22,6 @@ export default defineMessages({
     openChat: 'Open the group chat',
     viewProfile: 'View profile',
     accountDeleted: 'The account was deleted',
-    nextRide: 'Next ride: {{title}}',
     ad: {
       title: 'Ad',
       inactive: 'No longer on the board',
@@ -126,7 +125,6 @@ export default defineMessages({
     openChat: 'מעבר לשיחת הקבוצה',
     viewProfile: 'צפייה בפרופיל',
     accountDeleted: 'החשבון נמחק',
-    nextRide: 'הרכיבה הבאה: {{title}}',
     ad: { title: 'מודעה', inactive: 'כבר לא בלוח', remove: 'הסרת המודעה מההודעה' },
     empty: {
       title: 'עוד אין כאן הודעות',

@@ -44,7 +44,7 @@ function NextRideLink({ groupId, conversationId }: { groupId: string; conversati
   return nextRide ? (
     <PinnedLink
       leading={<IconTile icon="calendar-outline" tone="amber" />}
-      title={t('chat.nextRide', { title: getProposalTitle(nextRide) })}
+      title={getProposalTitle(nextRide)}
       subtitle={formatRideStart(nextRide.startsAt)}
       onPress={() => navigation.navigate('ProposalDetail', { proposalId: nextRide.id })}
     />

@@ -26,19 +26,25 @@ export function ProposalBadge({ status }: { status: ProposalStatus }) {
 }
 
 interface RideFactsProps {
-  ride: { startsAt: string; meetingPoint: string; goingCount?: number; isRouteHidden?: boolean };
+  ride: {
+    startsAt: string;
+    meetingPoint: string;
+    goingCount?: number;
+    isRouteHidden?: boolean;
+    status?: ProposalStatus;
+  };
   color?: string;
 }
 
 export function RideFacts({ ride, color }: RideFactsProps) {
   const { t } = useTranslation();
-  const { startsAt, meetingPoint, goingCount, isRouteHidden } = ride;
+  const { startsAt, meetingPoint, goingCount, isRouteHidden, status } = ride;
   const meetingLabel = t('chat.proposal.meetingAt', { meetingPoint });
   return (
     <View>
       <Metadata icon="calendar-outline" label={formatRideStart(startsAt)} color={color} />
       <Metadata icon="location-outline" label={meetingLabel} color={color} />
-      {goingCount !== undefined && (
+      {goingCount !== undefined && status !== 'cancelled' && (
         <Metadata icon="people-outline" label={t('chat.proposal.going', { count: goingCount })} />
       )}
       {isRouteHidden && (
