@@ -82,7 +82,7 @@ async def seed_users(demo: Demo) -> None:
         await demo.session.flush()
         if profile.avatar_name:
             user.avatar_url = await demo.attach_photo(
-                profile.avatar_name, item_id=user.id, uploader=user
+                profile.avatar_name, item_id=user.id, uploader=user, draws=True
             )
         demo.users[key] = user
     demo.session.add(

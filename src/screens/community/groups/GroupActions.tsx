@@ -76,7 +76,7 @@ export default function GroupActions({ group }: { group: GroupView }) {
 
   return (
     <>
-      {isOnServer && (
+      {isOnServer && !group.hiddenAt && (
         <IconButton
           isFloating
           icon="share-social-outline"

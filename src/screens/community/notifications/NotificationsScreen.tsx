@@ -10,6 +10,7 @@ import List from '../../../components/List';
 import Screen from '../../../components/Screen';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
+import { useDirection } from '../../../hooks/useDirection';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { colors, radii, spacing, tones } from '../../../theme';
 import { formatAge } from '../../../utils/dates';
@@ -29,6 +30,7 @@ function NotificationRow({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const writingDirection = useDirection();
   const { kind, actor, targetId, createdAt } = notification;
   const { icon, tone, getDestination } = NOTIFICATION_KINDS[kind];
   const handlePress = () => {
@@ -48,7 +50,10 @@ function NotificationRow({
         <IconTile icon={icon} tone={tone} size={AVATAR_SIZE} />
       )}
       <View style={styles.texts}>
-        <Text variant={isNew ? 'cardTitle' : 'body'}>{describeNotification(notification)}</Text>
+        {/* The sentence is in the app's language, even when its names outweigh its words. */}
+        <Text variant={isNew ? 'cardTitle' : 'body'} style={{ writingDirection }}>
+          {describeNotification(notification)}
+        </Text>
         <Text variant="metadata" color={isNew ? colors.accentText : undefined}>
           {joinDetails(isNew && t('community.notifications.unread'), formatAge(createdAt))}
         </Text>
