@@ -27,7 +27,6 @@ function Illustration({ icon, region }: Pick<EmptyStateProps, 'icon' | 'region'>
   const size = isCompact ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
   return (
     <>
-      {' '}
       <Landscape
         region={region}
         seed={icon}

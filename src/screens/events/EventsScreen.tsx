@@ -86,6 +86,7 @@ function MonthEvents({ filters }: { filters: EventFilters }) {
         title: t(day ? 'events.calendar.emptyDay' : 'events.calendar.emptyMonth'),
         message: t('events.calendar.emptyMessage'),
         action: day ? wholeMonth : nextMonth,
+        isIllustrated: false,
       }}
       paddingTop={0}
     />
