@@ -12,7 +12,7 @@ from dahara.gpx.schemas import ParsedGpx
 from dahara.media.receiving import UPLOAD_OPENAPI, stream_file_field
 from dahara.routes.queries import fetch_visible_route
 from dahara.tracks.models import read_track
-from dahara.tracks.offloading import is_small_track, run_in_process
+from dahara.tracks.offloading import is_small_track, run_in_process, run_on_body
 from dahara.tracks.track import Track
 from dahara.tracks.trimming import build_hidden_track_error
 from dahara.trips.queries import get_trip_track
@@ -45,7 +45,7 @@ async def parse_gpx_file(_: StreamingCaller, request: Request) -> Response:
         content += chunk
         if len(content) > _MAX_FILE_BYTES:
             raise TooLargeError("gpx_too_large", f"The file exceeds {_MAX_FILE_BYTES} bytes")
-    body = await run_in_process(convert_gpx_to_json, content)
+    body = await run_on_body(convert_gpx_to_json, content)
     return Response(body, media_type="application/json")
 
 

@@ -37,6 +37,13 @@ async def run_in_process(function: Callable[..., ResultT], *arguments: object) -
     return await to_process.run_sync(function, *arguments, limiter=_PROCESS_LIMITER)
 
 
+async def run_on_body(function: Callable[[bytearray], ResultT], body: bytearray) -> ResultT:
+    """Parse a small `body` in a thread, because starting a worker process takes seconds."""
+    if len(body) <= _MAX_INLINE_BODY_BYTES:
+        return await to_thread.run_sync(function, body)
+    return await run_in_process(function, body)
+
+
 def _parse_track_body(body: bytes) -> Any:
     payload = json.loads(body)
     match payload:
