@@ -133,4 +133,13 @@ export const scenes: Scene[] = [
       await app.navigate('AdForm', { board: 'equipment' });
     },
   },
+  {
+    name: 'photo-viewer',
+    open: async ({ app, api, pressKey }) => {
+      const { items } = await api.get('/ads?board=horses');
+      const { id, photoUrls } = await api.get(`/ads/${items[0].id}`);
+      await app.navigate('AdDetail', { adId: id });
+      await pressKey('common.gallery.photo', { position: 1, total: photoUrls.length });
+    },
+  },
 ];

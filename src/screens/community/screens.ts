@@ -19,11 +19,15 @@ export type CommunityParams = {
 };
 
 export const communityScreens: ScreenDefinitions<CommunityParams> = {
-  RiderProfile: { getComponent: () => RiderProfileScreen, path: 'riders/:userId' },
-  FriendRequests: { getComponent: () => FriendRequestsScreen },
-  BlockedUsers: { getComponent: () => BlockedUsersScreen },
+  RiderProfile: {
+    getComponent: () => RiderProfileScreen,
+    path: 'riders/:userId',
+    needsConnection: true,
+  },
+  FriendRequests: { getComponent: () => FriendRequestsScreen, needsConnection: true },
+  BlockedUsers: { getComponent: () => BlockedUsersScreen, needsConnection: true },
   GroupDetail: { getComponent: () => GroupDetailScreen, path: 'groups/:groupId' },
   GroupForm: { getComponent: () => GroupFormScreen },
-  GroupMembers: { getComponent: () => GroupMembersScreen },
+  GroupMembers: { getComponent: () => GroupMembersScreen, needsConnection: true },
   Notifications: { getComponent: () => NotificationsScreen, path: 'notifications' },
 };
