@@ -1,5 +1,5 @@
 // Every mock is a lazy factory, so a test of plain logic loads none of these libraries.
-/* global jest */
+/* global afterAll, jest */
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -11,3 +11,7 @@ jest.mock(
 );
 
 jest.requireActual('@shopify/flash-list/jestSetup');
+
+// Redux Toolkit notifies subscribers in an animation frame, which React Native's preset runs on a
+// timer. One that fires after the environment is torn down fails the run, so let the last ones fire.
+afterAll(() => new Promise((resolve) => jest.requireActual('timers').setTimeout(resolve, 20)));
