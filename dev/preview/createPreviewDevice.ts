@@ -14,6 +14,9 @@ import PreviewMap from './views/PreviewMap';
 import PreviewRichText from './views/PreviewRichText';
 import PreviewVideo from './views/PreviewVideo';
 
+/** A phone's last known fix predates the launch. A current one would outrank a coarser new fix. */
+const LAST_KNOWN_FIX_AGE_MS = 60_000;
+
 export async function createPreviewDevice(): Promise<FakeDevice> {
   const files = new PersistentFileStore();
   const secureStorage = new PersistentSecureStorage();
@@ -34,7 +37,10 @@ export async function createPreviewDevice(): Promise<FakeDevice> {
       Video: PreviewVideo,
     },
   });
-  device.location.lastKnownFix = createFix(DEFAULT_POSITION);
+  device.location.lastKnownFix = createFix({
+    ...DEFAULT_POSITION,
+    timestampMs: Date.now() - LAST_KNOWN_FIX_AGE_MS,
+  });
   persistSystemState(device);
   return device;
 }
