@@ -4,6 +4,8 @@ import { ISRAEL_BOUNDS } from '../config/map';
 import type { MapViewport } from '../services/map';
 import { snapBounds } from '../utils/mapClusters';
 
+export type MapSelection = ReturnType<typeof useMapSelection>;
+
 /** The area in view and the selected marker of a searchable map. A new `query` deselects. */
 export function useMapSelection(query: object) {
   const [bounds, setBounds] = useState(ISRAEL_BOUNDS);

@@ -9,7 +9,7 @@ import type { Track } from '../../utils/geo';
 import type { RouteView } from './pendingRoutes';
 import { describeRoute, getRouteTitle } from './routeLabels';
 
-interface RouteRowProps {
+export interface RouteRowProps {
   route: Track &
     Pick<RouteView, 'id' | 'title' | 'titleEn' | 'distanceKm' | 'difficulty' | 'region'>;
   /** Opens the route by default. */
