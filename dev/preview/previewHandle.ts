@@ -8,7 +8,9 @@ import type { Runtime } from '../../src/runtime';
 import { languageChanged } from '../../src/stores/preferences';
 import type { FakeDevice } from '../fakes/createFakeDevice';
 import { auditScreen } from './auditScreen';
+import { reportFontScale } from './fontScale';
 import { scaleText } from './scaleText';
+import { waitForStableLayout } from './waitForStableLayout';
 
 const TAB_NAMES: (keyof TabParams)[] = ['Home', 'Routes', 'Boards', 'Community', 'Me'];
 
@@ -38,7 +40,9 @@ export function createPreviewHandle(device: FakeDevice, runtime: Runtime) {
     navigate,
     translate,
     auditScreen,
+    reportFontScale,
     scaleText,
+    waitForStableLayout,
     signIn: (tokens: TokenPair) => runtime.session.start(tokens),
     setLanguage: (language: Language) => void runtime.store.dispatch(languageChanged(language)),
   };

@@ -25,7 +25,7 @@ function getScalingProps(element: HTMLElement): ScalingProps {
   return props;
 }
 
-/** Imitates the system's text size on the mounted text. `useWindowDimensions` does not change. */
+/** Imitates the system's text size on the mounted text. */
 export function scaleText(fontScale: number): void {
   const elements = document.querySelectorAll<HTMLElement>(UNSCALED_TEXT_SELECTOR);
   // Measured before any change, because nested text inherits its size.

@@ -1,4 +1,4 @@
-import { refuseWrites } from './harness/refuseWrites';
+import { refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -118,7 +118,7 @@ export const scenes: Scene[] = [
   {
     name: 'refused',
     open: async (context) => {
-      await refuseWrites(context.app, '/ads');
+      await refuseWrites(context, '/ads');
       await publishLongAd(context);
     },
   },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createAccount } from '../support/ApiClient';
 import { hideItem } from './harness/hideItem';
-import { refuseWrites } from './harness/refuseWrites';
+import { refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -88,7 +88,7 @@ export const scenes: Scene[] = [
       const { id } = await api.post(path, { id: randomUUID(), text: 'טעות' });
       await api.delete(`/messages/${id}`);
       await app.waitUntilIdle();
-      await refuseWrites(app, path);
+      await refuseWrites(context, path);
       await sendMessage(context, 'נפגשים בשבע ליד השער');
     },
   },

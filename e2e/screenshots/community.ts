@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createAccount } from '../support/ApiClient';
 import { hideItem } from './harness/hideItem';
-import { refuseWrites } from './harness/refuseWrites';
+import { refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -136,7 +136,7 @@ export const scenes: Scene[] = [
   {
     name: 'refused-group',
     open: async (context) => {
-      await refuseWrites(context.app, '/groups');
+      await refuseWrites(context, '/groups');
       await submitGroupWithLongName(context);
     },
   },

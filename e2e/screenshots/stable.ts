@@ -1,4 +1,4 @@
-import { refuseWrites } from './harness/refuseWrites';
+import { refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -104,7 +104,7 @@ export const scenes: Scene[] = [
     name: 'refused-horse',
     account: 'new',
     open: async (context) => {
-      await refuseWrites(context.app, '/horses', 'too_many_horses');
+      await refuseWrites(context, '/horses', 'too_many_horses');
       await saveHorseWithLongName(context);
     },
   },

@@ -78,15 +78,25 @@ async function scrollContent(page: Page, edge: 'start' | 'end'): Promise<void> {
   }, edge === 'end');
 }
 
+function waitForStableLayout(page: Page): Promise<void> {
+  return page.evaluate(() => window.preview?.waitForStableLayout());
+}
+
+async function enlargeText(page: Page): Promise<void> {
+  await page.evaluate((scale) => window.preview?.reportFontScale(scale), LARGE_FONT_SCALE);
+  // A layout that depends on the scale can mount new text.
+  await waitForStableLayout(page);
+  await page.evaluate((scale) => window.preview?.scaleText(scale), LARGE_FONT_SCALE);
+  await waitForStableLayout(page);
+}
+
 /** Moves a loaded screen to `state`, from any earlier entry of LOADED_STATES. */
 async function enterState(app: AppDriver, state: SceneState, previousState?: SceneState) {
   if (state === 'offline' || previousState === 'offline') {
     await app.setOnline(state !== 'offline');
     await app.waitUntilIdle();
   }
-  if (state.startsWith('large-text')) {
-    await app.page.evaluate((scale) => window.preview?.scaleText(scale), LARGE_FONT_SCALE);
-  }
+  if (state.startsWith('large-text')) await enlargeText(app.page);
   if (state.endsWith('scrolled')) await scrollContent(app.page, 'end');
   else if (previousState === 'scrolled') await scrollContent(app.page, 'start');
   await app.waitUntilIdle();
@@ -107,7 +117,9 @@ async function captureLoad(
     }
     const fileName = `${scene.name}.${state}.${language}.${size}.png`;
     const path = resolve(OUTPUT_DIRECTORY, scene.area, fileName);
-    await app.page.screenshot({ path });
+    await waitForStableLayout(app.page);
+    // Completes CSS animations, such as a dialog's fade, which move no element.
+    await app.page.screenshot({ path, animations: 'disabled' });
     // A scene can end on a page of the server, which has no `preview`.
     const findings = await app.page.evaluate(() => window.preview?.auditScreen() ?? []);
     captures.push({ label: `${scene.name} · ${state}`, path, findings });

@@ -2,7 +2,7 @@ import { apiUrl } from '../../support/stackAddresses';
 import type { SceneContext } from './scene';
 
 /** Answers each POST to `path` with a 422 and `code`, until the next load. */
-export async function refuseWrites({ app }: SceneContext, path: string, code: string) {
+export async function refuseWrites({ app }: SceneContext, path: string, code = 'invalid_input') {
   await app.page.route(`${apiUrl}${path}`, (route) =>
     route.request().method() === 'POST'
       ? route.fulfill({ status: 422, json: { code, message: 'Simulated refusal' } })
