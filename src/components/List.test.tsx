@@ -13,12 +13,19 @@ import { usePagedQuery } from '../hooks/usePagedQuery';
 import List from './List';
 import Text from './Text';
 
+const recordRowRender = jest.fn();
+
+function TripRow({ id }) {
+  recordRowRender(id);
+  return <Text testID="item">{id}</Text>;
+}
+
 function TripList() {
   const source = usePagedQuery('listTrips', {});
   return (
     <List
       source={source}
-      renderItem={({ id }) => <Text testID="item">{id}</Text>}
+      renderItem={({ id }) => <TripRow id={id} />}
       empty={{ icon: 'map', title: 'No rides', message: 'Record one' }}
     />
   );
@@ -104,6 +111,16 @@ it('loads pages while the end of the list is in view', async () => {
   await screen.findByText('c');
 
   expect(listShownIds()).toEqual(['a', 'b', 'c']);
+});
+
+it('does not render earlier rows again when a page arrives', async () => {
+  await renderScreen(TripList, {
+    api: new FakeApi().on('GET /trips', servePagesOfOne(['first', 'second'])),
+  });
+
+  await screen.findByText('second');
+
+  expect(recordRowRender.mock.calls.filter(([id]) => id === 'first')).toHaveLength(1);
 });
 
 it('leaves no gap when a new item shifts the pages', async () => {

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { isGone } from '../api/errors';
 import type { ListSource } from '../hooks/usePagedQuery';
@@ -12,6 +12,7 @@ import Button from './Button';
 import EmptyState from './EmptyState';
 import type { EmptyStateProps } from './EmptyState';
 import ErrorState from './ErrorState';
+import ListCell from './ListCell';
 import { useBottomClearance, useRefreshControl } from './scrolling';
 import Skeleton from './Skeleton';
 import type { SkeletonShape } from './Skeleton';
@@ -21,6 +22,7 @@ const MIN_ILLUSTRATED_HEIGHT = 400;
 
 interface ListProps<Item> {
   source: ListSource<Item>;
+  /** The row is memoised on its props, so an inline callback or object makes it render again. */
   renderItem: (item: Item, index: number) => ReactElement;
   empty: EmptyStateProps;
   skeleton?: SkeletonShape;
@@ -64,9 +66,7 @@ export default function List<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item, index }) => (
-        <View style={{ paddingBottom: gap }}>{renderItem(item, index)}</View>
-      )}
+      renderItem={({ item, index }) => <ListCell gap={gap}>{renderItem(item, index)}</ListCell>}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={header && styles.header}
       ListEmptyComponent={renderPlaceholder()}
