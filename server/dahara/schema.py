@@ -23,7 +23,7 @@ def load_metadata() -> MetaData:
     return Base.metadata
 
 
-def migrate_database(database_url: str) -> None:
+def migrate_database(database_url: str, *, revision: str = "head") -> None:
     config = Config(attributes={"database_url": database_url})
     config.set_main_option("script_location", str(_MIGRATIONS_DIRECTORY))
-    command.upgrade(config, "head")
+    command.upgrade(config, revision)

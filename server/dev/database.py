@@ -32,7 +32,9 @@ def connect_to_server(database_url: str) -> psycopg.Connection[Any]:
         ) from error
 
 
-def prepare_database(database_url: str, *, drops_existing: bool = False) -> None:
+def prepare_database(
+    database_url: str, *, drops_existing: bool = False, revision: str = "head"
+) -> None:
     """Create the database unless it exists, then migrate it."""
     url = make_url(database_url)
     name = sql.Identifier(str(url.database))
@@ -47,4 +49,4 @@ def prepare_database(database_url: str, *, drops_existing: bool = False) -> None
             "SELECT 1 FROM pg_database WHERE datname = %s", [url.database]
         ).fetchone():
             connection.execute(sql.SQL("CREATE DATABASE {}").format(name))
-    migrate_database(database_url)
+    migrate_database(database_url, revision=revision)

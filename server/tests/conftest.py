@@ -2,7 +2,6 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import event, text
 
-from dahara.auth.access_tokens import create_access_token
 from dahara.core.gateways import Gateways
 from dahara.core.settings import Settings
 from dahara.main import create_app
@@ -10,6 +9,7 @@ from dahara.schema import load_metadata
 from dev.data_directory import find_data_path
 from dev.database import get_database_url, prepare_database
 from dev.gateways import RecordingGateway
+from tests.factories.tokens import build_access_token, build_token_family
 from tests.factories.users import build_user
 
 
@@ -83,8 +83,9 @@ def sign_in(app, settings, save):
     """Create a user and return an HTTP client that has the user's token and `.user`."""
 
     async def create_client(**user_fields):
-        user = await save(build_user(**user_fields))
-        token = create_access_token(settings, user_id=user.id)
+        user = build_user(**user_fields)
+        await save(user, build_token_family(user))
+        token = build_access_token(settings, user)
         client = AsyncClient(
             transport=ASGITransport(app),
             base_url="http://dahara.test",

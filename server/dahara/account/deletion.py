@@ -7,14 +7,17 @@ from sqlalchemy import and_, delete, not_, or_, select, union_all, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.ads.models import Ad
-from dahara.auth.dependencies import load_caller
+from dahara.auth.access_tokens import AccessClaims
+from dahara.auth.dependencies import load_any_caller
+from dahara.auth.suspended_destinations import retain_suspension
 from dahara.businesses.models import Business
 from dahara.chat.deletion import delete_conversation
 from dahara.chat.models import Conversation, Message
 from dahara.core.clock import get_now
 from dahara.core.enums import Visibility
 from dahara.core.errors import ConflictError
-from dahara.editor.models import EditorAction
+from dahara.core.settings import Settings
+from dahara.editor.action_log import anonymize_actions, retain_logged_name
 from dahara.friends.predicates import select_blocked_ids
 from dahara.groups.models import Group
 from dahara.groups.predicates import is_group_open_to
@@ -33,14 +36,16 @@ from dahara.trips.models import Trip
 from dahara.users.models import User
 
 
-async def delete_account(session: AsyncSession, *, user_id: UUID) -> None:
-    # First, because a connecting socket takes this function's lock before that of the user's row.
+async def delete_account(
+    session: AsyncSession, settings: Settings, *, claims: AccessClaims
+) -> None:
+    user_id = claims.user_id
     await close_user_sockets(session, user_id=user_id)
     # The lock makes a concurrent insert of the user's rows wait, and then fail.
-    if await session.get(User, user_id, with_for_update=True) is None:
+    user = await session.get(User, user_id, with_for_update=True)
+    if user is None:
         return
-    # Refuses a suspended account, whose holder could otherwise sign up again at once.
-    await load_caller(session, user_id=user_id)
+    caller = await load_any_caller(session, claims)
     await _require_no_overdue_alert(session, user_id)
 
     await _cancel_open_proposals(session, user_id)
@@ -53,7 +58,13 @@ async def delete_account(session: AsyncSession, *, user_id: UUID) -> None:
         *await _delete_non_public_routes(session, user_id),
         *await _delete_listings(session, user_id),
     ]
-    await _erase_references(session, user_id=user_id, item_ids=item_ids)
+    if caller.is_suspended:
+        retain_suspension(session, settings, user)
+        await retain_logged_name(session, user)
+    else:
+        await anonymize_actions(session, user_id=user_id, item_ids=item_ids)
+    # Notifications quote titles, and have no foreign key to their target.
+    await session.execute(delete(Notification).where(Notification.target_id.in_(item_ids)))
     await delete_item_media(session, item_ids=item_ids)
     await delete_unattached_media(session, condition=Media.uploader_id == user_id)
     await session.execute(delete(User).where(User.id == user_id))
@@ -134,15 +145,3 @@ async def _delete_listings(session: AsyncSession, user_id: UUID) -> Sequence[UUI
         update(CareRecord).where(CareRecord.business_id.in_(listing_ids)).values(performed_by=None)
     )
     return (await session.scalars(delete(Business).where(is_owned).returning(Business.id))).all()
-
-
-async def _erase_references(
-    session: AsyncSession, *, user_id: UUID, item_ids: Sequence[UUID]
-) -> None:
-    """Notifications and the editor log quote titles, and have no foreign key to their target."""
-    await session.execute(delete(Notification).where(Notification.target_id.in_(item_ids)))
-    await session.execute(
-        update(EditorAction)
-        .where(or_(EditorAction.account_id == user_id, EditorAction.target_id.in_(item_ids)))
-        .values(summary="", target_id=None)
-    )

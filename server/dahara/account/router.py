@@ -3,14 +3,14 @@ from fastapi.responses import StreamingResponse
 
 from dahara.account.deletion import delete_account
 from dahara.account.export import stream_export
-from dahara.auth.dependencies import CurrentCaller, TokenUserId
+from dahara.auth.dependencies import AnyCaller, TokenClaims
 from dahara.core.dependencies import Context, Session
 
 router = APIRouter(tags=["account"])
 
 
 @router.get("/me/export")
-async def export_my_data(context: Context, caller: CurrentCaller) -> StreamingResponse:
+async def export_my_data(context: Context, caller: AnyCaller) -> StreamingResponse:
     return StreamingResponse(
         stream_export(context, user_id=caller.id),
         media_type="application/json",
@@ -22,6 +22,6 @@ async def export_my_data(context: Context, caller: CurrentCaller) -> StreamingRe
 
 
 @router.delete("/me", status_code=204)
-async def delete_me(session: Session, user_id: TokenUserId) -> None:
+async def delete_me(session: Session, context: Context, claims: TokenClaims) -> None:
     """A replay succeeds, so that an app that lost the first response still clears the phone."""
-    await delete_account(session, user_id=user_id)
+    await delete_account(session, context.settings, claims=claims)

@@ -7,7 +7,8 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dahara.auth.access_tokens import decode_access_token
+from dahara.auth.access_tokens import AccessClaims, decode_access_token
+from dahara.auth.models import TokenFamily
 from dahara.core.dependencies import Session, get_context
 from dahara.core.errors import ForbiddenError, UnauthorizedError
 from dahara.users.models import User
@@ -17,46 +18,68 @@ _BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(BEAR
 
 # Every request runs it, so it is built once, on table columns, which skip the ORM's row loading.
 _USERS = User.__table__.c
-_SELECT_CALLER = select(_USERS.is_editor, _USERS.suspended_at).where(
-    _USERS.id == bindparam("user_id")
-)
+_FAMILIES = TokenFamily.__table__.c
+_SELECT_CALLER = select(
+    _USERS.is_editor,
+    _USERS.suspended_at.is_not(None).label("is_suspended"),
+    _USERS.terms_accepted_at.is_not(None).label("has_accepted_terms"),
+).where(_FAMILIES.id == bindparam("family_id"), _USERS.id == _FAMILIES.user_id)
 
 
 @dataclass(frozen=True)
 class Caller:
     id: UUID
     is_editor: bool
+    is_suspended: bool
+    has_accepted_terms: bool
 
 
-async def load_caller(session: AsyncSession, *, user_id: UUID) -> Caller:
-    """Read the account on every call, so that deletion and suspension apply at once."""
+async def load_any_caller(session: AsyncSession, claims: AccessClaims) -> Caller:
+    """Read the account on every call, so that sign-out, deletion and suspension apply at once."""
     connection = await session.connection()
-    row = (await connection.execute(_SELECT_CALLER, {"user_id": user_id})).first()
+    row = (await connection.execute(_SELECT_CALLER, {"family_id": claims.family_id})).first()
     if row is None:
-        raise UnauthorizedError("unauthorized", "The account no longer exists")
-    if row.suspended_at is not None:
+        raise UnauthorizedError("unauthorized", "The token was revoked")
+    return Caller(claims.user_id, row.is_editor, row.is_suspended, row.has_accepted_terms)
+
+
+def require_unsuspended(caller: Caller) -> None:
+    if caller.is_suspended:
         raise ForbiddenError("account_suspended", "The account is suspended")
-    return Caller(id=user_id, is_editor=row.is_editor)
 
 
-async def authenticate_token(request: Request, credentials: _BearerCredentials) -> UUID:
+async def load_caller(session: AsyncSession, claims: AccessClaims) -> Caller:
+    caller = await load_any_caller(session, claims)
+    require_unsuspended(caller)
+    return caller
+
+
+async def authenticate_token(request: Request, credentials: _BearerCredentials) -> AccessClaims:
     if credentials is None:
         raise UnauthorizedError("unauthorized", "The Authorization header has no bearer token")
     context = await get_context(request)
-    return decode_access_token(context.settings, credentials.credentials).user_id
+    return decode_access_token(context.settings, credentials.credentials)
 
 
-# The subject of a valid token, whose account may be suspended or deleted.
-TokenUserId = Annotated[UUID, Depends(authenticate_token)]
+# The claims of a signed, unexpired token, which may have been revoked.
+TokenClaims = Annotated[AccessClaims, Depends(authenticate_token)]
 
 
 async def authenticate_caller(
     request: Request, session: Session, credentials: _BearerCredentials
 ) -> Caller:
-    return await load_caller(session, user_id=await authenticate_token(request, credentials))
+    return await load_caller(session, await authenticate_token(request, credentials))
 
 
 CurrentCaller = Annotated[Caller, Depends(authenticate_caller)]
+
+
+async def authenticate_any_caller(session: Session, claims: TokenClaims) -> Caller:
+    return await load_any_caller(session, claims)
+
+
+# Admits a suspended account. Only for a rider's safety and data rights.
+AnyCaller = Annotated[Caller, Depends(authenticate_any_caller)]
 
 
 async def authenticate_streaming_caller(

@@ -5,7 +5,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from dahara.core.clock import get_now
-from dahara.core.models import Entity
+from dahara.core.models import Base, Entity
 
 
 class SignInCode(Entity):
@@ -26,7 +26,7 @@ class SignInCode(Entity):
 
 
 class TokenFamily(Entity):
-    """The successive refresh tokens of one sign-in. Deleting the row revokes them all."""
+    """The successive refresh tokens of one sign-in. Deleting the row revokes every token."""
 
     __tablename__ = "token_families"
 
@@ -34,3 +34,13 @@ class TokenFamily(Entity):
     current_token_id: Mapped[UUID] = mapped_column(default=uuid4)
     previous_token_id: Mapped[UUID | None]
     rotated_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
+
+
+class SuspendedDestination(Base):
+    """The HMAC of the e-mail address or phone number of an account deleted while suspended."""
+
+    __tablename__ = "suspended_destinations"
+
+    destination_digest: Mapped[str] = mapped_column(primary_key=True)
+    suspended_at: Mapped[datetime]
+    deleted_at: Mapped[datetime] = mapped_column(default=get_now)

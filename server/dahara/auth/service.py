@@ -1,9 +1,9 @@
 from sqlalchemy import select
 
 from dahara.auth.codes import consume_code
-from dahara.auth.dependencies import load_caller
 from dahara.auth.refresh_tokens import create_token_family
 from dahara.auth.schemas import CodeVerification, TokenPair
+from dahara.auth.suspended_destinations import pop_suspension
 from dahara.core.context import AppContext
 from dahara.core.database import acquire_transaction_lock
 from dahara.users.models import User
@@ -19,8 +19,7 @@ async def sign_in(context: AppContext, *, verification: CodeVerification) -> Tok
         user = await session.scalar(select(User).where(column == destination))
         if user is None:
             user = User(email=verification.email, phone=verification.phone)
+            user.suspended_at = await pop_suspension(session, context.settings, destination)
             session.add(user)
             await session.flush()
-        # Refuses a suspended account.
-        await load_caller(session, user_id=user.id)
         return await create_token_family(session, context.settings, user_id=user.id)

@@ -2,9 +2,10 @@ from datetime import timedelta
 
 from sqlalchemy import delete
 
-from dahara.auth.models import SignInCode, TokenFamily
+from dahara.auth.models import SignInCode, SuspendedDestination, TokenFamily
 from dahara.auth.rate_limits import RATE_LIMIT_WINDOW
 from dahara.auth.refresh_tokens import REFRESH_TOKEN_LIFETIME
+from dahara.auth.suspended_destinations import SUSPENSION_RETENTION
 from dahara.core.clock import get_now
 from dahara.core.context import AppContext
 from dahara.core.sweeps import Sweep
@@ -19,6 +20,11 @@ async def delete_expired_credentials(context: AppContext) -> None:
         )
         await session.execute(
             delete(TokenFamily).where(TokenFamily.rotated_at < now - REFRESH_TOKEN_LIFETIME)
+        )
+        await session.execute(
+            delete(SuspendedDestination).where(
+                SuspendedDestination.deleted_at < now - SUSPENSION_RETENTION
+            )
         )
 
 

@@ -17,7 +17,7 @@ from dahara.chat.schemas import (
 )
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page, PageQuery
-from dahara.users.terms import ACCEPTED_TERMS
+from dahara.users.terms import require_accepted_terms
 
 router = APIRouter(tags=["chat"])
 
@@ -36,11 +36,12 @@ async def count_unread_messages(session: Session, caller: CurrentCaller) -> Unre
     return UnreadMessageCount(count=count)
 
 
-@router.put("/direct-conversations/{user_id}", dependencies=[ACCEPTED_TERMS])
+@router.put("/direct-conversations/{user_id}")
 async def open_direct_conversation(
     session: Session, caller: CurrentCaller, user_id: UUID
 ) -> ConversationDetail:
     """Return the caller's one conversation with the user, creating it on the first call."""
+    require_accepted_terms(caller)
     return await conversations.open_direct_conversation(
         session, viewer_id=caller.id, peer_id=user_id
     )

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from dahara.auth.dependencies import CurrentCaller
+from dahara.auth.dependencies import AnyCaller, CurrentCaller
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page, PageQuery
 from dahara.distress import contacts, events
@@ -19,7 +19,7 @@ router = APIRouter(tags=["distress"])
 
 @router.get("/emergency-contacts")
 async def list_emergency_contacts(
-    session: Session, caller: CurrentCaller
+    session: Session, caller: AnyCaller
 ) -> Page[EmergencyContactItem]:
     """Always one page, oldest first."""
     items = await contacts.list_contacts(session, user_id=caller.id)
@@ -53,7 +53,7 @@ async def list_distress_events(
 
 @router.put("/distress-events/{event_id}")
 async def save_distress_event(
-    session: Session, caller: CurrentCaller, event_id: UUID, body: DistressEventInput
+    session: Session, caller: AnyCaller, event_id: UUID, body: DistressEventInput
 ) -> DistressEventItem:
     """Create the event with the client's id, or update its position."""
     event = await events.save_event(session, event_id=event_id, user_id=caller.id, body=body)

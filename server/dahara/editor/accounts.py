@@ -71,14 +71,14 @@ async def set_suspension(
 ) -> None:
     if user_id == editor_id:
         raise ConflictError("own_account", "An editor cannot change their own suspension")
+    if is_suspended:
+        await close_user_sockets(session, user_id=user_id)
     user = await session.get(User, user_id, with_for_update={"key_share": True})
     if user is None:
         raise NotFoundError("Account", user_id)
     if is_suspended == (user.suspended_at is not None):
         return
     user.suspended_at = get_now() if is_suspended else None
-    if is_suspended:
-        await close_user_sockets(session, user_id=user_id)
     action = "suspend_account" if is_suspended else "reinstate_account"
     record_editor_action(session, editor_id=editor_id, action=action, account_id=user_id)
 

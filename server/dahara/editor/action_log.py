@@ -1,6 +1,7 @@
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
@@ -18,8 +19,8 @@ _ACTIONS = PagedStatement(
         EditorAction.created_at,
         EditorAction.action,
         EditorAction.summary,
-        _Editor.display_name.label("editor_name"),
-        User.display_name.label("account_name"),
+        func.coalesce(_Editor.display_name, EditorAction.deleted_editor_name).label("editor_name"),
+        func.coalesce(User.display_name, EditorAction.deleted_account_name).label("account_name"),
     )
     .outerjoin(_Editor, _Editor.id == EditorAction.editor_id)
     .outerjoin(User, User.id == EditorAction.account_id),
@@ -46,6 +47,28 @@ def record_editor_action(
             summary=summary,
             account_id=account_id,
         )
+    )
+
+
+async def anonymize_actions(
+    session: AsyncSession, *, user_id: UUID, item_ids: Sequence[UUID]
+) -> None:
+    """Erase the titles that the log quotes from the items of an account under deletion."""
+    await session.execute(
+        update(EditorAction)
+        .where(or_(EditorAction.account_id == user_id, EditorAction.target_id.in_(item_ids)))
+        .values(summary="", target_id=None)
+    )
+
+
+async def retain_logged_name(session: AsyncSession, user: User) -> None:
+    """Copy the name of an account under deletion into the entries by it and about it."""
+    name = user.display_name
+    await session.execute(
+        update(EditorAction).filter_by(editor_id=user.id).values(deleted_editor_name=name)
+    )
+    await session.execute(
+        update(EditorAction).filter_by(account_id=user.id).values(deleted_account_name=name)
     )
 
 

@@ -22,8 +22,11 @@ class EditorAction(Entity):
     target_id: Mapped[UUID | None] = mapped_column(index=True)
     # Names the target after it is deleted.
     summary: Mapped[str]
-    # The account that the action affected. Its id and name are in no other column, so that its
-    # deletion leaves nothing of it in the log.
+    # The account that the action affected. Its id and name are never in `summary`, so that its
+    # deletion can leave nothing of it in the log.
     account_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
+    # Set when the editor or the account is deleted while suspended.
+    deleted_editor_name: Mapped[str | None]
+    deleted_account_name: Mapped[str | None]

@@ -11,7 +11,7 @@ from dahara.friends.schemas import FriendRequestListQuery, Rider, RiderListQuery
 from dahara.trips.queries import list_trips
 from dahara.trips.schemas import TripSummary
 from dahara.users.schemas import UserSummary
-from dahara.users.terms import ACCEPTED_TERMS
+from dahara.users.terms import require_accepted_terms
 
 router = APIRouter(tags=["friends"])
 
@@ -64,8 +64,9 @@ async def list_friend_requests(
     return await queries.list_riders(session, statement, viewer_id=caller.id, query=query)
 
 
-@router.put("/friend-requests/{rider_id}", status_code=204, dependencies=[ACCEPTED_TERMS])
+@router.put("/friend-requests/{rider_id}", status_code=204)
 async def send_friend_request(session: Session, caller: CurrentCaller, rider_id: UUID) -> None:
+    require_accepted_terms(caller)
     await friendships.send_request(session, user_id=caller.id, rider_id=rider_id)
 
 

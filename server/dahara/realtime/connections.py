@@ -19,9 +19,9 @@ async def _lock_user_sockets(session: AsyncSession, user_id: UUID) -> None:
 async def register_connection(
     session: AsyncSession, *, socket_id: str, claims: AccessClaims
 ) -> None:
-    """Raise if the account is deleted or suspended."""
+    """Raise if the token is revoked or the account is suspended."""
     await _lock_user_sockets(session, claims.user_id)
-    await load_caller(session, user_id=claims.user_id)
+    await load_caller(session, claims)
     # A killed process leaves its rows behind.
     await session.execute(
         delete(SocketConnection).where(
@@ -40,7 +40,8 @@ async def unregister_connection(session: AsyncSession, *, socket_id: str) -> Non
 async def close_user_sockets(session: AsyncSession, *, user_id: UUID) -> None:
     """Close the user's sockets in every process after the commit.
 
-    Call it before deleting the user, whose deletion cascades to the socket ids.
+    Call it before locking the user's row or a token family, so that locks have one order, and
+    before deleting the user, whose deletion cascades to the socket ids.
     """
     await _lock_user_sockets(session, user_id)
     statement = delete(SocketConnection).where(SocketConnection.user_id == user_id)

@@ -106,7 +106,7 @@ class _SocketHandlers:
         claims = decode_access_token(self._context.settings, connection.token)
         try:
             async with self._context.open_transaction() as session:
-                caller = await load_caller(session, user_id=claims.user_id)
+                caller = await load_caller(session, claims)
                 return await handler(session, caller, payload)
         except ValidationError as error:
             detail = error.errors()[0]

@@ -1,6 +1,8 @@
 import pytest
+from sqlalchemy import update
 
 from dahara.core.clock import get_now
+from dahara.users.models import User
 from tests.access.scene import (
     DRAFT,
     FRIENDS_ONLY,
@@ -78,13 +80,31 @@ async def test_friend_also_sees_friends_only_items(rider, owner, scene, save):
     assert await collect_markers(rider, scene) == {OWNER_NAME, PUBLIC, FRIENDS_ONLY}
 
 
-async def test_suspended_editor_is_refused_everywhere(sign_in, scene):
-    suspended = await sign_in(is_editor=True, suspended_at=get_now())
+async def test_suspended_editor_keeps_only_safety_and_data_rights(context, owning_editor, scene):
+    async with context.open_transaction() as session:
+        await session.execute(update(User).values(suspended_at=get_now()))
     rows = [row for row in ROWS if not row.url_template.startswith(("/auth", "/health"))]
+    # The deletion is last, because it revokes the token.
+    rows = sorted(list_first_rows(rows), key=lambda row: str(row) == "DELETE /me")
 
-    codes = {(await row.send(suspended, scene)).json()["code"] for row in list_first_rows(rows)}
+    responses = {row.operation["operationId"]: await row.send(owning_editor, scene) for row in rows}
 
-    assert codes == {"account_suspended"}
+    assert {
+        operation_id: response.status_code
+        for operation_id, response in responses.items()
+        if "account_suspended" not in response.text
+    } == {
+        "get_current_live_ride": 200,
+        "revoke_live_link": 204,
+        "set_return_time": 200,
+        "clear_return_time": 200,
+        "add_live_positions": 200,
+        "end_live_ride": 204,
+        "list_emergency_contacts": 200,
+        "save_distress_event": 200,
+        "export_my_data": 200,
+        "delete_me": 204,
+    }
 
 
 async def test_writes_addressed_to_a_person_require_the_terms(sign_in, scene):

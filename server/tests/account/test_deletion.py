@@ -6,6 +6,7 @@ from sqlalchemy import Text, cast, exists, func, select
 
 from dahara.chat.models import Conversation
 from dahara.core.clock import get_now
+from dahara.editor.models import EditorAction
 from dahara.groups.models import Group, GroupMember
 from dahara.hazards.models import HazardReport
 from dahara.live_rides.models import LiveRide, OverdueMessage
@@ -234,7 +235,32 @@ async def test_replayed_deletion_succeeds(rider):
     assert (await rider.delete("/me")).status_code == 204
 
 
-async def test_suspended_account_is_not_deleted(sign_in):
-    client = await sign_in(suspended_at=get_now())
+async def test_suspended_account_remains_only_in_the_editor_log(context, editor, full_account):
+    user = full_account.user
+    await editor.put(f"/editor/accounts/{user.id}/suspension", json={"isSuspended": True})
 
-    assert (await client.delete("/me")).json()["code"] == "account_suspended"
+    await delete_account(full_account)
+
+    texts = [str(user.id), user.display_name, user.email, user.phone.removeprefix("+")]
+    names = await find_columns_containing(context, texts)
+    assert {name.partition(".")[0] for name in names} == {"editor_actions"}
+
+
+async def test_editor_log_still_names_a_suspended_account(sign_in, save, editor):
+    client = await sign_in(display_name="דנה", suspended_at=get_now())
+    await save(EditorAction(action="hide_ad", summary="אוכף", account_id=client.user.id))
+
+    await delete_account(client)
+
+    [entry] = (await editor.get("/editor/actions")).json()["items"]
+    assert (entry["accountName"], entry["summary"]) == ("דנה", "אוכף")
+
+
+async def test_editor_log_still_names_a_suspended_editor(sign_in, save, editor):
+    client = await sign_in(display_name="דנה", is_editor=True, suspended_at=get_now())
+    await save(EditorAction(editor_id=client.user.id, action="hide_ad", summary="אוכף"))
+
+    await delete_account(client)
+
+    [entry] = (await editor.get("/editor/actions")).json()["items"]
+    assert entry["editorName"] == "דנה"

@@ -8,7 +8,7 @@ import time_machine
 from socketio.exceptions import ConnectionError as SocketConnectionError
 from sqlalchemy import delete, update
 
-from dahara.auth.access_tokens import create_access_token
+from dahara.auth.refresh_tokens import create_token_family
 from dahara.chat.schemas import UnreadMessageCount
 from dahara.core.clock import get_now
 from dahara.groups.models import Group, GroupMember, MemberStatus
@@ -23,6 +23,7 @@ from tests.factories.chat import (
     save_messages,
 )
 from tests.factories.groups import build_member
+from tests.factories.tokens import build_access_token
 from tests.factories.users import build_block
 
 
@@ -145,7 +146,7 @@ async def test_connection_without_a_valid_token_is_refused(connect, token):
 
 
 async def test_connection_with_an_expired_token_is_refused(connect, settings, rider):
-    token = create_access_token(settings, user_id=rider.user.id, lifetime=timedelta(seconds=-5))
+    token = build_access_token(settings, rider.user, lifetime=timedelta(seconds=-5))
 
     with pytest.raises(SocketConnectionError):
         await connect(token=token)
@@ -159,11 +160,23 @@ async def test_connection_of_a_suspended_account_is_refused(connect, sign_in):
 async def test_socket_is_closed_when_its_token_expires(connect, settings, rider):
     # The wall clock is frozen, so that a slow handshake cannot outlast the token.
     with time_machine.travel(get_now(), tick=False):
-        token = create_access_token(settings, user_id=rider.user.id, lifetime=timedelta(seconds=2))
+        token = build_access_token(settings, rider.user, lifetime=timedelta(seconds=2))
         socket = await connect(token=token)
 
     assert (await socket.receive("error"))["code"] == "unauthorized"
     await socket.wait_until_closed()
+
+
+async def test_sign_out_closes_the_socket(context, anonymous, connect, rider):
+    async with context.open_transaction() as session:
+        tokens = await create_token_family(session, context.settings, user_id=rider.user.id)
+    socket = await connect(token=tokens.access_token)
+
+    await anonymous.post("/auth/sign-out", json={"refreshToken": tokens.refresh_token})
+
+    await socket.wait_until_closed()
+    with pytest.raises(SocketConnectionError):
+        await connect(token=tokens.access_token)
 
 
 async def test_close_user_sockets_closes_only_that_users(context, connect, rider, member, group):

@@ -5,7 +5,6 @@ from contextlib import asynccontextmanager
 
 import psycopg
 
-from dahara.auth.access_tokens import create_access_token
 from dahara.authorities.models import AuthorityAddress
 from dahara.core.context import AppContext
 from dahara.core.gateways import Gateways
@@ -15,6 +14,7 @@ from dev.gateways import RecordingGateway
 from tests.factories.groups import save_group
 from tests.factories.hazards import store_layers
 from tests.factories.services import HOST, create_api, create_worker
+from tests.factories.tokens import build_access_token, build_token_family
 from tests.factories.users import build_user
 from tests.faults.clients import OutboxClient
 
@@ -62,10 +62,11 @@ class Stack:
 
         users = [build_user() for _ in range(_CLIENT_COUNT * _ACCOUNTS_PER_CLIENT)]
         await store_layers(context)
-        await save(*users, AuthorityAddress(code="5515", email="moked@example.com"))
+        await save(*users, *map(build_token_family, users))
+        await save(AuthorityAddress(code="5515", email="moked@example.com"))
         group = await save_group(save, users[0], members=users[1:])
         await context.engine.dispose()
-        self.tokens = [create_access_token(self.settings, user_id=user.id) for user in users]
+        self.tokens = [build_access_token(self.settings, user) for user in users]
         self.clients = [
             OutboxClient(
                 self.api_url,

@@ -4,10 +4,10 @@ import pytest
 import time_machine
 from sqlalchemy import select
 
-from dahara.auth.access_tokens import create_access_token
 from dahara.core.clock import get_now
 from dahara.live_rides.models import LiveTrack
 from tests.factories.live_rides import LiveRideClient
+from tests.factories.tokens import build_access_token
 
 
 @pytest.fixture
@@ -26,7 +26,7 @@ async def rider(clock, sign_in):
 def advance_clock(clock, settings, rider):
     def shift_and_renew_token(**duration):
         clock.move_to(get_now() + timedelta(**duration))
-        token = create_access_token(settings, user_id=rider.user.id)
+        token = build_access_token(settings, rider.user)
         rider.headers["Authorization"] = f"Bearer {token}"
 
     return shift_and_renew_token
