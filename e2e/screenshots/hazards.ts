@@ -66,6 +66,16 @@ export const scenes: Scene[] = [
       await context.app.pickPhoto(() => context.pressKey('common.media.gallery'));
     },
   },
+  {
+    name: 'form-dragged',
+    open: async (context) => {
+      await fillForm(context);
+      await context.app.waitUntilIdle();
+      const map = context.app.page.locator('.maplibregl-canvas:visible');
+      await map.dragTo(map, { targetPosition: { x: 120, y: 120 } });
+      await context.app.getControl(await context.app.translate('common.location.undo')).waitFor();
+    },
+  },
   { name: 'camera', open: openCamera },
   {
     name: 'camera-recording',
@@ -118,7 +128,7 @@ export const scenes: Scene[] = [
     name: 'picker',
     open: async ({ app, pressKey }) => {
       await app.navigate('ReportHazard');
-      await pressKey('common.location.move');
+      await pressKey('common.location.expand');
     },
   },
   { name: 'list', states: LIST_STATES, open: ({ app }) => app.navigate('MyReports') },

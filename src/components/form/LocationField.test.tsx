@@ -2,13 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { z } from 'zod';
 
 import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
+import { FakeMap } from '../../../dev/fakes/fakeViews';
+import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
-import { flushPromises } from '../../../dev/testing/startRuntime';
 import FormScreen from './FormScreen';
 import LocationField, { locationSchema } from './LocationField';
 import { useAppForm } from './useAppForm';
 
 const CARMEL = { lat: 32.73, lng: 35.005 };
+const NEARBY = { lat: 32.731, lng: 35.006 };
 
 async function renderForm(options) {
   const onSubmit = jest.fn();
@@ -25,11 +27,6 @@ async function renderForm(options) {
   return { onSubmit, emitFix: (fix) => act(() => device.location.emitFix(fix)) };
 }
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(flushPromises);
-}
-
 function movePickerMap(viewport) {
   fireEvent(screen.getByLabelText(/^Drag the map/), 'viewportChange', viewport);
 }
@@ -38,7 +35,7 @@ it('keeps the first precise fix while the rider moves on', async () => {
   const { onSubmit, emitFix } = await renderForm();
   await emitFix(CARMEL);
   await emitFix({ lat: 32.74, lng: 35.005 });
-  await pressButton('Save');
+  await press('Save');
   expect(onSubmit).toHaveBeenCalledWith({ position: CARMEL });
 });
 
@@ -49,7 +46,7 @@ it.each([
 ])('asks for a position after only a %s fix', async (_, fix) => {
   const { emitFix } = await renderForm();
   await emitFix(fix);
-  await pressButton('Save');
+  await press('Save');
   expect(screen.getByText('Mark the location on the map')).toBeTruthy();
 });
 
@@ -57,16 +54,55 @@ it('takes the dragged position when location is blocked', async () => {
   const device = createFakeDevice();
   device.location.setPermission('blocked');
   const { onSubmit } = await renderForm({ device });
-  await pressButton('Choose on the map');
+  await press('Choose on the map');
   movePickerMap({ center: { lat: 31.123456, lng: 35 }, zoom: 15 });
-  await pressButton('Confirm location');
-  await pressButton('Save');
+  await press('Confirm location');
+  await press('Save');
   expect(onSubmit).toHaveBeenCalledWith({ position: { lat: 31.12346, lng: 35 } });
 });
 
 it('cannot confirm the centre of a map of the whole country', async () => {
   await renderForm();
-  await pressButton('Choose on the map');
+  await press('Choose on the map');
   movePickerMap({ center: { lat: 31.4, lng: 35 }, zoom: 6 });
   expect(screen.getByRole('button', { name: 'Confirm location' })).toBeDisabled();
+});
+
+describe('the map in the form', () => {
+  async function renderDraggedPin() {
+    const form = await renderForm();
+    await form.emitFix(CARMEL);
+    fireEvent(screen.getByTestId('map'), 'viewportChange', { center: NEARBY, zoom: 14 });
+    return form;
+  }
+
+  function getCameraCenter() {
+    return screen.UNSAFE_getByType(FakeMap).props.camera.center;
+  }
+
+  it('takes the dragged position', async () => {
+    const { onSubmit } = await renderDraggedPin();
+    await press('Save');
+    expect(onSubmit).toHaveBeenCalledWith({ position: NEARBY });
+  });
+
+  it('does not move the camera during a drag', async () => {
+    await renderDraggedPin();
+    expect(getCameraCenter()).toEqual(CARMEL);
+  });
+
+  it('restores the position when the drag is undone', async () => {
+    const { onSubmit } = await renderDraggedPin();
+    await press('Undo the move');
+    await press('Save');
+    expect(onSubmit).toHaveBeenCalledWith({ position: CARMEL });
+  });
+
+  it('moves the camera to the position from the full-screen map', async () => {
+    await renderDraggedPin();
+    await press('Open the full-screen map');
+    movePickerMap({ center: { lat: 31, lng: 35 }, zoom: 15 });
+    await press('Confirm location');
+    expect(getCameraCenter()).toEqual({ lat: 31, lng: 35 });
+  });
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
 import { zHazardReportCreate } from '../../api/generated/schemas/zod.gen';
@@ -10,20 +10,19 @@ import { usePreciseFix } from '../../hooks/usePreciseFix';
 import { useDevice } from '../../hooks/useRuntime';
 import { i18n } from '../../i18n';
 import type { LatLng, MapMarker } from '../../services/map';
-import { colors, radii, shadows, spacing, tones } from '../../theme';
-import Icon from '../Icon';
+import { colors, radii, spacing, tones } from '../../theme';
 import IconButton from '../IconButton';
 import Notice from '../Notice';
 import { useOverlay } from '../overlays/OverlayHost';
-import Row from '../Row';
-import Text from '../Text';
-import CenterPin from './CenterPin';
+import Touchable from '../Touchable';
 import Field from './Field';
 import type { BoundFieldProps } from './Field';
 import LocationPicker from './LocationPicker';
+import MapLabel from './MapLabel';
 import { getPinCamera, roundPinPosition } from './pinCamera';
+import PinMap from './PinMap';
 
-const MAP_HEIGHT = 160;
+const MAP_HEIGHT = 176;
 
 /** A required position whose default value is null. */
 export const locationSchema = z.custom<LatLng | null>().pipe(
@@ -42,8 +41,8 @@ interface LocationFieldProps<Values extends FieldValues, Output> extends BoundFi
 }
 
 /**
- * The value is a LatLng, or null until GPS or the user sets it. The map in the form is still,
- * so that scrolling over it cannot move the pin; a press opens one that can be dragged.
+ * The value is a LatLng, or null until GPS or the user sets it. Without a value the map shows the
+ * whole country, too coarse to drag a pin on, so a press opens the full-screen map.
  */
 export default function LocationField<Values extends FieldValues, Output>({
   control,
@@ -64,7 +63,6 @@ export default function LocationField<Values extends FieldValues, Output>({
     field.onChange(roundPinPosition(chosen));
   };
   const status = usePreciseFix(isFixRequested || (locatesAutomatically && !position), handleChange);
-  const isLocating = status === 'locating' || status === 'slow';
 
   const handlePick = async () => {
     const chosen = await showOverlay<LatLng>((close) => (
@@ -73,37 +71,55 @@ export default function LocationField<Values extends FieldValues, Output>({
     if (chosen) handleChange(chosen);
   };
 
-  const pickLabel = t(position ? 'common.location.move' : 'common.location.choose');
+  const isLocating = status === 'locating';
+  const chooseLabel = t('common.location.choose');
   return (
     <Field {...labelProps} error={fieldState.error?.message}>
       <View style={[styles.frame, fieldState.invalid && styles.invalidFrame]}>
-        <views.Map
-          camera={getPinCamera(position)}
-          markers={markers}
-          isInteractive={false}
-          accessibilityLabel={labelProps.label}
-          style={StyleSheet.absoluteFill}
-        />
-        {position && <CenterPin />}
-        <Pressable role="button" aria-label={pickLabel} onPress={handlePick} style={styles.cover}>
-          <Row gap={spacing.xs} style={styles.pill}>
-            {isLocating ? (
-              <ActivityIndicator size="small" color={colors.accentText} />
-            ) : (
-              <Icon name="expand-outline" size={16} />
-            )}
-            <Text variant="label" maxFontSizeMultiplier={1.2}>
-              {status === 'locating' ? t('common.location.locating') : pickLabel}
-            </Text>
-          </Row>
-        </Pressable>
-        <View style={styles.locate}>
+        {position ? (
+          <PinMap
+            position={position}
+            label={labelProps.label}
+            markers={markers}
+            isLocating={isLocating}
+            onChange={handleChange}
+          />
+        ) : (
+          <>
+            <views.Map
+              camera={getPinCamera(null)}
+              isInteractive={false}
+              accessibilityLabel={labelProps.label}
+              style={StyleSheet.absoluteFill}
+            />
+            <Touchable
+              aria-label={chooseLabel}
+              onPress={handlePick}
+              style={StyleSheet.absoluteFill}
+            >
+              {isLocating ? (
+                <MapLabel isBusy text={t('common.location.locating')} />
+              ) : (
+                <MapLabel icon="expand-outline" text={chooseLabel} />
+              )}
+            </Touchable>
+          </>
+        )}
+        <View style={styles.buttons}>
           <IconButton
             isFloating
             icon="locate-outline"
             label={t('common.location.useMine')}
             onPress={() => setIsFixRequested(true)}
           />
+          {position && (
+            <IconButton
+              isFloating
+              icon="expand-outline"
+              label={t('common.location.expand')}
+              onPress={handlePick}
+            />
+          )}
         </View>
       </View>
       {status === 'slow' && (
@@ -134,13 +150,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   invalidFrame: { borderColor: tones.red.text },
-  cover: { ...StyleSheet.absoluteFill, alignItems: 'flex-start', padding: spacing.sm },
-  pill: {
-    paddingVertical: spacing.xs,
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.round,
-    backgroundColor: colors.card,
-    boxShadow: shadows.floating,
-  },
-  locate: { position: 'absolute', top: spacing.sm, end: spacing.sm },
+  buttons: { position: 'absolute', top: spacing.sm, end: spacing.sm, gap: spacing.sm },
 });

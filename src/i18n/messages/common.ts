@@ -131,7 +131,9 @@ export default defineMessages({
     },
     location: {
       choose: 'Choose on the map',
-      move: 'Tap to move the pin',
+      move: 'Drag to move the pin',
+      undo: 'Undo the move',
+      expand: 'Open the full-screen map',
       useMine: 'Use my location',
       locating: 'Finding your location…',
       slow: 'No precise GPS fix yet',
@@ -301,7 +303,9 @@ export default defineMessages({
     },
     location: {
       choose: 'בחירה במפה',
-      move: 'הקשה להזזת הסיכה',
+      move: 'גרירה להזזת הסיכה',
+      undo: 'ביטול ההזזה',
+      expand: 'מפה במסך מלא',
       useMine: 'המיקום שלי',
       locating: 'איתור המיקום שלך…',
       slow: 'עדיין אין מיקום GPS מדויק',
