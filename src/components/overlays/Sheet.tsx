@@ -1,8 +1,13 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetFooter,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import type { BottomSheetBackdropProps, BottomSheetFooterProps } from '@gorhom/bottom-sheet';
+import { createContext, use, useState } from 'react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '../../theme';
@@ -13,6 +18,8 @@ import Text from '../Text';
 interface SheetProps {
   title: string;
   onDismiss: () => void;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -22,34 +29,54 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+// `footerComponent` takes no props of ours, and a new component on each render would remount.
+const FooterContext = createContext<ReactNode>(null);
+
+function Footer(props: BottomSheetFooterProps) {
+  return <BottomSheetFooter {...props}>{use(FooterContext)}</BottomSheetFooter>;
+}
+
 /** A bottom sheet for `useOverlay`, as tall as its content. */
-export default function Sheet({ title, onDismiss, children }: SheetProps) {
+export default function Sheet({ title, onDismiss, footer, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  return (
-    <BottomSheet
-      enablePanDownToClose
-      // Otherwise a screen reader treats the whole sheet as one element.
-      accessible={false}
-      topInset={insets.top + sizes.distressClearance - spacing.gutter}
-      backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onClose={() => onDismiss()}
+  const [footerHeight, setFooterHeight] = useState(0);
+  const paddingBottom = (footer ? footerHeight : insets.bottom) + spacing.gutter;
+  const footerView = (
+    <View
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
     >
-      <BottomSheetScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ ...styles.content, paddingBottom: insets.bottom + spacing.gutter }}
+      {footer}
+    </View>
+  );
+  return (
+    <FooterContext value={footerView}>
+      <BottomSheet
+        enablePanDownToClose
+        // Otherwise a screen reader treats the whole sheet as one element.
+        accessible={false}
+        topInset={insets.top + sizes.distressClearance - spacing.gutter}
+        backdropComponent={Backdrop}
+        footerComponent={footer ? Footer : undefined}
+        backgroundStyle={styles.background}
+        handleIndicatorStyle={styles.handle}
+        onClose={() => onDismiss()}
       >
-        <Row>
-          <Text variant="header" role="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
-        </Row>
-        {children}
-      </BottomSheetScrollView>
-    </BottomSheet>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ ...styles.content, paddingBottom }}
+        >
+          <Row>
+            <Text variant="header" role="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
+          </Row>
+          {children}
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </FooterContext>
   );
 }
 
@@ -58,4 +85,12 @@ const styles = StyleSheet.create({
   handle: { width: 40, backgroundColor: colors.border },
   content: { gap: spacing.gutter, paddingHorizontal: spacing.gutter },
   title: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
 });

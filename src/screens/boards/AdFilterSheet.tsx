@@ -5,6 +5,7 @@ import type { AdBoard } from '../../api/generated/endpoints';
 import Button from '../../components/Button';
 import ChoiceField from '../../components/form/ChoiceField';
 import Choices from '../../components/form/Choices';
+import { FieldError } from '../../components/form/Field';
 import { useAppForm } from '../../components/form/useAppForm';
 import Sheet from '../../components/overlays/Sheet';
 import Row from '../../components/Row';
@@ -75,21 +76,9 @@ function FormSheet({
     </Section>
   );
 
-  return (
-    <Sheet
-      title={t(isPriceOnly ? 'boards.fields.price' : 'boards.filters.title')}
-      onDismiss={onClose}
-    >
-      {isPriceOnly ? (
-        priceFields
-      ) : (
-        <>
-          {renderChoiceSection('region')}
-          {renderChoiceSection('category')}
-          {/* Last, so that its errors are in view beside the button. */}
-          <Section title={t('boards.fields.price')}>{priceFields}</Section>
-        </>
-      )}
+  const footer = (
+    <>
+      <FieldError message={form.errorMessage} />
       <Row>
         <Button label={t('boards.filters.apply')} onPress={form.submit} style={styles.apply} />
         <Button
@@ -98,6 +87,24 @@ function FormSheet({
           onPress={() => onClose(isPriceOnly ? { ...filters, ...ANY_PRICE } : NO_FILTERS)}
         />
       </Row>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={t(isPriceOnly ? 'boards.fields.price' : 'boards.filters.title')}
+      onDismiss={onClose}
+      footer={footer}
+    >
+      {isPriceOnly ? (
+        priceFields
+      ) : (
+        <>
+          <Section title={t('boards.fields.price')}>{priceFields}</Section>
+          {renderChoiceSection('region')}
+          {renderChoiceSection('category')}
+        </>
+      )}
     </Sheet>
   );
 }
