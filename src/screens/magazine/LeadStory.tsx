@@ -21,12 +21,7 @@ export default function LeadStory({ article }: { article: ArticleSummary }) {
       onPress={() => navigation.navigate('ArticleDetail', { articleId: article.id })}
       style={styles.story}
     >
-      <Photo
-        url={article.coverUrl}
-        size="original"
-        seed={article.id}
-        style={StyleSheet.absoluteFill}
-      />
+      <Photo url={article.coverUrl} seed={article.id} style={StyleSheet.absoluteFill} />
       {/* The scrim is as tall as the text, so a long title stays legible on any photo. */}
       <View>
         <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
