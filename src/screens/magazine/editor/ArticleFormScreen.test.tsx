@@ -10,6 +10,7 @@ import ArticleFormScreen from './ArticleFormScreen';
 
 const CREATE_ROUTE = 'POST /editor/articles';
 const ARTICLE_PATH = `/editor/articles/${ARTICLE_ID}`;
+const UPDATE_ROUTE = `PUT ${ARTICLE_PATH}`;
 
 function createApi() {
   return new FakeApi()
@@ -62,13 +63,53 @@ it('closes the form after a save', async () => {
 });
 
 it('links the selected words', async () => {
-  await writeArticle();
+  const { api } = await writeArticle();
   const paragraph = screen.getByLabelText('Paragraph 1');
   fireEvent(paragraph, 'selectionChange', { nativeEvent: { selection: { start: 0, end: 4 } } });
   await press('Link');
   fireEvent.changeText(screen.getByLabelText('Link address'), 'example.com');
   await press('Add');
-  expect(paragraph).toHaveDisplayValue('[Pick](https://example.com) daily');
+  await press('Save draft');
+  expect(api.getRequests(CREATE_ROUTE)[0].body.blocks[0].text).toBe(
+    '[Pick](https://example.com) daily',
+  );
+});
+
+describe('a stored paragraph with bold text and a link', () => {
+  function openArticle() {
+    const text = '**Pick** [daily](https://example.com)';
+    const article = createArticle({ blocks: [{ kind: 'paragraph', text, imageUrl: null }] });
+    const api = createApi().on(`GET ${ARTICLE_PATH}`, article).on(UPDATE_ROUTE, {});
+    return renderScreen(ArticleFormScreen, { api, params: { articleId: ARTICLE_ID } });
+  }
+
+  it('is edited without its markup', async () => {
+    await openArticle();
+    expect(screen.getByLabelText('Paragraph 1')).toHaveDisplayValue('Pick daily');
+  });
+
+  it('shows its bold words in bold', async () => {
+    await openArticle();
+    expect(screen.getByText('Pick', { includeHiddenElements: true })).toHaveStyle({
+      fontFamily: 'Heebo-ExtraBold',
+    });
+  });
+
+  it('keeps its formatting through an edit', async () => {
+    const { api } = await openArticle();
+    fireEvent.changeText(screen.getByLabelText('Paragraph 1'), 'Pick hooves daily');
+    await press('Save');
+    expect(api.getRequests(UPDATE_ROUTE)[0].body.blocks[0].text).toBe(
+      '**Pick** hooves [daily](https://example.com)',
+    );
+  });
+
+  it('keeps the label of a link that is removed', async () => {
+    const { api } = await openArticle();
+    await press(/^Remove the link/);
+    await press('Save');
+    expect(api.getRequests(UPDATE_ROUTE)[0].body.blocks[0].text).toBe('**Pick** daily');
+  });
 });
 
 it('previews the body that the server renders', async () => {

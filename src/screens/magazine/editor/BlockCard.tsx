@@ -1,22 +1,25 @@
-import { useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
-import Field, { FieldError } from '../../../components/form/Field';
+import { FieldError } from '../../../components/form/Field';
 import IconButton from '../../../components/IconButton';
-import Input from '../../../components/Input';
 import Metadata from '../../../components/Metadata';
 import { useToast } from '../../../components/overlays/ToastHost';
 import Photo from '../../../components/Photo';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
-import { fonts, radii, sizes, spacing } from '../../../theme';
+import { radii, sizes, spacing } from '../../../theme';
 import type { Block } from './articleValues';
-import { insertLink, parseLink, toggleBold } from './formatting';
-import type { Selection } from './formatting';
+import { insertLink, removeLink, toggleBold } from './formatting';
+import LinkEntry from './LinkEntry';
+import LinkRow from './LinkRow';
+import { parseMarkup, serializeMarkup } from './markup';
+import StyledInput from './StyledInput';
+import { listRuns } from './styledText';
+import type { Selection, StyledText } from './styledText';
 
 export const BLOCK_ICONS = {
   paragraph: 'reorder-four-outline',
@@ -25,37 +28,6 @@ export const BLOCK_ICONS = {
   quote: 'chatbox-ellipses-outline',
   image: 'image-outline',
 } as const;
-
-function LinkEntry({ onSubmit }: { onSubmit: (url: string) => void }) {
-  const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const [error, setError] = useState<string>();
-  const handleSubmit = () => {
-    const url = parseLink(text);
-    if (url) onSubmit(url);
-    else setError(t('magazine.editor.invalidLink'));
-  };
-  return (
-    <Field label={t('magazine.editor.linkAddress')} error={error}>
-      <Row>
-        <Input
-          aria-label={t('magazine.editor.linkAddress')}
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={handleSubmit}
-          hasError={!!error}
-          isLtr
-          autoFocus
-          autoCapitalize="none"
-          autoCorrect={false}
-          inputMode="url"
-          frameStyle={styles.fill}
-        />
-        <Button isCompact label={t('magazine.editor.addLink')} onPress={handleSubmit} />
-      </Row>
-    </Field>
-  );
-}
 
 interface BlockCardProps {
   block: Block;
@@ -68,27 +40,29 @@ interface BlockCardProps {
 
 export default function BlockCard(props: BlockCardProps) {
   const { block, position, error, autoFocus, onChangeText, onMenuPress } = props;
-  const { kind, text } = block;
+  const { kind } = block;
   const { t } = useTranslation();
   const toast = useToast();
   const selection = useRef<Selection | null>(null);
   const [isLinking, setIsLinking] = useState(false);
   const label = t(`magazine.blocks.${kind}`);
-  const isSingleLine = kind === 'heading' || kind === 'image';
+  const styledText = useMemo(() => parseMarkup(block.text), [block.text]);
 
-  const getSelection = () => selection.current ?? { start: text.length, end: text.length };
-  const applyFormatting = (formatted: string) => {
-    // The old offsets no longer match the text, and the input may report no new ones.
-    selection.current = null;
-    onChangeText(formatted);
+  const getSelection = () =>
+    selection.current ?? { start: styledText.length, end: styledText.length };
+  const handleChange = (changedText: StyledText) => onChangeText(serializeMarkup(changedText));
+  const applyFormatting = (formattedText: StyledText) => {
+    handleChange(formattedText);
+    // The input shows formatting only without the focus.
+    Keyboard.dismiss();
   };
   const handleBold = () => {
-    const formatted = toggleBold(text, getSelection());
-    if (formatted === text) toast.show(t('magazine.editor.selectText'), 'error');
-    else applyFormatting(formatted);
+    const formattedText = toggleBold(styledText, getSelection());
+    if (formattedText) applyFormatting(formattedText);
+    else toast.show(t('magazine.editor.selectText'), 'error');
   };
   const handleLink = (url: string) => {
-    applyFormatting(insertLink(text, getSelection(), url));
+    applyFormatting(insertLink(styledText, getSelection(), url));
     setIsLinking(false);
   };
 
@@ -121,19 +95,30 @@ export default function BlockCard(props: BlockCardProps) {
         />
       </Row>
       {isLinking && <LinkEntry onSubmit={handleLink} />}
-      {!!block.imageUrl && <Photo url={block.imageUrl} size="original" style={styles.photo} />}
-      <Input
+      {!!block.imageUrl && <Photo url={block.imageUrl} style={styles.photo} />}
+      <StyledInput
         aria-label={`${label} ${position}`}
         placeholder={t(`magazine.editor.placeholders.${kind}`)}
-        value={text}
-        onChangeText={onChangeText}
+        value={styledText}
+        onChange={handleChange}
         onSelectionChange={({ nativeEvent }) => (selection.current = nativeEvent.selection)}
         hasError={!!error}
         autoFocus={autoFocus}
-        multiline={!isSingleLine}
-        style={[!isSingleLine && styles.multiline, kind === 'heading' && styles.heading]}
+        isHeading={kind === 'heading'}
+        isSingleLine={kind === 'heading' || kind === 'image'}
       />
       <FieldError message={error} />
+      {listRuns(styledText, ['url']).map(
+        (run) =>
+          run.url !== null && (
+            <LinkRow
+              key={run.start}
+              label={run.text}
+              url={run.url}
+              onRemove={() => handleChange(removeLink(styledText, run))}
+            />
+          ),
+      )}
     </Card>
   );
 }
@@ -149,6 +134,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   photo: { height: 160, borderRadius: radii.thumbnail },
-  multiline: { minHeight: 112 },
-  heading: { fontFamily: fonts.extraBold },
 });

@@ -1,38 +1,48 @@
-export interface Selection {
-  start: number;
-  end: number;
-}
+import { createStyledText, getPlainText, PLAIN_STYLE } from './styledText';
+import type { Selection, StyledText, TextStyle } from './styledText';
 
-const BOLD_MARK = '**';
+const WORD_CHARACTER_PATTERN = /[\p{L}\p{N}]/u;
 
 /** Shrinks `selection` to exclude whitespace, or grows a caret to the word around it. */
-function splitText(text: string, selection: Selection) {
+function getTargetRange(styledText: StyledText, selection: Selection): Selection {
+  const text = getPlainText(styledText);
   let { start, end } = selection;
   if (start === end) {
     start = text.slice(0, start).search(/[\p{L}\p{M}\p{N}]*$/u);
     end += text.slice(end).search(/[^\p{L}\p{M}\p{N}]|$/u);
   }
-  const selected = text.slice(start, end).trim();
-  start = text.indexOf(selected, start);
-  return { before: text.slice(0, start), selected, after: text.slice(start + selected.length) };
+  const selectedText = text.slice(start, end).trim();
+  start = text.indexOf(selectedText, start);
+  return { start, end: start + selectedText.length };
 }
 
-export function toggleBold(text: string, selection: Selection): string {
-  const { before, selected, after } = splitText(text, selection);
-  if (!selected) return text;
-  if (selected.includes(BOLD_MARK)) return before + selected.replaceAll(BOLD_MARK, '') + after;
-  if (before.endsWith(BOLD_MARK) && after.startsWith(BOLD_MARK)) {
-    return before.slice(0, -BOLD_MARK.length) + selected + after.slice(BOLD_MARK.length);
-  }
-  // Each line gets its own marks, because the lines of a list are rendered separately.
-  return before + selected.replace(/\S(.*\S)?/g, `${BOLD_MARK}$&${BOLD_MARK}`) + after;
+function setStyle(styledText: StyledText, { start, end }: Selection, style: Partial<TextStyle>) {
+  return styledText.map((character, index) =>
+    start <= index && index < end ? { ...character, ...style } : character,
+  );
+}
+
+/** Returns null if `selection` has no word. */
+export function toggleBold(styledText: StyledText, selection: Selection): StyledText | null {
+  const range = getTargetRange(styledText, selection);
+  const wordCharacters = styledText
+    .slice(range.start, range.end)
+    .filter(({ text }) => WORD_CHARACTER_PATTERN.test(text));
+  if (wordCharacters.length === 0) return null;
+  return setStyle(styledText, range, { isBold: !wordCharacters.every(({ isBold }) => isBold) });
 }
 
 /** Links the selection to `url`; with nothing selected, inserts `url` as its own label. */
-export function insertLink(text: string, selection: Selection, url: string): string {
-  const { before, selected, after } = splitText(text, selection);
-  const label = (selected || url).replace(/[[\]]/g, '\\$&');
-  return `${before}[${label}](${url.replace(/[()]/g, '\\$&')})${after}`;
+export function insertLink(styledText: StyledText, selection: Selection, url: string): StyledText {
+  const { start, end } = getTargetRange(styledText, selection);
+  if (start < end) return setStyle(styledText, { start, end }, { url });
+  const label = createStyledText(url, { ...PLAIN_STYLE, url });
+  return [...styledText.slice(0, start), ...label, ...styledText.slice(start)];
+}
+
+/** Keeps the label as text. */
+export function removeLink(styledText: StyledText, range: Selection): StyledText {
+  return setStyle(styledText, range, { url: null });
 }
 
 /** Returns a web address with its scheme, or null if `text` is not one. */
