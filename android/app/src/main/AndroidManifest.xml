@@ -43,6 +43,7 @@
     </intent>
   </queries>
 
+  <!-- tools:replace: react-native-compressor's TAndroidLame declares allowBackup="true". -->
   <application
     android:name=".MainApplication"
     android:allowBackup="false"
@@ -52,7 +53,8 @@
     android:label="@string/app_name"
     android:supportsRtl="true"
     android:theme="@style/AppTheme"
-    android:usesCleartextTraffic="false">
+    android:usesCleartextTraffic="false"
+    tools:replace="android:allowBackup">
 
     <!-- The icon of the notification that shows while a ride is recorded. -->
     <meta-data
