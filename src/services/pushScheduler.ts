@@ -16,7 +16,7 @@ export interface PushScheduler {
   cancel(id: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   showNow(id: string, title: string, details: NotificationDetails): Promise<void>;
-  /** The link of the notification whose tap launched the app. */
+  /** The link of the notification whose tap launched the app. Later calls resolve to null. */
   getLaunchLink(): Promise<string | null>;
   subscribeToTaps(listener: (link: string) => void): Unsubscribe;
 }

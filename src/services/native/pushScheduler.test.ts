@@ -88,6 +88,23 @@ describe('taps', () => {
     expect(await pushScheduler.getLaunchLink()).toBe('horses/1');
   });
 
+  it('reports a tap that preceded every listener as the launch link', async () => {
+    notifee.getInitialNotification.mockResolvedValue(null);
+
+    await emitForegroundEvent(PRESS_EVENT);
+
+    expect(await pushScheduler.getLaunchLink()).toBe('horses/1');
+  });
+
+  it('reports that tap only once', async () => {
+    notifee.getInitialNotification.mockResolvedValue(null);
+    await emitForegroundEvent(PRESS_EVENT);
+
+    await pushScheduler.getLaunchLink();
+
+    expect(await pushScheduler.getLaunchLink()).toBeNull();
+  });
+
   it.each([
     ['a tap in the foreground', emitForegroundEvent, PRESS_EVENT, [['horses/1']]],
     ['a tap in the background', emitBackgroundEvent, PRESS_EVENT, [['horses/1']]],

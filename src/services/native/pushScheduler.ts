@@ -70,10 +70,14 @@ function readLink(notification: Notification | undefined): string | null {
 }
 
 const tapListeners = new Set<(link: string) => void>();
+/** iOS has no initial notification in an app with scenes, only an event that can precede the UI. */
+let undeliveredLink: string | null = null;
 
 async function handleEvent({ type, detail }: Event): Promise<void> {
   const link = readLink(detail.notification);
-  if (type === EventType.PRESS && link !== null) tapListeners.forEach((listener) => listener(link));
+  if (type !== EventType.PRESS || link === null) return;
+  if (tapListeners.size === 0) undeliveredLink = link;
+  tapListeners.forEach((listener) => listener(link));
 }
 
 // At module scope, as Notifee requires: a tap while the app is hidden is a background event.
@@ -112,7 +116,12 @@ export const pushScheduler: PushScheduler = {
     await notifee.displayNotification(await prepareNotification(id, title, details));
   },
 
-  getLaunchLink: async () => readLink((await notifee.getInitialNotification())?.notification),
+  async getLaunchLink() {
+    const initial = await notifee.getInitialNotification();
+    const link = undeliveredLink ?? readLink(initial?.notification);
+    undeliveredLink = null;
+    return link;
+  },
 
   subscribeToTaps(listener) {
     tapListeners.add(listener);
