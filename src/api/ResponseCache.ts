@@ -32,7 +32,9 @@ export class ResponseCache {
   }
 
   remove(accountId: string, url: string): Promise<void> {
-    return this.files.remove(getEntryPath(accountId, url));
+    return this.files
+      .remove(getEntryPath(accountId, url))
+      .catch((error: unknown) => console.warn('ResponseCache.remove failed', error));
   }
 
   private async evictOldest(accountId: string): Promise<void> {

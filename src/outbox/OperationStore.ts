@@ -1,11 +1,14 @@
 import type { FileStore } from '../services/files';
 import { getAccountDirectory } from '../utils/accountPaths';
 import { readJsonFiles } from '../utils/jsonFiles';
+import { SerialQueue } from '../utils/SerialQueue';
 import type { Operation } from './operations';
 
 /** One file per operation, so that no size limit applies and one bad file affects no other. */
 export class OperationStore {
   private readonly directory: string;
+  /** A write that finished after a later removal would restore its operation. */
+  private readonly changes = new SerialQueue();
 
   constructor(
     private readonly files: FileStore,
@@ -20,11 +23,13 @@ export class OperationStore {
   }
 
   write(operation: Operation): Promise<void> {
-    return this.files.writeText(this.getPath(operation.id), JSON.stringify(operation));
+    return this.changes.runTask(() =>
+      this.files.writeText(this.getPath(operation.id), JSON.stringify(operation)),
+    );
   }
 
   remove(operationId: string): Promise<void> {
-    return this.files.remove(this.getPath(operationId));
+    return this.changes.runTask(() => this.files.remove(this.getPath(operationId)));
   }
 
   private getPath(operationId: string): string {

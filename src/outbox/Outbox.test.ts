@@ -168,6 +168,63 @@ it('uploads again when the server has deleted an earlier upload', async () => {
   expect([api.getRequests('POST /media').length, runtime.outbox.getOperations()]).toEqual([2, []]);
 });
 
+describe('with slow writes', () => {
+  const WRITE_DURATION_MS = 100;
+
+  function delayNextWrite(files) {
+    const writeText = files.writeText.bind(files);
+    jest.spyOn(files, 'writeText').mockImplementationOnce(async (path, text) => {
+      await new Promise((resolve) => setTimeout(resolve, WRITE_DURATION_MS));
+      await writeText(path, text);
+    });
+  }
+
+  it('sends two writes of one entity in order when the first is stored slowly', async () => {
+    const { runtime, device, api } = await startApp();
+    delayNextWrite(device.files);
+
+    void runtime.outbox.enqueue(createTripRequest('a', { title: 'first' }));
+    void runtime.outbox.enqueue(createTripRequest('a', { title: 'second' }));
+    await jest.advanceTimersByTimeAsync(WRITE_DURATION_MS);
+    await flushPromises();
+
+    const sentTitles = api.getRequests('POST /trips').map(({ body }) => body.title);
+    expect(sentTitles).toEqual(['first', 'second']);
+  });
+
+  it('does not restore an operation that was discarded during its write', async () => {
+    const { runtime, device, restart } = await startApp({ isOnline: false });
+    await runtime.outbox.enqueue(createTripRequest('a'));
+    const [{ id }] = runtime.outbox.getOperations();
+    delayNextWrite(device.files);
+
+    void runtime.outbox.retry(id);
+    void runtime.outbox.discard(id);
+    await jest.advanceTimersByTimeAsync(WRITE_DURATION_MS);
+
+    expect((await restart()).runtime.outbox.getOperations()).toEqual([]);
+  });
+
+  it('keeps an edit that is being stored when the replaced operation succeeds', async () => {
+    const { runtime, device, api, setOnline, restart } = await startApp();
+    let answerRequest;
+    api.on('POST /trips', () => new Promise((resolve) => (answerRequest = resolve)));
+    await runtime.outbox.enqueue(createTripRequest('a'));
+    await flushPromises();
+    const [{ id }] = runtime.outbox.getOperations();
+    delayNextWrite(device.files);
+
+    void runtime.outbox.enqueue(createTripRequest('a', { title: 'edited' }), id);
+    answerRequest({});
+    await flushPromises();
+    setOnline(false);
+    await jest.advanceTimersByTimeAsync(WRITE_DURATION_MS);
+
+    const operations = (await restart()).runtime.outbox.getOperations();
+    expect(operations.map(({ args }) => args.tripCreate.title)).toEqual(['edited']);
+  });
+});
+
 it('drops the unsent create of a deleted entity', async () => {
   const { runtime, api, setOnline } = await startApp({ isOnline: false });
   await runtime.outbox.enqueue(createTripRequest('a'));

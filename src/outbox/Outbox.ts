@@ -95,14 +95,19 @@ export class Outbox {
       uploadedUrls: replaced?.uploadedUrls ?? {},
       error: null,
     };
-    await store.write(operation);
-    if (store !== this.store) return;
-    if (request.isDeletion) {
-      const superseded = this.operations.filter(({ entityId }) => entityId === request.entityId);
-      await this.discard(...superseded.map(({ id }) => id).filter((id) => id !== operation.id));
-    }
+    // If the replaced operation gets its answer during the write, that changes the same file again.
+    let storedVersion: Operation | undefined;
+    do {
+      storedVersion = this.findOperation(operation.id);
+      await store.write(operation);
+      if (store !== this.store) return;
+    } while (this.findOperation(operation.id) !== storedVersion);
     const others = this.operations.filter(({ id }) => id !== operation.id);
     this.setOperations([...others, operation].sort((a, b) => a.sequence - b.sequence));
+    if (request.isDeletion) {
+      const superseded = others.filter(({ entityId }) => entityId === request.entityId);
+      await this.discard(...superseded.map(({ id }) => id));
+    }
   }
 
   async retry(operationId: string): Promise<void> {
@@ -111,8 +116,10 @@ export class Outbox {
   }
 
   async discard(...operationIds: string[]): Promise<void> {
-    await Promise.all(operationIds.map((id) => this.store?.remove(id)));
+    const removals = operationIds.map((id) => this.store?.remove(id));
+    // Before the files are gone, so that no operation is sent or stored again meanwhile.
     this.setOperations(this.operations.filter(({ id }) => !operationIds.includes(id)));
+    await Promise.all(removals);
   }
 
   private findOperation(operationId: string | undefined): Operation | undefined {

@@ -80,6 +80,28 @@ it('lists files and omits directories', async () => {
   ]);
 });
 
+describe('remove', () => {
+  it('resolves both of two concurrent calls for one file', async () => {
+    let isPresent = true;
+    fs.exists.mockImplementation(async () => isPresent);
+    fs.unlink.mockImplementation(async () => {
+      if (!isPresent) throw new Error('ENOENT');
+      isPresent = false;
+    });
+
+    const results = await Promise.allSettled([files.remove('a.json'), files.remove('a.json')]);
+
+    expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled']);
+  });
+
+  it('rejects when the file remains', async () => {
+    fs.exists.mockResolvedValue(true);
+    fs.unlink.mockRejectedValue(new Error('EACCES'));
+
+    await expect(files.remove('a.json')).rejects.toThrow('EACCES');
+  });
+});
+
 describe('a missing path', () => {
   beforeEach(() => fs.exists.mockResolvedValue(false));
 

@@ -17,7 +17,12 @@ async function prepareTarget(path: string): Promise<string> {
 }
 
 export async function removeIfPresent(absolutePath: string): Promise<void> {
-  if (await fs.exists(absolutePath)) await fs.unlink(absolutePath);
+  try {
+    await fs.unlink(absolutePath);
+  } catch (error) {
+    // Checked afterwards, because a concurrent call can remove the path after an earlier check.
+    if (await fs.exists(absolutePath)) throw error;
+  }
 }
 
 export const files: FileStore = {
