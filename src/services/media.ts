@@ -15,7 +15,7 @@ export interface PickedDocument {
 }
 
 export interface MediaService {
-  /** Resolves to an empty list if the user cancels. */
+  /** Empty if the user cancels. Android's older picker can return more than `maxCount`. */
   pickFromGallery(options: { maxCount: number; allowsVideo: boolean }): Promise<PickedMedia[]>;
   /** Resolves to null if the user cancels. */
   pickDocument(): Promise<PickedDocument | null>;

@@ -45,8 +45,7 @@ export const media: MediaService = {
     if (response.errorCode) {
       throw new Error(`The picker failed with ${response.errorCode}: ${response.errorMessage}`);
     }
-    // Android versions without the system photo picker ignore `selectionLimit`.
-    return (response.assets ?? []).slice(0, maxCount).map(convertAsset);
+    return (response.assets ?? []).map(convertAsset);
   },
 
   async pickDocument() {
