@@ -10,6 +10,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The test renderer has no native view handles, and a sheet warns when its scroll view lacks one.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 jest.requireActual('@shopify/flash-list/jestSetup');
 
 // Redux Toolkit notifies subscribers in an animation frame, which React Native's preset runs on a
