@@ -9,11 +9,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dahara.ads.models import Ad, AdBoard, AdFavorite, AdStatus, compute_expiry
 from dahara.ads.predicates import is_ad_visible_to
 from dahara.ads.schemas import AdCreate, AdHorseFields, AdUpdate
+from dahara.core.count_limits import enforce_count_limit
 from dahara.core.errors import InvalidInputError, NotFoundError
 from dahara.core.idempotency import find_replayed_entity
 from dahara.core.ownership import lock_owned_entity
 from dahara.media.attachments import delete_item_media, set_item_media
 from dahara.notifications.sending import withdraw_notifications
+
+# Sold and expired ads count too.
+MAX_AD_COUNT = 1000
 
 
 async def lock_own_ad(session: AsyncSession, *, ad_id: UUID, user_id: UUID) -> Ad:
@@ -39,6 +43,9 @@ async def create_ad(session: AsyncSession, *, user_id: UUID, body: AdCreate) -> 
         session, Ad, entity_id=body.id, owner_column=Ad.user_id, owner_id=user_id
     ):
         return
+    await enforce_count_limit(
+        session, Ad.user_id, owner_id=user_id, limit=MAX_AD_COUNT, error_code="too_many_ads"
+    )
     ad = Ad(user_id=user_id)
     await update_ad(session, ad=ad, update=body)
     session.add(ad)

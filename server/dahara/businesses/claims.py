@@ -5,13 +5,13 @@ Each change locks the business first, so that two claims cannot both be approved
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.businesses.models import Business, BusinessClaim, ClaimStatus
 from dahara.businesses.predicates import is_business_claimable_by, is_business_visible_to
 from dahara.core.clock import get_now
-from dahara.core.database import acquire_transaction_lock
+from dahara.core.count_limits import enforce_count_limit
 from dahara.core.errors import ConflictError, NotFoundError
 from dahara.notifications.models import NotificationKind
 from dahara.notifications.sending import notify_users
@@ -23,19 +23,6 @@ _NOTIFICATION_KINDS = {
     ClaimStatus.APPROVED: NotificationKind.CLAIM_APPROVED,
     ClaimStatus.REJECTED: NotificationKind.CLAIM_REJECTED,
 }
-
-
-async def _check_pending_claim_count(
-    session: AsyncSession, *, business_id: UUID, user_id: UUID
-) -> None:
-    await acquire_transaction_lock(session, f"business_claims:{user_id}")
-    statement = select(func.count()).where(
-        BusinessClaim.user_id == user_id, BusinessClaim.business_id != business_id, _IS_PENDING
-    )
-    if (await session.scalar(statement) or 0) >= MAX_PENDING_CLAIM_COUNT:
-        raise ConflictError(
-            "too_many_claims", f"An account has at most {MAX_PENDING_CLAIM_COUNT} pending claims"
-        )
 
 
 async def submit_claim(
@@ -51,7 +38,15 @@ async def submit_claim(
         raise NotFoundError("Business", business_id)
     if not is_claimable:
         raise ConflictError("business_owned", f"Business {business_id} already has an owner")
-    await _check_pending_claim_count(session, business_id=business_id, user_id=user_id)
+    await enforce_count_limit(
+        session,
+        BusinessClaim.user_id,
+        BusinessClaim.business_id != business_id,
+        _IS_PENDING,
+        owner_id=user_id,
+        limit=MAX_PENDING_CLAIM_COUNT,
+        error_code="too_many_claims",
+    )
 
     claim = await session.scalar(
         select(BusinessClaim).filter_by(business_id=business_id, user_id=user_id)

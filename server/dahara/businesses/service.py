@@ -6,9 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.businesses.models import Business
 from dahara.businesses.schemas import BusinessCreate, BusinessUpdate
+from dahara.core.count_limits import enforce_count_limit
 from dahara.core.idempotency import find_replayed_entity
 from dahara.core.ownership import lock_owned_entity
 from dahara.notifications.sending import withdraw_notifications
+
+MAX_BUSINESS_COUNT = 50
 
 
 async def create_business(session: AsyncSession, *, owner_id: UUID, body: BusinessCreate) -> None:
@@ -16,6 +19,13 @@ async def create_business(session: AsyncSession, *, owner_id: UUID, body: Busine
         session, Business, entity_id=body.id, owner_column=Business.owner_id, owner_id=owner_id
     ):
         return
+    await enforce_count_limit(
+        session,
+        Business.owner_id,
+        owner_id=owner_id,
+        limit=MAX_BUSINESS_COUNT,
+        error_code="too_many_businesses",
+    )
     session.add(Business(owner_id=owner_id, **dict(body)))
 
 

@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.chat.deletion import delete_conversation
 from dahara.chat.models import Conversation
+from dahara.core.count_limits import enforce_count_limit
 from dahara.core.idempotency import find_replayed_entity
 from dahara.groups.events import emit_membership_event
 from dahara.groups.locking import SELECT_LOCKED_GROUPS, lock_administered_group
@@ -17,6 +18,9 @@ from dahara.media.attachments import delete_item_media, set_item_media
 from dahara.notifications.sending import withdraw_notifications
 from dahara.proposals.models import RideProposal
 from dahara.users.models import User
+
+# The existing groups that an account created; joining has no limit.
+MAX_GROUP_COUNT = 100
 
 
 async def _set_photo(
@@ -32,6 +36,13 @@ async def create_group(session: AsyncSession, *, user_id: UUID, body: GroupCreat
         session, Group, entity_id=body.id, owner_column=Group.creator_id, owner_id=user_id
     ):
         return
+    await enforce_count_limit(
+        session,
+        Group.creator_id,
+        owner_id=user_id,
+        limit=MAX_GROUP_COUNT,
+        error_code="too_many_groups",
+    )
     conversation = Conversation()
     session.add(conversation)
     await session.flush()

@@ -2,26 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dahara.core.database import acquire_transaction_lock
-from dahara.core.errors import ConflictError, NotFoundError
+from dahara.core.count_limits import enforce_count_limit
+from dahara.core.errors import NotFoundError
 from dahara.core.idempotency import find_replayed_entity
 from dahara.horses.models import CareRecord, Horse
 from dahara.horses.professionals import find_listing
 from dahara.horses.schemas import CareRecordCreate, CareRecordUpdate
 
 MAX_RECORD_COUNT = 10_000
-
-
-async def _check_record_limit(session: AsyncSession, *, owner_id: UUID) -> None:
-    await acquire_transaction_lock(session, f"care_records:{owner_id}")
-    statement = select(func.count(CareRecord.id)).join(Horse).where(Horse.owner_id == owner_id)
-    if (await session.scalar(statement) or 0) >= MAX_RECORD_COUNT:
-        raise ConflictError(
-            "too_many_care_records", f"An account holds at most {MAX_RECORD_COUNT} care records"
-        )
 
 
 async def _set_fields(
@@ -42,7 +32,14 @@ async def create_care_record(
         session, CareRecord, entity_id=body.id, owner_column=CareRecord.horse_id, owner_id=horse.id
     ):
         return replayed_record
-    await _check_record_limit(session, owner_id=horse.owner_id)
+    await enforce_count_limit(
+        session,
+        Horse.owner_id,
+        CareRecord.horse_id == Horse.id,
+        owner_id=horse.owner_id,
+        limit=MAX_RECORD_COUNT,
+        error_code="too_many_care_records",
+    )
     record = CareRecord(horse_id=horse.id)
     await _set_fields(session, record, body=body, owner_id=horse.owner_id)
     session.add(record)

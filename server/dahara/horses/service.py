@@ -2,11 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dahara.core.database import acquire_transaction_lock
-from dahara.core.errors import ConflictError
+from dahara.core.count_limits import enforce_count_limit
 from dahara.core.idempotency import find_replayed_entity
 from dahara.core.ownership import lock_owned_entity
 from dahara.horses.models import Horse
@@ -45,10 +44,13 @@ async def create_horse(session: AsyncSession, *, owner_id: UUID, body: HorseCrea
         session, Horse, entity_id=body.id, owner_column=Horse.owner_id, owner_id=owner_id
     ):
         return
-    await acquire_transaction_lock(session, f"horses:{owner_id}")
-    horse_count = await session.scalar(select(func.count()).where(Horse.owner_id == owner_id))
-    if (horse_count or 0) >= MAX_HORSE_COUNT:
-        raise ConflictError("too_many_horses", f"An account holds at most {MAX_HORSE_COUNT} horses")
+    await enforce_count_limit(
+        session,
+        Horse.owner_id,
+        owner_id=owner_id,
+        limit=MAX_HORSE_COUNT,
+        error_code="too_many_horses",
+    )
     horse = Horse(owner_id=owner_id, **dict(body))
     session.add(horse)
     await _attach_photo(session, horse)

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dahara.core.count_limits import enforce_count_limit
 from dahara.core.errors import InvalidInputError
 from dahara.core.idempotency import find_replayed_entity
 from dahara.core.ownership import lock_owned_entity
@@ -18,6 +19,7 @@ from dahara.trips.queries import get_own_trip_track
 from dahara.trips.service import lock_own_trip
 
 MIN_ROUTE_DISTANCE_KM = 0.2
+MAX_ROUTE_COUNT = 2000
 
 _TRACK_SOURCE_FIELDS = {"trip_id", "geometry", "segment_start_indexes", "trims_endpoints"}
 
@@ -61,6 +63,13 @@ async def create_route(session: AsyncSession, *, author_id: UUID, body: RouteCre
 
     fields = body.model_dump(by_alias=False, exclude=_TRACK_SOURCE_FIELDS)
     columns = await run_on_track(build_route_columns, public_track)
+    await enforce_count_limit(
+        session,
+        Route.author_id,
+        owner_id=author_id,
+        limit=MAX_ROUTE_COUNT,
+        error_code="too_many_routes",
+    )
     session.add(Route(author_id=author_id, **fields, **columns))
     await session.flush()
     await set_item_media(session, item_id=body.id, uploader_id=author_id, urls=body.photo_urls)

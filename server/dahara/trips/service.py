@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dahara.core.count_limits import enforce_count_limit
 from dahara.core.idempotency import find_replayed_entity
 from dahara.core.ownership import lock_owned_entity
 from dahara.horses.service import find_own_horse_id
@@ -16,6 +17,8 @@ from dahara.routes.predicates import is_route_visible_to
 from dahara.tracks.offloading import run_on_track
 from dahara.trips.models import Trip, build_trip_columns
 from dahara.trips.schemas import TripCreate, TripUpdate
+
+MAX_TRIP_COUNT = 20_000
 
 
 async def _find_visible_route_id(
@@ -34,6 +37,9 @@ async def create_trip(session: AsyncSession, *, user_id: UUID, body: TripCreate)
     ):
         return
     columns = await run_on_track(build_trip_columns, body.build_track())
+    await enforce_count_limit(
+        session, Trip.user_id, owner_id=user_id, limit=MAX_TRIP_COUNT, error_code="too_many_trips"
+    )
     trip = Trip(
         id=body.id,
         user_id=user_id,

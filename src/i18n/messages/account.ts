@@ -67,6 +67,14 @@ export default defineMessages({
     errors: {
       overdue_alert_active:
         'Your emergency contacts are waiting for an all-clear. End the ride, then try again in a minute.',
+      too_many_trips:
+        'Your account has reached its limit of rides. This one stays on the phone: delete an old ride, then send it again.',
+      too_many_routes: 'Your account has reached its limit of routes. Delete one to add another.',
+      too_many_ads: 'Your account has reached its limit of ads. Delete an old one to add another.',
+      too_many_groups:
+        'You have created as many groups as an account can. Delete one to add another.',
+      too_many_businesses:
+        'Your account has reached its limit of businesses. Delete one to add another.',
     },
   },
   he: {
@@ -133,6 +141,12 @@ export default defineMessages({
     errors: {
       overdue_alert_active:
         'אנשי הקשר לחירום מחכים להודעה שהכול בסדר. צריך לסיים את הרכיבה ולנסות שוב בעוד דקה.',
+      too_many_trips:
+        'החשבון הגיע למספר הרכיבות המרבי. הרכיבה הזאת נשארת בטלפון, ואפשר לשלוח אותה שוב אחרי מחיקת רכיבה ישנה.',
+      too_many_routes: 'החשבון הגיע למספר המסלולים המרבי. כדי להוסיף מסלול צריך למחוק מסלול אחר.',
+      too_many_ads: 'החשבון הגיע למספר המודעות המרבי. כדי להוסיף מודעה צריך למחוק מודעה ישנה.',
+      too_many_groups: 'פתחת את מספר הקבוצות המרבי. כדי לפתוח קבוצה נוספת צריך למחוק אחת מהן.',
+      too_many_businesses: 'החשבון הגיע למספר העסקים המרבי. כדי להוסיף עסק צריך למחוק עסק אחר.',
     },
   },
 });
