@@ -40,6 +40,11 @@ textarea {
   outline: none;
 }
 
+/* On a phone, a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The safe-area provider measures this probe element; a desktop browser reports no insets. */
 body > div[style*='safe-area-inset-top'] {
   padding: 44px 0 20px !important;

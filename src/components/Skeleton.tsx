@@ -69,8 +69,25 @@ function DetailShape() {
   );
 }
 
-const SHAPES = { rows: RowShape, cards: CardShape, grid: GridShape, detail: DetailShape };
-const DEFAULT_COUNTS = { rows: 6, cards: 3, grid: 3, detail: 1 };
+function MessagesShape() {
+  return (
+    <>
+      <Block width="70%" height={72} />
+      <View style={styles.reply}>
+        <Block width="55%" height={52} />
+      </View>
+    </>
+  );
+}
+
+const SHAPES = {
+  rows: RowShape,
+  cards: CardShape,
+  grid: GridShape,
+  detail: DetailShape,
+  messages: MessagesShape,
+};
+const DEFAULT_COUNTS = { rows: 6, cards: 3, grid: 3, detail: 1, messages: 3 };
 
 export type SkeletonShape = keyof typeof SHAPES;
 
@@ -102,4 +119,5 @@ const styles = StyleSheet.create({
   lines: { gap: spacing.sm },
   card: { gap: spacing.md },
   fill: { flex: 1 },
+  reply: { alignItems: 'flex-end' },
 });

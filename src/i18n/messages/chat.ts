@@ -9,6 +9,7 @@ export default defineMessages({
     attach: 'Attach',
     sending: 'Sending',
     waitingForSignal: 'Will be sent when the signal returns',
+    notSent: 'Not sent',
     sentAt: 'Sent at {{time}}',
     deleted: 'This message was deleted',
     copy: 'Copy',
@@ -21,6 +22,7 @@ export default defineMessages({
     groupDetails: 'Group details',
     openChat: 'Open the group chat',
     viewProfile: 'View profile',
+    viewProfileHint: 'Rides and routes',
     accountDeleted: 'The account was deleted',
     ad: {
       title: 'Ad',
@@ -61,6 +63,7 @@ export default defineMessages({
       cancelTitle: 'Cancel this ride?',
       cancelMessage: 'Everyone who is going will see a notification in the app.',
       cancelConfirm: 'Yes, cancel it',
+      cancelOffline: 'Cancelling the ride needs a connection.',
       keep: 'Keep the ride',
     },
     upcoming: {
@@ -94,7 +97,7 @@ export default defineMessages({
       answer: 'Answer to a ride proposal',
     },
     errors: {
-      message_rate_limited: 'That is many messages in a short time.',
+      message_rate_limited: 'Too many messages were sent in a short time.',
       message_ad_not_found: 'The ad was removed. Trying again sends the message without it.',
       recipient_deleted: 'This account was deleted and cannot receive messages.',
       proposal_time_invalid: 'The ride must start within the coming year.',
@@ -112,6 +115,7 @@ export default defineMessages({
     attach: 'צירוף',
     sending: 'בשליחה',
     waitingForSignal: 'תישלח כשתחזור הקליטה',
+    notSent: 'ההודעה לא נשלחה',
     sentAt: 'נשלחה ב־{{time}}',
     deleted: 'ההודעה נמחקה',
     copy: 'העתקה',
@@ -124,6 +128,7 @@ export default defineMessages({
     groupDetails: 'פרטי הקבוצה',
     openChat: 'מעבר לשיחת הקבוצה',
     viewProfile: 'צפייה בפרופיל',
+    viewProfileHint: 'רכיבות ומסלולים',
     accountDeleted: 'החשבון נמחק',
     ad: { title: 'מודעה', inactive: 'כבר לא בלוח', remove: 'הסרת המודעה מההודעה' },
     empty: {
@@ -162,6 +167,7 @@ export default defineMessages({
       cancelTitle: 'לבטל את הרכיבה?',
       cancelMessage: 'כל מי שאישרו הגעה יראו התראה באפליקציה.',
       cancelConfirm: 'כן, לבטל',
+      cancelOffline: 'לביטול הרכיבה נדרש חיבור.',
       keep: 'להשאיר את הרכיבה',
     },
     upcoming: {

@@ -14,7 +14,8 @@ import Touchable from '../../components/Touchable';
 import { useMediaPicker } from '../../media/useMediaPicker';
 import { colors, radii, sizes, spacing } from '../../theme';
 import AdCard from './AdCard';
-import { MAX_TEXT_LENGTH, useComposer } from './useComposer';
+import { MAX_TEXT_LENGTH } from './chatOperations';
+import { useComposer } from './useComposer';
 
 const MAX_PHOTO_COUNT = 4;
 const MAX_INPUT_HEIGHT = 120;
@@ -30,10 +31,8 @@ export default function Composer({ conversationId, allowsProposals, initialAdId 
   const navigation = useNavigation();
   const showMenu = useActionMenu();
   const toast = useToast();
-  const { text, photoUrls, adId, updateDraft, sendDraft, canSend, isTooLong } = useComposer(
-    conversationId,
-    initialAdId,
-  );
+  const { text, photoUrls, adId, updateDraft, addPhotos, sendDraft, canSend, isTooLong } =
+    useComposer(conversationId, initialAdId);
   const { pickMedia, isPreparing } = useMediaPicker({
     maxCount: MAX_PHOTO_COUNT,
     currentCount: photoUrls.length,
@@ -41,7 +40,7 @@ export default function Composer({ conversationId, allowsProposals, initialAdId 
 
   const attachPhotos = async (source: 'camera' | 'gallery') => {
     const { urls, problem } = await pickMedia(source);
-    updateDraft({ photoUrls: [...photoUrls, ...urls] });
+    addPhotos(urls);
     if (problem) toast.show(problem, 'error');
   };
 
@@ -111,7 +110,6 @@ export default function Composer({ conversationId, allowsProposals, initialAdId 
         />
         <Input
           multiline
-          numberOfLines={text === '' ? 1 : undefined}
           aria-label={t('chat.message')}
           placeholder={t('chat.message')}
           value={text}

@@ -15,7 +15,7 @@ export default function ConversationScreen({ route }: RootScreenProps<'Conversat
     <QueryScreen
       query={{ ...query, currentData: query.currentData ?? inboxItem }}
       title={t('chat.title')}
-      skeleton="rows"
+      skeleton="messages"
     >
       {(conversation) => <ConversationView key={conversation.id} conversation={conversation} />}
     </QueryScreen>

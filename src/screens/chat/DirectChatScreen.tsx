@@ -18,7 +18,11 @@ export default function DirectChatScreen({ route }: RootScreenProps<'DirectChat'
   const inboxItem = useInboxItem(({ peer }) => peer?.id === userId);
   const currentData: ConversationDetail | undefined = data?.peer?.id === userId ? data : inboxItem;
   return (
-    <QueryScreen query={{ currentData, error, refetch }} title={t('chat.title')} skeleton="rows">
+    <QueryScreen
+      query={{ currentData, error, refetch }}
+      title={t('chat.title')}
+      skeleton="messages"
+    >
       {(conversation) => (
         <ConversationView key={conversation.id} conversation={conversation} adId={adId} />
       )}

@@ -6,10 +6,11 @@ import { useMediaViewer } from '../../components/overlays/MediaViewer';
 import Photo from '../../components/Photo';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { getErrorMessage } from '../../i18n/errorMessages';
 import { useAppSelector } from '../../stores/hooks';
 import { colors, radii, spacing, tones } from '../../theme';
 import { formatDate } from '../../utils/dates';
-import { RideFacts } from './ProposalParts';
+import RideFacts from './RideFacts';
 import type { TimelineMessage } from './timeline';
 
 const PHOTO_WIDTH = 220;
@@ -27,7 +28,14 @@ function DeliveryStatus({ message, isOwn }: Pick<MessageBubbleProps, 'message' |
   const { operation, sentAt, deletedAt } = message;
   const color = tones.slate.text;
   if (operation?.error) {
-    return <Metadata icon="close-circle" label={t('common.notSent')} color={tones.red.text} />;
+    return (
+      <View role="alert" style={styles.refusal}>
+        <Metadata icon="alert-circle" label={t('chat.notSent')} color={tones.red.text} />
+        <Text variant="metadata" color={colors.body}>
+          {getErrorMessage(operation.error)}
+        </Text>
+      </View>
+    );
   }
   if (operation) {
     const label = t(isOnline ? 'chat.sending' : 'chat.waitingForSignal');
@@ -98,7 +106,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   own: { borderColor: colors.accentBorder, backgroundColor: colors.accentTintStrong },
-
+  refusal: { marginTop: spacing.xs },
   withPhoto: { width: PHOTO_WIDTH + 2 * spacing.md },
   photo: { aspectRatio: 4 / 3, marginVertical: spacing.xs, borderRadius: radii.thumbnail },
 });

@@ -35,7 +35,7 @@ export default function MessageList({ conversation }: { conversation: Conversati
       );
     }
     if (error) return <ErrorState error={error} onRetry={() => feed.synchronize()} />;
-    return <Skeleton shape="rows" count={4} />;
+    return <Skeleton shape="messages" />;
   };
   if (rows.length === 0) {
     return (
@@ -66,7 +66,7 @@ export default function MessageList({ conversation }: { conversation: Conversati
         data={rows}
         keyExtractor={({ id }) => id}
         getItemType={({ message }) => (message.proposalId ? 'proposal' : 'bubble')}
-        renderItem={({ item }) => <MessageRow row={item} isGroup={conversation.group !== null} />}
+        renderItem={({ item }) => <MessageRow {...item} isGroup={conversation.group !== null} />}
         ListHeaderComponent={renderHistoryStatus()}
         ListFooterComponent={renderSynchronizationStatus()}
         onStartReached={() => feed.loadOlder()}

@@ -1,10 +1,9 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/Button';
-import { FieldError } from '../../components/form/Field';
 import Text from '../../components/Text';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import HiddenNotice from '../moderation/HiddenNotice';
@@ -15,12 +14,14 @@ import ProposalCard from './ProposalCard';
 import type { TimelineRow } from './timeline';
 import { useMessageActions } from './useMessageActions';
 
-export default function MessageRow({ row, isGroup }: { row: TimelineRow; isGroup: boolean }) {
+interface MessageRowProps extends TimelineRow {
+  isGroup: boolean;
+}
+
+function MessageRow({ message, isOwn, startsDay, isFirstOfSender, isGroup }: MessageRowProps) {
   const { t } = useTranslation();
-  const { message, isOwn, startsDay, isFirstOfSender } = row;
-  const { openMenu, retrySend } = useMessageActions(row);
+  const { openMenu, retrySend } = useMessageActions(message, isOwn);
   const senderName = isGroup && !isOwn && isFirstOfSender ? getUserName(message.sender) : undefined;
-  const error = message.operation?.error;
 
   return (
     <View style={isFirstOfSender ? styles.firstOfSender : styles.continuation}>
@@ -46,22 +47,21 @@ export default function MessageRow({ row, isGroup }: { row: TimelineRow; isGroup
             <HiddenNotice targetType="message" targetId={message.id} />
           </View>
         )}
-        {error && (
-          <>
-            <FieldError message={getErrorMessage(error)} />
-            <Button
-              isCompact
-              variant="link"
-              icon="refresh"
-              label={t('common.actions.retry')}
-              onPress={retrySend}
-            />
-          </>
+        {message.operation?.error && (
+          <Button
+            isCompact
+            variant="outline"
+            icon="refresh"
+            label={t('common.actions.retry')}
+            onPress={retrySend}
+          />
         )}
       </View>
     </View>
   );
 }
+
+export default memo(MessageRow);
 
 const styles = StyleSheet.create({
   firstOfSender: { paddingTop: spacing.md },

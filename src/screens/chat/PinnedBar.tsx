@@ -10,7 +10,7 @@ import IconTile from '../../components/IconTile';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { colors, sizes, spacing } from '../../theme';
-import { formatRideStart, getProposalTitle, getUserName } from './chatLabels';
+import { formatRideStart, getProposalTitle } from './chatLabels';
 
 export const PINNED_BAR_PADDING = 6;
 
@@ -18,12 +18,12 @@ interface PinnedLinkProps {
   leading: ReactNode;
   title: string;
   subtitle: string;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 function PinnedLink({ leading, title, subtitle, onPress }: PinnedLinkProps) {
   return (
-    <Touchable disabled={!onPress} onPress={() => onPress?.()} style={styles.link}>
+    <Touchable onPress={() => onPress()} style={styles.link}>
       {leading}
       <View style={styles.texts}>
         <Text variant="cardTitle" numberOfLines={1}>
@@ -61,12 +61,22 @@ function NextRideLink({ groupId, conversationId }: { groupId: string; conversati
 function PeerLink({ peer }: { peer: UserSummary | null }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (!peer) {
+    return (
+      <View style={styles.link}>
+        <Avatar user={null} />
+        <Text variant="cardTitle" style={styles.texts}>
+          {t('chat.accountDeleted')}
+        </Text>
+      </View>
+    );
+  }
   return (
     <PinnedLink
       leading={<Avatar user={peer} />}
-      title={getUserName(peer)}
-      subtitle={t(peer ? 'chat.viewProfile' : 'chat.accountDeleted')}
-      onPress={peer ? () => navigation.navigate('RiderProfile', { userId: peer.id }) : undefined}
+      title={t('chat.viewProfile')}
+      subtitle={t('chat.viewProfileHint')}
+      onPress={() => navigation.navigate('RiderProfile', { userId: peer.id })}
     />
   );
 }

@@ -14,9 +14,11 @@ import TrackMap from '../../components/TrackMap';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { useOperations } from '../../outbox/useOperations';
 import { spacing, tones } from '../../theme';
+import AnswerButtons from './AnswerButtons';
 import { getProposalTitle, getUserName } from './chatLabels';
 import { applyUnsentAnswers } from './proposalAnswers';
-import { AnswerButtons, ProposalBadge, RideFacts } from './ProposalParts';
+import ProposalBadge from './ProposalBadge';
+import RideFacts from './RideFacts';
 
 interface ProposalCardProps {
   proposalId: string;

@@ -2,52 +2,56 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useCancelProposalMutation, useGetProposalQuery } from '../../api/generated/endpoints';
+import { useGetProposalQuery } from '../../api/generated/endpoints';
 import type { ProposalDetail } from '../../api/generated/endpoints';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
-import { useToast } from '../../components/overlays/ToastHost';
-import { useConfirm } from '../../components/overlays/useConfirm';
 import QueryScreen from '../../components/QueryScreen';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
 import TrackMap from '../../components/TrackMap';
+import { useServerAction } from '../../hooks/useServerAction';
 import type { RootScreenProps } from '../../navigation/types';
 import { useOperations } from '../../outbox/useOperations';
+import { useAppSelector } from '../../stores/hooks';
 import { colors, spacing } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import RiderRow from '../community/RiderRow';
 import RouteRow from '../routes/RouteRow';
+import AnswerButtons from './AnswerButtons';
 import { getProposalTitle, getUserName } from './chatLabels';
 import { applyUnsentAnswers } from './proposalAnswers';
-import { AnswerButtons, ProposalBadge, RideFacts } from './ProposalParts';
+import ProposalBadge from './ProposalBadge';
+import RideFacts from './RideFacts';
 
 function CancelButton({ proposalId }: { proposalId: string }) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
-  const toast = useToast();
-  const [cancelProposal, { isLoading }] = useCancelProposalMutation();
-
-  const handlePress = async () => {
-    const isConfirmed = await confirm({
-      title: t('chat.proposal.cancelTitle'),
-      message: t('chat.proposal.cancelMessage'),
-      confirmLabel: t('chat.proposal.cancelConfirm'),
-      cancelLabel: t('chat.proposal.keep'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await cancelProposal({ proposalId }).unwrap().catch(toast.showError);
+  const { runAction, isBusy } = useServerAction();
+  const isOnline = useAppSelector(({ network }) => network.isOnline);
+  const confirmation = {
+    title: t('chat.proposal.cancelTitle'),
+    message: t('chat.proposal.cancelMessage'),
+    confirmLabel: t('chat.proposal.cancelConfirm'),
+    cancelLabel: t('chat.proposal.keep'),
+    isDestructive: true,
   };
-
+  // Unlike an answer, a cancellation is not queued.
+  if (!isOnline) {
+    return (
+      <Text variant="metadata" isCentered>
+        {t('chat.proposal.cancelOffline')}
+      </Text>
+    );
+  }
   return (
     <Button
       variant="dangerLink"
       label={t('chat.proposal.cancel')}
-      isBusy={isLoading}
-      onPress={handlePress}
+      isBusy={isBusy}
+      onPress={() => runAction('cancelProposal', { proposalId }, { confirmation })}
     />
   );
 }
@@ -90,17 +94,21 @@ function ProposalView({ proposal, onRefresh }: { proposal: ProposalDetail; onRef
         </Card>
         {route && (
           <Section title={t('chat.form.route')}>
-            <TrackMap track={route} title={title} style={styles.map} />
-            <RouteRow route={route} hasDivider={false} />
+            <Card isFlush>
+              <TrackMap track={route} title={title} style={styles.map} />
+              <View style={styles.rows}>
+                <RouteRow route={route} hasDivider={false} />
+              </View>
+            </Card>
           </Section>
         )}
         {riders.length > 0 && (
           <Section title={t('chat.proposal.riders')}>
-            <View>
-              {riders.map((rider) => (
-                <RiderRow key={rider.id} rider={rider} />
+            <Card isFlush style={styles.rows}>
+              {riders.map((rider, index) => (
+                <RiderRow key={rider.id} rider={rider} hasDivider={index < riders.length - 1} />
               ))}
-            </View>
+            </Card>
           </Section>
         )}
         {isOpen && proposal.canCancel && <CancelButton proposalId={proposal.id} />}
@@ -124,5 +132,6 @@ export default function ProposalDetailScreen({ route }: RootScreenProps<'Proposa
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, padding: spacing.gutter },
-  map: { height: 180 },
+  map: { height: 180, borderRadius: 0, borderWidth: 0 },
+  rows: { paddingHorizontal: spacing.md },
 });

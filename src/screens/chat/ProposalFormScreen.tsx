@@ -14,7 +14,7 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
 import { useOperations } from '../../outbox/useOperations';
 import { toIsraelDate } from '../../utils/dates';
-import { buildSendRequest } from './chatOperations';
+import { buildSendRequest, MAX_TEXT_LENGTH } from './chatOperations';
 import { buildProposalMessage, getProposalFormValues, proposalFormSchema } from './proposalForm';
 import RouteField from './RouteField';
 
@@ -67,6 +67,7 @@ export default function ProposalFormScreen({ route, navigation }: RootScreenProp
           control={control}
           name="text"
           multiline
+          counterLimit={MAX_TEXT_LENGTH}
           isOptional
           label={t('chat.form.note')}
           placeholder={t('chat.form.noteExample')}

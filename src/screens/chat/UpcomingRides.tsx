@@ -16,7 +16,7 @@ import { useOperations } from '../../outbox/useOperations';
 import { spacing } from '../../theme';
 import { getProposalTitle } from './chatLabels';
 import { applyUnsentAnswers } from './proposalAnswers';
-import { RideFacts } from './ProposalParts';
+import RideFacts from './RideFacts';
 
 interface UpcomingRidesProps {
   groupId: string;

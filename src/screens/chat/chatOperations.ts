@@ -1,6 +1,9 @@
 import type { MessageCreate } from '../../api/generated/endpoints';
+import { zMessageCreate } from '../../api/generated/schemas/zod.gen';
 import { i18n } from '../../i18n';
 import type { OperationRequest } from '../../outbox/operations';
+
+export const MAX_TEXT_LENGTH = zMessageCreate.shape.text.unwrap().unwrap().maxLength ?? Infinity;
 
 export function buildSendRequest(
   conversationId: string,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createProposal, FakeChatApi, MESSAGES_PATH } from '../../../dev/testing/chatFixtures';
+import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { flushPromises } from '../../../dev/testing/startRuntime';
 import ProposalDetailScreen from './ProposalDetailScreen';
@@ -22,11 +23,6 @@ const ROUTE = {
     ],
   },
 };
-
-async function press(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await act(flushPromises);
-}
 
 function renderDetail(fields) {
   const api = new FakeChatApi().on('GET /proposals/proposal', createProposal(fields));
@@ -75,6 +71,17 @@ it('cancels the ride after a confirmation', async () => {
   await press('Yes, cancel it');
 
   expect(api.getRequests('POST /proposals/proposal/cancel')).toHaveLength(1);
+});
+
+it('says offline that cancelling needs a connection', async () => {
+  const { setOnline } = await renderDetail({ canCancel: true });
+
+  await act(async () => {
+    setOnline(false);
+    await flushPromises();
+  });
+
+  expect(screen.getByText('Cancelling the ride needs a connection.')).toBeTruthy();
 });
 
 it('sends the chosen date and time as Israel time', async () => {

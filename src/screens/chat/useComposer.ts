@@ -1,13 +1,10 @@
 import { useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
-import { zMessageCreate } from '../../api/generated/schemas/zod.gen';
 import { useToast } from '../../components/overlays/ToastHost';
 import { useRuntime } from '../../hooks/useRuntime';
 import { draftRemoved, draftSaved } from '../../stores/drafts';
-import { buildSendRequest } from './chatOperations';
-
-export const MAX_TEXT_LENGTH = zMessageCreate.shape.text.unwrap().unwrap().maxLength ?? Infinity;
+import { buildSendRequest, MAX_TEXT_LENGTH } from './chatOperations';
 
 interface Draft {
   text: string;
@@ -39,6 +36,10 @@ export function useComposer(conversationId: string, initialAdId?: string) {
     store.dispatch(isEmpty ? draftRemoved(draftId) : draftSaved({ ...draftId, values }));
   };
 
+  /** Reads the latest draft, which can change while the photos are being prepared. */
+  const addPhotos = (urls: string[]) =>
+    updateDraft({ photoUrls: [...latestDraft.current.photoUrls, ...urls] });
+
   /** Each photo is a message, and the text goes with the first. A failure restores the rest. */
   const queueDraft = async ({ text, photoUrls, adId }: Draft): Promise<void> => {
     const [mediaUrl, ...laterUrls] = photoUrls;
@@ -68,5 +69,5 @@ export function useComposer(conversationId: string, initialAdId?: string) {
   const textLength = draft.text.trim().length;
   const isTooLong = textLength > MAX_TEXT_LENGTH;
   const canSend = !isTooLong && (textLength > 0 || draft.photoUrls.length > 0);
-  return { ...draft, updateDraft, sendDraft, canSend, isTooLong };
+  return { ...draft, updateDraft, addPhotos, sendDraft, canSend, isTooLong };
 }

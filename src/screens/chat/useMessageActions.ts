@@ -8,9 +8,9 @@ import { useRuntime } from '../../hooks/useRuntime';
 import { useReportContent } from '../moderation/useReportContent';
 import { getUserName } from './chatLabels';
 import { buildDeleteRequest, buildSendRequest } from './chatOperations';
-import type { TimelineRow } from './timeline';
+import type { TimelineMessage } from './timeline';
 
-export function useMessageActions({ message, isOwn }: TimelineRow) {
+export function useMessageActions(message: TimelineMessage, isOwn: boolean) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { device, outbox } = useRuntime();
