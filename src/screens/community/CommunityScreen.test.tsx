@@ -1,7 +1,9 @@
+import { screen } from '@testing-library/react-native';
+
 import { FakeApi } from '../../../dev/testing/FakeApi';
 import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
-import { createPage } from '../../../dev/testing/startRuntime';
+import { createPage, startRuntime } from '../../../dev/testing/startRuntime';
 import CommunityScreen from './CommunityScreen';
 
 it('lists all riders when another screen opens it to find friends', async () => {
@@ -18,4 +20,17 @@ it('leads from an empty inbox to the groups that can be joined', async () => {
   await press('Find a group');
 
   expect(api.getRequests('GET /groups').at(-1).params.scope).toBe('discover');
+});
+
+it.each([
+  ['Chats', 'No connection. Changes are saved and sent later.'],
+  ['Friends', 'No connection. Changes here need one.'],
+])('words the offline banner of the %s tab as "%s"', async (tab, bannerText) => {
+  const app = await startRuntime();
+  app.setOnline(false);
+  await renderScreen(CommunityScreen, { app });
+
+  await press(tab, 'tab');
+
+  expect(screen.getByText(bannerText)).toBeOnTheScreen();
 });

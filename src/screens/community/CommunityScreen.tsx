@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../components/IconButton';
+import { NeedsConnectionContext } from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import SegmentedTabs from '../../components/SegmentedTabs';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -42,41 +43,46 @@ export default function CommunityScreen() {
     showDirectory(params.discover);
   }
 
+  // Only messages and changes to one's own groups go through the outbox.
+  const queuesWrites = tab === 'chats' || (tab === 'groups' && !filters.groups.isDiscovering);
+
   return (
-    <Screen
-      title={t('common.tabs.Community')}
-      background={tab === 'friends' ? colors.card : colors.page}
-      actions={
-        <>
-          {tab === 'groups' && (
-            <IconButton
-              icon="add"
-              label={t('community.groups.create')}
-              onPress={() => navigation.navigate('GroupForm')}
-            />
-          )}
-          <NotificationBell />
-        </>
-      }
-    >
-      <SegmentedTabs
-        value={tab}
-        onChange={setTab}
-        tabs={[
-          { value: 'chats', label: t('chat.inbox.title'), badgeCount: unreadCount },
-          { value: 'groups', label: t('community.tabs.groups') },
-          {
-            value: 'friends',
-            label: t('community.tabs.friends'),
-            badgeCount: requests.items?.length,
-          },
-          { value: 'feed', label: t('community.tabs.feed') },
-        ]}
-      />
-      {tab === 'chats' && <Inbox onFindGroups={() => showDirectory('groups')} />}
-      {tab === 'groups' && <GroupsTab filter={filters.groups} />}
-      {tab === 'friends' && <FriendsTab filter={filters.friends} requests={requests} />}
-      {tab === 'feed' && <FeedTab onFindRiders={() => showDirectory('friends')} />}
-    </Screen>
+    <NeedsConnectionContext value={!queuesWrites}>
+      <Screen
+        title={t('common.tabs.Community')}
+        background={tab === 'friends' ? colors.card : colors.page}
+        actions={
+          <>
+            {tab === 'groups' && (
+              <IconButton
+                icon="add"
+                label={t('community.groups.create')}
+                onPress={() => navigation.navigate('GroupForm')}
+              />
+            )}
+            <NotificationBell />
+          </>
+        }
+      >
+        <SegmentedTabs
+          value={tab}
+          onChange={setTab}
+          tabs={[
+            { value: 'chats', label: t('chat.inbox.title'), badgeCount: unreadCount },
+            { value: 'groups', label: t('community.tabs.groups') },
+            {
+              value: 'friends',
+              label: t('community.tabs.friends'),
+              badgeCount: requests.items?.length,
+            },
+            { value: 'feed', label: t('community.tabs.feed') },
+          ]}
+        />
+        {tab === 'chats' && <Inbox onFindGroups={() => showDirectory('groups')} />}
+        {tab === 'groups' && <GroupsTab filter={filters.groups} />}
+        {tab === 'friends' && <FriendsTab filter={filters.friends} requests={requests} />}
+        {tab === 'feed' && <FeedTab onFindRiders={() => showDirectory('friends')} />}
+      </Screen>
+    </NeedsConnectionContext>
   );
 }

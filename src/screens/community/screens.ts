@@ -29,5 +29,9 @@ export const communityScreens: ScreenDefinitions<CommunityParams> = {
   GroupDetail: { getComponent: () => GroupDetailScreen, path: 'groups/:groupId' },
   GroupForm: { getComponent: () => GroupFormScreen },
   GroupMembers: { getComponent: () => GroupMembersScreen, needsConnection: true },
-  Notifications: { getComponent: () => NotificationsScreen, path: 'notifications' },
+  Notifications: {
+    getComponent: () => NotificationsScreen,
+    path: 'notifications',
+    needsConnection: true,
+  },
 };

@@ -57,10 +57,13 @@ export default function FriendsTab({ filter, requests }: FriendsTabProps) {
   const { query, region, isDiscovering } = filter;
   const friends = usePagedQuery('listFriends', {});
   const riders = usePagedQuery('listRiders', { q: query, region }, { skip: !isDiscovering });
+  const receivedRequests = requests.items ?? [];
+  const hasRequests = receivedRequests.length > 0;
 
   const noFriends: EmptyStateProps = {
     icon: 'people',
-
+    // Under the requests, an illustration would push the action out of view.
+    ...(hasRequests && { isIllustrated: false }),
     title: t('community.friends.empty'),
     message: t('community.friends.emptyMessage'),
     action: { label: t('community.friends.discover'), icon: 'search', onPress: filter.showAll },
@@ -72,8 +75,8 @@ export default function FriendsTab({ filter, requests }: FriendsTabProps) {
     action: { label: t('community.friends.clearSearch'), onPress: filter.showAll },
   };
   const header =
-    !isDiscovering && requests.items?.length ? (
-      <RequestsPreview riders={requests.items} hasFriends={!!friends.items?.length} />
+    !isDiscovering && hasRequests ? (
+      <RequestsPreview riders={receivedRequests} hasFriends={!!friends.items?.length} />
     ) : undefined;
 
   return (
@@ -102,5 +105,5 @@ export default function FriendsTab({ filter, requests }: FriendsTabProps) {
 }
 
 const styles = StyleSheet.create({
-  preview: { gap: spacing.section },
+  preview: { gap: spacing.section, paddingTop: spacing.md },
 });

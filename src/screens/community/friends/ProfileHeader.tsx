@@ -111,5 +111,5 @@ export default function ProfileHeader({ rider, isMe }: { rider: RiderProfile; is
 const styles = StyleSheet.create({
   badges: { justifyContent: 'center', marginTop: spacing.md, marginBottom: spacing.xs },
   buttons: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.md },
-  button: { flex: 1 },
+  button: { flex: 1, alignSelf: 'stretch' },
 });

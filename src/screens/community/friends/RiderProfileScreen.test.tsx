@@ -4,7 +4,7 @@ import { createRider } from '../../../../dev/testing/communityFactories';
 import { FakeApi, replyWithError } from '../../../../dev/testing/FakeApi';
 import { press } from '../../../../dev/testing/press';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { ME } from '../../../../dev/testing/startRuntime';
+import { createPage, ME } from '../../../../dev/testing/startRuntime';
 import RiderProfileScreen from './RiderProfileScreen';
 
 function renderProfile(rider = createRider(), api = new FakeApi()) {
@@ -41,20 +41,47 @@ it('opens a direct chat', async () => {
   expect(navigations).toEqual([{ name: 'DirectChat', params: { userId: 'rider-1' } }]);
 });
 
-it('blocks only after confirmation, then closes the profile', async () => {
-  const api = new FakeApi().on('PUT /blocks/rider-1', {});
-  const { hasGoneBack } = await renderProfile(createRider(), api);
+it('asks for confirmation before blocking', async () => {
+  const { api } = await renderProfile();
+
   await press('More actions');
   await press('Block');
-  expect(api.getRequests('PUT /blocks/rider-1')).toHaveLength(0);
 
+  expect(screen.getByText('Block Dana?')).toBeOnTheScreen();
+  expect(api.getRequests('PUT /blocks/rider-1')).toHaveLength(0);
+});
+
+it('closes the profile of a rider once blocked', async () => {
+  const api = new FakeApi().on('PUT /blocks/rider-1', {});
+  const { hasGoneBack } = await renderProfile(createRider(), api);
+
+  await press('More actions');
+  await press('Block');
   await press('Block');
 
   expect(api.getRequests('PUT /blocks/rider-1')).toHaveLength(1);
   expect(hasGoneBack()).toBe(true);
 });
 
-it("has no actions in the user's own profile", async () => {
+it('leads from an empty profile to a chat with the rider', async () => {
+  const api = new FakeApi().on('GET /riders/rider-1/trips', createPage([]));
+  const { navigations } = await renderProfile(createRider(), api);
+
+  await press('Suggest a ride together');
+
+  expect(navigations).toEqual([{ name: 'DirectChat', params: { userId: 'rider-1' } }]);
+});
+
+it("leads from the user's own empty profile to the recorder", async () => {
+  const api = new FakeApi().on(`GET /riders/${ME.id}/trips`, createPage([]));
+  const { navigations } = await renderProfile(createRider({ id: ME.id }), api);
+
+  await press('Record a ride');
+
+  expect(navigations).toEqual([{ name: 'Recorder' }]);
+});
+
+it("offers no friend request in the user's own profile", async () => {
   await renderProfile(createRider({ id: ME.id }));
 
   expect(screen.getByText('Dana')).toBeOnTheScreen();

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { useGetRiderQuery } from '../../../api/generated/endpoints';
 import type { RiderProfile, RouteSummary, TripSummary } from '../../../api/generated/endpoints';
-import IconButton from '../../../components/IconButton';
+import type { EmptyStateProps } from '../../../components/EmptyState';
 import List from '../../../components/List';
-import { useActionMenu } from '../../../components/overlays/useActionMenu';
 import QueryScreen from '../../../components/QueryScreen';
 import Screen from '../../../components/Screen';
 import SegmentedTabs from '../../../components/SegmentedTabs';
@@ -15,52 +14,64 @@ import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import { useRuntime } from '../../../hooks/useRuntime';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
-import { useReportContent } from '../../moderation/useReportContent';
 import RouteCard from '../../routes/RouteCard';
 import TripCard from '../../trips/TripCard';
 import ProfileHeader from './ProfileHeader';
-import { useFriendshipActions } from './useFriendshipActions';
+import ProfileMenu from './ProfileMenu';
 
-function ProfileMenu({ rider }: { rider: RiderProfile }) {
-  const { t } = useTranslation();
+function ProfileTripCard({ trip, isMe }: { trip: TripSummary; isMe: boolean }) {
   const navigation = useNavigation();
-  const showMenu = useActionMenu();
-  const { removeFriend, blockRider } = useFriendshipActions(rider);
-  const reportAction = useReportContent({ targetType: 'profile', targetId: rider.id });
-  const handleMore = () =>
-    showMenu(rider.displayName, [
-      rider.friendshipState === 'friends' && {
-        label: t('community.friends.remove'),
-        icon: 'person-remove-outline',
-        onPress: removeFriend,
-      },
-      reportAction,
-      {
-        label: t('community.blocks.block'),
-        icon: 'ban-outline',
-        isDestructive: true,
-        onPress: () => blockRider(navigation.goBack),
-      },
-    ]);
   return (
-    <IconButton icon="ellipsis-horizontal" label={t('common.actions.more')} onPress={handleMore} />
+    <TripCard
+      trip={trip}
+      // Only a participant sees another rider's private trip.
+      ownerName={!isMe && trip.visibility === 'private' ? trip.user.displayName : undefined}
+      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
+    />
   );
 }
 
-function ProfileContent({ rider }: { rider: RiderProfile }) {
+function useEmptyGuidance(
+  rider: RiderProfile,
+  isMe: boolean,
+): Pick<EmptyStateProps, 'message' | 'action'> {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (isMe) {
+    return {
+      message: t('community.profile.ownEmpty'),
+      action: {
+        label: t('trips.recorder.title'),
+        icon: 'play',
+        onPress: () => navigation.navigate('Recorder'),
+      },
+    };
+  }
+  const isFriend = rider.friendshipState === 'friends';
+  return {
+    message: t(isFriend ? 'community.profile.nothingShared' : 'community.profile.friendsSeeMore'),
+    action: {
+      label: t('community.profile.inviteToRide'),
+      icon: 'rider',
+      onPress: () => navigation.navigate('DirectChat', { userId: rider.id }),
+    },
+  };
+}
+
+function ProfileContent({ rider, onRefresh }: { rider: RiderProfile; onRefresh: () => unknown }) {
+  const { t } = useTranslation();
   const isMe = useRuntime().session.accountId === rider.id;
   const [tab, setTab] = useState<'trips' | 'routes'>('trips');
   const showsTrips = tab === 'trips';
   const trips = usePagedQuery('listRiderTrips', { riderId: rider.id });
   const routes = usePagedQuery('listRoutes', { authorId: rider.id }, { skip: showsTrips });
-  const canSeeAllShared = isMe || rider.friendshipState === 'friends';
+  const source = showsTrips ? trips : routes;
+  const emptyGuidance = useEmptyGuidance(rider, isMe);
 
   return (
     <Screen title={t('community.profile.title')} actions={!isMe && <ProfileMenu rider={rider} />}>
       <List<TripSummary | RouteSummary>
-        source={showsTrips ? trips : routes}
+        source={{ ...source, refetch: () => Promise.all([source.refetch(), onRefresh()]) }}
         paddingTop={0}
         header={
           <View style={styles.header}>
@@ -77,25 +88,16 @@ function ProfileContent({ rider }: { rider: RiderProfile }) {
         }
         renderItem={(item) =>
           'startedAt' in item ? (
-            <TripCard
-              trip={item}
-              // Only a participant sees another rider's private trip.
-              ownerName={!isMe && item.visibility === 'private' ? rider.displayName : undefined}
-              onPress={() => navigation.navigate('TripDetail', { tripId: item.id })}
-            />
+            <ProfileTripCard trip={item} isMe={isMe} />
           ) : (
             <RouteCard route={item} />
           )
         }
         empty={{
           icon: showsTrips ? 'rider' : 'map',
-          region: rider.region,
           title: t(showsTrips ? 'community.profile.noTrips' : 'community.profile.noRoutes'),
-          message: t(
-            canSeeAllShared
-              ? 'community.profile.nothingShared'
-              : 'community.profile.friendsSeeMore',
-          ),
+          isIllustrated: false,
+          ...emptyGuidance,
         }}
       />
     </Screen>
@@ -107,7 +109,7 @@ export default function RiderProfileScreen({ route }: RootScreenProps<'RiderProf
   const query = useGetRiderQuery({ riderId: route.params.userId });
   return (
     <QueryScreen query={query} title={t('community.profile.title')}>
-      {(rider) => <ProfileContent rider={rider} />}
+      {(rider) => <ProfileContent rider={rider} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }

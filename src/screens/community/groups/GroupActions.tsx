@@ -25,11 +25,15 @@ export default function GroupActions({ group }: { group: GroupView }) {
   const reportAction = useReportContent({ targetType: 'group', targetId: groupId });
   const isOnServer = group.conversationId !== null;
 
+  // Not `goBack`: the screen below may be the group's chat, which is then inaccessible.
+  const returnToTabs = () => navigation.dispatch(StackActions.popToTop());
+
   const handleLeave = () =>
     runAction(
       'leaveGroup',
       { groupId },
       {
+        onSuccess: returnToTabs,
         successMessage: t('community.groups.hasLeft'),
         confirmation: {
           title: t('community.groups.leaveTitle', { name }),
@@ -47,8 +51,7 @@ export default function GroupActions({ group }: { group: GroupView }) {
       onDelete: async () => {
         await enqueueGroupDeletion(outbox, group);
         toast.show(t('community.groups.deleted'));
-        // Not `goBack`: the screen below may be the group's chat.
-        navigation.dispatch(StackActions.popToTop());
+        returnToTabs();
       },
     });
 
@@ -84,7 +87,6 @@ export default function GroupActions({ group }: { group: GroupView }) {
           onPress={shareGroup}
         />
       )}
-
       <IconButton
         isFloating
         icon="ellipsis-horizontal"

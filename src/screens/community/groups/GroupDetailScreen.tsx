@@ -1,17 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useListGroupMembersQuery } from '../../../api/generated/endpoints';
 import HeroScreen from '../../../components/HeroScreen';
+import { NeedsConnectionContext } from '../../../components/OfflineBanner';
 import Photo from '../../../components/Photo';
 import QueryScreen from '../../../components/QueryScreen';
 import Row from '../../../components/Row';
-import Section from '../../../components/Section';
-import Skeleton from '../../../components/Skeleton';
 import Text from '../../../components/Text';
-import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
-import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { isolateUserText } from '../../../utils/format';
@@ -21,39 +16,9 @@ import GroupBadges from './GroupBadges';
 import GroupFacts from './GroupFacts';
 import GroupFooter from './GroupFooter';
 import GroupNotices from './GroupNotices';
-import MemberRow from './MemberRow';
+import MembersPreview from './MembersPreview';
 import type { GroupView } from './pendingGroups';
 import { useGroup } from './useGroup';
-
-const PREVIEWED_MEMBER_COUNT = 5;
-
-function MembersPreview({ groupId }: { groupId: string }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { currentData, error, refetch } = useListGroupMembersQuery({ groupId, status: 'member' });
-  useRefetchOnReturn(refetch);
-  return (
-    <Section
-      title={t('community.members.title')}
-      action={{
-        label: t('common.actions.seeAll'),
-        onPress: () => navigation.navigate('GroupMembers', { groupId }),
-      }}
-    >
-      <View>
-        {currentData?.items.slice(0, PREVIEWED_MEMBER_COUNT).map((member) => (
-          <MemberRow key={member.id} member={member} />
-        ))}
-        {!currentData &&
-          (error ? (
-            <Text variant="metadata">{getErrorMessage(error)}</Text>
-          ) : (
-            <Skeleton shape="rows" count={2} />
-          ))}
-      </View>
-    </Section>
-  );
-}
 
 function GroupContent({ group, onRefresh }: { group: GroupView; onRefresh: () => unknown }) {
   const isMember = group.memberStatus === 'member';
@@ -100,7 +65,12 @@ export default function GroupDetailScreen({ route }: RootScreenProps<'GroupDetai
   const query = useGroup(route.params.groupId);
   return (
     <QueryScreen query={query} title={t('community.groups.title')}>
-      {(group) => <GroupContent group={group} onRefresh={query.refetch} />}
+      {(group) => (
+        // Joining and leaving are never queued, so the banner mentions the outbox only for an unsent write.
+        <NeedsConnectionContext value={!group.operation}>
+          <GroupContent group={group} onRefresh={query.refetch} />
+        </NeedsConnectionContext>
+      )}
     </QueryScreen>
   );
 }

@@ -71,7 +71,12 @@ function GroupForm({ group, defaultRegion, onSaved }: GroupFormProps) {
       submitLabel={group ? undefined : t('community.form.create')}
     >
       <Section title={t('community.form.details')}>
-        <TextField control={control} name="name" label={t('community.form.name')} />
+        <TextField
+          control={control}
+          name="name"
+          label={t('community.form.name')}
+          placeholder={t('community.form.namePlaceholder')}
+        />
         <TextField
           control={control}
           name="description"

@@ -10,7 +10,7 @@ import SegmentedTabs from '../../../components/SegmentedTabs';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
 import type { RootScreenProps } from '../../../navigation/types';
 import { colors, spacing } from '../../../theme';
-import MemberControls from './MemberControls';
+import ManagedMemberRow from './ManagedMemberRow';
 import MemberRow from './MemberRow';
 import { useShareGroup } from './useShareGroup';
 
@@ -47,21 +47,13 @@ function MemberList({
         source={members}
         gap={0}
         paddingTop={spacing.sm}
-        renderItem={(member) => (
-          <MemberRow
-            member={member}
-            trailing={
-              group.isAdmin ? (
-                <MemberControls
-                  key={member.id}
-                  groupId={group.id}
-                  member={member}
-                  status={status}
-                />
-              ) : undefined
-            }
-          />
-        )}
+        renderItem={(member) =>
+          group.isAdmin ? (
+            <ManagedMemberRow groupId={group.id} member={member} status={status} />
+          ) : (
+            <MemberRow member={member} />
+          )
+        }
         empty={{
           icon: 'people',
           region: group.region,

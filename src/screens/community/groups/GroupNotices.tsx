@@ -17,6 +17,14 @@ export default function GroupNotices({ group }: { group: GroupView }) {
         onEdit={() => navigation.navigate('GroupForm', { groupId })}
       />
       {group.hiddenAt && <HiddenNotice targetType="group" targetId={groupId} />}
+      {group.conversationId === null && !group.operation?.error && (
+        <Notice
+          tone="slate"
+          icon="time-outline"
+          title={t('community.groups.unsent')}
+          message={t('community.groups.unsentMessage')}
+        />
+      )}
       {pendingCount > 0 && (
         <Notice
           icon="person-add-outline"
@@ -34,7 +42,7 @@ export default function GroupNotices({ group }: { group: GroupView }) {
           message={t('community.groups.pendingMessage')}
         />
       )}
-      {group.isPrivate && memberStatus !== 'member' && (
+      {group.isPrivate && memberStatus === null && (
         <Notice
           tone="slate"
           icon="lock-closed-outline"

@@ -68,6 +68,45 @@ it('explains why the last admin cannot leave', async () => {
   expect(await screen.findByText(/A group needs an admin/)).toBeOnTheScreen();
 });
 
+it('closes the group after leaving it', async () => {
+  const api = createApi({ memberStatus: 'member' }).on('POST /groups/group-1/leave', {});
+  const { hasGoneBack } = await renderScreen(GroupDetailScreen, { params, api });
+
+  await press('More actions');
+  await press('Leave the group');
+  await press('Leave the group');
+
+  expect(hasGoneBack()).toBe(true);
+});
+
+it('says offline that joining needs a connection', async () => {
+  await renderScreen(GroupDetailScreen, { params, app: await startOffline(createApi()) });
+
+  expect(screen.getByText('No connection. Changes here need one.')).toBeOnTheScreen();
+});
+
+it('explains why an unsent group has no chat yet', async () => {
+  const app = await startOffline();
+  await enqueueGroupCreation(app.runtime.outbox, VALUES);
+
+  await renderScreen(GroupDetailScreen, { params, app });
+
+  expect(screen.getByText(/open once the group is sent/)).toBeOnTheScreen();
+});
+
+it('retries a member list that failed to load', async () => {
+  const api = createApi({ isPrivate: false }).on(
+    'GET /groups/group-1/members',
+    replyWithError(500, 'internal_error'),
+  );
+  await renderScreen(GroupDetailScreen, { params, api });
+  api.on('GET /groups/group-1/members', createPage([createRider()]));
+
+  await press('Try again');
+
+  expect(screen.getByText('Dana')).toBeOnTheScreen();
+});
+
 it('removes an approved request from the list', async () => {
   const api = createApi(ADMIN)
     .on('GET /groups/group-1/members', createPage([createRider()]))

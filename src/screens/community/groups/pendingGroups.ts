@@ -31,6 +31,8 @@ export function applyGroupUpdates(
   updates: Operation<'updateGroup'>[],
 ): GroupView {
   const ownUpdates = updates.filter(({ entityId }) => entityId === group.id);
+  // The same object, so that its memoised row does not render again.
+  if (ownUpdates.length === 0) return group;
   const changes = ownUpdates.map(({ args }) => args.groupUpdate);
   return Object.assign({ operation: ownUpdates[0] }, group, ...changes) as GroupView;
 }

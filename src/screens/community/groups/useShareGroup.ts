@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '../../../components/overlays/ToastHost';
-import { useDevice } from '../../../hooks/useRuntime';
 import { LINK_PREFIX } from '../../../config/links';
+import { useDevice } from '../../../hooks/useRuntime';
 
 export function useShareGroup({ id, name }: { id: string; name: string }): () => void {
   const { t } = useTranslation();

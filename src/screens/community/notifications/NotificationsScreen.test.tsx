@@ -53,17 +53,25 @@ it('translates the status of a report', async () => {
   expect(screen.getByText('Your hazard report: Resolved')).toBeOnTheScreen();
 });
 
-it('marks what it shows as read, and keeps it marked as new during the visit', async () => {
+function renderUnreadNotification() {
   const api = new FakeApi().on('POST /notifications/read', () => {
     api.on('GET /notifications', createNotificationPage());
     return {};
   });
+  return renderNotification({ readAt: null }, api);
+}
 
-  await renderNotification({ readAt: null }, api);
+it('marks the shown notifications as read', async () => {
+  const { api } = await renderUnreadNotification();
 
   expect(api.getRequests('POST /notifications/read').map(({ body }) => body)).toEqual([
     { until: CREATED_AT },
   ]);
+});
+
+it('labels a notification as new for the rest of the visit', async () => {
+  await renderUnreadNotification();
+
   expect(screen.getByText(/^New/)).toBeOnTheScreen();
 });
 

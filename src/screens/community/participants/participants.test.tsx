@@ -1,10 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createRider } from '../../../../dev/testing/communityFactories';
 import { FakeApi } from '../../../../dev/testing/FakeApi';
 import { press } from '../../../../dev/testing/press';
 import { renderScreen } from '../../../../dev/testing/renderScreen';
-import { createPage, flushPromises, ME } from '../../../../dev/testing/startRuntime';
+import { createPage, ME } from '../../../../dev/testing/startRuntime';
 import { createStoredTrip } from '../../../../dev/testing/trips';
 import EditTripScreen from '../../trips/EditTripScreen';
 import TripDetailScreen from '../../trips/TripDetailScreen';
@@ -22,8 +22,7 @@ it('saves the chosen participants with the trip', async () => {
   const api = createApi().on('PATCH /trips/trip-1', createStoredTrip());
   await renderScreen(EditTripScreen, { params, api });
 
-  fireEvent.press(await screen.findByRole('checkbox', { name: 'Dana' }));
-  await act(flushPromises);
+  await press('Dana', 'checkbox');
   await press('Save');
 
   expect(api.getRequests('PATCH /trips/trip-1')[0].body.participants).toEqual([DANA.id]);

@@ -6,15 +6,15 @@ import { useActionMenu } from '../../../components/overlays/useActionMenu';
 import { useRuntime } from '../../../hooks/useRuntime';
 import { useServerAction } from '../../../hooks/useServerAction';
 import RequestButtons from '../RequestButtons';
+import MemberRow from './MemberRow';
 
-interface MemberControlsProps {
+interface ManagedMemberProps {
   groupId: string;
   member: GroupMemberItem;
   status: MemberStatus;
 }
 
-/** What an admin can do with one member or one request to join. */
-export default function MemberControls({ groupId, member, status }: MemberControlsProps) {
+function MemberControls({ groupId, member, status }: ManagedMemberProps) {
   const { t } = useTranslation();
   const showMenu = useActionMenu();
   const { runAction, isBusy } = useServerAction();
@@ -74,4 +74,11 @@ export default function MemberControls({ groupId, member, status }: MemberContro
       onPress={handleMore}
     />
   );
+}
+
+/** A member or a request to join, with an admin's controls. */
+export default function ManagedMemberRow(props: ManagedMemberProps) {
+  const { member } = props;
+  // The key keeps a recycled row from inheriting another member's busy state.
+  return <MemberRow member={member} trailing={<MemberControls key={member.id} {...props} />} />;
 }
