@@ -11,7 +11,7 @@ test('T6: a rider found by name receives the request and accepts it from the bel
   await rider.app.navigate('Community');
   await rider.app.page.getByRole('tab', { name: 'חברים' }).click();
   await rider.app.page.getByRole('searchbox').fill(`כרמל ${surname}`);
-  await expect(rider.app.getControl('הוספה')).toHaveCount(1);
+  await expect(rider.app.page.getByRole('button', { name: 'הוספה', exact: true })).toHaveCount(1);
   await rider.app.press('הוספה');
 
   await other.app.navigate('Community');

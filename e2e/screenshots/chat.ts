@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAccount } from '../support/ApiClient';
+import { apiUrl } from '../support/stackAddresses';
 import { hideItem } from './harness/hideItem';
-import { refuseWrites } from './harness/overrideResponses';
+import { ignoreWrites, refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -19,7 +20,12 @@ async function findConversation(
   return (await api.get('/conversations')).items.find(matches);
 }
 
+function keepMessagesUnread(context: SceneContext): Promise<void> {
+  return ignoreWrites(context, '/conversations/*/read-marker');
+}
+
 async function openGroupChat(context: SceneContext): Promise<void> {
+  await keepMessagesUnread(context);
   const { id } = await findConversation(context);
   await context.app.navigate('Conversation', { conversationId: id });
 }
@@ -27,6 +33,23 @@ async function openGroupChat(context: SceneContext): Promise<void> {
 async function openProposalForm(context: SceneContext): Promise<void> {
   const { id } = await findConversation(context);
   await context.app.navigate('ProposalForm', { conversationId: id });
+}
+
+async function openRoutePicker(context: SceneContext): Promise<void> {
+  await openProposalForm(context);
+  await context.pressKey('chat.form.chooseRoute');
+}
+
+async function openProposal(context: SceneContext): Promise<void> {
+  const { group } = await findConversation(context);
+  const [proposal] = (await context.api.get(`/groups/${group?.id}/proposals`)).items;
+  await context.app.navigate('ProposalDetail', { proposalId: proposal.id });
+}
+
+async function openMessageMenu(context: SceneContext): Promise<void> {
+  await openGroupChat(context);
+  await context.app.waitUntilIdle();
+  await context.app.getText('מגיעה עם קרמל!').click({ delay: 700 });
 }
 
 async function openNewGroupChat({ app, api }: SceneContext): Promise<string> {
@@ -39,6 +62,21 @@ async function openNewGroupChat({ app, api }: SceneContext): Promise<string> {
 async function sendMessage({ app, pressKey }: SceneContext, text: string): Promise<void> {
   await app.fill(await app.translate('chat.message'), text);
   await pressKey('chat.send');
+}
+
+/** Opens a new group's chat that has a cancelled proposal, and returns the proposal's id. */
+async function openCancelledProposalChat(context: SceneContext): Promise<string> {
+  const conversationId = await openNewGroupChat(context);
+  const rideProposal = {
+    startsAt: new Date(Date.now() + 86_400_000).toISOString(),
+    meetingPoint: 'החניון העליון שליד השער הצהוב, אחרי הפנייה לבית אורן',
+  };
+  const { proposalId } = await context.api.post(`/conversations/${conversationId}/messages`, {
+    id: randomUUID(),
+    rideProposal,
+  });
+  await context.api.post(`/proposals/${proposalId}/cancel`);
+  return proposalId;
 }
 
 export const scenes: Scene[] = [
@@ -109,11 +147,12 @@ export const scenes: Scene[] = [
       await app.fill(await app.translate('chat.message'), 'ככה נראה השביל אחרי הגשם');
     },
   },
+  { name: 'message-menu', open: openMessageMenu },
   {
-    name: 'message-menu',
+    name: 'delete-message',
     open: async (context) => {
-      await openGroupChat(context);
-      await context.app.getText('מגיעה עם קרמל!').click({ delay: 700 });
+      await openMessageMenu(context);
+      await context.pressKey('common.actions.delete');
     },
   },
   {
@@ -135,36 +174,62 @@ export const scenes: Scene[] = [
   },
   {
     name: 'direct',
+    states: ['loaded', 'offline'],
     open: async (context) => {
+      await keepMessagesUnread(context);
       const { peer } = await findConversation(context, ({ group }) => !group);
       await context.app.navigate('DirectChat', { userId: peer?.id });
     },
   },
   {
-    name: 'proposal',
-    states: DETAIL_STATES,
+    name: 'deleted-peer',
     open: async (context) => {
-      const { group } = await findConversation(context);
-      const [proposal] = (await context.api.get(`/groups/${group?.id}/proposals`)).items;
-      await context.app.navigate('ProposalDetail', { proposalId: proposal.id });
+      await keepMessagesUnread(context);
+      const { id } = await findConversation(context, ({ group }) => !group);
+      const json = { id, group: null, peer: null };
+      await context.app.page.route(`${apiUrl}/conversations/${id}`, (route) =>
+        route.fulfill({ json }),
+      );
+      await context.app.navigate('Conversation', { conversationId: id });
+    },
+  },
+  {
+    name: 'no-access',
+    open: ({ app }) => app.navigate('Conversation', { conversationId: randomUUID() }),
+  },
+  { name: 'proposal', states: DETAIL_STATES, open: openProposal },
+  {
+    name: 'cancel-ride',
+    open: async (context) => {
+      await openProposal(context);
+      await context.pressKey('chat.proposal.cancel');
     },
   },
   { name: 'proposal-form', states: FORM_STATES, open: openProposalForm },
   {
-    name: 'route-picker',
+    name: 'proposal-errors',
     open: async (context) => {
       await openProposalForm(context);
-      await context.pressKey('chat.form.chooseRoute');
+      await context.pressKey('chat.form.submit');
+    },
+  },
+  { name: 'route-picker', states: ['loaded', 'loading', 'failed'], open: openRoutePicker },
+  {
+    name: 'no-routes',
+    open: async (context) => {
+      await openRoutePicker(context);
+      await context.app.page.getByRole('searchbox').fill('אוורסט');
+      await context.app.getText(await context.app.translate('chat.form.noRoutes')).waitFor();
     },
   },
   {
-    name: 'upcoming-rides',
+    name: 'chosen-route',
+    states: ['scrolled'],
     open: async (context) => {
-      const { group } = await findConversation(context);
-      await context.app.navigate('GroupDetail', { groupId: group?.id });
+      await openRoutePicker(context);
+      await context.app.press(/12\.4/);
     },
   },
-
   {
     name: 'hidden-message',
     account: 'new',
@@ -185,19 +250,14 @@ export const scenes: Scene[] = [
   {
     name: 'cancelled-proposal',
     account: 'new',
-    open: async (context) => {
-      const { api } = context;
-      const conversationId = await openNewGroupChat(context);
-      const startsAt = new Date(Date.now() + 86_400_000).toISOString();
-      const rideProposal = {
-        startsAt,
-        meetingPoint: 'החניון העליון שליד השער הצהוב, אחרי הפנייה לבית אורן',
-      };
-      const { proposalId } = await api.post(`/conversations/${conversationId}/messages`, {
-        id: randomUUID(),
-        rideProposal,
-      });
-      await api.post(`/proposals/${proposalId}/cancel`);
-    },
+    open: async (context) => void (await openCancelledProposalChat(context)),
+  },
+  {
+    name: 'cancelled-ride',
+    account: 'new',
+    open: async (context) =>
+      context.app.navigate('ProposalDetail', {
+        proposalId: await openCancelledProposalChat(context),
+      }),
   },
 ];

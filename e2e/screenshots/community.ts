@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createAccount } from '../support/ApiClient';
 import { hideItem } from './harness/hideItem';
-import { refuseWrites } from './harness/overrideResponses';
+import { ignoreWrites, refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -49,17 +49,61 @@ async function createGroup({ api }: SceneContext): Promise<string> {
   return (await api.post('/groups', group)).id;
 }
 
+async function openMemberMenu(context: SceneContext) {
+  await openMembers(context, 'member');
+  await context.pressKey('community.members.manage', { name: 'יואב שגיא' });
+}
+
+async function openGroupMenu(context: SceneContext) {
+  await openGroup(context, 'רוכבי הכרמל');
+  await context.pressKey('common.actions.more');
+}
+
+async function openFriendMenu(context: SceneContext) {
+  await openProfile(context, 'יואב שגיא');
+  await context.pressKey('common.actions.more');
+}
+
+/** Lists the centre region, because the riders and groups that scenes create fill the north. */
+async function openDirectory(context: SceneContext, tab: 'groups' | 'friends') {
+  await openTab(context, tab);
+  await context.pressKey(`community.${tab}.discover`);
+  await context.pressKey('common.regions.center');
+}
+
+async function searchWithoutResults(context: SceneContext, tab: 'groups' | 'friends') {
+  const { app } = context;
+  await openTab(context, tab);
+  await app.page.getByRole('searchbox').fill('אוורסט');
+  await app.getText(await app.translate('community.noResults')).waitFor();
+}
+
+/** Opens a screen with `open`, then presses the control that `key` names. */
+function pressAfter(open: Scene['open'], key: string): Scene['open'] {
+  return async (context) => {
+    await open(context);
+    await context.pressKey(key);
+  };
+}
+
 export const scenes: Scene[] = [
-  { name: 'notifications', states: LIST_STATES, open: ({ app }) => app.navigate('Notifications') },
-  { name: 'groups', states: LIST_STATES, open: (context) => openTab(context, 'groups') },
   {
-    name: 'discover-groups',
+    name: 'notifications',
+    states: LIST_STATES,
     open: async (context) => {
-      await openTab(context, 'groups');
-      await context.pressKey('community.groups.discover');
+      await ignoreWrites(context, '/notifications/read');
+      await context.app.navigate('Notifications');
     },
   },
+  { name: 'groups', states: LIST_STATES, open: (context) => openTab(context, 'groups') },
+  { name: 'discover-groups', open: (context) => openDirectory(context, 'groups') },
+  { name: 'no-groups-found', open: (context) => searchWithoutResults(context, 'groups') },
   { name: 'group', states: DETAIL_STATES, open: (context) => openGroup(context, 'רוכבי הכרמל') },
+  {
+    name: 'public-group',
+    states: ['loaded', 'offline'],
+    open: (context) => openGroup(context, 'קופצים בשרון'),
+  },
   { name: 'private-group', open: (context) => openGroup(context, 'רכיבות ירח') },
   {
     name: 'pending-group',
@@ -68,6 +112,11 @@ export const scenes: Scene[] = [
   },
   { name: 'group-form', states: FORM_STATES, open: ({ app }) => app.navigate('GroupForm') },
   {
+    name: 'group-errors',
+    open: pressAfter(({ app }) => app.navigate('GroupForm'), 'community.form.create'),
+  },
+  { name: 'edit-group', open: pressAfter(openGroupMenu, 'common.actions.edit') },
+  {
     name: 'unsent-group',
     open: async (context) => {
       await context.app.waitUntilIdle();
@@ -75,44 +124,52 @@ export const scenes: Scene[] = [
       await submitGroupWithLongName(context);
     },
   },
-  { name: 'members', open: (context) => openMembers(context, 'member') },
+  {
+    name: 'members',
+    states: ['loaded', 'offline', 'loading', 'failed'],
+    open: (context) => openMembers(context, 'member'),
+  },
   { name: 'join-requests', open: (context) => openMembers(context, 'pending') },
-  {
-    name: 'member-menu',
-    open: async (context) => {
-      await openMembers(context, 'member');
-      await context.pressKey('community.members.manage', { name: 'יואב שגיא' });
-    },
-  },
+  { name: 'member-menu', open: openMemberMenu },
+  { name: 'remove-member', open: pressAfter(openMemberMenu, 'community.members.remove') },
   { name: 'friends', states: LIST_STATES, open: (context) => openTab(context, 'friends') },
-  {
-    name: 'find-riders',
-    open: async (context) => {
-      await openTab(context, 'friends');
-      await context.pressKey('community.friends.discover');
-    },
-  },
+  { name: 'find-riders', open: (context) => openDirectory(context, 'friends') },
+  { name: 'no-riders-found', open: (context) => searchWithoutResults(context, 'friends') },
   {
     name: 'friend-requests',
-    states: ['loaded', 'empty'],
+    states: LIST_STATES,
     open: ({ app }) => app.navigate('FriendRequests'),
   },
-  { name: 'feed', states: LIST_STATES, open: (context) => openTab(context, 'feed') },
-  { name: 'profile', states: DETAIL_STATES, open: (context) => openProfile(context, 'יואב') },
-  { name: 'requester-profile', open: (context) => openProfile(context, 'דנה') },
-  { name: 'stranger-profile', states: FORM_STATES, open: (context) => openProfile(context, 'אבי') },
   {
-    name: 'block',
-    open: async (context) => {
-      await openProfile(context, 'אבי');
-      await context.pressKey('common.actions.more');
-      await context.pressKey('community.blocks.block');
-    },
+    name: 'sent-requests',
+    open: pressAfter(({ app }) => app.navigate('FriendRequests'), 'community.requests.outgoing'),
   },
+  { name: 'feed', states: LIST_STATES, open: (context) => openTab(context, 'feed') },
+  { name: 'profile', states: DETAIL_STATES, open: (context) => openProfile(context, 'יואב שגיא') },
+  {
+    name: 'profile-routes',
+    states: ['scrolled'],
+    open: pressAfter((context) => openProfile(context, 'יואב שגיא'), 'community.profile.routes'),
+  },
+  { name: 'requester-profile', open: (context) => openProfile(context, 'דנה לביא') },
+  {
+    name: 'stranger-profile',
+    states: FORM_STATES,
+    open: (context) => openProfile(context, 'אבי נחמיאס'),
+  },
+  {
+    name: 'own-profile',
+    account: 'new',
+    states: ['scrolled'],
+    open: ({ app, me }) => app.navigate('RiderProfile', { userId: me.id }),
+  },
+  { name: 'profile-menu', open: openFriendMenu },
+  { name: 'unfriend', open: pressAfter(openFriendMenu, 'community.friends.remove') },
+  { name: 'block', open: pressAfter(openFriendMenu, 'community.blocks.block') },
   {
     name: 'blocked-users',
     account: 'omer@example.com',
-    states: ['loaded', 'empty'],
+    states: LIST_STATES,
     open: ({ app }) => app.navigate('BlockedUsers'),
   },
   {
@@ -132,7 +189,6 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'joined-trips', open: ({ app }) => app.navigate('MyTrips') },
-
   {
     name: 'refused-group',
     open: async (context) => {
@@ -149,13 +205,9 @@ export const scenes: Scene[] = [
       await context.app.navigate('GroupDetail', { groupId });
     },
   },
-  {
-    name: 'group-menu',
-    open: async (context) => {
-      await openGroup(context, 'רוכבי הכרמל');
-      await context.pressKey('common.actions.more');
-    },
-  },
+  { name: 'group-menu', open: openGroupMenu },
+  { name: 'leave-group', open: pressAfter(openGroupMenu, 'community.groups.leave') },
+  { name: 'delete-group', open: pressAfter(openGroupMenu, 'community.groups.delete') },
   {
     name: 'no-join-requests',
     account: 'new',
@@ -173,14 +225,6 @@ export const scenes: Scene[] = [
       await api.put(`/friend-requests/${context.me.id}`);
       await context.app.launch();
       await openTab(context, 'friends');
-    },
-  },
-  {
-    name: 'requests-to-search',
-    account: 'new',
-    open: async ({ app, pressKey }) => {
-      await app.navigate('FriendRequests');
-      await pressKey('community.friends.discover');
     },
   },
 ];

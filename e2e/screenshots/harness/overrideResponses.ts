@@ -10,6 +10,11 @@ export async function refuseWrites({ app }: SceneContext, path: string, code = '
   );
 }
 
+/** Answers requests to `pathGlob` with a 204, so that they change no demo data. */
+export async function ignoreWrites({ app }: SceneContext, pathGlob: string) {
+  await app.page.route(`${apiUrl}${pathGlob}`, (route) => route.fulfill({ status: 204 }));
+}
+
 /** Sets `hiddenAt` in the responses of `pathGlob`, without hiding demo data from other scenes. */
 export async function markAsHidden({ app }: SceneContext, pathGlob: string) {
   await app.page.route(`${apiUrl}${pathGlob}`, async (route) => {
