@@ -29,7 +29,7 @@ async function startArmedRide() {
 }
 
 /** A point each 25 m and 10 s. No timer runs, as in the background on Android. */
-async function ride({ device }, fixes) {
+async function emitTimedFixes({ device }, fixes) {
   for (const fix of fixes) {
     jest.setSystemTime(fix.timestampMs);
     await device.location.emitFix(fix);
@@ -49,7 +49,7 @@ describe('positions', () => {
   it('are not sent until the rider turns something on', async () => {
     const app = await startRide();
 
-    await ride(app, createRideFixes({ distanceM: 200 }));
+    await emitTimedFixes(app, createRideFixes({ distanceM: 200 }));
 
     expect(app.api.batches).toEqual([]);
   });
@@ -57,7 +57,7 @@ describe('positions', () => {
   it('are sent every 30 s with timers suspended', async () => {
     const app = await startSharedRide();
 
-    await ride(app, createRideFixes({ distanceM: 150 }));
+    await emitTimedFixes(app, createRideFixes({ distanceM: 150 }));
 
     expect(app.api.batches.map(({ lastPosition }) => lastPosition.locatedAt)).toEqual([
       '2027-01-10T08:00:00.000Z',
@@ -71,7 +71,7 @@ describe('positions', () => {
     await app.runtime.liveRide.share();
     await app.runtime.recorder.startRide();
 
-    await ride(app, createRideFixes({ distanceM: 75 }));
+    await emitTimedFixes(app, createRideFixes({ distanceM: 75 }));
 
     expect(app.api.points).toHaveLength(4);
   });
@@ -89,11 +89,11 @@ describe('positions', () => {
   it('mark where recording resumed', async () => {
     const app = await startSharedRide();
     const fixes = createRideFixes({ distanceM: 75 });
-    await ride(app, fixes.slice(0, 2));
+    await emitTimedFixes(app, fixes.slice(0, 2));
     await app.runtime.recorder.pauseRide();
     await app.runtime.recorder.resumeRide();
 
-    await ride(app, fixes.slice(2));
+    await emitTimedFixes(app, fixes.slice(2));
 
     expect(app.api.points.map((point) => point.isSegmentStart)).toEqual([true, false, true, false]);
   });
@@ -101,9 +101,9 @@ describe('positions', () => {
   it('catch up after a gap in the signal and a kill', async () => {
     const app = await startSharedRide();
     const fixes = createRideFixes({ distanceM: 500 });
-    await ride(app, fixes.slice(0, 5));
+    await emitTimedFixes(app, fixes.slice(0, 5));
     app.setOnline(false);
-    await ride(app, fixes.slice(5));
+    await emitTimedFixes(app, fixes.slice(5));
 
     const restarted = await app.restart();
     restarted.setOnline(true);
@@ -117,7 +117,7 @@ describe('positions', () => {
     const app = await startSharedRide();
     const [fix] = createRideFixes({ distanceM: 0 });
 
-    await ride(app, [fix, { ...fix, timestampMs: fix.timestampMs + 600_000 }]);
+    await emitTimedFixes(app, [fix, { ...fix, timestampMs: fix.timestampMs + 600_000 }]);
 
     expect(app.api.batches.at(-1).lastPosition.locatedAt).toBe('2027-01-10T08:10:00.000Z');
   });
@@ -126,7 +126,7 @@ describe('positions', () => {
     const app = await startSharedRide();
     const fixes = createRideFixes({ distanceM: 75 });
 
-    await ride(app, [...fixes.slice(0, 3), { ...fixes[3], accuracyM: 200 }]);
+    await emitTimedFixes(app, [...fixes.slice(0, 3), { ...fixes[3], accuracyM: 200 }]);
     await flushPromises();
 
     expect(app.api.batches.at(-1).lastPosition.locatedAt).toBe('2027-01-10T08:00:20.000Z');
@@ -134,7 +134,7 @@ describe('positions', () => {
 
   it('include the last fix when fixes cease', async () => {
     const app = await startSharedRide();
-    await ride(app, createRideFixes({ distanceM: 50 }));
+    await emitTimedFixes(app, createRideFixes({ distanceM: 50 }));
 
     await jest.advanceTimersByTimeAsync(30_000);
 
@@ -145,7 +145,7 @@ describe('positions', () => {
     const app = await startSharedRide();
     app.api.ride = null;
 
-    await ride(app, createRideFixes({ distanceM: 200 }));
+    await emitTimedFixes(app, createRideFixes({ distanceM: 200 }));
 
     expect(app.api.requests.filter(({ route }) => route.endsWith('positions'))).toHaveLength(1);
   });
@@ -154,7 +154,7 @@ describe('positions', () => {
 describe('link', () => {
   it('is in the distress SMS', async () => {
     const app = await startSharedRide();
-    await ride(app, createRideFixes({ distanceM: 0 }));
+    await emitTimedFixes(app, createRideFixes({ distanceM: 0 }));
 
     app.runtime.distress.startCountdown();
     await jest.advanceTimersByTimeAsync(COUNTDOWN_MS);

@@ -25,7 +25,7 @@ export class LiveRide {
     runtime.recorder.subscribeToEvents((event) => this.handleRideEvent(event));
     // Untrusted fixes emit no event, and the last trusted one may still be unsent.
     runtime.recorder.subscribe(() => void this.uploader?.uploadIfDue());
-    runtime.outbox.subscribe(() => void this.forgetSentEnd());
+    runtime.outbox.subscribe(() => void this.clearSentEnd());
   }
 
   /** Call it after the outbox and the recorder have switched. */
@@ -35,9 +35,11 @@ export class LiveRide {
     const { ride } = this.runtime.recorder.getState();
     // The process died between stopping the recording and queueing the end.
     if (ride?.status === 'stopped' && ride.id === this.store.getState().recordingId) {
-      await this.end().catch((error: unknown) => console.warn('LiveRide.end failed', error));
+      await this.endRide().catch((error: unknown) =>
+        console.warn('LiveRide.endRide failed', error),
+      );
     }
-    await this.forgetSentEnd();
+    await this.clearSentEnd();
   }
 
   /** A link that shows the rider's position, if one is valid. */
@@ -70,7 +72,7 @@ export class LiveRide {
 
   /** Resolves to false if the server may still share the link or send the alert. */
   async endBeforeSignOut(): Promise<boolean> {
-    await this.end().catch(() => undefined);
+    await this.endRide().catch(() => undefined);
     return (await this.requests.sendQueuedEnds()) && !this.store.getState().rideId;
   }
 
@@ -81,18 +83,18 @@ export class LiveRide {
     const current = await this.runtime.http
       .send<CurrentLiveRide>({ url: '/live-rides/current' })
       .catch(() => null);
-    if (current && this.isLatest(revision)) await this.confirm(applyQueued(current.ride));
+    if (current && this.isLatest(revision)) await this.storeServerState(applyQueued(current.ride));
     await this.uploader?.upload();
   }
 
   private async handleRideEvent(event: RideEvent): Promise<void> {
-    if (event.type === 'finish') return this.end();
+    if (event.type === 'finish') return this.endRide();
     if (this.store.getState().rideId) await this.store.update({ recordingId: event.ride.id });
     // By now the recorder has published the newest fix of its batch.
     await this.uploader?.uploadIfDue();
   }
 
-  private async end(): Promise<void> {
+  private async endRide(): Promise<void> {
     const state = this.store.getState();
     if (!state.rideId) return;
     this.revision += 1;
@@ -102,10 +104,10 @@ export class LiveRide {
       unsentEndReturnAt: state.confirmed?.returnAt ?? state.unsentEndReturnAt,
       endedRecordingId: isActive(state) ? state.recordingId : null,
     });
-    await this.forgetSentEnd();
+    await this.clearSentEnd();
   }
 
-  private async forgetSentEnd(): Promise<void> {
+  private async clearSentEnd(): Promise<void> {
     // At sign-out the outbox empties without having sent anything.
     if (this.runtime.session.accountId !== this.store.accountId) return;
     if (!this.requests.hasQueuedEnd()) await this.store.update({ unsentEndReturnAt: null });
@@ -124,10 +126,11 @@ export class LiveRide {
         // The ride ended meanwhile, and this request may have arrived after its end.
         if (!isCurrent() && session.accountId === accountId) await this.requests.enqueueEnd(rideId);
       });
-      if (isCurrent()) await this.confirm(applyQueued(confirmed));
+      if (isCurrent()) await this.storeServerState(applyQueued(confirmed));
     } catch (error) {
       const { code } = toApiError(error);
-      if (isCurrent() && ['not_found', 'live_ride_ended'].includes(code)) await this.confirm(null);
+      if (isCurrent() && ['not_found', 'live_ride_ended'].includes(code))
+        await this.storeServerState(null);
       throw error;
     } finally {
       this.runningCommandCount -= 1;
@@ -140,16 +143,16 @@ export class LiveRide {
     const applyQueued = this.requests.captureQueuedChanges();
     try {
       const { ride, nextIndex } = await this.requests.addPositions(rideId, batch);
-      if (this.isLatest(revision)) await this.confirm(applyQueued(ride));
+      if (this.isLatest(revision)) await this.storeServerState(applyQueued(ride));
       return nextIndex;
     } catch (error) {
       if (toApiError(error).code === 'not_found' && this.isLatest(revision))
-        await this.confirm(null);
+        await this.storeServerState(null);
       throw error;
     }
   }
 
-  private confirm(confirmed: LiveRideState | null): Promise<void> {
+  private storeServerState(confirmed: LiveRideState | null): Promise<void> {
     if (!confirmed) return this.store.update(NO_LIVE_RIDE);
     const recordingId = this.getRecordingId();
     return this.store.update({

@@ -48,7 +48,7 @@ function addNoise(points) {
   return points.map(([east, north]) => [east + getError(), north + getError()]);
 }
 
-function follow(route, points, hazardPoints = []) {
+function followPoints(route, points, hazardPoints = []) {
   const follower = new RouteFollower([route.map(toPosition)]);
   follower.setHazards(
     hazardPoints.map(toPosition).map(([lng, lat], index) => ({ id: `${index}`, lat, lng })),
@@ -61,11 +61,11 @@ function follow(route, points, hazardPoints = []) {
   return { alerts, ...follower.getStatus() };
 }
 
-function ride(route, text, hazardPoints) {
-  return follow(route, samplePath(parsePath(text)), hazardPoints);
+function followPath(route, text, hazardPoints) {
+  return followPoints(route, samplePath(parsePath(text)), hazardPoints);
 }
 
-function stand(point, durationS) {
+function repeatPoint(point, durationS) {
   return Array(1 + (durationS * 1000) / STEP_MS).fill(point);
 }
 
@@ -93,16 +93,16 @@ describe.each([
     ['on the loop of a lollipop, in reverse', LOLLIPOP, '0,0 0,1000 500,1000', 2.5],
     ['after a shortcut', LOOP, '0,0 0,500 1000,500 1000,200', 1.2],
   ])('%s', (_name, route, text, expectedKm) => {
-    const { remainingM } = follow(route, transform(samplePath(parsePath(text))));
+    const { remainingM } = followPoints(route, transform(samplePath(parsePath(text))));
 
     expect(remainingM / 1000).toBeCloseTo(expectedKm, 1);
   });
 });
 
 it('keeps the direction during a noisy rest of 20 minutes', () => {
-  const points = [...samplePath(parsePath('0,0 0,1500')), ...stand([0, 1500], 1200)];
+  const points = [...samplePath(parsePath('0,0 0,1500')), ...repeatPoint([0, 1500], 1200)];
 
-  expect(follow(OUT_AND_BACK, addNoise(points)).remainingM / 1000).toBeCloseTo(2.5, 1);
+  expect(followPoints(OUT_AND_BACK, addNoise(points)).remainingM / 1000).toBeCloseTo(2.5, 1);
 });
 
 it('does not count the gap between segments', () => {
@@ -121,33 +121,33 @@ describe('off-route alert', () => {
     [70, 600, 0],
     [80, 600, 1],
   ])('%d m off for %d s raises %d', (offsetM, durationS, expectedCount) => {
-    const { alerts } = follow(LINE, [[0, 0], ...stand([offsetM, 100], durationS)]);
+    const { alerts } = followPoints(LINE, [[0, 0], ...repeatPoint([offsetM, 100], durationS)]);
 
     expect(alerts).toHaveLength(expectedCount);
   });
 
   it('is not delayed by one stray fix on the route', () => {
-    const points = [[0, 0], ...stand([100, 0], 14), [60, 0], ...stand([100, 0], 14)];
+    const points = [[0, 0], ...repeatPoint([100, 0], 14), [60, 0], ...repeatPoint([100, 0], 14)];
 
-    expect(follow(LINE, points).alerts).toHaveLength(1);
+    expect(followPoints(LINE, points).alerts).toHaveLength(1);
   });
 
   it('is silent before the rider first reaches the route', () => {
-    expect(ride(LINE, '1000,0 0,0 0,500').alerts).toEqual([]);
+    expect(followPath(LINE, '1000,0 0,0 0,500').alerts).toEqual([]);
   });
 
   it('is silent after the end of the route', () => {
-    expect(ride(LINE, '0,0 0,2000 500,2000').alerts).toEqual([]);
+    expect(followPath(LINE, '0,0 0,2000 500,2000').alerts).toEqual([]);
   });
 
   it('is raised again after a return to the route', () => {
-    expect(ride(LINE, '0,0 150,100 0,200 0,500 150,600 0,700').alerts).toHaveLength(2);
+    expect(followPath(LINE, '0,0 150,100 0,200 0,500 150,600 0,700').alerts).toHaveLength(2);
   });
 
   it('is raised once on a noisy track that runs 90 m beside the route', () => {
     const points = addNoise(samplePath(parsePath('0,0 150,100 90,200 90,1900')));
 
-    expect(follow(LINE, points).alerts).toHaveLength(1);
+    expect(followPoints(LINE, points).alerts).toHaveLength(1);
   });
 });
 
@@ -159,20 +159,20 @@ describe('hazard alert', () => {
     ['backwards', LINE, '0,2000 0,0', 1190],
     ['out and back', OUT_AND_BACK, '0,0 0,2000 0,0', 810],
   ])('is raised once, about 200 m ahead, riding %s', (_name, route, text, expectedNorthM) => {
-    const { alerts } = ride(route, text, hazardPoints);
+    const { alerts } = followPath(route, text, hazardPoints);
 
     expect(alerts).toHaveLength(1);
     expect(Math.abs(alerts[0].point[1] - expectedNorthM)).toBeLessThanOrEqual(15);
   });
 
   it('is silent about a hazard behind the rider', () => {
-    expect(ride(LINE, '0,600 0,1000', [[0, 500]]).alerts).toEqual([]);
+    expect(followPath(LINE, '0,600 0,1000', [[0, 500]]).alerts).toEqual([]);
   });
 
   it('is silent about a near hazard that is far along the route', () => {
     const hairpin = parsePath('0,0 0,2000 150,2000 150,0');
 
-    expect(ride(hairpin, '0,0 0,1000', [[150, 500]]).alerts).toEqual([]);
+    expect(followPath(hairpin, '0,0 0,1000', [[150, 500]]).alerts).toEqual([]);
   });
 });
 
@@ -205,14 +205,16 @@ const trailsPath = resolve(process.env.DATA_DIR ?? '../shared', 'geodata/trails.
   }
 
   it('15 m of noise raises no alert', () => {
-    const failed = trails.filter(({ route, points }) => follow(route, addNoise(points)).alerts[0]);
+    const failed = trails.filter(
+      ({ route, points }) => followPoints(route, addNoise(points)).alerts[0],
+    );
 
     expect(failed.map(({ id }) => id)).toEqual([]);
   });
 
   it('a 150 m detour with 15 m of noise raises exactly one alert', () => {
     const failed = trails.filter(
-      ({ route, points }) => follow(route, addNoise(addDetour(points))).alerts.length !== 1,
+      ({ route, points }) => followPoints(route, addNoise(addDetour(points))).alerts.length !== 1,
     );
 
     expect(failed.map(({ id }) => id)).toEqual([]);
@@ -222,7 +224,7 @@ const trailsPath = resolve(process.env.DATA_DIR ?? '../shared', 'geodata/trails.
     const failed = trails.filter(({ route, points }) => {
       const index = Math.floor((points.length * 2) / 3);
       const expectedM = getTrackLengthM([points.slice(0, index).map(toPosition)]);
-      const { remainingM } = follow(route, addNoise(points.slice(index).reverse()));
+      const { remainingM } = followPoints(route, addNoise(points.slice(index).reverse()));
       return Math.abs(remainingM - expectedM) > 100 + expectedM * 0.01;
     });
 

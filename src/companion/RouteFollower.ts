@@ -114,7 +114,7 @@ export class RouteFollower {
 
   /** Returns whether the rider has just been found off the route. */
   private updateOffRoute(offsetM: number, timestampMs: number): boolean {
-    // Riding to the route, and home from its end, is not straying.
+    // Before the route's start and after its end, distance from it raises no alert.
     const isFollowing = (this.progress.position?.remainingM ?? 0) > OFF_ROUTE_DISTANCE_M;
     const isChanging = this.isOffRoute
       ? offsetM <= RETURN_DISTANCE_M

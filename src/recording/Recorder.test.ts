@@ -17,44 +17,44 @@ function setClock(timeS) {
   jest.setSystemTime(START_MS + timeS * 1000);
 }
 
-function withRecorder(app) {
+function addRecorderHelpers(app) {
   const { recorder } = app.runtime;
-  const emitAt = (timeS, fields) => {
+  const emitFixAt = (timeS, fields) => {
     setClock(timeS);
     return app.device.location.emitFix({ lat: 32, lng: 35, ...fields });
   };
   return {
     ...app,
     recorder,
-    emitAt,
+    emitFixAt,
     getRide: () => recorder.getState().ride,
-    getMeters: () => Math.round(recorder.getState().ride.distanceM),
-    restart: async () => withRecorder(await app.restart()),
+    getDistanceM: () => Math.round(recorder.getState().ride.distanceM),
+    restart: async () => addRecorderHelpers(await app.restart()),
     async rideNorth(distanceM, start = { lat: 32, lng: 35 }) {
       for (const fix of createRideFixes({ distanceM, start, startedAtMs: Date.now() + 1000 })) {
-        await emitAt((fix.timestampMs - START_MS) / 1000, fix);
+        await emitFixAt((fix.timestampMs - START_MS) / 1000, fix);
       }
     },
   };
 }
 
 async function startRide() {
-  const app = withRecorder(await startRuntime());
+  const app = addRecorderHelpers(await startRuntime());
   await app.recorder.startRide();
   return app;
 }
 
 describe('distance and time', () => {
   it('R1: counts no distance and draws no line across a pause', async () => {
-    const { recorder, emitAt, getMeters } = await startRide();
-    await emitAt(0, { lat: 32 });
-    await emitAt(30, { lat: 32.001 });
+    const { recorder, emitFixAt, getDistanceM } = await startRide();
+    await emitFixAt(0, { lat: 32 });
+    await emitFixAt(30, { lat: 32.001 });
     await recorder.pauseRide();
-    await emitAt(300, { lat: 32.005 });
+    await emitFixAt(300, { lat: 32.005 });
     await recorder.resumeRide();
-    await emitAt(600, { lat: 32.01 });
-    await emitAt(630, { lat: 32.011 });
-    expect(getMeters()).toBe(222);
+    await emitFixAt(600, { lat: 32.01 });
+    await emitFixAt(630, { lat: 32.011 });
+    expect(getDistanceM()).toBe(222);
     expect(recorder.getSegments().map((segment) => segment.map(([, lat]) => lat))).toEqual([
       [32, 32.001],
       [32.01, 32.011],
@@ -72,26 +72,26 @@ describe('distance and time', () => {
   });
 
   it('R3: counts no distance for jitter at rest', async () => {
-    const { emitAt, getMeters } = await startRide();
+    const { emitFixAt, getDistanceM } = await startRide();
     for (let index = 0; index < 121; index++) {
-      await emitAt(index * 5, { lat: index % 2 ? 32.00003 : 32, accuracyM: 10 });
+      await emitFixAt(index * 5, { lat: index % 2 ? 32.00003 : 32, accuracyM: 10 });
     }
-    expect(getMeters()).toBe(0);
+    expect(getDistanceM()).toBe(0);
   });
 
   it('R7: drops a fix that is older than the previous one', async () => {
-    const { recorder, emitAt } = await startRide();
+    const { recorder, emitFixAt } = await startRide();
     for (const [index, timeS] of [0, 10, 5, 15].entries()) {
-      await emitAt(timeS, { lat: 32 + index * 0.0002 });
+      await emitFixAt(timeS, { lat: 32 + index * 0.0002 });
     }
     expect(recorder.getSegments()[0].map(([, lat]) => lat)).toEqual([32, 32.0002, 32.0006]);
   });
 
   it('R8: keeps the ride when another route is started', async () => {
-    const { recorder, rideNorth, getRide, getMeters } = await startRide();
+    const { recorder, rideNorth, getRide, getDistanceM } = await startRide();
     await rideNorth(500);
     await recorder.startRide('other-route');
-    expect([getRide().status, getMeters()]).toEqual(['recording', 500]);
+    expect([getRide().status, getDistanceM()]).toEqual(['recording', 500]);
   });
 
   it.each([
@@ -100,26 +100,26 @@ describe('distance and time', () => {
     ['R12', [-400, -390, -380], 20],
     ['no altitude', [null, null], null],
   ])('%s: measures the ascent', async (_, altitudesM, expectedAscentM) => {
-    const { recorder, emitAt } = await startRide();
+    const { recorder, emitFixAt } = await startRide();
     for (const [index, altitudeM] of altitudesM.entries()) {
-      await emitAt(index * 5, { lat: 31.5 + index * 0.0001, lng: 35.39, altitudeM });
+      await emitFixAt(index * 5, { lat: 31.5 + index * 0.0001, lng: 35.39, altitudeM });
     }
     expect(computeAscentM(recorder.getSegments())).toBe(expectedAscentM);
   });
 
   it('drops a cached fix from before the start', async () => {
-    const { emitAt, rideNorth, getMeters } = await startRide();
-    await emitAt(0, { lat: 31.9, timestampMs: START_MS - 3_600_000 });
+    const { emitFixAt, rideNorth, getDistanceM } = await startRide();
+    await emitFixAt(0, { lat: 31.9, timestampMs: START_MS - 3_600_000 });
     await rideNorth(100);
-    expect(getMeters()).toBe(100);
+    expect(getDistanceM()).toBe(100);
   });
 
   it('keeps the first fix of a batch that arrives late', async () => {
-    const { device, getMeters } = await startRide();
+    const { device, getDistanceM } = await startRide();
     const fixes = createRideFixes({ distanceM: 250 });
     setClock(100);
     await device.location.emitFixes(fixes);
-    expect(getMeters()).toBe(250);
+    expect(getDistanceM()).toBe(250);
   });
 
   it('reports a speed of 0 after 15 s without movement', async () => {
@@ -135,38 +135,38 @@ describe('spoofing', () => {
     ['R4', BEIRUT],
     ['an unlisted target', { lat: 32.9, lng: 35.1 }],
   ])('%s: drops 10 minutes of spoofed fixes and reports them', async (_, target) => {
-    const { recorder, emitAt, getMeters } = await startRide();
-    await emitAt(0, { lat: 32.73, lng: 34.98 });
-    for (let timeS = 5; timeS <= 600; timeS += 5) await emitAt(timeS, target);
+    const { recorder, emitFixAt, getDistanceM } = await startRide();
+    await emitFixAt(0, { lat: 32.73, lng: 34.98 });
+    for (let timeS = 5; timeS <= 600; timeS += 5) await emitFixAt(timeS, target);
     expect(recorder.getState()).toMatchObject({
       reception: { verdict: 'implausible' },
       lastTrustedFix: { lat: 32.73 },
     });
-    await emitAt(605, { lat: 32.731, lng: 34.98 });
-    expect(getMeters()).toBe(111);
+    await emitFixAt(605, { lat: 32.731, lng: 34.98 });
+    expect(getDistanceM()).toBe(111);
   });
 
   it('R5: records the ride when the first fixes are spoofed', async () => {
-    const { emitAt, rideNorth, getMeters } = await startRide();
-    for (const timeS of [0, 5, 10]) await emitAt(timeS, BEIRUT);
+    const { emitFixAt, rideNorth, getDistanceM } = await startRide();
+    for (const timeS of [0, 5, 10]) await emitFixAt(timeS, BEIRUT);
     await rideNorth(500, { lat: 32.73, lng: 34.98 });
-    expect(getMeters()).toBe(500);
+    expect(getDistanceM()).toBe(500);
   });
 
   it('recovers after 100 m when the first fixes are at an unlisted target', async () => {
-    const { recorder, emitAt, rideNorth } = await startRide();
-    for (const timeS of [0, 5, 10]) await emitAt(timeS, HERMON);
+    const { recorder, emitFixAt, rideNorth } = await startRide();
+    for (const timeS of [0, 5, 10]) await emitFixAt(timeS, HERMON);
     await rideNorth(500);
     expect(recorder.getSegments()).toHaveLength(1);
     expect(recorder.getState().ride.distanceM).toBeCloseTo(400, -2);
   });
 
   it('R6: bridges a fix at (0, 0)', async () => {
-    const { emitAt, getMeters } = await startRide();
-    await emitAt(0, { lat: 32 });
-    await emitAt(30, { lat: 0, lng: 0 });
-    await emitAt(60, { lat: 32.001 });
-    expect(getMeters()).toBe(111);
+    const { emitFixAt, getDistanceM } = await startRide();
+    await emitFixAt(0, { lat: 32 });
+    await emitFixAt(30, { lat: 0, lng: 0 });
+    await emitFixAt(60, { lat: 32.001 });
+    expect(getDistanceM()).toBe(111);
   });
 });
 
@@ -175,8 +175,8 @@ describe('after a kill', () => {
     const app = await startRide();
     await app.rideNorth(600);
     setClock(3600);
-    const { recorder, getRide, getMeters } = await app.restart();
-    expect([getRide().status, getMeters()]).toEqual(['interrupted', 600]);
+    const { recorder, getRide, getDistanceM } = await app.restart();
+    expect([getRide().status, getDistanceM()]).toEqual(['interrupted', 600]);
     await recorder.resumeRide();
     setClock(3610);
     expect(getDurationS(getRide(), Date.now())).toBe(251);
@@ -184,17 +184,17 @@ describe('after a kill', () => {
 
   it('keeps the time that the rider stood still', async () => {
     const app = await startRide();
-    for (let timeS = 0; timeS <= 300; timeS += 5) await app.emitAt(timeS);
+    for (let timeS = 0; timeS <= 300; timeS += 5) await app.emitFixAt(timeS);
     expect((await app.restart()).getRide().durationMs).toBe(300_000);
   });
 
   it('continues when the system relaunches the process with fixes', async () => {
     const app = await startRide();
     await app.rideNorth(600);
-    const { device, rideNorth, getMeters } = await app.restart();
+    const { device, rideNorth, getDistanceM } = await app.restart();
     device.location.isTracking = true;
     await rideNorth(100, { lat: 32.0055, lng: 35 });
-    expect(getMeters()).toBe(700);
+    expect(getDistanceM()).toBe(700);
   });
 
   it('stops the tracking that outlived an interruption of an hour', async () => {
@@ -224,23 +224,23 @@ describe('after a kill', () => {
     const second = await first.restart();
     await second.recorder.resumeRide();
     await second.rideNorth(100, { lat: 32.0028, lng: 35 });
-    expect((await second.restart()).getMeters()).toBe(400);
+    expect((await second.restart()).getDistanceM()).toBe(400);
   });
 
   it('applies a record that was written twice only once', async () => {
     const app = await startRide();
     await app.rideNorth(300);
     await app.device.files.appendText(LOG_PATH, await app.device.files.readText(LOG_PATH));
-    expect((await app.restart()).getMeters()).toBe(300);
+    expect((await app.restart()).getDistanceM()).toBe(300);
   });
 });
 
 describe('on a full disk', () => {
   it('keeps recording and reports the failure', async () => {
-    const { device, recorder, rideNorth, getMeters } = await startRide();
+    const { device, recorder, rideNorth, getDistanceM } = await startRide();
     device.files.isFull = true;
     await rideNorth(300);
-    expect([getMeters(), recorder.getState().isStorageFailing]).toEqual([300, true]);
+    expect([getDistanceM(), recorder.getState().isStorageFailing]).toEqual([300, true]);
   });
 
   it('writes the backlog once there is space', async () => {
@@ -249,26 +249,42 @@ describe('on a full disk', () => {
     await app.rideNorth(300);
     app.device.files.isFull = false;
     await app.recorder.stopRide();
-    expect((await app.restart()).getMeters()).toBe(300);
+    expect((await app.restart()).getDistanceM()).toBe(300);
   });
 });
 
 describe('lifecycle', () => {
   it('starts no ride when the system refuses to track', async () => {
-    const { device, recorder, getRide } = withRecorder(await startRuntime());
+    const { device, recorder, getRide } = addRecorderHelpers(await startRuntime());
     device.location.setPermission('denied');
     await expect(recorder.startRide()).rejects.toThrow('denied');
     expect(getRide()).toBeNull();
   });
 
-  it('emits start, each trusted fix and finish', async () => {
-    const { recorder, emitAt } = withRecorder(await startRuntime());
+  it('starts one ride for two concurrent calls', async () => {
+    const { recorder } = addRecorderHelpers(await startRuntime());
+    const types = [];
+    recorder.subscribeToEvents(({ type }) => void types.push(type));
+    await Promise.all([recorder.startRide(), recorder.startRide()]);
+    expect(types).toEqual(['start']);
+  });
+
+  it('delivers a fix although an earlier listener rejects', async () => {
+    const { recorder, emitFixAt } = await startRide();
     const types = [];
     recorder.subscribeToEvents(() => Promise.reject(new Error('listener failed')));
     recorder.subscribeToEvents(({ type }) => void types.push(type));
-    await Promise.all([recorder.startRide(), recorder.startRide()]);
-    await emitAt(0);
-    await emitAt(5, BEIRUT);
+    await emitFixAt(0);
+    expect(types).toEqual(['fix']);
+  });
+
+  it('emits start, each trusted fix and finish', async () => {
+    const { recorder, emitFixAt } = addRecorderHelpers(await startRuntime());
+    const types = [];
+    recorder.subscribeToEvents(({ type }) => void types.push(type));
+    await recorder.startRide();
+    await emitFixAt(0);
+    await emitFixAt(5, BEIRUT);
     await recorder.stopRide();
     await recorder.clearRide();
     expect(types).toEqual(['start', 'fix', 'finish']);

@@ -12,8 +12,16 @@ async function saveRoute(store) {
   await flushPromises();
 }
 
-/** Holds the next download at 40%, and returns the function that completes it. */
-function holdDownload(maps) {
+async function startWithFailedDownload() {
+  jest.spyOn(console, 'warn').mockImplementation();
+  const app = await startWithStore();
+  app.maps.failsDownloads = true;
+  await saveRoute(app.store);
+  return app;
+}
+
+/** Suspends the next download at 40%, and returns the function that completes it. */
+function suspendDownload(maps) {
   const { promise, resolve } = createDeferred();
   const downloadRegion = maps.downloadRegion.bind(maps);
   maps.downloadRegion = async (id, bounds, onProgress) => {
@@ -41,19 +49,21 @@ it('downloads the map with a margin around the track', async () => {
 
 it('reports the progress of the download', async () => {
   const { store, maps } = await startWithStore();
-  holdDownload(maps);
+  suspendDownload(maps);
 
   await saveRoute(store);
 
   expect(store.getMapProgress(ROUTE_ID)).toBe(0.4);
 });
 
-it('keeps the track after a failed download, and completes it on a retry', async () => {
-  jest.spyOn(console, 'warn').mockImplementation();
-  const { store, maps } = await startWithStore();
-  maps.failsDownloads = true;
-  await saveRoute(store);
+it('keeps the track after a failed download', async () => {
+  const { store } = await startWithFailedDownload();
+
   expect(store.find(ROUTE_ID).mapSizeBytes).toBeNull();
+});
+
+it('completes a failed download on a retry', async () => {
+  const { store, maps } = await startWithFailedDownload();
 
   maps.failsDownloads = false;
   await store.downloadMap(ROUTE_ID);
@@ -86,7 +96,7 @@ it('keeps both of two concurrent updates across a restart', async () => {
 
 it('leaves no region when a route is removed during its download', async () => {
   const { store, maps } = await startWithStore();
-  const completeDownload = holdDownload(maps);
+  const completeDownload = suspendDownload(maps);
   await saveRoute(store);
 
   await store.remove(ROUTE_ID);

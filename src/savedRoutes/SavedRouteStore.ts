@@ -1,10 +1,10 @@
 import type { RouteDetail, RouteHazard } from '../api/generated/endpoints';
-import type { Unsubscribe } from '../services/common';
 import type { Device } from '../services/device';
 import type { Bounds } from '../services/map';
 import { getAccountDirectory } from '../utils/accountPaths';
 import { getBounds } from '../utils/geo';
 import { readJsonFiles } from '../utils/jsonFiles';
+import { Observable } from '../utils/Observable';
 
 /** About 1 km, so that a rider who leaves the trail still has a map. */
 const REGION_MARGIN_DEGREES = 0.01;
@@ -40,31 +40,31 @@ function getRegionId(accountId: string, routeId: string): string {
   return `${accountId}-${routeId}`;
 }
 
-/** Routes kept for riding with no signal: a file and a map region each, which nothing evicts. */
-export class SavedRouteStore {
-  private accountId: string | null = null;
-  private savedRoutes: readonly SavedRoute[] = [];
-  private readonly progressRatios = new Map<string, number>();
-  private lastChange: Promise<unknown> = Promise.resolve();
-  private readonly listeners = new Set<() => void>();
-
-  constructor(private readonly device: Pick<Device, 'files' | 'offlineMaps'>) {}
-
+interface SavedRoutesState {
   /** Newest first. */
-  readonly getAll = (): readonly SavedRoute[] => this.savedRoutes;
+  savedRoutes: readonly SavedRoute[];
+  /** By route id, for the maps that are downloading. */
+  progressRatios: Readonly<Record<string, number | null>>;
+}
 
-  readonly subscribe = (listener: () => void): Unsubscribe => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+/** Routes kept for riding with no signal: a file and a map region each, which nothing evicts. */
+export class SavedRouteStore extends Observable<SavedRoutesState> {
+  private accountId: string | null = null;
+  private lastChange: Promise<unknown> = Promise.resolve();
+
+  constructor(private readonly device: Pick<Device, 'files' | 'offlineMaps'>) {
+    super({ savedRoutes: [], progressRatios: {} });
+  }
+
+  readonly getAll = (): readonly SavedRoute[] => this.state.savedRoutes;
 
   find(routeId: string | undefined): SavedRoute | undefined {
-    return this.savedRoutes.find(({ id }) => id === routeId);
+    return this.getAll().find(({ id }) => id === routeId);
   }
 
   /** The downloaded share of a route's map, or null while it is not downloading. */
   getMapProgress(routeId: string): number | null {
-    return this.progressRatios.get(routeId) ?? null;
+    return this.state.progressRatios[routeId] ?? null;
   }
 
   async switchAccount(accountId: string | null): Promise<void> {
@@ -96,13 +96,10 @@ export class SavedRouteStore {
   async downloadMap(routeId: string): Promise<void> {
     const { accountId } = this;
     const savedRoute = this.find(routeId);
-    if (!accountId || !savedRoute || this.progressRatios.has(routeId)) return;
+    if (!accountId || !savedRoute || this.getMapProgress(routeId) !== null) return;
     const { offlineMaps } = this.device;
     const regionId = getRegionId(accountId, routeId);
-    const reportProgress = (ratio: number) => {
-      this.progressRatios.set(routeId, ratio);
-      this.notifyListeners();
-    };
+    const reportProgress = (ratio: number) => this.setMapProgress(routeId, ratio);
     reportProgress(0);
     try {
       const bounds = getRegionBounds(savedRoute.route);
@@ -113,8 +110,7 @@ export class SavedRouteStore {
     } catch (error) {
       console.warn(`Map region ${regionId} was not downloaded`, error);
     } finally {
-      this.progressRatios.delete(routeId);
-      this.notifyListeners();
+      this.setMapProgress(routeId, null);
     }
   }
 
@@ -125,13 +121,13 @@ export class SavedRouteStore {
       // The region goes first, because only the file records that it exists.
       await this.device.offlineMaps.deleteRegion(getRegionId(accountId, routeId));
       await this.device.files.remove(`${getDirectory(accountId)}/${routeId}.json`);
-      this.setSavedRoutes(this.savedRoutes.filter(({ id }) => id !== routeId));
+      this.setSavedRoutes(this.getAll().filter(({ id }) => id !== routeId));
     });
   }
 
   /** Never rejects, so that a region that cannot be deleted does not block signing out. */
   async removeAll(): Promise<void> {
-    await Promise.allSettled(this.savedRoutes.map(({ id }) => this.remove(id)));
+    await Promise.allSettled(this.getAll().map(({ id }) => this.remove(id)));
   }
 
   /** Changes run one at a time, so that none overwrites another or restores a removed route. */
@@ -147,15 +143,16 @@ export class SavedRouteStore {
     const path = `${getDirectory(accountId)}/${savedRoute.id}.json`;
     await this.device.files.writeText(path, JSON.stringify(savedRoute));
     if (accountId !== this.accountId) return;
-    this.setSavedRoutes([savedRoute, ...this.savedRoutes.filter(({ id }) => id !== savedRoute.id)]);
+    this.setSavedRoutes([savedRoute, ...this.getAll().filter(({ id }) => id !== savedRoute.id)]);
   }
 
   private setSavedRoutes(savedRoutes: SavedRoute[]): void {
-    this.savedRoutes = savedRoutes.sort((a, b) => Date.parse(b.savedAt) - Date.parse(a.savedAt));
-    this.notifyListeners();
+    savedRoutes.sort((a, b) => Date.parse(b.savedAt) - Date.parse(a.savedAt));
+    this.setState({ ...this.state, savedRoutes });
   }
 
-  private notifyListeners(): void {
-    this.listeners.forEach((listener) => listener());
+  private setMapProgress(routeId: string, ratio: number | null): void {
+    const progressRatios = { ...this.state.progressRatios, [routeId]: ratio };
+    this.setState({ ...this.state, progressRatios });
   }
 }

@@ -72,7 +72,7 @@ export default defineMessages({
     },
     statistics: {
       distance: 'km',
-      ascent: 'm of ascent',
+      ascent: 'm climbed',
       duration: 'hours (est.)',
     },
     detail: {

@@ -6,23 +6,20 @@ import { StyleSheet, View } from 'react-native';
 import type { RouteSummary } from '../../api/generated/endpoints';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
-import { VISIBILITY_ICONS } from '../../components/form/commonChoices';
 import Metadata from '../../components/Metadata';
-import PendingBadge from '../../components/PendingBadge';
 import Photo from '../../components/Photo';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
 import TrackOutline from '../../components/TrackOutline';
-import { useEntityOperation } from '../../outbox/useEntityOperation';
 import { colors, radii, spacing } from '../../theme';
 import { formatDistance, formatNumber } from '../../utils/format';
 import type { RouteView } from './pendingRoutes';
 import { DIFFICULTY_TONES, getRouteTitle } from './routeLabels';
+import RouteStatusBadges from './RouteStatusBadges';
 
 function RouteCard({ route }: { route: RouteSummary | RouteView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const operation = useEntityOperation(route.id);
   // A summary has `photoUrls` too while an edit is unsent.
   const coverUrl = 'photoUrls' in route ? route.photoUrls[0] : route.coverUrl;
   const distanceToStartKm = 'distanceToStartKm' in route ? route.distanceToStartKm : null;
@@ -37,14 +34,7 @@ function RouteCard({ route }: { route: RouteSummary | RouteView }) {
           style={StyleSheet.absoluteFill}
         />
         <Row wraps gap={spacing.xs} style={styles.marks}>
-          {operation && <PendingBadge operation={operation} />}
-          {route.hiddenAt && <Badge tone="red" icon="eye-off-outline" label={t('routes.hidden')} />}
-          {route.visibility !== 'public' && (
-            <Badge
-              icon={VISIBILITY_ICONS[route.visibility]}
-              label={t(`common.visibility.${route.visibility}`)}
-            />
-          )}
+          <RouteStatusBadges route={route} />
           {distanceToStartKm !== null && (
             <Badge
               tone="blue"

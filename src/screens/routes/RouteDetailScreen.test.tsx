@@ -49,7 +49,7 @@ it('G2: leaves out the ascent of a route without altitudes', async () => {
   await renderDetail(createRoute({ elevationM: null }));
 
   expect(screen.getByLabelText('12.4 km')).toBeOnTheScreen();
-  expect(screen.queryByText('m of ascent')).toBeNull();
+  expect(screen.queryByText('m climbed')).toBeNull();
 });
 
 it('opens the profile of the author', async () => {
@@ -90,12 +90,17 @@ it('shares the GPX file under a safe name', async () => {
   expect(await device.files.readText(path)).toBe('<gpx/>');
 });
 
-it('warns about horse access and credits the source of an imported route', async () => {
-  const source = { url: 'https://example.com/trail', credit: '© Trail mappers' };
-
-  await renderDetail(createRoute({ author: null, source, isHorseAccessUnverified: true }));
+it('warns that the horse access of an imported route is not verified', async () => {
+  await renderDetail(createRoute({ isHorseAccessUnverified: true }));
 
   expect(screen.getByText('Horse access is not verified')).toBeOnTheScreen();
+});
+
+it('credits the source of an imported route', async () => {
+  const source = { url: 'https://example.com/trail', credit: '© Trail mappers' };
+
+  await renderDetail(createRoute({ author: null, source }));
+
   expect(screen.getByText(/© Trail mappers/)).toBeOnTheScreen();
 });
 

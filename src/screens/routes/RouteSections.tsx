@@ -4,25 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import Avatar from '../../components/Avatar';
 import Badge from '../../components/Badge';
-import { VISIBILITY_ICONS } from '../../components/form/commonChoices';
 import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
-import PendingBadge from '../../components/PendingBadge';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import StatisticsPanel from '../../components/StatisticsPanel';
 import Text from '../../components/Text';
 import { useDevice } from '../../hooks/useRuntime';
-import { useEntityOperation } from '../../outbox/useEntityOperation';
 import { spacing } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { formatDuration, formatNumber, isolateLtr } from '../../utils/format';
 import type { RouteView } from './pendingRoutes';
 import { DIFFICULTY_TONES, FACT_ICONS, getRouteTitle } from './routeLabels';
+import RouteStatusBadges from './RouteStatusBadges';
 
 export function RouteHeading({ route }: { route: RouteView }) {
   const { t } = useTranslation();
-  const operation = useEntityOperation(route.id);
   const { distanceKm, elevationM, estimatedDurationS } = route;
   const statistics = [
     { value: formatNumber(distanceKm, 1), label: t('routes.statistics.distance') },
@@ -45,14 +42,7 @@ export function RouteHeading({ route }: { route: RouteView }) {
         />
         <Badge label={t(`routes.ridingTypes.${route.ridingType}`)} />
         <Badge label={t(`common.regions.${route.region}`)} />
-        {route.visibility !== 'public' && (
-          <Badge
-            icon={VISIBILITY_ICONS[route.visibility]}
-            label={t(`common.visibility.${route.visibility}`)}
-          />
-        )}
-        {route.hiddenAt && <Badge tone="red" icon="eye-off-outline" label={t('routes.hidden')} />}
-        {operation && <PendingBadge operation={operation} />}
+        <RouteStatusBadges route={route} />
       </Row>
       <Text variant="title" role="heading">
         {getRouteTitle(route)}

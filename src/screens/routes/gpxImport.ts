@@ -14,7 +14,7 @@ export interface ImportedTrack extends ParsedGpx {
   title: string;
 }
 
-function createRefusal(code: string, message: string): ApiError {
+function createApiError(code: string, message: string): ApiError {
   return { status: null, code, message };
 }
 
@@ -26,7 +26,7 @@ export async function importGpx(
 ): Promise<ImportedTrack> {
   if (!session.accountId) throw new Error('importGpx requires an account');
   if (document.sizeBytes > MAX_GPX_BYTES) {
-    throw createRefusal('gpx_too_large', `${document.sizeBytes} bytes exceed ${MAX_GPX_BYTES}`);
+    throw createApiError('gpx_too_large', `${document.sizeBytes} bytes exceed ${MAX_GPX_BYTES}`);
   }
   const directory = `${getAccountDirectory(session.accountId)}/imports`;
   const path = `${directory}/${createUuid()}.gpx`;
@@ -35,7 +35,7 @@ export async function importGpx(
     const body = await files.createUploadBody(path, 'application/gpx+xml');
     const gpx = await uploadFile<ParsedGpx>(http, '/gpx/parse', body, onProgress);
     if (gpx.distanceKm < MIN_ROUTE_DISTANCE_KM) {
-      throw createRefusal('route_too_short', `The track is ${gpx.distanceKm} km`);
+      throw createApiError('route_too_short', `The track is ${gpx.distanceKm} km`);
     }
     return { ...gpx, title: gpx.name ?? document.name.replace(/\.gpx$/i, '') };
   } finally {

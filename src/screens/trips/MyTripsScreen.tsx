@@ -76,7 +76,6 @@ export default function MyTripsScreen({ navigation }: RootScreenProps<'MyTrips'>
           <TripCard
             trip={trip}
             ownerName={trip.user?.id === accountId ? undefined : trip.user?.displayName}
-            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
           />
         )}
         empty={{

@@ -74,7 +74,6 @@ export default function TripActions({ trip, isOwner }: { trip: ViewedTrip; isOwn
         label={t('common.actions.share')}
         onPress={handleShare}
       />
-
       <IconButton
         isFloating
         icon="ellipsis-horizontal"

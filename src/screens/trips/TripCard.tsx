@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,13 +20,14 @@ interface TripCardProps {
   trip: ListedTrip;
   /** The owner of a trip in which the viewer only took part. */
   ownerName?: string;
-  onPress: () => void;
+  onPress?: () => void;
 }
 
-export default function TripCard({ trip, ownerName, onPress }: TripCardProps) {
+function TripCard({ trip, ownerName, onPress }: TripCardProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Card onPress={onPress}>
+    <Card onPress={onPress ?? (() => navigation.navigate('TripDetail', { tripId: trip.id }))}>
       <Row gap={spacing.md}>
         <View>
           <Photo url={trip.coverUrl} region={trip.region} seed={trip.id} style={styles.photo} />
@@ -65,6 +68,8 @@ export default function TripCard({ trip, ownerName, onPress }: TripCardProps) {
     </Card>
   );
 }
+
+export default memo(TripCard);
 
 const styles = StyleSheet.create({
   photo: { width: 96, height: 96, borderRadius: radii.thumbnail },

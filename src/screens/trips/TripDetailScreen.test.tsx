@@ -6,6 +6,7 @@ import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createRouteFields, ROUTE_ID } from '../../../dev/testing/routeFactories';
 import { createPage, flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
 import { createStoredTrip, createTripInput } from '../../../dev/testing/trips';
+import { navigationRef } from '../../navigation/navigationRef';
 import { buildRouteCreation } from '../routes/routeCreation';
 import EditTripScreen from './EditTripScreen';
 import MyTripsScreen from './MyTripsScreen';
@@ -109,6 +110,18 @@ it('R1: opens a queued trip without the server', async () => {
   await enqueueTripCreation(app.runtime.outbox, createTripInput());
   await renderScreen(TripDetailScreen, { params, app });
   expect(screen.getByLabelText('0.22 km')).toBeOnTheScreen();
+});
+
+it('does not show a queued trip when a link opens another trip on its screen', async () => {
+  const app = await startRuntime();
+  app.setOnline(false);
+  await enqueueTripCreation(app.runtime.outbox, createTripInput());
+  await renderScreen(TripDetailScreen, { params, app });
+
+  act(() => navigationRef.setParams({ tripId: 'trip-2' }));
+  await act(flushPromises);
+
+  expect(screen.queryByText('Morning ride')).toBeNull();
 });
 
 it.each([

@@ -31,7 +31,7 @@ import TripActions from './TripActions';
 import TripBadges from './TripBadges';
 import { useTrip } from './useTrip';
 
-function TripContent({ trip }: { trip: ViewedTrip }) {
+function TripContent({ trip, onRefresh }: { trip: ViewedTrip; onRefresh?: () => unknown }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { session } = useRuntime();
@@ -50,6 +50,7 @@ function TripContent({ trip }: { trip: ViewedTrip }) {
       hero={hero}
       actions={<TripActions trip={trip} isOwner={isOwner} />}
       footer={isOwner && <PublishFooter trip={trip} />}
+      onRefresh={onRefresh}
     >
       <View style={styles.heading}>
         {isOwner && <TripBadges trip={trip} />}
@@ -101,9 +102,11 @@ function TripContent({ trip }: { trip: ViewedTrip }) {
 export default function TripDetailScreen({ route }: RootScreenProps<'TripDetail'>) {
   const { t } = useTranslation();
   const query = useTrip(route.params.tripId);
+  // A trip in the outbox has no query to repeat.
+  const refetch = query.isUninitialized ? undefined : query.refetch;
   return (
     <QueryScreen query={query} title={t('trips.detail.title')}>
-      {(trip) => <TripContent trip={trip} />}
+      {(trip) => <TripContent trip={trip} onRefresh={refetch} />}
     </QueryScreen>
   );
 }

@@ -15,7 +15,7 @@ export function useRideActions() {
   const { recorder, session, store } = useRuntime();
   const toast = useToast();
   const confirm = useConfirm();
-  const reportRefusal = () => toast.show(t('trips.recorder.startFailed'), 'error');
+  const showStartFailure = () => toast.show(t('trips.recorder.startFailed'), 'error');
 
   /** Resolves to whether the ride was discarded. */
   const discardRide = async (): Promise<boolean> => {
@@ -36,8 +36,8 @@ export function useRideActions() {
   };
 
   return {
-    startRide: (routeId?: string) => recorder.startRide(routeId).catch(reportRefusal),
-    resumeRide: () => recorder.resumeRide().catch(reportRefusal),
+    startRide: (routeId?: string) => recorder.startRide(routeId).catch(showStartFailure),
+    resumeRide: () => recorder.resumeRide().catch(showStartFailure),
     discardRide,
   };
 }

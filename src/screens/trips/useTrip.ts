@@ -17,9 +17,13 @@ export function useTrip(tripId: string | undefined): QueryResult<ViewedTrip> {
   if (creation && creation !== lastCreation) setLastCreation(creation);
 
   const currentData = useMemo(() => {
-    const localTrip = lastCreation && { ...toPendingTrip(lastCreation), operation: creation };
+    // A link can give a mounted screen another `tripId`.
+    const localTrip =
+      lastCreation && lastCreation.entityId === tripId
+        ? { ...toPendingTrip(lastCreation), operation: creation }
+        : undefined;
     const trip: ViewedTrip | undefined = creation ? localTrip : (query.currentData ?? localTrip);
     return trip && applyUpdates(trip, updates);
-  }, [creation, lastCreation, query.currentData, updates]);
+  }, [creation, lastCreation, query.currentData, tripId, updates]);
   return { ...query, currentData };
 }
