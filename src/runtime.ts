@@ -27,7 +27,7 @@ import { connectivityChanged } from './stores/network';
 import { sessionChanged } from './stores/session';
 import { createStore } from './stores/store';
 import type { AppStore } from './stores/store';
-import { watchForSuspension } from './stores/suspension';
+import { SAFETY_ENDPOINTS, watchForSuspension } from './stores/suspension';
 
 /** A shorter absence is a permission dialog, a picker or a share sheet, and refetches nothing. */
 const MIN_ABSENCE_TO_REFETCH_MS = 30_000;
@@ -133,7 +133,10 @@ export class Runtime {
 
   resumeSending(): void {
     const { network, session } = this.store.getState();
-    this.outbox.setSendingEnabled(network.isOnline && session.isSignedIn && !session.isSuspended);
+    this.outbox.setSendingEnabled(
+      network.isOnline && session.isSignedIn,
+      session.isSuspended ? SAFETY_ENDPOINTS : undefined,
+    );
   }
 
   private followDevice(): void {

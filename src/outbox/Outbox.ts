@@ -33,6 +33,7 @@ export class Outbox {
   private operations: readonly Operation[] = [];
   private lastSequence = 0;
   private isSendingEnabled = false;
+  private allowedEndpoints?: readonly MutationName[];
   private readonly busyEntityIds = new Set<string>();
   private readonly backoffs = new Map<string, Backoff>();
   private readonly progressRatios = new Map<string, number>();
@@ -71,9 +72,13 @@ export class Outbox {
     this.setOperations(operations);
   }
 
-  /** Enabling also ends every backoff, because the cause of the failures may be gone. */
-  setSendingEnabled(isEnabled: boolean): void {
+  /**
+   * Enabling also ends every backoff, because the cause of the failures may be gone.
+   * With `allowedEndpoints`, the operations of other endpoints are held.
+   */
+  setSendingEnabled(isEnabled: boolean, allowedEndpoints?: readonly MutationName[]): void {
     this.isSendingEnabled = isEnabled;
+    this.allowedEndpoints = allowedEndpoints;
     this.clearBackoffs();
     this.sendReadyOperations();
   }
@@ -150,6 +155,7 @@ export class Outbox {
     for (const operation of this.operations) {
       const isHeld =
         operation.error !== null ||
+        this.allowedEndpoints?.includes(operation.endpoint) === false ||
         this.busyEntityIds.has(operation.entityId) ||
         this.backoffs.get(operation.id)?.timer ||
         this.operations.some(

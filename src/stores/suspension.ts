@@ -1,15 +1,23 @@
 import type { AxiosInstance } from 'axios';
 
+import type { MutationName } from '../api/endpointTypes';
 import { toApiError } from '../api/errors';
 import { api } from '../api/generated/endpoints';
 import type { Runtime } from '../runtime';
 import { suspensionChanged } from './session';
 import type { AppThunk } from './store';
 
-/** Any response can reveal a suspension, including that of a token refresh. */
+/** The queued writes that the server accepts from a suspended account. */
+export const SAFETY_ENDPOINTS: readonly MutationName[] = [
+  'endLiveRide',
+  'revokeLiveLink',
+  'saveDistressEvent',
+];
+
+/** Any response can reveal a suspension. */
 export function watchForSuspension(axios: AxiosInstance, runtime: Runtime): void {
   axios.interceptors.response.use(undefined, (error: unknown) => {
-    // A refused sign-in shows the reason in its own form.
+    // A response can arrive after the sign-out.
     if (runtime.session.tokens && toApiError(error).code === 'account_suspended') {
       runtime.store.dispatch(suspensionChanged(true));
       runtime.resumeSending();
