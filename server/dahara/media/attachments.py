@@ -5,13 +5,19 @@ from contextlib import suppress
 from uuid import UUID
 
 import aiofiles.os
-from sqlalchemy import ColumnElement, delete, exists, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, delete, exists, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from dahara.core.context import AppContext, run_after_commit
 from dahara.core.errors import InvalidInputError
 from dahara.media.models import Media, MediaAttachment, MediaKind
 from dahara.media.paths import get_media_path, get_thumbnail_url
+
+
+def _is_any_of(column: InstrumentedAttribute[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
+    """`in_` binds a parameter for each id, and a statement has at most 32,767."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 async def set_item_media(
@@ -46,7 +52,7 @@ async def set_item_media(
 
 async def delete_item_media(session: AsyncSession, *, item_ids: Collection[UUID]) -> None:
     detached_ids = await _detach_media(session, item_ids=item_ids)
-    await delete_unattached_media(session, condition=Media.id.in_(detached_ids))
+    await delete_unattached_media(session, condition=_is_any_of(Media.id, detached_ids))
 
 
 async def delete_unattached_media(session: AsyncSession, *, condition: ColumnElement[bool]) -> None:
@@ -65,5 +71,5 @@ async def delete_unattached_media(session: AsyncSession, *, condition: ColumnEle
 
 
 async def _detach_media(session: AsyncSession, *, item_ids: Collection[UUID]) -> list[UUID]:
-    statement = delete(MediaAttachment).where(MediaAttachment.item_id.in_(item_ids))
+    statement = delete(MediaAttachment).where(_is_any_of(MediaAttachment.item_id, item_ids))
     return list(await session.scalars(statement.returning(MediaAttachment.media_id)))

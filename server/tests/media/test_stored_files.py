@@ -6,7 +6,7 @@ import pytest
 import time_machine
 
 from dahara.core.clock import get_now
-from dahara.media.attachments import set_item_media
+from dahara.media.attachments import delete_item_media, set_item_media
 from dahara.media.paths import get_staging_directory
 from dahara.media.tasks import delete_abandoned_uploads, delete_interrupted_uploads
 from tests.factories.media_files import build_photo, build_video
@@ -83,3 +83,13 @@ async def test_sweep_keeps_upload_that_is_being_attached(rider, context, photo):
     await sweep
 
     assert (await rider.get(photo["url"])).status_code == 200
+
+
+async def test_media_of_40000_items_is_deleted_at_once(rider, context, photo):
+    await rider.patch("/me", json={"avatarUrl": photo["url"]})
+    item_ids = [rider.user.id, *(uuid4() for _ in range(40_000))]
+
+    async with context.open_transaction() as session:
+        await delete_item_media(session, item_ids=item_ids)
+
+    assert (await rider.get(photo["url"])).status_code == 404
