@@ -48,11 +48,7 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
   );
   const ownerFooter = (
     <Row>
-      <Button
-        {...primaryAction}
-
-        style={styles.mainButton}
-      />
+      <Button {...primaryAction} style={styles.mainButton} />
       <Button variant="outline" {...secondaryAction} />
     </Row>
   );

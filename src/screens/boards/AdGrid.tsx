@@ -1,7 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import type { AdSummary } from '../../api/generated/endpoints';
 import Card from '../../components/Card';
@@ -41,8 +39,16 @@ function AdCard({ ad }: { ad: AdSummary }) {
   );
 }
 
-// Applying the unsent changes copies every ad on each render, so ads are compared by their fields.
-const MemoizedAdCard = memo(AdCard, (previous, next) => shallowEqual(previous.ad, next.ad));
+function AdPair({ first, second }: { first: AdSummary; second: AdSummary | undefined }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.column}>
+        <AdCard ad={first} />
+      </View>
+      <View style={styles.column}>{second && <AdCard ad={second} />}</View>
+    </View>
+  );
+}
 
 function groupIntoPairs(ads: readonly AdSummary[]) {
   return ads.flatMap((first, index) =>
@@ -63,14 +69,7 @@ export default function AdGrid({ source, ...listProps }: AdGridProps) {
       {...listProps}
       source={{ ...source, items: source.items && groupIntoPairs(source.items) }}
       skeleton="grid"
-      renderItem={({ first, second }) => (
-        <View style={styles.row}>
-          <View style={styles.column}>
-            <MemoizedAdCard ad={first} />
-          </View>
-          <View style={styles.column}>{second && <MemoizedAdCard ad={second} />}</View>
-        </View>
-      )}
+      renderItem={({ first, second }) => <AdPair first={first} second={second} />}
     />
   );
 }

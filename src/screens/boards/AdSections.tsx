@@ -70,12 +70,10 @@ export function HorseFacts({
 
 export function SellerRow({ ad: { seller, createdAt } }: { ad: AdDetail }) {
   const { t } = useTranslation();
-
   return (
     <RiderRow
       rider={seller}
       subtitle={t('boards.detail.published', { age: formatAge(createdAt) })}
-
       hasDivider={false}
     />
   );

@@ -48,6 +48,8 @@ function applyChanges<Ad extends AdState>(ad: Ad, operations: AdOperations): Ad 
   const status = statusChange?.args.adStatusUpdate.status;
   // A cached copy can outlive the ad.
   const hasExpired = ad.status === 'active' && Date.parse(ad.expiresAt) <= Date.now();
+  // The same object lets a memoised row skip its render.
+  if (!update && !statusChange && !favoriteChange && !hasExpired) return ad;
   return {
     ...ad,
     ...(update && completeFields(update.args.adUpdate)),

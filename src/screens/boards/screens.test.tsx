@@ -20,6 +20,8 @@ function renderWithAd(Component, fields = {}) {
   return renderScreen(Component, { api, params: { adId: AD_ID } });
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 it('requests the filters that were chosen in the sheet', async () => {
   const { api } = await renderWithAd(BoardsScreen);
 
@@ -78,18 +80,37 @@ it('queues only the last favourite choice while offline', async () => {
   ]);
 });
 
-it('acceptance 8: an ad marked sold offline is sold in My Ads and leaves the board', async () => {
+async function markAdSoldOffline() {
   const app = await renderWithAd(BoardsScreen, { userId: ME.id });
   screen.unmount();
   await renderScreen(MyAdsScreen, { app });
   await act(() => app.device.network.setOnline(false));
-
   await press('Mark as sold');
+  return app;
+}
+
+it('acceptance 8: an ad marked sold offline is sold in My Ads', async () => {
+  await markAdSoldOffline();
 
   expect(screen.getByText('Sold')).toBeOnTheScreen();
+});
+
+it('acceptance 8: an ad marked sold offline leaves the board', async () => {
+  const app = await markAdSoldOffline();
   screen.unmount();
+
   await renderScreen(BoardsScreen, { app });
+
   expect(screen.getByText('No horses for sale yet')).toBeOnTheScreen();
+});
+
+it('does not renew an ad on the second tap of a double tap on "Mark as sold"', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+  await markAdSoldOffline();
+
+  await press('Renew');
+
+  expect(screen.getByText('Sold')).toBeOnTheScreen();
 });
 
 it('makes an expired ad active when it is renewed', async () => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useDebouncedCallback } from 'use-debounce';
 
 import type { AdStatusUpdate, AdSummary } from '../../api/generated/endpoints';
 import { useToast } from '../../components/overlays/ToastHost';
@@ -11,6 +12,7 @@ import { countDaysFromToday } from '../../utils/dates';
 import { useIsAdUnsent } from './useIsAdUnsent';
 
 const RENEWAL_PERIOD_DAYS = 7;
+const DOUBLE_TAP_MS = 500;
 
 const STATUS_ICONS = {
   active: 'refresh',
@@ -36,18 +38,25 @@ export function useAdOwnerActions(ad: OwnAd, onDeleted?: () => void) {
   const isUnsent = useIsAdUnsent(adId);
   const isOnBoard = ad.status === 'active' && !isUnsent;
 
+  const enqueueStatus = (status: AdStatusUpdate['status']) =>
+    outbox
+      .enqueue({
+        endpoint: 'setAdStatus',
+        args: { adId, adStatusUpdate: { status } },
+        entityId: adId,
+        title: t('boards.operations.save', { title }),
+      })
+      .then(() => toast.show(t(`boards.statusResults.${status}`)), toast.showError);
+  // "Mark as sold" and "Renew" replace each other, so a double tap would undo its first tap.
+  const changeStatus = useDebouncedCallback(enqueueStatus, DOUBLE_TAP_MS, {
+    leading: true,
+    trailing: false,
+  });
+
   const createStatusAction = (status: AdStatusUpdate['status']): MenuAction => ({
     label: t(`boards.statusActions.${status}`),
     icon: STATUS_ICONS[status],
-    onPress: () =>
-      outbox
-        .enqueue({
-          endpoint: 'setAdStatus',
-          args: { adId, adStatusUpdate: { status } },
-          entityId: adId,
-          title: t('boards.operations.save', { title }),
-        })
-        .then(() => toast.show(t(`boards.statusResults.${status}`)), toast.showError),
+    onPress: () => changeStatus(status),
   });
 
   const deleteAd = async () => {
