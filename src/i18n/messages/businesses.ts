@@ -75,6 +75,7 @@ export default defineMessages({
       pendingTitle: 'An editor is reviewing your request',
       pendingMessage: 'You will be notified when an editor has decided.',
       withdraw: 'Withdraw the request',
+      withdrawn: 'The request was withdrawn',
       rejected: {
         title: 'The request was not approved',
         message: 'You can send it again with more details.',
@@ -187,6 +188,7 @@ export default defineMessages({
       pendingTitle: 'המערכת בודקת את הבקשה שלך',
       pendingMessage: 'נשלח לך התראה כשתתקבל החלטה.',
       withdraw: 'ביטול הבקשה',
+      withdrawn: 'הבקשה בוטלה',
       rejected: {
         title: 'הבקשה לא אושרה',
         message: 'אפשר לשלוח אותה שוב עם פרטים נוספים.',

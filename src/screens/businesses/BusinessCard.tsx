@@ -1,5 +1,3 @@
-import { memo } from 'react';
-
 import { StyleSheet } from 'react-native';
 
 import Card from '../../components/Card';
@@ -7,15 +5,13 @@ import { spacing } from '../../theme';
 import BusinessRow from './BusinessRow';
 import type { BusinessRowProps } from './BusinessRow';
 
-function BusinessCard({ business }: Pick<BusinessRowProps, 'business'>) {
+export default function BusinessCard({ business }: Pick<BusinessRowProps, 'business'>) {
   return (
     <Card isFlush style={styles.card}>
       <BusinessRow business={business} hasDivider={false} />
     </Card>
   );
 }
-
-export default memo(BusinessCard);
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.md },

@@ -8,6 +8,7 @@ import { useActionMenu } from '../../components/overlays/useActionMenu';
 import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import { LINK_PREFIX } from '../../config/links';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useEntityOperation } from '../../outbox/useEntityOperation';
 import { formatPhone } from '../../utils/phones';
 import { useReportContent } from '../moderation/useReportContent';
 
@@ -19,6 +20,8 @@ export default function BusinessMenuButton({ business }: { business: BusinessDet
   const confirmDeletion = useConfirmedDeletion();
   const toast = useToast();
   const { id: businessId, name, phone, isMine } = business;
+  const isUnsent = useEntityOperation(businessId)?.endpoint === 'createBusiness';
+  const isShareable = !isUnsent && !business.hiddenAt;
   const reportAction = useReportContent({ targetType: 'business', targetId: businessId });
 
   const shareBusiness = () => {
@@ -40,7 +43,11 @@ export default function BusinessMenuButton({ business }: { business: BusinessDet
 
   const handlePress = () =>
     showMenu(name, [
-      { label: t('common.actions.share'), icon: 'share-social-outline', onPress: shareBusiness },
+      isShareable && {
+        label: t('common.actions.share'),
+        icon: 'share-social-outline',
+        onPress: shareBusiness,
+      },
       isMine && {
         label: t('common.actions.edit'),
         icon: 'create-outline',

@@ -1,18 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useWithdrawBusinessClaimMutation } from '../../api/generated/endpoints';
 import type { BusinessDetail } from '../../api/generated/endpoints';
 import Notice from '../../components/Notice';
-import { useToast } from '../../components/overlays/ToastHost';
+import { useServerAction } from '../../hooks/useServerAction';
 
 export default function ClaimNotice({ business }: { business: BusinessDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const toast = useToast();
-  const [withdrawClaim] = useWithdrawBusinessClaimMutation();
+  const { runAction, isBusy } = useServerAction();
   const { id: businessId, claimStatus, isClaimable, isMine } = business;
   if (!isClaimable) return null;
+
+  const withdrawClaim = () => {
+    if (isBusy) return;
+    const successMessage = t('businesses.claim.withdrawn');
+    void runAction('withdrawBusinessClaim', { businessId }, { successMessage });
+  };
 
   if (claimStatus === 'pending') {
     return (
@@ -21,10 +25,7 @@ export default function ClaimNotice({ business }: { business: BusinessDetail }) 
         icon="hourglass-outline"
         title={t('businesses.claim.pendingTitle')}
         message={t('businesses.claim.pendingMessage')}
-        action={{
-          label: t('businesses.claim.withdraw'),
-          onPress: () => withdrawClaim({ businessId }).unwrap().catch(toast.showError),
-        }}
+        action={{ label: t('businesses.claim.withdraw'), onPress: withdrawClaim }}
       />
     );
   }

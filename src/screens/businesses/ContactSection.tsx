@@ -15,6 +15,7 @@ export default function ContactSection({ business }: { business: BusinessDetail 
   const { t } = useTranslation();
   const { phone, hasMobilePhone, serviceArea } = business;
   const { copyNumber, dialNumber, openWhatsApp } = useBusinessContact(phone);
+  const hasServiceArea = serviceArea !== '';
   return (
     <Section title={t('businesses.detail.contact')}>
       <View>
@@ -29,6 +30,7 @@ export default function ContactSection({ business }: { business: BusinessDetail 
             />
           }
           onPress={dialNumber}
+          hasDivider={hasMobilePhone || hasServiceArea}
         >
           {/* iOS does not dial a star number from a link. */}
           {isStarNumber(phone) && <Text variant="metadata">{t('businesses.detail.starHint')}</Text>}
@@ -38,9 +40,10 @@ export default function ContactSection({ business }: { business: BusinessDetail 
             title={t('businesses.detail.whatsApp')}
             leading={<IconTile icon="logo-whatsapp" tone="green" />}
             onPress={openWhatsApp}
+            hasDivider={hasServiceArea}
           />
         )}
-        {serviceArea !== '' && (
+        {hasServiceArea && (
           <ListRow
             title={t('businesses.form.serviceArea')}
             leading={<IconTile icon="location-outline" tone="blue" />}

@@ -122,9 +122,33 @@ it('T5: copies a star number', async () => {
   expect(device.share.copiedTexts).toEqual(['*3639']);
 });
 
+it('says that a pending claim is under review', async () => {
+  await renderWithBusiness(BusinessDetailScreen, { claimStatus: 'pending' });
+
+  expect(screen.getByText('An editor is reviewing your request')).toBeOnTheScreen();
+});
+
+it('confirms that a claim was withdrawn', async () => {
+  const { api } = await renderWithBusiness(BusinessDetailScreen, { claimStatus: 'pending' });
+  api.on('DELETE /businesses/farrier-id/claim', {});
+
+  await press('Withdraw the request');
+
+  expect(screen.getByText('The request was withdrawn')).toBeOnTheScreen();
+});
+
+it('offers no link to a hidden listing', async () => {
+  const hiddenAt = '2027-01-01T00:00:00Z';
+  await renderWithBusiness(BusinessDetailScreen, { isMine: true, hiddenAt });
+
+  await press('More actions');
+
+  expect(screen.getByText('Edit')).toBeOnTheScreen();
+  expect(screen.queryByText('Share')).toBeNull();
+});
+
 it('offers no editing while a claim is pending', async () => {
   await renderWithBusiness(BusinessDetailScreen, { claimStatus: 'pending' });
-  expect(screen.getByText('An editor is reviewing your request')).toBeOnTheScreen();
 
   await press('More actions');
 
@@ -132,14 +156,23 @@ it('offers no editing while a claim is pending', async () => {
   expect(screen.queryByText('Edit')).toBeNull();
 });
 
-it('shows an edit that was saved offline', async () => {
+async function saveStarNumberOffline() {
   const app = await renderWithBusiness(BusinessFormScreen, { isMine: true });
   await act(() => app.device.network.setOnline(false));
   fireEvent.changeText(screen.getByLabelText('Phone'), '*3639');
   await press('Save');
   screen.unmount();
-
   await renderScreen(BusinessDetailScreen, { app, params: { businessId: 'farrier-id' } });
+}
+
+it('offers no WhatsApp message to a number that the server has not classified', async () => {
+  await saveStarNumberOffline();
+
+  expect(screen.queryByText('WhatsApp message')).toBeNull();
+});
+
+it('shows an edit that was saved offline', async () => {
+  await saveStarNumberOffline();
 
   expect(screen.getByText(/\*3639/)).toBeOnTheScreen();
   expect(screen.getByText('Waiting to send')).toBeOnTheScreen();
