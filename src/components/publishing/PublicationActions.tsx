@@ -6,13 +6,19 @@ import IconButton from '../IconButton';
 import { useToast } from '../overlays/ToastHost';
 
 interface PublicationActionsProps {
+  /** A draft is not shared, because its link opens only for editors. */
+  isPublished: boolean;
   shareLines: string[];
   /** Offered only to editors. */
   onEdit: () => void;
 }
 
 /** The buttons over the photo of an article or an event. */
-export default function PublicationActions({ shareLines, onEdit }: PublicationActionsProps) {
+export default function PublicationActions({
+  isPublished,
+  shareLines,
+  onEdit,
+}: PublicationActionsProps) {
   const { t } = useTranslation();
   const { share } = useDevice();
   const toast = useToast();
@@ -27,12 +33,14 @@ export default function PublicationActions({ shareLines, onEdit }: PublicationAc
           onPress={onEdit}
         />
       )}
-      <IconButton
-        isFloating
-        icon="share-social-outline"
-        label={t('common.actions.share')}
-        onPress={() => share.shareText(shareLines.join('\n')).catch(toast.showError)}
-      />
+      {isPublished && (
+        <IconButton
+          isFloating
+          icon="share-social-outline"
+          label={t('common.actions.share')}
+          onPress={() => share.shareText(shareLines.join('\n')).catch(toast.showError)}
+        />
+      )}
     </>
   );
 }

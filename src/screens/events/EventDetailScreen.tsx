@@ -3,80 +3,16 @@ import { StyleSheet } from 'react-native';
 
 import { useGetEventQuery } from '../../api/generated/endpoints';
 import type { EventDetail } from '../../api/generated/endpoints';
-import Button from '../../components/Button';
 import HeroScreen from '../../components/HeroScreen';
-import { useToast } from '../../components/overlays/ToastHost';
-import PendingBadge from '../../components/PendingBadge';
 import Photo from '../../components/Photo';
 import PublicationActions from '../../components/publishing/PublicationActions';
 import QueryScreen from '../../components/QueryScreen';
-import Row from '../../components/Row';
-import { LINK_PREFIX } from '../../config/links';
-import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { useOperations } from '../../outbox/useOperations';
-import { useAppSelector } from '../../stores/hooks';
 import EventContent from './EventContent';
+import EventFooter from './EventFooter';
 import { applyInterest } from './interest';
-import { describeSchedule, hasEnded } from './presentation';
-
-function getEventLink({ id }: EventDetail): string {
-  return `${LINK_PREFIX}events/${id}`;
-}
-
-function EventFooter({ event }: { event: EventDetail }) {
-  const { t } = useTranslation();
-  const { device, outbox } = useRuntime();
-  const toast = useToast();
-  const isOnline = useAppSelector(({ network }) => network.isOnline);
-  const unsent = useOperations('setEventInterest').find(({ entityId }) => entityId === event.id);
-
-  const handleInterest = () =>
-    outbox
-      .enqueue(
-        {
-          endpoint: 'setEventInterest',
-          args: { eventId: event.id, eventInterestUpdate: { isInterested: !event.isInterested } },
-          entityId: event.id,
-          title: event.title,
-        },
-        unsent?.error ? unsent.id : undefined,
-      )
-      .catch(toast.showError);
-
-  const handleAddToCalendar = () =>
-    device.calendar
-      .addEvent({
-        title: event.title,
-        startsAt: new Date(event.startsAt),
-        endsAt: new Date(event.endsAt),
-        location: event.venue,
-        notes: `${event.description}\n${getEventLink(event)}`.trim(),
-      })
-      .catch(() => toast.show(t('events.detail.calendarFailed'), 'error'));
-
-  return (
-    <>
-      {unsent && (!isOnline || unsent.error) && <PendingBadge operation={unsent} />}
-      <Row wraps>
-        <Button
-          label={t(event.isInterested ? 'events.detail.marked' : 'events.interested')}
-          icon={event.isInterested ? 'star' : 'star-outline'}
-          variant={event.isInterested ? 'dark' : 'primary'}
-          onPress={handleInterest}
-          style={styles.button}
-        />
-        <Button
-          label={t('events.detail.addToCalendar')}
-          icon="calendar-outline"
-          variant="outline"
-          onPress={handleAddToCalendar}
-          style={styles.button}
-        />
-      </Row>
-    </>
-  );
-}
+import { describeSchedule, getEventLink, hasEnded } from './presentation';
 
 export default function EventDetailScreen({ route, navigation }: RootScreenProps<'EventDetail'>) {
   const { t } = useTranslation();
@@ -100,6 +36,7 @@ export default function EventDetailScreen({ route, navigation }: RootScreenProps
         }
         actions={
           <PublicationActions
+            isPublished={!!event.publishedAt}
             shareLines={[event.title, title, subtitle, event.venue, getEventLink(event)]}
             onEdit={() => navigation.navigate('EventForm', { eventId })}
           />
@@ -118,7 +55,3 @@ export default function EventDetailScreen({ route, navigation }: RootScreenProps
     </QueryScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
-});

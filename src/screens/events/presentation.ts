@@ -1,5 +1,6 @@
 import type { EventSummary, EventType } from '../../api/generated/endpoints';
 import type { IconName } from '../../components/Icon';
+import { LINK_PREFIX } from '../../config/links';
 import { i18n } from '../../i18n';
 import type { Tone } from '../../theme';
 import { formatDate, formatDay } from '../../utils/dates';
@@ -54,6 +55,10 @@ export function describeSchedule(event: EventTimes): { title: string; subtitle: 
     title: formatInstant(event.startsAt),
     subtitle: i18n.t('events.detail.until', { end: formatInstant(event.endsAt) }),
   };
+}
+
+export function getEventLink({ id }: Pick<EventSummary, 'id'>): string {
+  return `${LINK_PREFIX}events/${id}`;
 }
 
 export function hasEnded({ endsAt }: Pick<EventSummary, 'endsAt'>): boolean {

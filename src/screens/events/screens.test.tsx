@@ -89,6 +89,12 @@ describe('EventDetail', () => {
     expect(screen.getByText(/The calendar did not open/)).toBeOnTheScreen();
   });
 
+  it('offers no link to a draft', async () => {
+    await renderEvent(EventDetailScreen, { publishedAt: null });
+    expect(screen.getByText('Draft')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  });
+
   it('offers no interest button for an event that has ended', async () => {
     await renderEvent(EventDetailScreen, {
       startsAt: '2020-01-01T08:00:00Z',

@@ -32,6 +32,7 @@ export default function ArticleDetailScreen({
           }
           actions={
             <PublicationActions
+              isPublished={!!article.publishedAt}
               shareLines={[article.title, `${LINK_PREFIX}articles/${articleId}`]}
               onEdit={() => navigation.navigate('ArticleForm', { articleId })}
             />

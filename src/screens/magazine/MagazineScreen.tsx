@@ -58,6 +58,8 @@ export default function MagazineScreen({ navigation }: RootScreenProps<'Magazine
         ))}
       </ChipRow>
       <List
+        // A new category starts at the top.
+        key={category}
         source={source}
         renderItem={(article, index) =>
           index === 0 ? <LeadStory article={article} /> : <ArticleRow article={article} />

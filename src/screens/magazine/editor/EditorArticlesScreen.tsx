@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import type { ArticleSummary } from '../../../api/generated/endpoints';
@@ -17,6 +18,17 @@ function StatusBadge({ article }: { article: ArticleSummary }) {
   return article.isLead && <Badge tone="amber" icon="star" label={t('magazine.fields.isLead')} />;
 }
 
+function EditableArticleRow({ article }: { article: ArticleSummary }) {
+  const navigation = useNavigation();
+  return (
+    <ArticleRow
+      article={article}
+      badges={<StatusBadge article={article} />}
+      onPress={() => navigation.navigate('ArticleForm', { articleId: article.id })}
+    />
+  );
+}
+
 export default function EditorArticlesScreen({ navigation }: RootScreenProps<'EditorArticles'>) {
   const { t } = useTranslation();
   const source = usePagedQuery('listEditorArticles', {});
@@ -33,13 +45,7 @@ export default function EditorArticlesScreen({ navigation }: RootScreenProps<'Ed
     >
       <List
         source={source}
-        renderItem={(article) => (
-          <ArticleRow
-            article={article}
-            badges={<StatusBadge article={article} />}
-            onPress={() => navigation.navigate('ArticleForm', { articleId: article.id })}
-          />
-        )}
+        renderItem={(article) => <EditableArticleRow article={article} />}
         empty={{
           icon: 'newspaper-outline',
           title: t('magazine.empty.title'),
