@@ -1,6 +1,6 @@
 import pytest
 from httpx import ASGITransport, AsyncClient
-from sqlalchemy import event, text
+from sqlalchemy import text
 
 from dahara.core.gateways import Gateways
 from dahara.core.settings import Settings
@@ -11,6 +11,7 @@ from dev.database import get_database_url, prepare_database
 from dev.gateways import RecordingGateway
 from tests.factories.tokens import build_access_token, build_token_family
 from tests.factories.users import build_user
+from tests.statement_log import record_statements
 
 
 @pytest.fixture(scope="session")
@@ -115,14 +116,8 @@ async def editor(sign_in):
 @pytest.fixture
 def executed_statements(context):
     """The SQL statements executed so far; clear it before the call under test."""
-    statements = []
-
-    def record_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(context.read_engine.sync_engine, "before_cursor_execute", record_statement)
-    yield statements
-    event.remove(context.read_engine.sync_engine, "before_cursor_execute", record_statement)
+    with record_statements(context) as statements:
+        yield statements
 
 
 @pytest.fixture(scope="session")

@@ -10,7 +10,8 @@ from dahara.ads.predicates import AD_STATUS, IS_AD_ACTIVE, is_ad_on_board_for, i
 from dahara.ads.schemas import AdDetail, AdListQuery, AdSummary, MyAdPage
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.rows import fetch_count, find_row
+from dahara.core.statements import VIEWER_ID
 from dahara.users.columns import AUTHOR_COLUMNS, extract_user_summary
 from dahara.users.models import User
 
@@ -45,13 +46,11 @@ _BOARD = PagedStatement(
         "max_price": Ad.price_ils <= bindparam("max_price"),
     },
     search_column=Ad.search_text,
-    skips_orm=True,
 )
 
 _MINE = PagedStatement(
     SELECT_AD_SUMMARIES.where(Ad.user_id == VIEWER_ID),
     sort_keys=[Ad.created_at, Ad.id],
-    skips_orm=True,
 )
 _COUNT_ACTIVE = select(func.count()).where(Ad.user_id == VIEWER_ID, IS_AD_ACTIVE)
 
@@ -60,7 +59,6 @@ _FAVORITES = PagedStatement(
         AdFavorite.user_id == VIEWER_ID, is_ad_visible_to(VIEWER_ID)
     ),
     sort_keys=[AdFavorite.created_at, AdFavorite.ad_id],
-    skips_orm=True,
 )
 
 _SELECT_DETAIL = (
@@ -85,9 +83,7 @@ async def _fetch_ad_page(
     session: AsyncSession, statement: PagedStatement, *, viewer_id: UUID, query: PageQuery
 ) -> Page[AdSummary]:
     rows, next_cursor = await statement.fetch_page(session, query=query, viewer_id=viewer_id)
-    return Page[AdSummary].model_validate(
-        {"items": convert_to_dicts(rows), "next_cursor": next_cursor}
-    )
+    return Page[AdSummary].model_validate({"items": rows, "next_cursor": next_cursor})
 
 
 async def list_ads(
@@ -104,13 +100,12 @@ async def list_favorite_ads(
 
 async def list_my_ads(session: AsyncSession, *, user_id: UUID, query: PageQuery) -> MyAdPage:
     page = await _fetch_ad_page(session, _MINE, viewer_id=user_id, query=query)
-    active_count = await session.scalar(_COUNT_ACTIVE, {"viewer_id": user_id})
-    return MyAdPage(items=page.items, next_cursor=page.next_cursor, active_count=active_count or 0)
+    active_count = await fetch_count(session, _COUNT_ACTIVE, {"viewer_id": user_id})
+    return MyAdPage(items=page.items, next_cursor=page.next_cursor, active_count=active_count)
 
 
 async def get_ad_detail(session: AsyncSession, *, ad_id: UUID, viewer_id: UUID) -> AdDetail:
-    rows = (await session.execute(_SELECT_DETAIL, {"ad_id": ad_id, "viewer_id": viewer_id})).all()
-    if not rows:
+    ad = await find_row(session, _SELECT_DETAIL, {"ad_id": ad_id, "viewer_id": viewer_id})
+    if ad is None:
         raise NotFoundError("Ad", ad_id)
-    [ad] = convert_to_dicts(rows)
     return AdDetail.model_validate(ad | {"seller": extract_user_summary(ad, id_name="user_id")})

@@ -21,7 +21,7 @@ from dahara.auth.dependencies import CurrentCaller, CurrentEditor
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page, PageQuery
 from dahara.core.query_strings import describe_query, parse_query
-from dahara.editor.publishing import delete_publication, load_publication
+from dahara.editor.publishing import delete_publication
 
 router = APIRouter(tags=["articles"])
 
@@ -49,8 +49,7 @@ async def list_editor_articles(
 
 @router.get("/editor/articles/{article_id}")
 async def get_article_source(session: Session, _: CurrentEditor, article_id: UUID) -> ArticleSource:
-    article = await load_publication(session, Article, item_id=article_id)
-    return ArticleSource.model_validate(article)
+    return await queries.get_article_source(session, article_id=article_id)
 
 
 @router.post("/editor/articles/preview")

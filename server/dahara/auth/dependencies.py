@@ -11,19 +11,17 @@ from dahara.auth.access_tokens import AccessClaims, decode_access_token
 from dahara.auth.models import TokenFamily
 from dahara.core.dependencies import Session, get_context
 from dahara.core.errors import ForbiddenError, UnauthorizedError
+from dahara.core.rows import find_row
 from dahara.users.models import User
 
 BEARER_SCHEME = HTTPBearer(auto_error=False)
 _BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(BEARER_SCHEME)]
 
-# Every request runs it, so it is built once, on table columns, which skip the ORM's row loading.
-_USERS = User.__table__.c
-_FAMILIES = TokenFamily.__table__.c
 _SELECT_CALLER = select(
-    _USERS.is_editor,
-    _USERS.suspended_at.is_not(None).label("is_suspended"),
-    _USERS.terms_accepted_at.is_not(None).label("has_accepted_terms"),
-).where(_FAMILIES.id == bindparam("family_id"), _USERS.id == _FAMILIES.user_id)
+    User.is_editor,
+    User.suspended_at.is_not(None).label("is_suspended"),
+    User.terms_accepted_at.is_not(None).label("has_accepted_terms"),
+).where(TokenFamily.id == bindparam("family_id"), User.id == TokenFamily.user_id)
 
 
 @dataclass(frozen=True)
@@ -36,11 +34,10 @@ class Caller:
 
 async def load_any_caller(session: AsyncSession, claims: AccessClaims) -> Caller:
     """Read the account on every call, so that sign-out, deletion and suspension apply at once."""
-    connection = await session.connection()
-    row = (await connection.execute(_SELECT_CALLER, {"family_id": claims.family_id})).first()
+    row = await find_row(session, _SELECT_CALLER, {"family_id": claims.family_id})
     if row is None:
         raise UnauthorizedError("unauthorized", "The token was revoked")
-    return Caller(claims.user_id, row.is_editor, row.is_suspended, row.has_accepted_terms)
+    return Caller(id=claims.user_id, **row)
 
 
 def require_unsuspended(caller: Caller) -> None:

@@ -13,6 +13,7 @@ from dahara.authorities.models import (
 from dahara.authorities.schemas import Authority
 from dahara.core.errors import NotFoundError
 from dahara.core.positions import BOUND_POINT
+from dahara.core.rows import fetch_rows
 from dahara.hazards.models import HazardCategory
 
 PARKS_CODE = "parks"
@@ -78,14 +79,14 @@ def choose_authority_kind(
 async def find_responsible_authority(
     session: AsyncSession, *, category: HazardCategory, lat: float, lng: float
 ) -> Authority:
-    row = (await session.execute(_SELECT_JURISDICTION, {"lat": lat, "lng": lng})).one()
+    [row] = await fetch_rows(session, _SELECT_JURISDICTION, {"lat": lat, "lng": lng})
     kind = choose_authority_kind(
-        category, has_municipality=row.code is not None, is_protected=row.is_protected
+        category, has_municipality=row["code"] is not None, is_protected=row["is_protected"]
     )
     if kind == AuthorityKind.MUNICIPALITY:
-        return Authority(kind=kind, **row._asdict())
+        return Authority(kind=kind, **row)
     if kind == AuthorityKind.PARKS:
-        return build_parks_authority(has_address=row.parks_has_address)
+        return build_parks_authority(has_address=row["parks_has_address"])
     return EDITORS
 
 

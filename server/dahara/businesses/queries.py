@@ -1,11 +1,9 @@
 """Reads of businesses: the lists, the map and the detail."""
 
-from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Row, and_, bindparam, select, union
+from sqlalchemy import and_, bindparam, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.businesses.models import Business, BusinessClaim, ClaimStatus
@@ -21,7 +19,8 @@ from dahara.businesses.schemas import (
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
 from dahara.core.positions import ClusterStatement, build_distance_m, is_in_view
-from dahara.core.statements import VIEWER_ID, FilteredStatement, convert_to_dicts
+from dahara.core.rows import RowDict, fetch_rows
+from dahara.core.statements import VIEWER_ID, FilteredStatement
 
 _MAX_MAP_ITEM_COUNT = 20
 
@@ -60,7 +59,6 @@ _BY_NAME = PagedStatement(
     filters=_FILTERS,
     search_column=Business.search_text,
     is_descending=False,
-    skips_orm=True,
 )
 _NEAREST = PagedStatement(
     _SELECT_SUMMARIES.add_columns(_DISTANCE_M.label("distance_m")),
@@ -68,7 +66,6 @@ _NEAREST = PagedStatement(
     filters=_FILTERS,
     search_column=Business.search_text,
     is_nearest_first=True,
-    skips_orm=True,
 )
 
 _OWNED_OR_CLAIMED_IDS = union(
@@ -81,7 +78,6 @@ _MINE = PagedStatement(
     _SELECT_DETAILS.where(Business.id.in_(_OWNED_OR_CLAIMED_IDS)),
     sort_keys=[Business.name, Business.id],
     is_descending=False,
-    skips_orm=True,
 )
 
 _CLUSTERS = ClusterStatement(
@@ -96,22 +92,20 @@ _IN_VIEW = FilteredStatement(
     _SELECT_SUMMARIES.where(is_in_view(Business.lat, Business.lng)).order_by(Business.name),
     filters=_FILTERS,
     search_column=Business.search_text,
-    skips_orm=True,
 )
 
 
-def _build_summaries(rows: Sequence[Row[Any]]) -> list[BusinessSummary]:
-    businesses = convert_to_dicts(rows)
+def _build_summaries(businesses: list[RowDict]) -> list[BusinessSummary]:
     for business in businesses:
         distance_m = business.get("distance_m")
         business["distance_km"] = None if distance_m is None else round(distance_m / 1000, 2)
     return _SUMMARIES_ADAPTER.validate_python(businesses)
 
 
-def _build_details(rows: Sequence[Row[Any]]) -> list[BusinessDetail]:
+def _build_details(rows: list[RowDict]) -> list[BusinessDetail]:
     return [
         BusinessDetail(**business, has_mobile_phone=is_mobile_phone(business["phone"]))
-        for business in convert_to_dicts(rows)
+        for business in rows
     ]
 
 
@@ -146,7 +140,7 @@ async def get_business_detail(
     session: AsyncSession, *, business_id: UUID, viewer_id: UUID
 ) -> BusinessDetail:
     values = {"business_id": business_id, "viewer_id": viewer_id}
-    rows = (await session.execute(_SELECT_DETAIL, values)).all()
+    rows = await fetch_rows(session, _SELECT_DETAIL, values)
     if not rows:
         raise NotFoundError("Business", business_id)
     return _build_details(rows)[0]

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.chat.models import Conversation, Message
 from dahara.core.errors import NotFoundError
+from dahara.core.rows import find_row
 from dahara.core.statements import VIEWER_ID
 from dahara.friends.predicates import is_unblocked_for, select_blocked_ids
 from dahara.groups.models import Group
@@ -72,10 +73,10 @@ async def require_open_conversation(
     session: AsyncSession, *, conversation_id: UUID, viewer_id: UUID
 ) -> OpenConversation:
     values = {"conversation_id": conversation_id, "viewer_id": viewer_id}
-    row = (await session.execute(_SELECT_OPEN_CONVERSATION, values)).first()
+    row = await find_row(session, _SELECT_OPEN_CONVERSATION, values)
     if row is None:
         raise NotFoundError("Conversation", conversation_id)
-    return OpenConversation(*row)
+    return OpenConversation(**row)
 
 
 async def list_group_reader_ids(

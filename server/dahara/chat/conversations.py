@@ -13,7 +13,8 @@ from dahara.chat.models import Conversation, Message, ReadMarker
 from dahara.chat.schemas import ConversationDetail, InboxItem
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.rows import fetch_count, find_row
+from dahara.core.statements import VIEWER_ID
 from dahara.friends.predicates import is_unblocked_for
 from dahara.groups.models import Group, GroupMember
 from dahara.users.columns import AUTHOR_COLUMNS, extract_user_summary
@@ -112,23 +113,22 @@ async def list_inbox(
     session: AsyncSession, *, viewer_id: UUID, query: PageQuery
 ) -> Page[InboxItem]:
     rows, next_cursor = await _INBOX.fetch_page(session, query=query, viewer_id=viewer_id)
-    items = [_nest_inbox_item(row) for row in convert_to_dicts(rows)]
+    items = [_nest_inbox_item(row) for row in rows]
     return Page[InboxItem].model_validate({"items": items, "next_cursor": next_cursor})
 
 
 async def count_unread_messages(session: AsyncSession, *, viewer_id: UUID) -> int:
-    result = await session.execute(_SELECT_UNREAD_TOTAL, {"viewer_id": viewer_id})
-    return int(result.scalar_one())
+    return await fetch_count(session, _SELECT_UNREAD_TOTAL, {"viewer_id": viewer_id})
 
 
 async def get_conversation(
     session: AsyncSession, *, conversation_id: UUID, viewer_id: UUID
 ) -> ConversationDetail:
     values = {"conversation_id": conversation_id, "viewer_id": viewer_id}
-    row = (await session.execute(_SELECT_DETAIL, values)).first()
+    row = await find_row(session, _SELECT_DETAIL, values)
     if row is None:
         raise NotFoundError("Conversation", conversation_id)
-    return ConversationDetail.model_validate(_nest_detail(row._asdict()))
+    return ConversationDetail.model_validate(_nest_detail(row))
 
 
 async def open_direct_conversation(

@@ -10,7 +10,7 @@ from dahara.chat.access import IS_MESSAGE_VISIBLE, require_open_conversation
 from dahara.chat.models import Message
 from dahara.chat.schemas import ChatMessage, MessageListQuery, MessagePage
 from dahara.core.pagination import PagedStatement
-from dahara.core.statements import convert_to_dicts
+from dahara.core.rows import fetch_rows
 from dahara.users.columns import AUTHOR_COLUMNS, extract_user_summary
 from dahara.users.models import User
 
@@ -57,8 +57,8 @@ def nest_sender(message: dict[str, Any]) -> dict[str, Any]:
 
 async def fetch_message(session: AsyncSession, *, message_id: UUID) -> ChatMessage:
     """The caller has checked access."""
-    row = (await session.execute(_SELECT_MESSAGE, {"message_id": message_id})).one()
-    return ChatMessage.model_validate(nest_sender(row._asdict()))
+    [row] = await fetch_rows(session, _SELECT_MESSAGE, {"message_id": message_id})
+    return ChatMessage.model_validate(nest_sender(row))
 
 
 async def list_messages(
@@ -73,7 +73,7 @@ async def list_messages(
     )
     return MessagePage.model_validate(
         {
-            "items": [nest_sender(message) for message in convert_to_dicts(rows)],
+            "items": [nest_sender(message) for message in rows],
             "next_cursor": next_cursor,
             "last_sequence": conversation.last_sequence,
         }

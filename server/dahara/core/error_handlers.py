@@ -1,7 +1,12 @@
 from http import HTTPStatus
 
 import structlog
-from asyncpg import PostgresError
+from asyncpg import (
+    InsufficientResourcesError,
+    InterfaceError,
+    OperatorInterventionError,
+    PostgresConnectionError,
+)
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -52,8 +57,11 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(OSError)
     @app.exception_handler(PoolTimeoutError)
-    # SQLAlchemy does not wrap a refusal at connection time, such as "the system is starting up".
-    @app.exception_handler(PostgresError)
+    # SQLAlchemy wraps neither a refusal at connection time nor an error of `fetch_rows`.
+    @app.exception_handler(InsufficientResourcesError)
+    @app.exception_handler(InterfaceError)
+    @app.exception_handler(OperatorInterventionError)
+    @app.exception_handler(PostgresConnectionError)
     @app.exception_handler(DBAPIError)
     async def handle_backend_failure(_: Request, error: Exception) -> JSONResponse:
         if isinstance(error, DBAPIError) and not error.connection_invalidated:

@@ -4,15 +4,17 @@ from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime
 from functools import cache
+from operator import itemgetter
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import AwareDatetime, Field, FiniteFloat, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Integer, Row, Select, bindparam, tuple_
+from sqlalchemy import ColumnElement, Integer, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from dahara.core.errors import InvalidInputError
+from dahara.core.rows import RowDict
 from dahara.core.schemas import NO_NUL, ApiModel
 from dahara.core.statements import FilteredStatement
 
@@ -74,15 +76,15 @@ class PagedStatement:
         search_column: InstrumentedAttribute[str] | None = None,
         is_descending: bool = True,
         is_nearest_first: bool = False,
-        skips_orm: bool = False,
     ) -> None:
         self._sort_keys = sort_keys
+        self._key_names = [f"key_{index}" for index in range(len(sort_keys))]
         self._is_nearest_first = is_nearest_first
         is_descending = is_descending and not is_nearest_first
         row_count = bindparam("row_count", type_=Integer)
 
         statement = statement.add_columns(
-            *(key.label(f"key_{index}") for index, key in enumerate(sort_keys))
+            *(key.label(name) for name, key in zip(self._key_names, sort_keys, strict=True))
         )
         if is_nearest_first:
             # Before PostgreSQL 17 a second sort key disables the index, so Python orders ties.
@@ -100,12 +102,11 @@ class PagedStatement:
             statement,
             filters={**(filters or {}), "cursor": follows_cursor},
             search_column=search_column,
-            skips_orm=skips_orm,
         )
 
     async def fetch_page(
         self, session: AsyncSession, *, query: PageQuery, **values: object
-    ) -> tuple[Sequence[Row[Any]], str | None]:
+    ) -> tuple[list[RowDict], str | None]:
         """Return one page of rows and the next cursor, binding `query`'s fields and `values`."""
         values = (
             vars(query) | values | {"cursor": query.cursor or None, "row_count": query.limit + 1}
@@ -115,8 +116,8 @@ class PagedStatement:
             values |= {f"cursor_{index}": key for index, key in enumerate(cursor_keys)}
         rows = await self._statement.fetch_rows(session, values)
         if self._is_nearest_first:
-            rows = sorted(rows, key=lambda row: (row[-2], row[-1]))
+            rows.sort(key=itemgetter(*self._key_names))
         if len(rows) <= query.limit:
             return rows, None
-        last_keys = rows[query.limit - 1][-len(self._sort_keys) :]
+        last_keys = [rows[query.limit - 1][name] for name in self._key_names]
         return rows[: query.limit], urlsafe_b64encode(to_json(last_keys)).decode()

@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from dahara.core.schemas import ApiModel, Latitude, Longitude
-from dahara.core.statements import FilteredStatement, convert_to_dicts
+from dahara.core.statements import FilteredStatement
 
 WGS84_SRID = 4326
 # The geometries of the bound `lat` and `lng`, and of the bound fields of `MapBounds`.
@@ -122,13 +122,11 @@ class ClusterStatement:
             .where(is_in_view(lat_column, lng_column), is_visible)
             .group_by(func.floor(lat_column / cell_size), func.floor(lng_column / cell_size))
         )
-        self._statement = FilteredStatement(
-            statement, filters=filters, search_column=search_column, skips_orm=True
-        )
+        self._statement = FilteredStatement(statement, filters=filters, search_column=search_column)
 
     async def fetch_clusters(
         self, session: AsyncSession, *, query: MapQuery, viewer_id: UUID
     ) -> list[MapCluster]:
         values = vars(query) | {"viewer_id": viewer_id, "cell_size": _compute_cell_size(query)}
         rows = await self._statement.fetch_rows(session, values)
-        return list(map(_build_cluster, convert_to_dicts(rows)))
+        return list(map(_build_cluster, rows))

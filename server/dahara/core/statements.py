@@ -1,11 +1,10 @@
 """Statements that are built once and then only bound.
 
-Building a statement with a visibility predicate and computing its cache key takes about 1.3 ms,
-several times longer than running it. So a frequent read declares its statement at module level,
-with `bindparam` for each value.
+Building and compiling a statement with a visibility predicate takes several times longer than
+running it. So a read declares its statement at module level, with `bindparam` for each value.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
@@ -13,7 +12,6 @@ from uuid import UUID
 from sqlalchemy import (
     BindParameter,
     ColumnElement,
-    Row,
     Select,
     SelectBase,
     Uuid,
@@ -24,13 +22,12 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
+from dahara.core.rows import RowDict, Values, fetch_rows
 from dahara.core.search import build_search_patterns, matches_search_patterns
 
 # Pass it to a predicate in place of a user's id, then execute with `{"viewer_id": ...}`.
 VIEWER_ID: BindParameter[UUID] = bindparam("viewer_id", type_=Uuid)
 ViewerId = UUID | BindParameter[UUID]
-
-Values = Mapping[str, Any]
 
 _MAX_VARIANT_COUNT = 128
 
@@ -40,7 +37,6 @@ class FilteredStatement:
 
     `filters[name]` applies when the value called `name` is neither None nor False.
     `search_column` is matched against the words of the value called `q`.
-    `skips_orm` saves the ORM's row loading and autoflush, for a select of plain columns.
     """
 
     def __init__(
@@ -49,9 +45,7 @@ class FilteredStatement:
         *,
         filters: Mapping[str, ColumnElement[bool]] | None = None,
         search_column: InstrumentedAttribute[str] | None = None,
-        skips_orm: bool = False,
     ) -> None:
-        self._skips_orm = skips_orm
         self._statement = statement
         self._filters = filters or {}
         self._search_column = search_column
@@ -66,7 +60,7 @@ class FilteredStatement:
         ]
         return statement.where(matches_search_patterns(self._search_column, patterns))
 
-    async def fetch_rows(self, session: AsyncSession, values: Values) -> Sequence[Row[Any]]:
+    async def fetch_rows(self, session: AsyncSession, values: Values) -> list[RowDict]:
         filter_names = tuple(
             name
             for name in self._filters
@@ -75,8 +69,7 @@ class FilteredStatement:
         patterns = build_search_patterns(values.get("q"))
         statement = self._get_variant(filter_names, len(patterns))
         words = {f"word_{index}": pattern for index, pattern in enumerate(patterns)}
-        executor = await session.connection() if self._skips_orm else session
-        return (await executor.execute(statement, {**values, **words})).all()
+        return await fetch_rows(session, statement, {**values, **words})
 
 
 def is_among(column: InstrumentedAttribute[UUID], ids: SelectBase) -> ColumnElement[bool]:
@@ -85,18 +78,3 @@ def is_among(column: InstrumentedAttribute[UUID], ids: SelectBase) -> ColumnElem
     With `IN` it may instead scan the whole table: under an `OR`, or to follow a sort order.
     """
     return column == any_(func.array(ids.scalar_subquery()))
-
-
-def convert_to_dicts(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:
-    """Pydantic validates a dict several times faster than it reads the attributes of a `Row`."""
-    names = rows[0]._fields if rows else ()
-    return [dict(zip(names, row, strict=True)) for row in rows]
-
-
-async def fetch_dicts(
-    session: AsyncSession, statement: Select[Any], values: Values
-) -> list[dict[str, Any]]:
-    """Run a select of plain columns without the ORM's row loading. It sees unflushed changes."""
-    await session.flush()
-    connection = await session.connection()
-    return convert_to_dicts((await connection.execute(statement, values)).all())

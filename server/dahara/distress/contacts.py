@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dahara.core.database import acquire_transaction_lock
 from dahara.core.errors import ConflictError, NotFoundError
 from dahara.core.idempotency import find_replayed_entity
-from dahara.core.statements import convert_to_dicts
+from dahara.core.rows import fetch_rows
 from dahara.distress.models import EmergencyContact
 from dahara.distress.schemas import EmergencyContactInput, EmergencyContactItem
 
@@ -23,8 +23,8 @@ _OWN_CONTACTS = (
 
 
 async def list_contacts(session: AsyncSession, *, user_id: UUID) -> list[EmergencyContactItem]:
-    rows = (await session.execute(_OWN_CONTACTS, {"user_id": user_id})).all()
-    return [EmergencyContactItem.model_validate(row) for row in convert_to_dicts(rows)]
+    rows = await fetch_rows(session, _OWN_CONTACTS, {"user_id": user_id})
+    return [EmergencyContactItem.model_validate(row) for row in rows]
 
 
 async def _require_capacity(session: AsyncSession, *, user_id: UUID) -> None:

@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.idempotency import find_replayed_entity
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.statements import VIEWER_ID
 from dahara.distress.models import DistressEvent
 from dahara.distress.schemas import DistressEventInput, DistressEventItem
 
@@ -27,7 +27,7 @@ async def list_events(
     session: AsyncSession, *, user_id: UUID, query: PageQuery
 ) -> Page[DistressEventItem]:
     rows, next_cursor = await _OWN_EVENTS.fetch_page(session, query=query, viewer_id=user_id)
-    return Page[DistressEventItem](items=convert_to_dicts(rows), next_cursor=next_cursor)
+    return Page[DistressEventItem](items=rows, next_cursor=next_cursor)
 
 
 async def save_event(

@@ -9,7 +9,7 @@ from dahara.core.emails import normalize_email
 from dahara.core.errors import ConflictError, NotFoundError
 from dahara.core.pagination import Page, PagedStatement
 from dahara.core.phones import normalize_phone
-from dahara.core.statements import convert_to_dicts
+from dahara.core.rows import find_row
 from dahara.editor.action_log import record_editor_action
 from dahara.editor.schemas import EditorAccount, EditorAccountQuery
 from dahara.realtime.connections import close_user_sockets
@@ -32,7 +32,6 @@ _ACCOUNTS = PagedStatement(
     },
     search_column=User.search_text,
     is_descending=False,
-    skips_orm=True,
 )
 
 
@@ -54,13 +53,11 @@ async def list_accounts(session: AsyncSession, *, query: EditorAccountQuery) -> 
         # An account has no name until its profile is complete.
         only_named=not (contact or query.only_suspended),
     )
-    return Page[EditorAccount].model_validate(
-        {"items": convert_to_dicts(rows), "next_cursor": next_cursor}
-    )
+    return Page[EditorAccount].model_validate({"items": rows, "next_cursor": next_cursor})
 
 
 async def get_account(session: AsyncSession, *, user_id: UUID) -> EditorAccount:
-    row = (await session.execute(_SELECT_ACCOUNT, {"user_id": user_id})).first()
+    row = await find_row(session, _SELECT_ACCOUNT, {"user_id": user_id})
     if row is None:
         raise NotFoundError("Account", user_id)
     return EditorAccount.model_validate(row)

@@ -6,7 +6,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import convert_to_dicts
 from dahara.editor.models import EditorAction
 from dahara.editor.schemas import EditorActionItem
 from dahara.users.models import User
@@ -25,7 +24,6 @@ _ACTIONS = PagedStatement(
     .outerjoin(_Editor, _Editor.id == EditorAction.editor_id)
     .outerjoin(User, User.id == EditorAction.account_id),
     sort_keys=[EditorAction.created_at, EditorAction.id],
-    skips_orm=True,
 )
 
 
@@ -74,6 +72,4 @@ async def retain_logged_name(session: AsyncSession, user: User) -> None:
 
 async def list_actions(session: AsyncSession, *, query: PageQuery) -> Page[EditorActionItem]:
     rows, next_cursor = await _ACTIONS.fetch_page(session, query=query)
-    return Page[EditorActionItem].model_validate(
-        {"items": convert_to_dicts(rows), "next_cursor": next_cursor}
-    )
+    return Page[EditorActionItem].model_validate({"items": rows, "next_cursor": next_cursor})

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dahara.ads.models import Ad, AdStatus
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement
+from dahara.core.rows import fetch_rows
 from dahara.editor.schemas import EditorAd, EditorAdQuery
 from dahara.editor.user_summaries import USER_COLUMNS, nest_users
 from dahara.moderation.models import ModerationCase
@@ -39,7 +40,6 @@ _ADS = PagedStatement(
     sort_keys=[Ad.created_at, Ad.id],
     filters={"only_hidden": Ad.id.in_(_HIDDEN_AD_IDS)},
     search_column=Ad.search_text,
-    skips_orm=True,
 )
 
 
@@ -51,7 +51,7 @@ async def list_ads(session: AsyncSession, *, query: EditorAdQuery) -> Page[Edito
 
 
 async def get_ad(session: AsyncSession, *, ad_id: UUID) -> EditorAd:
-    rows = (await session.execute(_SELECT_AD, {"ad_id": ad_id})).all()
+    rows = await fetch_rows(session, _SELECT_AD, {"ad_id": ad_id})
     if not rows:
         raise NotFoundError("Ad", ad_id)
     return EditorAd.model_validate(nest_users(rows, field_name="seller")[0])

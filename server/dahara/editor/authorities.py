@@ -12,7 +12,7 @@ from dahara.authorities.models import AuthorityAddress, AuthorityKind, Municipal
 from dahara.authorities.service import build_parks_authority
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement
-from dahara.core.statements import convert_to_dicts
+from dahara.core.rows import find_row
 from dahara.editor.action_log import record_editor_action
 from dahara.editor.schemas import AuthorityContact, EditorSearchQuery
 
@@ -41,6 +41,7 @@ _SELECT_CONTACTS: Select[Any] = select(
     AuthorityAddress.email,
     AuthorityAddress.email.is_not(None).label("has_address"),
 ).outerjoin(AuthorityAddress, AuthorityAddress.code == _AUTHORITIES.c.code)
+_SELECT_CONTACT = _SELECT_CONTACTS.where(_AUTHORITIES.c.code == bindparam("code"))
 
 _NAMES = func.normalize_search_text(_AUTHORITIES.c.name_he + " " + _AUTHORITIES.c.name_en)
 
@@ -49,12 +50,11 @@ _CONTACTS = PagedStatement(
     sort_keys=[_AUTHORITIES.c.rank, _AUTHORITIES.c.name_he, _AUTHORITIES.c.code],
     filters={"q": func.strpos(_NAMES, func.normalize_search_text(bindparam("q"))) > 0},
     is_descending=False,
-    skips_orm=True,
 )
 
 
 async def get_contact(session: AsyncSession, *, code: str) -> AuthorityContact:
-    row = (await session.execute(_SELECT_CONTACTS.where(_AUTHORITIES.c.code == code))).first()
+    row = await find_row(session, _SELECT_CONTACT, {"code": code})
     if row is None:
         raise NotFoundError("Authority", code)
     return AuthorityContact.model_validate(row)
@@ -65,9 +65,7 @@ async def list_contacts(
 ) -> Page[AuthorityContact]:
     """Return the parks authority, then the municipalities by Hebrew name."""
     rows, next_cursor = await _CONTACTS.fetch_page(session, query=query)
-    return Page[AuthorityContact].model_validate(
-        {"items": convert_to_dicts(rows), "next_cursor": next_cursor}
-    )
+    return Page[AuthorityContact].model_validate({"items": rows, "next_cursor": next_cursor})
 
 
 async def set_address(

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dahara.chat.models import Message
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement
+from dahara.core.rows import fetch_rows
 from dahara.editor.action_log import record_editor_action
 from dahara.editor.schemas import CaseQueueQuery, ModerationCaseItem
 from dahara.editor.user_summaries import USER_COLUMNS, nest_users
@@ -68,7 +69,6 @@ _QUEUES = {
         _SELECT_CASES.where(ModerationCase.status == status),
         sort_keys=[ModerationCase.status_changed_at, ModerationCase.id],
         is_descending=status != CaseStatus.PENDING,
-        skips_orm=True,
     )
     for status in CaseStatus
 }
@@ -82,7 +82,7 @@ async def list_cases(session: AsyncSession, *, query: CaseQueueQuery) -> Page[Mo
 
 
 async def get_case(session: AsyncSession, *, case_id: UUID) -> ModerationCaseItem:
-    rows = (await session.execute(_SELECT_CASE, {"case_id": case_id})).all()
+    rows = await fetch_rows(session, _SELECT_CASE, {"case_id": case_id})
     if not rows:
         raise NotFoundError("Moderation case", case_id)
     return ModerationCaseItem.model_validate(nest_users(rows, field_name="author")[0])

@@ -30,7 +30,6 @@ _PENDING_CLAIMS = PagedStatement(
     .where(BusinessClaim.status == ClaimStatus.PENDING),
     sort_keys=[BusinessClaim.created_at, BusinessClaim.id],
     is_descending=False,
-    skips_orm=True,
 )
 
 

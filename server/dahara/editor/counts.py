@@ -2,6 +2,7 @@ from sqlalchemy import ColumnElement, ScalarSelect, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.businesses.models import BusinessClaim, ClaimStatus
+from dahara.core.rows import find_row
 from dahara.editor.cases import HAS_LIVE_TARGET
 from dahara.editor.schemas import EditorCounts
 from dahara.hazards.models import HazardReport, HazardStatus
@@ -24,4 +25,4 @@ _SELECT_COUNTS = select(
 
 
 async def count_waiting_items(session: AsyncSession) -> EditorCounts:
-    return EditorCounts.model_validate((await session.execute(_SELECT_COUNTS)).one())
+    return EditorCounts.model_validate(await find_row(session, _SELECT_COUNTS, {}))

@@ -18,7 +18,6 @@ _QUEUES = {
         SELECT_REPORT_SUMMARIES.where(HazardReport.status == status),
         sort_keys=[HazardReport.created_at, HazardReport.id],
         is_descending=status in (HazardStatus.RESOLVED, HazardStatus.REJECTED),
-        skips_orm=True,
     )
     for status in HazardStatus
 }

@@ -1,9 +1,4 @@
-from collections.abc import Sequence
-from typing import Any
-
-from sqlalchemy import Row
-
-from dahara.core.statements import convert_to_dicts
+from dahara.core.rows import RowDict
 from dahara.users.columns import extract_user_summary
 from dahara.users.models import User
 
@@ -11,9 +6,6 @@ from dahara.users.models import User
 USER_COLUMNS = (User.id.label("user_id"), User.display_name, User.avatar_url)
 
 
-def nest_users(rows: Sequence[Row[Any]], *, field_name: str) -> list[dict[str, Any]]:
+def nest_users(rows: list[RowDict], *, field_name: str) -> list[RowDict]:
     """Move the `USER_COLUMNS` of each row into a nullable `UserSummary` field."""
-    return [
-        item | {field_name: extract_user_summary(item, id_name="user_id")}
-        for item in convert_to_dicts(rows)
-    ]
+    return [item | {field_name: extract_user_summary(item, id_name="user_id")} for item in rows]

@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dahara.core.clock import get_israel_day_start, get_now
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, FilteredStatement, convert_to_dicts
+from dahara.core.statements import VIEWER_ID, FilteredStatement
 from dahara.events.models import MAX_EVENT_DURATION, Event, EventInterest
 from dahara.events.schemas import EventDetail, EventListQuery, EventSummary
 
@@ -42,12 +42,9 @@ _PUBLISHED_EVENTS = PagedStatement(
         "only_interested": _IS_INTERESTED,
     },
     is_descending=False,
-    skips_orm=True,
 )
 
-_ALL_EVENTS = PagedStatement(
-    _SELECT_SUMMARIES, sort_keys=[Event.updated_at, Event.id], skips_orm=True
-)
+_ALL_EVENTS = PagedStatement(_SELECT_SUMMARIES, sort_keys=[Event.updated_at, Event.id])
 
 _EVENT_DETAIL = FilteredStatement(
     _SELECT_SUMMARIES.add_columns(
@@ -57,7 +54,6 @@ _EVENT_DETAIL = FilteredStatement(
         select(func.count()).where(_IS_OF_EVENT).scalar_subquery().label("interested_count"),
     ).where(Event.id == bindparam("event_id")),
     filters={"is_reader": _IS_PUBLISHED},
-    skips_orm=True,
 )
 
 
@@ -75,14 +71,14 @@ async def list_events(
         if query.to_date
         else None,
     )
-    return Page[EventSummary](items=convert_to_dicts(rows), next_cursor=next_cursor)
+    return Page[EventSummary](items=rows, next_cursor=next_cursor)
 
 
 async def list_editor_events(
     session: AsyncSession, *, editor_id: UUID, query: PageQuery
 ) -> Page[EventSummary]:
     rows, next_cursor = await _ALL_EVENTS.fetch_page(session, query=query, viewer_id=editor_id)
-    return Page[EventSummary](items=convert_to_dicts(rows), next_cursor=next_cursor)
+    return Page[EventSummary](items=rows, next_cursor=next_cursor)
 
 
 async def get_event(
@@ -92,4 +88,4 @@ async def get_event(
     rows = await _EVENT_DETAIL.fetch_rows(session, values)
     if not rows:
         raise NotFoundError("Event", event_id)
-    return EventDetail.model_validate(convert_to_dicts(rows)[0])
+    return EventDetail.model_validate(rows[0])

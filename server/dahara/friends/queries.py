@@ -8,7 +8,8 @@ from sqlalchemy.orm import aliased
 
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts, is_among
+from dahara.core.rows import find_row
+from dahara.core.statements import VIEWER_ID, is_among
 from dahara.friends.models import Friendship, FriendshipStatus
 from dahara.friends.predicates import is_rider_visible_to, select_friend_ids
 from dahara.friends.schemas import FriendshipState, RequestDirection, Rider, RiderProfile
@@ -58,7 +59,6 @@ def define_rider_list(
         filters={"region": User.region == bindparam("region")},
         search_column=User.search_text,
         is_descending=is_newest_first,
-        skips_orm=True,
     )
 
 
@@ -110,14 +110,14 @@ async def list_riders(
     session: AsyncSession, statement: PagedStatement, *, viewer_id: UUID, query: PageQuery
 ) -> Page[Rider]:
     rows, next_cursor = await statement.fetch_page(session, query=query, viewer_id=viewer_id)
-    return Page[Rider].model_validate({"items": convert_to_dicts(rows), "next_cursor": next_cursor})
+    return Page[Rider].model_validate({"items": rows, "next_cursor": next_cursor})
 
 
 async def get_rider_profile(
     session: AsyncSession, *, rider_id: UUID, viewer_id: UUID
 ) -> RiderProfile:
     values = {"rider_id": rider_id, "viewer_id": viewer_id}
-    row = (await session.execute(_SELECT_PROFILE, values)).first()
+    row = await find_row(session, _SELECT_PROFILE, values)
     if row is None:
         raise NotFoundError("Rider", rider_id)
     return RiderProfile.model_validate(row)

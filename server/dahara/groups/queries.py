@@ -8,7 +8,8 @@ from sqlalchemy.orm import aliased
 
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.rows import find_row
+from dahara.core.statements import VIEWER_ID
 from dahara.friends.predicates import is_rider_visible_to
 from dahara.groups.models import Group, GroupMember, MemberStatus
 from dahara.groups.predicates import is_group_visible_to, select_admin_ids
@@ -64,7 +65,6 @@ def _define_group_list(condition: ColumnElement[bool]) -> PagedStatement:
         sort_keys=[Group.created_at, Group.id],
         filters={"region": Group.region == bindparam("region")},
         search_column=Group.search_text,
-        skips_orm=True,
     )
 
 
@@ -98,7 +98,6 @@ _MEMBERS = PagedStatement(
     sort_keys=[GroupMember.joined_at, GroupMember.user_id],
     filters={"is_filtered": is_rider_visible_to(VIEWER_ID)},
     is_descending=False,
-    skips_orm=True,
 )
 
 
@@ -107,15 +106,14 @@ async def list_groups(
 ) -> Page[GroupSummary]:
     statement = _GROUPS_BY_SCOPE[query.scope]
     rows, next_cursor = await statement.fetch_page(session, query=query, viewer_id=viewer_id)
-    items = convert_to_dicts(rows)
-    return Page[GroupSummary].model_validate({"items": items, "next_cursor": next_cursor})
+    return Page[GroupSummary].model_validate({"items": rows, "next_cursor": next_cursor})
 
 
 async def get_group_detail(
     session: AsyncSession, *, group_id: UUID, viewer_id: UUID
 ) -> GroupDetail:
     values = {"group_id": group_id, "viewer_id": viewer_id}
-    row = (await session.execute(_SELECT_GROUP_DETAIL, values)).first()
+    row = await find_row(session, _SELECT_GROUP_DETAIL, values)
     if row is None:
         raise NotFoundError("Group", group_id)
     return GroupDetail.model_validate(row)
@@ -126,12 +124,11 @@ async def list_members(
 ) -> Page[GroupMemberItem]:
     """Admins also see blocked and hidden riders, whom they could not remove otherwise."""
     values = {"group_id": group_id, "viewer_id": viewer_id}
-    access = (await session.execute(_SELECT_ACCESS, values)).first()
+    access = await find_row(session, _SELECT_ACCESS, values)
     lists_requests = query.status == MemberStatus.PENDING
-    if access is None or not (access.is_admin if lists_requests else access.may_see_members):
+    if access is None or not (access["is_admin"] if lists_requests else access["may_see_members"]):
         raise NotFoundError("Members of group", group_id)
     rows, next_cursor = await _MEMBERS.fetch_page(
-        session, query=query, is_filtered=not access.is_admin, **values
+        session, query=query, is_filtered=not access["is_admin"], **values
     )
-    items = convert_to_dicts(rows)
-    return Page[GroupMemberItem].model_validate({"items": items, "next_cursor": next_cursor})
+    return Page[GroupMemberItem].model_validate({"items": rows, "next_cursor": next_cursor})

@@ -9,7 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
 from dahara.core.positions import BOUND_POINT, VIEW_ENVELOPE, MapBounds
-from dahara.core.statements import VIEWER_ID, fetch_dicts
+from dahara.core.rows import fetch_rows, find_row
+from dahara.core.statements import VIEWER_ID
 from dahara.hazards.models import HazardReport
 from dahara.hazards.predicates import is_hazard_open_for
 from dahara.hazards.projection import find_closest_passes
@@ -78,7 +79,7 @@ _SELECT_ROUTE_WITH_CANDIDATES = select(
 async def get_hazard_map(session: AsyncSession, *, viewer_id: UUID, bounds: MapBounds) -> HazardMap:
     is_wide = bounds.north - bounds.south > _MAX_NARROW_SPAN_DEGREES
     statement = _SELECT_WIDE_VIEW if is_wide else _SELECT_NARROW_VIEW
-    rows = await fetch_dicts(session, statement, vars(bounds) | {"viewer_id": viewer_id})
+    rows = await fetch_rows(session, statement, vars(bounds) | {"viewer_id": viewer_id})
     items = rows[:MAX_MARKER_COUNT]
     return HazardMap.model_validate({"items": items, "is_truncated": len(rows) > len(items)})
 
@@ -86,7 +87,7 @@ async def get_hazard_map(session: AsyncSession, *, viewer_id: UUID, bounds: MapB
 async def list_nearby_hazards(
     session: AsyncSession, *, viewer_id: UUID, position: HazardPosition
 ) -> NearbyHazards:
-    rows = await fetch_dicts(session, _SELECT_NEARBY, vars(position) | {"viewer_id": viewer_id})
+    rows = await fetch_rows(session, _SELECT_NEARBY, vars(position) | {"viewer_id": viewer_id})
     return NearbyHazards.model_validate({"items": rows})
 
 
@@ -94,25 +95,24 @@ async def list_route_hazards(
     session: AsyncSession, *, viewer_id: UUID, route_id: UUID
 ) -> RouteHazards:
     values = {"route_id": route_id, "viewer_id": viewer_id}
-    connection = await session.connection()
-    route = (await connection.execute(_SELECT_ROUTE_WITH_CANDIDATES, values)).first()
+    route = await find_row(session, _SELECT_ROUTE_WITH_CANDIDATES, values)
     if route is None:
         raise NotFoundError("Route", route_id)
-    if route.hazards is None:
+    if route["hazards"] is None:
         return RouteHazards(items=[])
 
     find_passes = partial(
-        find_closest_passes, [(item["lat"], item["lng"]) for item in route.hazards]
+        find_closest_passes, [(item["lat"], item["lng"]) for item in route["hazards"]]
     )
-    points = shapely.get_coordinates(shapely.from_wkb(route.wkb))
-    passes = await run_on_track(find_passes, Track(points, route.segment_start_indexes))
+    points = shapely.get_coordinates(shapely.from_wkb(route["wkb"]))
+    passes = await run_on_track(find_passes, Track(points, route["segment_start_indexes"]))
     items = [
         hazard
         | {
             "distance_along_km": round(track_pass.distance_along_m / 1000, 2),
             "distance_from_route_m": round(track_pass.distance_from_track_m),
         }
-        for hazard, track_pass in zip(route.hazards, passes, strict=True)
+        for hazard, track_pass in zip(route["hazards"], passes, strict=True)
         if track_pass.distance_from_track_m <= ROUTE_DISTANCE_M
     ]
     items.sort(key=lambda item: item["distance_along_km"])

@@ -1,17 +1,17 @@
 """Reads of reports: the reporter's list and the detail."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, bindparam, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.auth.dependencies import Caller
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, FilteredStatement, convert_to_dicts
+from dahara.core.rows import RowDict
+from dahara.core.statements import VIEWER_ID, FilteredStatement
 from dahara.hazards.models import HazardAnswer, HazardReport, HazardStatus
 from dahara.hazards.predicates import HAS_AUTHORITY_ADDRESS, is_report_visible_to
 from dahara.hazards.schemas import HazardReportDetail, HazardReportSummary
@@ -61,8 +61,7 @@ _REPORT_DETAIL = FilteredStatement(
 )
 
 
-def _read_reports(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:
-    reports = convert_to_dicts(rows)
+def _nest_authorities(reports: list[RowDict]) -> list[RowDict]:
     for report in reports:
         report["authority"] = {
             "kind": report["authority_kind"],
@@ -74,8 +73,8 @@ def _read_reports(rows: Sequence[Row[Any]]) -> list[dict[str, Any]]:
     return reports
 
 
-def build_report_summaries(rows: Sequence[Row[Any]]) -> list[HazardReportSummary]:
-    return _SUMMARIES_ADAPTER.validate_python(_read_reports(rows))
+def build_report_summaries(rows: list[RowDict]) -> list[HazardReportSummary]:
+    return _SUMMARIES_ADAPTER.validate_python(_nest_authorities(rows))
 
 
 async def list_own_reports(
@@ -92,7 +91,7 @@ async def get_report_detail(
     rows = await _REPORT_DETAIL.fetch_rows(session, values)
     if not rows:
         raise NotFoundError("Hazard report", report_id)
-    report = _read_reports(rows)[0]
+    report = _nest_authorities(rows)[0]
     is_mine = report["user_id"] == viewer.id
     is_submitted = report["status"] == HazardStatus.SUBMITTED
     return HazardReportDetail.model_validate(

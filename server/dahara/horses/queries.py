@@ -9,7 +9,8 @@ from dahara.businesses.models import Business
 from dahara.businesses.predicates import is_business_visible_to
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts, fetch_dicts
+from dahara.core.rows import fetch_rows
+from dahara.core.statements import VIEWER_ID
 from dahara.horses.models import CareRecord, Horse, HorseProfessional
 from dahara.horses.schemas import CareRecordDetail, DueCareItem, HorseDetail, Stable
 from dahara.trips.models import Trip
@@ -106,16 +107,14 @@ async def get_stable(session: AsyncSession, *, owner_id: UUID) -> Stable:
         "recent_rides": _SELECT_RECENT_RIDES,
     }
     lists = {
-        name: await fetch_dicts(session, statement, {"viewer_id": owner_id})
+        name: await fetch_rows(session, statement, {"viewer_id": owner_id})
         for name, statement in statements.items()
     }
     return Stable.model_validate(lists)
 
 
 async def get_horse(session: AsyncSession, *, horse_id: UUID, owner_id: UUID) -> HorseDetail:
-    horses = await fetch_dicts(
-        session, _SELECT_HORSE, {"viewer_id": owner_id, "horse_id": horse_id}
-    )
+    horses = await fetch_rows(session, _SELECT_HORSE, {"viewer_id": owner_id, "horse_id": horse_id})
     if not horses:
         raise NotFoundError("Horse", horse_id)
     return HorseDetail.model_validate(horses[0])
@@ -130,12 +129,10 @@ async def list_care_records(
     if not rows:
         # Raises for a horse that is missing or another owner's.
         await get_horse(session, horse_id=horse_id, owner_id=owner_id)
-    return Page[CareRecordDetail].model_validate(
-        {"items": convert_to_dicts(rows), "next_cursor": next_cursor}
-    )
+    return Page[CareRecordDetail].model_validate({"items": rows, "next_cursor": next_cursor})
 
 
 async def list_due_care(session: AsyncSession, *, owner_id: UUID, limit: int) -> list[DueCareItem]:
     """Return the `limit` items that are due first, overdue ones included, in one query."""
-    items = await fetch_dicts(session, _SELECT_DUE_ITEMS, {"viewer_id": owner_id, "limit": limit})
+    items = await fetch_rows(session, _SELECT_DUE_ITEMS, {"viewer_id": owner_id, "limit": limit})
     return [DueCareItem.model_validate(item) for item in items]

@@ -2,12 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.chat.moderation import announce_message_visibility
 from dahara.core.clock import get_now
 from dahara.core.errors import NotFoundError
+from dahara.core.rows import find_row
 from dahara.moderation.models import (
     CaseStatus,
     ContentFlag,
@@ -17,6 +18,20 @@ from dahara.moderation.models import (
 )
 from dahara.moderation.schemas import HiddenReason
 from dahara.moderation.targets import FLAG_TARGETS
+
+_SELECT_HIDDEN_REASON_BY_TYPE = {
+    target_type: select(
+        ModerationCase.hidden_reason.label("reason"),
+        (ModerationCase.status == CaseStatus.HIDDEN).label("is_reviewed"),
+    )
+    .join(target.model, target.model.id == target.case_column)
+    .where(
+        target.case_column == bindparam("target_id"),
+        target.is_owned,
+        ModerationCase.hidden_reason.is_not(None),
+    )
+    for target_type, target in FLAG_TARGETS.items()
+}
 
 
 async def lock_case(
@@ -81,13 +96,8 @@ async def decide_case(
 async def get_hidden_reason(
     session: AsyncSession, *, target_type: FlagTargetType, target_id: UUID, owner_id: UUID
 ) -> HiddenReason:
-    target = FLAG_TARGETS[target_type]
-    statement = (
-        select(ModerationCase.hidden_reason, ModerationCase.status)
-        .join(target.model, target.model.id == target.case_column)
-        .where(target.case_column == target_id, target.is_owned)
-    )
-    row = (await session.execute(statement, {"viewer_id": owner_id})).first()
-    if row is None or row.hidden_reason is None:
+    values = {"target_id": target_id, "viewer_id": owner_id}
+    row = await find_row(session, _SELECT_HIDDEN_REASON_BY_TYPE[target_type], values)
+    if row is None:
         raise NotFoundError(f"Hidden {target_type}", target_id)
-    return HiddenReason(reason=row.hidden_reason, is_reviewed=row.status == CaseStatus.HIDDEN)
+    return HiddenReason.model_validate(row)

@@ -6,7 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.clock import get_now
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.rows import fetch_count
+from dahara.core.statements import VIEWER_ID
 from dahara.friends.predicates import is_rider_visible_to
 from dahara.notifications.models import Notification
 from dahara.notifications.schemas import NotificationItem
@@ -31,7 +32,7 @@ _SELECT_NOTIFICATIONS = (
     )
 )
 _NOTIFICATIONS = PagedStatement(
-    _SELECT_NOTIFICATIONS, sort_keys=[Notification.created_at, Notification.id], skips_orm=True
+    _SELECT_NOTIFICATIONS, sort_keys=[Notification.created_at, Notification.id]
 )
 _COUNT_UNREAD = _SELECT_NOTIFICATIONS.with_only_columns(func.count(Notification.id)).where(
     Notification.read_at.is_(None)
@@ -42,15 +43,12 @@ async def list_notifications(
     session: AsyncSession, *, user_id: UUID, query: PageQuery
 ) -> Page[NotificationItem]:
     rows, next_cursor = await _NOTIFICATIONS.fetch_page(session, query=query, viewer_id=user_id)
-    items = [
-        row | {"actor": extract_user_summary(row, id_name="actor_id")}
-        for row in convert_to_dicts(rows)
-    ]
+    items = [row | {"actor": extract_user_summary(row, id_name="actor_id")} for row in rows]
     return Page[NotificationItem].model_validate({"items": items, "next_cursor": next_cursor})
 
 
 async def count_unread_notifications(session: AsyncSession, *, user_id: UUID) -> int:
-    return (await session.execute(_COUNT_UNREAD, {"viewer_id": user_id})).scalar_one()
+    return await fetch_count(session, _COUNT_UNREAD, {"viewer_id": user_id})
 
 
 async def mark_notifications_read(session: AsyncSession, *, user_id: UUID, until: datetime) -> None:

@@ -1,9 +1,8 @@
-from collections.abc import Sequence
 from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row, Select, and_, bindparam, func, or_, select
+from sqlalchemy import ARRAY, Select, Uuid, and_, any_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.chat.access import IS_MESSAGE_VISIBLE
@@ -11,7 +10,8 @@ from dahara.chat.models import Message
 from dahara.core.clock import get_now
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts
+from dahara.core.rows import RowDict, fetch_rows, find_row
+from dahara.core.statements import VIEWER_ID
 from dahara.friends.predicates import is_unblocked_for
 from dahara.groups.models import Group
 from dahara.groups.predicates import is_group_open_to, select_admin_ids, select_member_ids
@@ -77,7 +77,9 @@ _SELECT_OPEN_GROUP = select(Group.id).where(
     Group.id == bindparam("group_id"), is_group_open_to(VIEWER_ID)
 )
 
-_SELECT_ROUTES = SELECT_ROUTE_SUMMARIES.where(Route.id.in_(bindparam("route_ids", expanding=True)))
+_SELECT_ROUTES = SELECT_ROUTE_SUMMARIES.where(
+    Route.id == any_(bindparam("route_ids", type_=ARRAY(Uuid)))
+)
 
 _SELECT_RIDERS = (
     select(User.id, *AUTHOR_COLUMNS)
@@ -98,16 +100,15 @@ def get_status(*, starts_at: datetime, cancelled_at: datetime | None) -> Proposa
 
 
 async def _complete_proposals(
-    session: AsyncSession, rows: Sequence[Row[Any]], *, viewer_id: UUID
+    session: AsyncSession, proposals: list[RowDict], *, viewer_id: UUID
 ) -> list[dict[str, Any]]:
     """Add each route as `viewer_id` may see it now, whatever its visibility was when proposed."""
-    proposals = convert_to_dicts(rows)
     routes = {}
     if route_ids := [proposal["route_id"] for proposal in proposals if proposal["route_id"]]:
-        result = await session.execute(
-            _SELECT_ROUTES, {"route_ids": route_ids, "viewer_id": viewer_id}
+        rows = await fetch_rows(
+            session, _SELECT_ROUTES, {"route_ids": route_ids, "viewer_id": viewer_id}
         )
-        routes = {route.id: route for route in build_route_summaries(result.all())}
+        routes = {route.id: route for route in build_route_summaries(rows)}
     for proposal in proposals:
         route_id = proposal["route_id"]
         proposal["route"] = routes.get(route_id)
@@ -123,11 +124,11 @@ async def get_proposal(
     session: AsyncSession, *, proposal_id: UUID, viewer_id: UUID
 ) -> ProposalDetail:
     values = {"proposal_id": proposal_id, "viewer_id": viewer_id}
-    rows = (await session.execute(_SELECT_PROPOSAL, values)).all()
+    rows = await fetch_rows(session, _SELECT_PROPOSAL, values)
     if not rows:
         raise NotFoundError("Ride proposal", proposal_id)
     [proposal] = await _complete_proposals(session, rows, viewer_id=viewer_id)
-    riders = convert_to_dicts((await session.execute(_SELECT_RIDERS, values)).all())
+    riders = await fetch_rows(session, _SELECT_RIDERS, values)
     return ProposalDetail.model_validate(proposal | {"riders": riders})
 
 
@@ -139,7 +140,7 @@ async def list_upcoming_proposals(
         session, query=query, earliest_start=get_now() - OPEN_AFTER_START, **values
     )
     # Any row proves membership, which saves this query.
-    if not rows and not await session.scalar(_SELECT_OPEN_GROUP, values):
+    if not rows and not await find_row(session, _SELECT_OPEN_GROUP, values):
         raise NotFoundError("Group", group_id)
     items = await _complete_proposals(session, rows, viewer_id=viewer_id)
     return Page[ProposalSummary].model_validate({"items": items, "next_cursor": next_cursor})

@@ -31,7 +31,6 @@ _LINES = FilteredStatement(
     .limit(_MAX_LINE_COUNT),
     filters=ROUTE_FILTERS,
     search_column=Route.search_text,
-    skips_orm=True,
 )
 
 

@@ -1,17 +1,17 @@
 """Reads of routes: the list and the detail."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import Row, Select, bindparam, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement
 from dahara.core.positions import build_distance_m
-from dahara.core.statements import VIEWER_ID, convert_to_dicts, fetch_dicts
+from dahara.core.rows import RowDict, find_row
+from dahara.core.statements import VIEWER_ID
 from dahara.routes.duration import estimate_duration_s
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
@@ -65,7 +65,6 @@ _NEWEST_ROUTES = PagedStatement(
     sort_keys=[Route.created_at, Route.id],
     filters=ROUTE_FILTERS,
     search_column=Route.search_text,
-    skips_orm=True,
 )
 
 _DISTANCE_TO_START_M = build_distance_m(Route.start_point)
@@ -74,7 +73,6 @@ _NEAREST_ROUTES = PagedStatement(
     sort_keys=[_DISTANCE_TO_START_M, Route.id],
     filters=ROUTE_FILTERS,
     search_column=Route.search_text,
-    skips_orm=True,
     is_nearest_first=True,
 )
 
@@ -101,8 +99,7 @@ def _add_estimated_duration(route: dict[str, Any]) -> None:
     )
 
 
-def build_route_summaries(rows: Sequence[Row[Any]]) -> list[RouteSummary]:
-    routes = convert_to_dicts(rows)
+def build_route_summaries(routes: list[RowDict]) -> list[RouteSummary]:
     for route in routes:
         _add_estimated_duration(route)
         route["geometry"] = unpack_outline(route["outline"])
@@ -123,10 +120,10 @@ async def fetch_visible_route(
     session: AsyncSession, *, route_id: UUID, viewer_id: UUID
 ) -> dict[str, Any]:
     values = {"route_id": route_id, "viewer_id": viewer_id}
-    rows = await fetch_dicts(session, _SELECT_ROUTE_DETAIL, values)
-    if not rows:
+    route = await find_row(session, _SELECT_ROUTE_DETAIL, values)
+    if route is None:
         raise NotFoundError("Route", route_id)
-    return rows[0]
+    return route
 
 
 async def get_route_detail(

@@ -1,16 +1,16 @@
 """Reads of trips. This module alone decides who receives the untrimmed track."""
 
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Row, Select, bindparam, case, func, or_, select
+from sqlalchemy import ColumnElement, Select, bindparam, case, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.statements import VIEWER_ID, convert_to_dicts, fetch_dicts, is_among
+from dahara.core.rows import RowDict, fetch_rows
+from dahara.core.statements import VIEWER_ID, is_among
 from dahara.participants.predicates import select_joined_trip_ids, select_shown_participant_ids
 from dahara.tracks.models import list_track_columns, read_track, unpack_outline
 from dahara.tracks.offloading import run_on_track
@@ -65,7 +65,11 @@ _SELECT_TRIP_DETAIL = _SELECT_COMMON_COLUMNS.add_columns(
 ).where(Trip.id == bindparam("trip_id"))
 
 _SELECT_TOTALS = select(
-    func.count(), func.sum(Trip.distance_km), func.sum(Trip.duration_s), func.sum(Trip.elevation_m)
+    func.count().label("trip_count"),
+    *(
+        func.coalesce(func.sum(column), 0).label(column.key)
+        for column in (Trip.distance_km, Trip.duration_s, Trip.elevation_m)
+    ),
 ).where(_IS_OWNER)
 
 
@@ -76,7 +80,6 @@ def define_trip_list(
     return PagedStatement(
         SELECT_TRIP_SUMMARIES.where(condition),
         sort_keys=[Trip.started_at, Trip.id],
-        skips_orm=True,
         filters=filters,
     )
 
@@ -93,8 +96,8 @@ def _add_users(trips: list[dict[str, Any]]) -> list[dict[str, Any]]:
     return trips
 
 
-def build_trip_summaries(rows: Sequence[Row[Any]]) -> list[TripSummary]:
-    trips = _add_users(convert_to_dicts(rows))
+def build_trip_summaries(rows: list[RowDict]) -> list[TripSummary]:
+    trips = _add_users(rows)
     for trip in trips:
         trip["geometry"] = unpack_outline(trip["outline"]) if trip["outline"] else None
     return _SUMMARIES_ADAPTER.validate_python(trips)
@@ -115,19 +118,13 @@ async def list_trips(
 
 
 async def sum_own_trips(session: AsyncSession, *, user_id: UUID) -> TripTotals:
-    result = await session.execute(_SELECT_TOTALS, {"viewer_id": user_id})
-    trip_count, distance_km, duration_s, elevation_m = result.one()
-    return TripTotals(
-        trip_count=trip_count,
-        distance_km=round(distance_km or 0, 3),
-        duration_s=duration_s or 0,
-        elevation_m=elevation_m or 0,
-    )
+    [totals] = await fetch_rows(session, _SELECT_TOTALS, {"viewer_id": user_id})
+    return TripTotals.model_validate(totals | {"distance_km": round(totals["distance_km"], 3)})
 
 
 async def _fetch_trip(session: AsyncSession, *, trip_id: UUID, viewer_id: UUID) -> dict[str, Any]:
     values = {"trip_id": trip_id, "viewer_id": viewer_id}
-    rows = await fetch_dicts(session, _SELECT_TRIP_DETAIL, values)
+    rows = await fetch_rows(session, _SELECT_TRIP_DETAIL, values)
     if not rows:
         raise NotFoundError("Trip", trip_id)
     return _add_users(rows)[0]

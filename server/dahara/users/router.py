@@ -10,7 +10,7 @@ router = APIRouter(tags=["users"])
 
 @router.get("/me")
 async def get_me(session: Session, caller: CurrentCaller) -> Me:
-    return Me.model_validate(await service.get_user(session, user_id=caller.id))
+    return await service.get_me(session, user_id=caller.id)
 
 
 @router.patch("/me")

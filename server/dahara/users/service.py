@@ -1,16 +1,21 @@
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.clock import get_now
 from dahara.core.errors import InvalidInputError
+from dahara.core.rows import find_row
+from dahara.core.statements import VIEWER_ID
 from dahara.media.attachments import set_item_media
 from dahara.users.models import User
-from dahara.users.schemas import MeUpdate
+from dahara.users.schemas import Me, MeUpdate
+
+_SELECT_ME = select(*User.__table__.c[*Me.model_fields]).where(User.id == VIEWER_ID)
 
 
-async def get_user(session: AsyncSession, *, user_id: UUID) -> User:
-    return await session.get_one(User, user_id)
+async def get_me(session: AsyncSession, *, user_id: UUID) -> Me:
+    return Me.model_validate(await find_row(session, _SELECT_ME, {"viewer_id": user_id}))
 
 
 async def update_profile(session: AsyncSession, *, user_id: UUID, update: MeUpdate) -> User:

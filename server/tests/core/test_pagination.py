@@ -13,7 +13,7 @@ NAMES = PagedStatement(select(User.display_name), sort_keys=[User.created_at, Us
 async def fetch_names(context, cursor):
     async with context.open_read_session() as session:
         rows, next_cursor = await NAMES.fetch_page(session, query=PageQuery(cursor=cursor, limit=2))
-    return [row.display_name for row in rows], next_cursor
+    return [row["display_name"] for row in rows], next_cursor
 
 
 async def test_pages_cover_rows_with_equal_timestamps_once(context, save):
