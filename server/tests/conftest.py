@@ -52,6 +52,8 @@ async def context(session_app, gateway):
     tables = reversed(load_metadata().sorted_tables)
     deletes = "".join(f'DELETE FROM "{table.name}";' for table in tables)
     async with context.engine.begin() as connection:
+        # Otherwise the triggers would write to `map_cells` after it is emptied.
+        await connection.execute(text("SET CONSTRAINTS ALL IMMEDIATE"))
         await connection.execute(text(f"DO $$ BEGIN {deletes} END $$"))
 
 

@@ -18,9 +18,11 @@ from dahara.businesses.schemas import (
 )
 from dahara.core.errors import NotFoundError
 from dahara.core.pagination import Page, PagedStatement, PageQuery
-from dahara.core.positions import ClusterStatement, build_distance_m, is_in_view
+from dahara.core.positions import build_distance_m
 from dahara.core.rows import RowDict, fetch_rows
 from dahara.core.statements import VIEWER_ID, FilteredStatement
+from dahara.maps.clusters import ClusterStatement
+from dahara.maps.layers import MapLayer, is_in_view
 
 _MAX_MAP_ITEM_COUNT = 20
 
@@ -81,12 +83,17 @@ _MINE = PagedStatement(
 )
 
 _CLUSTERS = ClusterStatement(
-    id_column=Business.id,
-    lat_column=Business.lat,
-    lng_column=Business.lng,
-    is_visible=_IS_VISIBLE,
-    filters=_FILTERS,
-    search_column=Business.search_text,
+    MapLayer(
+        id_column=Business.id,
+        lat_column=Business.lat,
+        lng_column=Business.lng,
+        search_column=Business.search_text,
+        is_visible=_IS_VISIBLE,
+        filters=_FILTERS,
+        facet_columns={"type": Business.type},
+        is_public=Business.hidden_at.is_(None),
+        may_differ_for_viewer=Business.owner_id == VIEWER_ID,
+    )
 )
 _IN_VIEW = FilteredStatement(
     _SELECT_SUMMARIES.where(is_in_view(Business.lat, Business.lng)).order_by(Business.name),

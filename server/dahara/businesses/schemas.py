@@ -5,7 +5,7 @@ from uuid import UUID
 from dahara.businesses.models import BusinessType, ClaimStatus
 from dahara.businesses.phones import BusinessPhone
 from dahara.core.pagination import PageQuery
-from dahara.core.positions import MapCluster, MapQuery, PositionQuery
+from dahara.core.positions import PositionQuery
 from dahara.core.schemas import (
     NO_NUL,
     ApiModel,
@@ -16,6 +16,7 @@ from dahara.core.schemas import (
     Title,
     limit_text,
 )
+from dahara.maps.schemas import MapCluster, MapQuery
 
 
 class BusinessFilters(ApiModel):

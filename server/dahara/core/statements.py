@@ -72,7 +72,9 @@ class FilteredStatement:
         return await fetch_rows(session, statement, {**values, **words})
 
 
-def is_among(column: InstrumentedAttribute[UUID], ids: SelectBase) -> ColumnElement[bool]:
+def is_among(
+    column: InstrumentedAttribute[UUID] | InstrumentedAttribute[UUID | None], ids: SelectBase
+) -> ColumnElement[bool]:
     """Like `column.in_(ids)`, for a small set that PostgreSQL must read first and then look up.
 
     With `IN` it may instead scan the whole table: under an `OR`, or to follow a sort order.

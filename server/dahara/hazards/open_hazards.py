@@ -8,7 +8,7 @@ from sqlalchemy import JSON, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.errors import NotFoundError
-from dahara.core.positions import BOUND_POINT, VIEW_ENVELOPE, MapBounds
+from dahara.core.positions import BOUND_POINT, VIEW_ENVELOPE
 from dahara.core.rows import fetch_rows, find_row
 from dahara.core.statements import VIEWER_ID
 from dahara.hazards.models import HazardReport
@@ -16,6 +16,8 @@ from dahara.hazards.predicates import is_hazard_open_for
 from dahara.hazards.projection import find_closest_passes
 from dahara.hazards.queries import MARKER_COLUMNS, PUBLIC_COLUMNS
 from dahara.hazards.schemas import HazardMap, HazardPosition, NearbyHazards, RouteHazards
+from dahara.maps.layers import is_in_view
+from dahara.maps.schemas import MapBounds
 from dahara.routes.models import Route
 from dahara.routes.predicates import is_route_visible_to
 from dahara.tracks.offloading import run_on_track
@@ -39,10 +41,7 @@ _SELECT_NEWEST_MARKERS = (
 )
 _SELECT_NARROW_VIEW = _SELECT_NEWEST_MARKERS.where(HazardReport.point.intersects(VIEW_ENVELOPE))
 # Avoids the spatial index, which would sort most of the country instead of stopping at the limit.
-_SELECT_WIDE_VIEW = _SELECT_NEWEST_MARKERS.where(
-    HazardReport.lat.between(bindparam("south"), bindparam("north")),
-    HazardReport.lng.between(bindparam("west"), bindparam("east")),
-)
+_SELECT_WIDE_VIEW = _SELECT_NEWEST_MARKERS.where(is_in_view(HazardReport.lat, HazardReport.lng))
 
 _DISTANCE_M = func.ST_Distance(
     func.geography(HazardReport.point), func.geography(BOUND_POINT), False

@@ -6,7 +6,6 @@ from fastapi import APIRouter, Query
 from dahara.auth.dependencies import CurrentCaller
 from dahara.core.dependencies import Session
 from dahara.core.pagination import Page, PageQuery
-from dahara.core.positions import MapBounds
 from dahara.hazards import answers, open_hazards, queries, service
 from dahara.hazards.schemas import (
     HazardAnswerUpdate,
@@ -18,6 +17,7 @@ from dahara.hazards.schemas import (
     NearbyHazards,
     RouteHazards,
 )
+from dahara.maps.schemas import MapBounds
 
 router = APIRouter(tags=["hazards"])
 

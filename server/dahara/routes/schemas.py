@@ -6,8 +6,9 @@ from pydantic import Field, model_validator
 
 from dahara.core.enums import Region, Visibility
 from dahara.core.pagination import PageQuery
-from dahara.core.positions import MapCluster, MapQuery, PositionQuery
+from dahara.core.positions import PositionQuery
 from dahara.core.schemas import ApiModel, Description, SearchQuery, Title
+from dahara.maps.schemas import MapCluster, MapQuery
 from dahara.routes.models import Difficulty, RidingType, RouteFact
 from dahara.tracks.schemas import (
     ElevationProfile,
