@@ -3,6 +3,7 @@ import type { Device } from '../services/device';
 import { getAccountDirectory } from '../utils/accountPaths';
 import { readJsonFile } from '../utils/jsonFiles';
 import { Observable } from '../utils/Observable';
+import { SerialQueue } from '../utils/SerialQueue';
 import { replaceReminders } from './returnTime';
 
 /** The stored form, version 1. */
@@ -34,7 +35,7 @@ export function isActive({ confirmed }: StoredLiveRide): boolean {
 /** Keeps the account's live ride in a file, and its reminders in step with it. */
 export class LiveRideStore extends Observable<StoredLiveRide> {
   accountId: string | null = null;
-  private lastWrite = Promise.resolve();
+  private readonly writes = new SerialQueue();
 
   constructor(private readonly device: Pick<Device, 'files' | 'pushScheduler'>) {
     super(EMPTY_STATE);
@@ -44,7 +45,8 @@ export class LiveRideStore extends Observable<StoredLiveRide> {
     if (accountId === this.accountId) return;
     this.accountId = accountId;
     this.setState(EMPTY_STATE);
-    await this.lastWrite;
+    // The previous account's writes must end before its directory is removed.
+    await this.enqueueWrite(async () => {});
     if (!accountId) return;
     const stored = await readJsonFile<StoredLiveRide>(this.device.files, getStatePath(accountId));
     if (!stored || accountId !== this.accountId) return;
@@ -75,9 +77,8 @@ export class LiveRideStore extends Observable<StoredLiveRide> {
   }
 
   private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    this.lastWrite = this.lastWrite
-      .then(write)
+    return this.writes
+      .runTask(write)
       .catch((error: unknown) => console.warn('A write of the live ride failed', error));
-    return this.lastWrite;
   }
 }

@@ -6,6 +6,7 @@ import type { Device } from '../services/device';
 import type { Fix } from '../services/location';
 import type { Position } from '../services/map';
 import { Observable } from '../utils/Observable';
+import { SerialQueue } from '../utils/SerialQueue';
 import { FixFilter, isSampleDue } from './FixFilter';
 import type { FixVerdict } from './FixFilter';
 import { Ride } from './Ride';
@@ -46,7 +47,7 @@ export class Recorder extends Observable<RecorderState> {
   private ride: Ride | null = null;
   private filter = new FixFilter();
   private reception: Reception | null = null;
-  private lastCommand: Promise<unknown> = Promise.resolve();
+  private readonly commands = new SerialQueue();
   private readonly eventListeners = new Set<RideEventListener>();
 
   constructor(private readonly device: Pick<Device, 'files' | 'location'>) {
@@ -194,12 +195,11 @@ export class Recorder extends Observable<RecorderState> {
 
   /** Commands run one at a time, so that a double tap cannot start two rides. */
   private runCommand(command: () => Promise<void>): Promise<void> {
-    const result = this.lastCommand.then(command).then(async () => {
+    return this.commands.runTask(async () => {
+      await command();
       await this.log?.flush();
       this.publishState();
     });
-    this.lastCommand = result.catch(() => undefined);
-    return result;
   }
 
   private startTracking(): Promise<void> {

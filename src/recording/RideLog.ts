@@ -1,5 +1,6 @@
 import type { FileStore } from '../services/files';
 import { getAccountDirectory } from '../utils/accountPaths';
+import { SerialQueue } from '../utils/SerialQueue';
 import type { RideRecord, StartRecord } from './Ride';
 
 const RETRY_INTERVAL_MS = 30_000;
@@ -26,7 +27,7 @@ export class RideLog {
   private sequence = 0;
   private unwrittenText = '';
   private failedAtMs: number | null = null;
-  private lastWrite: Promise<void> = Promise.resolve();
+  private readonly writes = new SerialQueue();
 
   constructor(
     private readonly files: FileStore,
@@ -60,7 +61,7 @@ export class RideLog {
 
   /** Never rejects: records that cannot be written are kept for the next call. */
   flush(): Promise<void> {
-    this.lastWrite = this.lastWrite.then(async () => {
+    return this.writes.runTask(async () => {
       const text = this.unwrittenText;
       if (!text) return;
       try {
@@ -71,7 +72,6 @@ export class RideLog {
         this.failedAtMs = Date.now();
       }
     });
-    return this.lastWrite;
   }
 
   /** On a full disk the backlog grows with the ride, so it is not retried for each fix. */

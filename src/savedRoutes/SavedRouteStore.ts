@@ -5,6 +5,7 @@ import { getAccountDirectory } from '../utils/accountPaths';
 import { getBounds } from '../utils/geo';
 import { readJsonFiles } from '../utils/jsonFiles';
 import { Observable } from '../utils/Observable';
+import { SerialQueue } from '../utils/SerialQueue';
 
 /** About 1 km, so that a rider who leaves the trail still has a map. */
 const REGION_MARGIN_DEGREES = 0.01;
@@ -50,7 +51,8 @@ interface SavedRoutesState {
 /** Routes kept for riding with no signal: a file and a map region each, which nothing evicts. */
 export class SavedRouteStore extends Observable<SavedRoutesState> {
   private accountId: string | null = null;
-  private lastChange: Promise<unknown> = Promise.resolve();
+  /** Changes run one at a time, so that none overwrites another or restores a removed route. */
+  private readonly changeQueue = new SerialQueue();
 
   constructor(private readonly device: Pick<Device, 'files' | 'offlineMaps'>) {
     super({ savedRoutes: [], progressRatios: {} });
@@ -80,13 +82,13 @@ export class SavedRouteStore extends Observable<SavedRoutesState> {
   async save(route: RouteDetail): Promise<void> {
     const savedAt = new Date().toISOString();
     const fields = { id: route.id, route, hazards: null, savedAt, mapSizeBytes: null };
-    await this.enqueueChange(() => this.write({ formatVersion: 1, ...fields }));
+    await this.changeQueue.runTask(() => this.write({ formatVersion: 1, ...fields }));
     void this.downloadMap(route.id);
   }
 
   /** Does nothing if the route is not saved. */
   update(routeId: string, changes: Partial<SavedRoute>): Promise<void> {
-    return this.enqueueChange(async () => {
+    return this.changeQueue.runTask(async () => {
       const savedRoute = this.find(routeId);
       if (savedRoute) await this.write({ ...savedRoute, ...changes });
     });
@@ -115,7 +117,7 @@ export class SavedRouteStore extends Observable<SavedRoutesState> {
   }
 
   remove(routeId: string): Promise<void> {
-    return this.enqueueChange(async () => {
+    return this.changeQueue.runTask(async () => {
       const { accountId } = this;
       if (!accountId || !this.find(routeId)) return;
       // The region goes first, because only the file records that it exists.
@@ -128,13 +130,6 @@ export class SavedRouteStore extends Observable<SavedRoutesState> {
   /** Never rejects, so that a region that cannot be deleted does not block signing out. */
   async removeAll(): Promise<void> {
     await Promise.allSettled(this.getAll().map(({ id }) => this.remove(id)));
-  }
-
-  /** Changes run one at a time, so that none overwrites another or restores a removed route. */
-  private enqueueChange(change: () => Promise<void>): Promise<void> {
-    const result = this.lastChange.then(change);
-    this.lastChange = result.catch(() => undefined);
-    return result;
   }
 
   private async write(savedRoute: SavedRoute): Promise<void> {
