@@ -8,14 +8,18 @@ test('a shared link shows the position move, and none after the ride', async ({
 }) => {
   await app.shiftClock(-3_600_000);
   await app.navigate('Recorder');
-  await app.press(await app.translate('trips.recorder.start'));
+  await app.press('Start');
   await app.press(/^Ride safety/);
   await app.press('Share a link');
   await expect(app.getControl('Stop sharing')).toBeVisible();
+  const getSharedText = () => app.withDevice(({ share }) => share.sharedTexts[0]);
+  await expect.poll(getSharedText).toBeDefined();
+  const url = (await getSharedText())?.split('\n')[1] ?? '';
   await app.press('Close');
+  // A fix that arrives during the first upload would wait 30 s for the next one.
+  await app.waitUntilIdle();
   await app.shiftClock(30_000);
   await app.emitFixes([{ lat: 32.59, lng: 35.06 }]);
-  const url = (await app.withDevice(({ share }) => share.sharedTexts[0]))?.split('\n')[1] ?? '';
 
   const page = await browser.newPage();
   const origins = new Set<string>();
@@ -32,7 +36,7 @@ test('a shared link shows the position move, and none after the ride', async ({
   await app.simulateRide({ distanceM: 1112 });
   await expectAfterRefresh('32.60000, 35.06000');
 
-  await app.press(await app.translate('trips.recorder.stop'));
+  await app.press('Finish');
   await expectAfterRefresh('The ride has ended');
   expect(await page.content()).not.toContain('35.06');
   expect([...origins]).toEqual([new URL(url).origin]);

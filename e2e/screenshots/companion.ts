@@ -19,7 +19,7 @@ async function openSheet({ app }: SceneContext): Promise<void> {
 }
 
 /** Leaves the sheet open, with the link shared and the alert armed. */
-async function turnOn(context: SceneContext): Promise<void> {
+async function enableLinkAndAlert(context: SceneContext): Promise<void> {
   await addContact(context);
   await context.app.navigate('Recorder');
   await openSheet(context);
@@ -28,10 +28,16 @@ async function turnOn(context: SceneContext): Promise<void> {
   await context.app.getControl(await context.app.translate('companion.alert.disarm')).waitFor();
 }
 
-async function rideArmed(context: SceneContext): Promise<void> {
-  await turnOn(context);
+async function recordArmedRide(context: SceneContext): Promise<void> {
+  await enableLinkAndAlert(context);
   await context.pressKey('common.actions.close');
   await recordRide(context);
+}
+
+async function stopOffline(context: SceneContext): Promise<void> {
+  await recordArmedRide(context);
+  await context.app.setOnline(false);
+  await context.pressKey('trips.recorder.stop');
 }
 
 /** Shares part of a demo route through the API, and opens its public page. */
@@ -82,9 +88,9 @@ export const scenes: Scene[] = [
     },
     ['loaded', 'offline'],
   ),
-  defineScene('sheet-armed', turnOn),
+  defineScene('sheet-armed', enableLinkAndAlert),
   defineScene('sheet-raised', async (context) => {
-    await turnOn(context);
+    await enableLinkAndAlert(context);
     await context.app.shiftClock(160 * MINUTE_MS);
     await context.app
       .getText(/Alert raised|ההתראה יצאה/)
@@ -92,11 +98,11 @@ export const scenes: Scene[] = [
       .waitFor();
   }),
   defineScene('tabs-armed', async (context) => {
-    await turnOn(context);
+    await enableLinkAndAlert(context);
     await context.pressKey('common.actions.close');
     await context.pressKey('trips.recorder.minimise');
   }),
-  defineScene('riding', rideArmed),
+  defineScene('riding', recordArmedRide),
   defineScene('off-route', async (context) => {
     await recordRide(context);
     const { app } = context;
@@ -109,10 +115,15 @@ export const scenes: Scene[] = [
       })),
     );
   }),
-  defineScene('unsent-end', async (context) => {
-    await rideArmed(context);
-    await context.app.setOnline(false);
-    await context.pressKey('trips.recorder.stop');
+  defineScene('hazard-ahead', async (context) => {
+    const routeId = (await context.api.get('/routes')).items[0].id;
+    const [hazard] = (await context.api.get(`/routes/${routeId}/hazards`)).items;
+    await recordRide(context, hazard.distanceAlongKm * 1000 - 120);
+  }),
+  defineScene('unsent-end', stopOffline),
+  defineScene('tabs-unsent-end', async (context) => {
+    await stopOffline(context);
+    await context.pressKey('common.actions.back');
   }),
   defineScene('page', (context) => openPage(context)),
   defineScene('page-stale', (context) => openPage(context, { ageMinutes: 12 })),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createGpxFile } from '../support/gpxFiles';
-import { markAsHidden, refuseWrites } from './harness/overrideResponses';
+import { markAsHidden, overrideFields, refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -13,7 +13,7 @@ async function openOwnRoute({ app, api, me }: SceneContext): Promise<string> {
   return items[0].id;
 }
 
-async function openPublishForm({ app, api }: SceneContext): Promise<void> {
+async function openPublishForm({ app, api }: SceneContext, coordinates?: number[][]) {
   const tripId = randomUUID();
   const { items } = await api.get('/routes');
   await api.post('/trips', {
@@ -22,14 +22,17 @@ async function openPublishForm({ app, api }: SceneContext): Promise<void> {
     startedAt: '2027-01-01T06:00:00Z',
     endedAt: '2027-01-01T08:00:00Z',
     durationS: 7200,
-    geometry: items[0].geometry,
+    geometry: coordinates ? { type: 'LineString', coordinates } : items[0].geometry,
   });
   await app.navigate('PublishRoute', { tripId });
 }
 
-async function pickGpxFile({ app, pressKey }: SceneContext, content?: string): Promise<void> {
+/** Picks the export of a demo route unless `content` is given. */
+async function pickGpxFile({ app, api, pressKey }: SceneContext, content?: string): Promise<void> {
+  const [{ id }] = (await api.get('/routes')).items;
+  const gpx = content ?? (await (await api.send('GET', `/routes/${id}/gpx`)).text());
   await app.navigate('ImportGpx');
-  await app.pickFiles(() => pressKey('routes.import.pick'), createGpxFile(content));
+  await app.pickFiles(() => pressKey('routes.import.pick'), createGpxFile(gpx));
 }
 
 async function openMap({ app, pressKey }: SceneContext): Promise<void> {
@@ -50,6 +53,7 @@ async function importRoute(context: SceneContext, title?: string): Promise<void>
   await app.setOnline(false);
   await pressKey('routes.import.submit');
   await app.getControl(await app.translate('routes.detail.startTrip')).waitFor();
+  await app.getText(await app.translate('routes.publish.done')).waitFor({ state: 'hidden' });
 }
 
 async function pressOnOwnRoute(context: SceneContext, key: string): Promise<void> {
@@ -70,7 +74,15 @@ export const scenes: Scene[] = [
       await pressOnRoutesTab(context, 'common.nearMe.label');
     },
   },
-  { name: 'map', states: ['loaded', 'failed'], open: openMap },
+  { name: 'mine', states: ['empty'], open: (context) => pressOnRoutesTab(context, 'routes.mine') },
+  { name: 'map', states: ['loaded', 'offline', 'loading', 'failed'], open: openMap },
+  {
+    name: 'map-list',
+    open: async (context) => {
+      await openMap(context);
+      await context.pressKey('routes.map.list');
+    },
+  },
   {
     name: 'map-selection',
     open: async (context) => {
@@ -89,8 +101,14 @@ export const scenes: Scene[] = [
   {
     name: 'detail-imported',
     states: ['loaded', 'scrolled'],
-    open: async ({ app, api }) => {
+    open: async (context) => {
+      const { app, api } = context;
       const { items } = await api.get('/routes?region=arava');
+      await overrideFields(context, '/routes/*', {
+        author: null,
+        source: { url: 'https://www.openstreetmap.org', credit: '© OpenStreetMap contributors' },
+        isHorseAccessUnverified: true,
+      });
       await app.navigate('RouteDetail', { routeId: items.at(-1).id });
     },
   },
@@ -99,10 +117,28 @@ export const scenes: Scene[] = [
   { name: 'navigate', open: (context) => pressOnOwnRoute(context, 'common.actions.navigate') },
   {
     name: 'edit',
+    states: DETAIL_STATES,
     open: async (context) =>
       context.app.navigate('EditRoute', { routeId: await openOwnRoute(context) }),
   },
-  { name: 'publish', account: 'new', states: FORM_STATES, open: openPublishForm },
+  { name: 'publish', account: 'new', states: DETAIL_STATES, open: openPublishForm },
+  {
+    name: 'publish-invalid',
+    account: 'new',
+    open: async (context) => {
+      await openPublishForm(context);
+      await context.pressKey('routes.publish.submit');
+    },
+  },
+  {
+    name: 'publish-too-short',
+    account: 'new',
+    open: (context) =>
+      openPublishForm(context, [
+        [35, 32.7],
+        [35, 32.701],
+      ]),
+  },
   {
     name: 'publish-untrimmed',
     account: 'new',
@@ -121,7 +157,7 @@ export const scenes: Scene[] = [
       await context.app.page.unroute('**/route-preview*');
     },
   },
-  { name: 'import', open: ({ app }) => app.navigate('ImportGpx') },
+  { name: 'import', states: ['loaded', 'offline'], open: ({ app }) => app.navigate('ImportGpx') },
   { name: 'import-refused', open: (context) => pickGpxFile(context, '<kml></kml>') },
   { name: 'import-form', open: (context) => pickGpxFile(context) },
   { name: 'pending', open: importRoute },
@@ -164,9 +200,34 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'saved-detail', open: (context) => pressOnOwnRoute(context, 'routes.saved.save') },
+  {
+    name: 'saved-remove',
+    open: async (context) => {
+      await pressOnOwnRoute(context, 'routes.saved.save');
+      await context.pressKey('routes.saved.remove');
+    },
+  },
+  {
+    name: 'saved-withdrawn',
+    open: async (context) => {
+      const { app, pressKey } = context;
+      const routeId = await openOwnRoute(context);
+      await pressKey('routes.saved.save');
+      await app.getText(await app.translate('routes.saved.available')).waitFor();
+      await app.page.route(`**/routes/${routeId}`, (request) =>
+        request.fulfill({
+          status: 404,
+          json: { code: 'not_found', message: 'Simulated deletion' },
+        }),
+      );
+      await app.launch();
+      await app.navigate('RouteDetail', { routeId });
+    },
+  },
   { name: 'saved-empty', open: ({ app }) => app.navigate('SavedRoutes') },
   {
     name: 'saved-list',
+    states: ['loaded', 'offline'],
     open: async ({ app, api, pressKey }) => {
       for (const { id } of (await api.get('/routes?limit=3')).items) {
         await app.navigate('RouteDetail', { routeId: id });

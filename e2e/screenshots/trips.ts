@@ -35,7 +35,7 @@ export async function recordRide(context: SceneContext, distanceM = 1500): Promi
   await app.emitFixes(fixes.slice(1));
 }
 
-function afterRide(
+function defineRideScene(
   name: string,
   act: (context: SceneContext) => Promise<void>,
   distanceM?: number,
@@ -54,6 +54,7 @@ async function saveOffline({ app, pressKey }: SceneContext): Promise<void> {
   await pressKey('trips.recorder.stop');
   await pressKey('common.actions.save');
   await app.getControl(await app.translate('trips.detail.publish')).waitFor();
+  await app.getText(await app.translate('trips.form.saved')).waitFor({ state: 'hidden' });
 }
 
 async function openOwnTrip(context: SceneContext, screenName = 'TripDetail'): Promise<void> {
@@ -88,28 +89,32 @@ export const scenes: Scene[] = [
       context.app.navigate('Recorder', { routeId: await getFirstId(context, '/routes') }),
   },
   { name: 'recording', open: recordRide },
-  afterRide('unreliable-gps', ({ app }) => app.emitFixes([{ lat: 33.817, lng: 35.49 }])),
-  afterRide('storage-full', async ({ app, pressKey }) => {
+  defineRideScene('paused', ({ pressKey }) => pressKey('trips.recorder.pause')),
+  defineRideScene('unreliable-gps', ({ app }) => app.emitFixes([{ lat: 33.817, lng: 35.49 }])),
+  defineRideScene('storage-full', async ({ app, pressKey }) => {
     await app.withDevice(({ files }) => void (files.isFull = true));
     await pressKey('trips.recorder.pause');
   }),
-  afterRide('discard', async ({ pressKey }) => {
+  defineRideScene('discard', async ({ pressKey }) => {
     await pressKey('trips.recorder.pause');
     await pressKey('trips.discard.action');
   }),
-  afterRide('restored', async ({ app }) => {
+  defineRideScene('restored', async ({ app }) => {
     await app.launch();
     await app.navigate('Recorder');
   }),
-  afterRide('ride-bar', ({ pressKey }) => pressKey('trips.recorder.minimise')),
-  { ...afterRide('save', ({ pressKey }) => pressKey('trips.recorder.stop')), states: FORM_STATES },
-  afterRide('no-movement', ({ pressKey }) => pressKey('trips.recorder.stop'), 0),
-  afterRide('short-detail', saveOffline, 150),
-  afterRide('pending-list', async (context) => {
+  defineRideScene('ride-bar', ({ pressKey }) => pressKey('trips.recorder.minimise')),
+  {
+    ...defineRideScene('save', ({ pressKey }) => pressKey('trips.recorder.stop')),
+    states: FORM_STATES,
+  },
+  defineRideScene('no-movement', ({ pressKey }) => pressKey('trips.recorder.stop'), 0),
+  defineRideScene('short-detail', saveOffline, 150),
+  defineRideScene('pending-list', async (context) => {
     await saveOffline(context);
     await context.app.navigate('MyTrips');
   }),
-  afterRide('refused-trip', async (context) => {
+  defineRideScene('refused-trip', async (context) => {
     await refuseWrites(context, '/trips', 'invalid_track');
     await saveOffline(context);
     await context.app.setOnline(true);
@@ -130,7 +135,15 @@ export const scenes: Scene[] = [
       await context.pressKey('common.actions.more');
     },
   },
-  { name: 'edit', open: (context) => openOwnTrip(context, 'EditTrip') },
+  {
+    name: 'delete',
+    open: async (context) => {
+      await openOwnTrip(context);
+      await context.pressKey('common.actions.more');
+      await context.pressKey('common.actions.delete');
+    },
+  },
+  { name: 'edit', states: DETAIL_STATES, open: (context) => openOwnTrip(context, 'EditTrip') },
   {
     name: 'other-viewer',
     account: 'new',

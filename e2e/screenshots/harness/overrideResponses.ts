@@ -15,11 +15,15 @@ export async function ignoreWrites({ app }: SceneContext, pathGlob: string) {
   await app.page.route(`${apiUrl}${pathGlob}`, (route) => route.fulfill({ status: 204 }));
 }
 
-/** Sets `hiddenAt` in the responses of `pathGlob`, without hiding demo data from other scenes. */
-export async function markAsHidden({ app }: SceneContext, pathGlob: string) {
+/** Sets `fields` in the responses of `pathGlob`, without changing demo data for other scenes. */
+export async function overrideFields({ app }: SceneContext, pathGlob: string, fields: object) {
   await app.page.route(`${apiUrl}${pathGlob}`, async (route) => {
     const response = await route.fetch();
-    const json = { ...(await response.json()), hiddenAt: new Date().toISOString() };
+    const json = { ...(await response.json()), ...fields };
     await route.fulfill({ response, json });
   });
+}
+
+export function markAsHidden(context: SceneContext, pathGlob: string) {
+  return overrideFields(context, pathGlob, { hiddenAt: new Date().toISOString() });
 }
