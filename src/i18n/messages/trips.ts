@@ -56,7 +56,7 @@ export default defineMessages({
           'Dahara uses your location to record the trail, also with the phone in your pocket. The ride is private unless you share it.',
       },
       denied: {
-        title: 'Location is off',
+        title: 'No access to your location',
         message: 'A ride cannot be recorded without your location.',
       },
       blocked: {
@@ -107,7 +107,7 @@ export default defineMessages({
       publish: 'Publish as route',
       tooShort: 'A route must be at least {{minimum}} m long.',
       published: 'Open the published route',
-      trimmed: 'The start and end of this ride are hidden for privacy.',
+      trimmed: 'Start and end hidden for privacy',
       shareText: '{{title}}: {{distance}} on horseback, recorded with Dahara',
       deleteTitle: 'Delete this ride?',
       deleteMessage: 'Its track and photos will be deleted. A route published from it stays.',
@@ -169,7 +169,10 @@ export default defineMessages({
         message:
           'דהרה משתמשת במיקום כדי להקליט את הדרך, גם כשהטלפון בכיס. הרכיבה נשארת פרטית עד שמחליטים לשתף אותה.',
       },
-      denied: { title: 'המיקום כבוי', message: 'אי אפשר להקליט רכיבה בלי גישה למיקום.' },
+      denied: {
+        title: 'אין גישה למיקום',
+        message: 'כדי להקליט רכיבה, יש לאשר לדהרה להשתמש במיקום.',
+      },
       blocked: {
         title: 'הגישה למיקום חסומה',
         message: 'כדי להקליט רכיבה, יש לאשר לדהרה גישה למיקום בהגדרות הטלפון.',
@@ -217,7 +220,7 @@ export default defineMessages({
       publish: 'פרסום כמסלול',
       tooShort: 'אורך מסלול הוא {{minimum}} מ׳ לפחות.',
       published: 'למסלול שפורסם',
-      trimmed: 'תחילת הרכיבה וסופה מוסתרים לשמירה על הפרטיות.',
+      trimmed: 'ההתחלה והסוף מוסתרים לשמירה על הפרטיות',
       shareText: '{{title}}: {{distance}} על הסוס, הוקלט בדהרה',
       deleteTitle: 'למחוק את הרכיבה?',
       deleteMessage: 'ההקלטה והתמונות יימחקו. מסלול שפורסם ממנה יישאר.',

@@ -13,6 +13,7 @@ import Text from '../../components/Text';
 import { useClock } from '../../hooks/useClock';
 import { colors, radii } from '../../theme';
 import { formatDate, formatDay } from '../../utils/dates';
+import { joinDetails } from '../../utils/format';
 
 const PRESET_HOURS = [1, 2, 4, 8];
 
@@ -43,7 +44,7 @@ export default function ReturnTimePicker({ valueMs, onChange }: ReturnTimePicker
             {formatDate(valueMs, 'time')}
           </Text>
           <Text variant="metadata" isCentered>
-            {formatDay(valueMs)}
+            {joinDetails(t('companion.alert.returnTime'), formatDay(valueMs))}
           </Text>
         </View>
         <IconButton
@@ -54,15 +55,16 @@ export default function ReturnTimePicker({ valueMs, onChange }: ReturnTimePicker
           onPress={() => onChange(laterMs)}
         />
       </Row>
-      <Row wraps style={styles.presets}>
+      <Row wraps>
         {PRESET_HOURS.map((hours) => (
-          <Chip
-            key={hours}
-            role="radio"
-            label={t('companion.alert.hours', { count: hours })}
-            isSelected={valueMs === getReturnTimeMs(hours * 60)}
-            onPress={() => onChange(getReturnTimeMs(hours * 60))}
-          />
+          <View key={hours} style={styles.preset}>
+            <Chip
+              role="radio"
+              label={t('companion.alert.hours', { count: hours })}
+              isSelected={valueMs === getReturnTimeMs(hours * 60)}
+              onPress={() => onChange(getReturnTimeMs(hours * 60))}
+            />
+          </View>
         ))}
       </Row>
     </>
@@ -72,5 +74,5 @@ export default function ReturnTimePicker({ valueMs, onChange }: ReturnTimePicker
 const styles = StyleSheet.create({
   stepper: { borderRadius: radii.thumbnail, backgroundColor: colors.page },
   value: { flex: 1 },
-  presets: { justifyContent: 'center' },
+  preset: { flexGrow: 1 },
 });

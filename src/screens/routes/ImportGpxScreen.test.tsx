@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
 import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createLine } from '../../../dev/testing/routeFactories';
+import { i18n } from '../../i18n';
 import ImportGpxScreen from './ImportGpxScreen';
 
 const PARSED_GPX = {
@@ -21,6 +22,14 @@ async function pickFile({ response = PARSED_GPX, sizeBytes = 1000 } = {}) {
   await press('Choose a file');
   return app;
 }
+
+it('says that choosing a file needs a connection', async () => {
+  const { setOnline } = await renderScreen(ImportGpxScreen);
+
+  act(() => setOnline(false));
+
+  expect(screen.getByText(i18n.t('common.offlineReadOnly'))).toBeOnTheScreen();
+});
 
 it('refuses a file over 20 MB without uploading it', async () => {
   const { api } = await pickFile({ sizeBytes: 20 * 1024 ** 2 + 1 });

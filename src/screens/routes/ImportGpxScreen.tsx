@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
+import { NeedsConnectionContext } from '../../components/OfflineBanner';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -72,7 +73,14 @@ export default function ImportGpxScreen() {
   const { t } = useTranslation();
   const { createRoute } = useCreateRoute();
   const [track, setTrack] = useState<ImportedTrack>();
-  if (!track) return <GpxPicker onImport={setTrack} />;
+  if (!track) {
+    // The server parses the file; only the route that is made from it can be queued.
+    return (
+      <NeedsConnectionContext value>
+        <GpxPicker onImport={setTrack} />
+      </NeedsConnectionContext>
+    );
+  }
 
   const { title, region, geometry, segmentStartIndexes } = track;
   return (

@@ -14,6 +14,9 @@ import type { RouteRowProps } from './RouteRow';
 import type { RouteSearch } from './useRouteSearch';
 import { useRoute } from './useRoute';
 
+/** About 65 km. In a taller viewport, a route's line is a speck beside its marker. */
+const MAX_LINE_VIEWPORT_DEGREES = 0.6;
+
 export default function RouteMapView({ search }: { search: RouteSearch }) {
   const navigation = useNavigation();
   const selection = useMapSelection(search.query);
@@ -35,14 +38,16 @@ export default function RouteMapView({ search }: { search: RouteSearch }) {
     () => [...buildClusterMarkers('route', data?.clusters), ...hazardMarkers],
     [data, hazardMarkers],
   );
+  const showsLines = bounds.north - bounds.south <= MAX_LINE_VIEWPORT_DEGREES;
   const lines = useMemo(() => {
-    const otherRoutes = data?.routes.filter(({ id }) => id !== selectedRoute?.id) ?? [];
+    const routes = showsLines && data ? data.routes : [];
+    const otherRoutes = routes.filter(({ id }) => id !== selectedRoute?.id);
     return [...otherRoutes, ...(selectedRoute ? [selectedRoute] : [])].map((route): MapLine => ({
       id: route.id,
       kind: selectedRoute && route !== selectedRoute ? 'guide' : 'track',
       segments: splitSegments(route),
     }));
-  }, [data, selectedRoute]);
+  }, [data, selectedRoute, showsLines]);
 
   const handleMarkerPress = (markerId: string) => {
     if (hazardMarkers.some(({ id }) => id === markerId)) {

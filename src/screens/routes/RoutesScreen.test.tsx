@@ -1,11 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFix } from '../../../dev/fakes/FakeLocationService';
+import { FakeMap } from '../../../dev/fakes/fakeViews';
 import { FakeApi } from '../../../dev/testing/FakeApi';
 import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createRoute, createRouteFields, ROUTE_ID } from '../../../dev/testing/routeFactories';
-import { createPage, ME, startRuntime } from '../../../dev/testing/startRuntime';
+import { createPage, flushPromises, ME, startRuntime } from '../../../dev/testing/startRuntime';
 import { buildRouteCreation } from './routeCreation';
 import RoutesScreen from './RoutesScreen';
 
@@ -19,6 +20,14 @@ function renderRoutes(routes = [createRoute()]) {
   return renderScreen(RoutesScreen, { api });
 }
 
+async function renderMapWithLine() {
+  const app = await renderRoutes();
+  app.api.on('GET /routes/map', { totalCount: 1, clusters: [], routes: [createRoute()] });
+  await press('Show map');
+  return app;
+}
+
+const getMapProps = () => screen.UNSAFE_getByType(FakeMap).props;
 const getLastParams = (api, route = 'GET /routes') => api.getRequests(route).at(-1).params;
 
 afterEach(() => jest.useRealTimers());
@@ -41,7 +50,7 @@ it('requests the filters that were chosen in the sheet', async () => {
   const { api } = await renderRoutes();
 
   await press('Filter');
-  for (const name of ['Arava', 'Hard', 'Night', '5 to 10 km']) await press(name, 'radio');
+  for (const name of ['Arava', 'Hard', 'Night', '5–10']) await press(name, 'radio');
   await press('Show routes');
 
   expect(getLastParams(api)).toEqual({
@@ -155,4 +164,26 @@ it('shows a card for the selected marker', async () => {
   await press(`route marker ${ROUTE_ID}`);
 
   expect(screen.getByText('12.4 km · Medium · North')).toBeOnTheScreen();
+});
+
+it.each([
+  [0.5, 1],
+  [1, 0],
+])('in a viewport of %d° of latitude, draws %d lines', async (spanDegrees, expectedCount) => {
+  await renderMapWithLine();
+  const bounds = { west: 34.5, south: 32, east: 35.5, north: 32 + spanDegrees };
+
+  act(() => getMapProps().onViewportChange({ bounds }));
+  await act(flushPromises);
+
+  expect(getMapProps().lines).toHaveLength(expectedCount);
+});
+
+it('opens a route from the list of the area in view', async () => {
+  const { navigations } = await renderMapWithLine();
+
+  await press('List');
+  await press(/Carmel ridge/);
+
+  expect(navigations).toEqual([{ name: 'RouteDetail', params: { routeId: ROUTE_ID } }]);
 });

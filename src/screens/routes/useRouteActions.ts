@@ -47,15 +47,15 @@ export function useRouteActions(route: RouteView, { creation, isWithdrawn }: Rou
 
   const openMenu = () =>
     showMenu(title, [
-      isOnServer && {
-        label: t('common.track.exportGpx'),
-        icon: 'document-outline',
-        onPress: () => shareGpx('routes', { id: route.id, title }),
-      },
       isEditable && {
         label: t('common.actions.edit'),
         icon: 'create-outline',
         onPress: () => navigation.navigate('EditRoute', { routeId: route.id }),
+      },
+      isOnServer && {
+        label: t('common.track.exportGpx'),
+        icon: 'document-outline',
+        onPress: () => shareGpx('routes', { id: route.id, title }),
       },
       isEditable && {
         label: t('common.actions.delete'),

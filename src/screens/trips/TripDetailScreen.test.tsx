@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
 import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
-import { createRouteFields, ROUTE_ID } from '../../../dev/testing/routeFactories';
+import { createRoute, createRouteFields, ROUTE_ID } from '../../../dev/testing/routeFactories';
 import { createPage, flushPromises, startRuntime } from '../../../dev/testing/startRuntime';
 import { createStoredTrip, createTripInput } from '../../../dev/testing/trips';
 import { navigationRef } from '../../navigation/navigationRef';
@@ -65,6 +65,29 @@ it('opens the route that was published from the trip while it is still unsent', 
   await press('Open the published route');
 
   expect(navigations).toEqual([{ name: 'RouteDetail', params: { routeId: ROUTE_ID } }]);
+});
+
+describe('the route that the trip followed', () => {
+  function renderWithRoute(routeReply) {
+    const api = new FakeApi()
+      .on('GET /trips/trip-1', createStoredTrip({ routeId: ROUTE_ID }))
+      .on(`GET /routes/${ROUTE_ID}`, routeReply);
+    return renderScreen(TripDetailScreen, { params, api });
+  }
+
+  it('opens from a row with its name', async () => {
+    const { navigations } = await renderWithRoute(createRoute());
+
+    await press(/Carmel ridge/);
+
+    expect(navigations).toEqual([{ name: 'RouteDetail', params: { routeId: ROUTE_ID } }]);
+  });
+
+  it('has no row when the viewer cannot open it', async () => {
+    await renderWithRoute(replyWithError(404, 'not_found'));
+
+    expect(screen.queryByText('The route of this ride')).toBeNull();
+  });
 });
 
 it('shares the GPX file that the server exports', async () => {

@@ -5,9 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import Avatar from '../../components/Avatar';
 import ElevationProfile from '../../components/ElevationProfile';
 import HeroScreen from '../../components/HeroScreen';
-import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
-import Notice from '../../components/Notice';
+import Metadata from '../../components/Metadata';
 import PhotoGallery from '../../components/PhotoGallery';
 import QueryScreen from '../../components/QueryScreen';
 import RefusalNotice from '../../components/RefusalNotice';
@@ -29,6 +28,7 @@ import PublishFooter from './PublishFooter';
 import { getTripStatistics } from './statistics';
 import TripActions from './TripActions';
 import TripBadges from './TripBadges';
+import TripRouteRow from './TripRouteRow';
 import { useTrip } from './useTrip';
 
 function TripContent({ trip, onRefresh }: { trip: ViewedTrip; onRefresh?: () => unknown }) {
@@ -64,14 +64,12 @@ function TripContent({ trip, onRefresh }: { trip: ViewedTrip; onRefresh?: () => 
             region && t(`common.regions.${region}`),
           )}
         </Text>
+        {!isOwner && <Metadata icon="shield-checkmark-outline" label={t('trips.detail.trimmed')} />}
       </View>
       {isOwner && <UnsentEndNotice />}
       <RefusalNotice entityId={id} onEdit={() => navigation.navigate('EditTrip', { tripId: id })} />
       {trip.hiddenAt && <HiddenNotice targetType="trip" targetId={trip.id} />}
       <StatisticsPanel statistics={getTripStatistics(trip)} />
-      {!isOwner && (
-        <Notice tone="slate" icon="shield-checkmark-outline" title={t('trips.detail.trimmed')} />
-      )}
       {!isOwner && (
         <ListRow
           title={user.displayName}
@@ -88,13 +86,7 @@ function TripContent({ trip, onRefresh }: { trip: ViewedTrip; onRefresh?: () => 
           <PhotoGallery urls={trip.photoUrls} region={region} />
         </Section>
       )}
-      {routeId && (
-        <ListRow
-          title={t('trips.detail.route')}
-          leading={<IconTile icon="map-outline" tone="amber" />}
-          onPress={() => navigation.navigate('RouteDetail', { routeId })}
-        />
-      )}
+      {routeId && <TripRouteRow routeId={routeId} />}
     </HeroScreen>
   );
 }
