@@ -1,6 +1,7 @@
 """Hides where a ride starts and ends, which is usually the horse's stable."""
 
 import numpy as np
+from numpy.typing import NDArray
 
 from dahara.core.errors import InvalidInputError
 from dahara.tracks.track import (
@@ -14,6 +15,10 @@ _MAX_HIDDEN_DISTANCE_M = 300
 _MAX_HIDDEN_FRACTION = 0.1
 # Covers the error of the planar projection and of rounding the cut points.
 _MARGIN_M = 0.5
+_METRES_PER_DEGREE = np.radians(EARTH_RADIUS_M)
+
+# Metres east and north of an origin, as real and imaginary parts.
+_PlanePoints = NDArray[np.complex128]
 
 
 def trim_endpoints(track: Track) -> Track | None:
@@ -38,7 +43,7 @@ def trim_endpoints(track: Track) -> Track | None:
     is_visible = (distances_m > visible_range_m[0]) & (distances_m < visible_range_m[1])
     is_visible &= ~track.is_gap_edge[offsets[:-1].astype(np.intp)]
     for points_m in projections:
-        is_visible &= np.hypot(*_interpolate_rows(points_m, midpoints).T) > hidden_m
+        is_visible &= np.abs(np.interp(midpoints, indexes, points_m)) > hidden_m
     if not is_visible.any():
         return None
 
@@ -55,19 +60,20 @@ def build_hidden_track_error() -> InvalidInputError:
     )
 
 
-def _project_to_metres(points: FloatArray, origin: FloatArray) -> FloatArray:
-    scale = EARTH_RADIUS_M * np.array([np.cos(np.radians(origin[1])), 1])
-    points_m: FloatArray = np.radians(points - origin) * scale
+def _project_to_metres(points: FloatArray, origin: FloatArray) -> _PlanePoints:
+    lngs, lats = points.T
+    east = (lngs - origin[0]) * np.cos(np.radians(origin[1]))
+    points_m: _PlanePoints = (east + 1j * (lats - origin[1])) * _METRES_PER_DEGREE
     return points_m
 
 
-def _find_circle_crossings(points_m: FloatArray, *, radius_m: float) -> FloatArray:
-    """Return the offsets where the line crosses the circle of `radius_m` around (0, 0)."""
-    starts, directions = points_m[:-1], np.diff(points_m, axis=0)
+def _find_circle_crossings(points_m: _PlanePoints, *, radius_m: float) -> FloatArray:
+    """Return the offsets where the line crosses the circle of `radius_m` around 0."""
+    starts, directions = points_m[:-1], np.diff(points_m)
     # Solve |start + fraction * direction| = radius_m for each edge.
-    a = (directions**2).sum(axis=1)
-    half_b = (starts * directions).sum(axis=1)
-    discriminants = half_b**2 - a * ((starts**2).sum(axis=1) - radius_m**2)
+    a = np.abs(directions) ** 2
+    half_b = (starts * directions.conj()).real
+    discriminants = half_b**2 - a * (np.abs(starts) ** 2 - radius_m**2)
     edges = np.flatnonzero(discriminants > 0)
     roots = np.sqrt(discriminants[edges])
     fractions = (np.stack([-roots, roots]) - half_b[edges]) / a[edges]
