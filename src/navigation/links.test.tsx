@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { press } from '../../dev/testing/press';
 import { renderApp } from '../../dev/testing/renderApp';
 import { ROUTE_ID } from '../../dev/testing/routeFactories';
 import { flushPromises, startRuntime } from '../../dev/testing/startRuntime';
@@ -25,6 +26,8 @@ describe('parseLink', () => {
 
 describe('in the app', () => {
   const SHEET_ACTION = 'Import GPX file';
+
+  afterEach(() => jest.restoreAllMocks());
 
   async function tapNotification({ device }, link) {
     act(() => device.pushScheduler.emitTap(link));
@@ -57,6 +60,29 @@ describe('in the app', () => {
       'Tabs',
       'MyStable',
     ]);
+  });
+
+  it('opens the link of the notification that launched it', async () => {
+    const app = await startRuntime();
+    app.device.pushScheduler.launchLink = 'stable';
+
+    await renderApp(app);
+
+    expect(navigationRef.getCurrentRoute().name).toBe('MyStable');
+  });
+
+  it('starts at Home on a retry after the launch link crashed', async () => {
+    // React logs the error that the boundary catches.
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    const app = await startRuntime();
+    app.api.on(`GET /routes/${ROUTE_ID}`, { id: ROUTE_ID });
+    app.device.pushScheduler.launchLink = `routes/${ROUTE_ID}`;
+    await renderApp(app);
+    await screen.findByText('Something went wrong');
+
+    await press('Try again');
+
+    expect(navigationRef.getCurrentRoute().name).toBe('Home');
   });
 
   it('closes an open sheet for a link', async () => {

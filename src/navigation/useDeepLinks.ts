@@ -1,7 +1,8 @@
 import { StackActions } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { Keyboard, Linking } from 'react-native';
 
+import { IsRetryContext } from '../components/ErrorBoundary';
 import { useDismissOverlays } from '../components/overlays/OverlayHost';
 import { useToast } from '../components/overlays/ToastHost';
 import { LINK_PREFIX } from '../config/links';
@@ -18,21 +19,25 @@ export function useDeepLinks(canOpen: boolean): void {
   const { pushScheduler } = useDevice();
   const dismissOverlays = useDismissOverlays();
   const toast = useToast();
+  const isRetry = use(IsRetryContext);
   const [pendingPath, setPendingPath] = useState<string | null>(null);
 
   useEffect(() => {
     const handleUrl = (url: string | null) => {
       if (url?.startsWith(LINK_PREFIX)) setPendingPath(url.slice(LINK_PREFIX.length));
     };
-    void Linking.getInitialURL().then(handleUrl);
-    void pushScheduler.getLaunchLink().then((link) => link && setPendingPath(link));
+    // The system keeps returning the launch link, which may be the one that crashed.
+    if (!isRetry) {
+      void Linking.getInitialURL().then(handleUrl);
+      void pushScheduler.getLaunchLink().then((link) => link && setPendingPath(link));
+    }
     const subscription = Linking.addEventListener('url', ({ url }) => handleUrl(url));
     const unsubscribeFromTaps = pushScheduler.subscribeToTaps(setPendingPath);
     return () => {
       subscription.remove();
       unsubscribeFromTaps();
     };
-  }, [pushScheduler]);
+  }, [isRetry, pushScheduler]);
 
   useEffect(() => {
     if (!canOpen || !pendingPath) return;
