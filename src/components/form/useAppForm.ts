@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { DefaultValues, FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
@@ -67,7 +67,7 @@ export function useAppForm<Input extends FieldValues, Output>({
 
   const removeDraft = () => draftKey && store.dispatch(draftRemoved({ accountId, draftKey }));
 
-  const submit = form.handleSubmit(async (values) => {
+  const validateAndSend = form.handleSubmit(async (values) => {
     try {
       await onSubmit(values);
       removeDraft();
@@ -79,11 +79,18 @@ export function useAppForm<Input extends FieldValues, Output>({
     }
   });
 
+  // The keyboard's action key stays active while the submit button is busy.
+  const pendingSubmission = useRef<Promise<void>>(undefined);
+  const submit = () =>
+    (pendingSubmission.current ??= validateAndSend().finally(() => {
+      pendingSubmission.current = undefined;
+    }));
+
   const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
   const hasErrors = Object.keys(errors).length > 0;
   return {
     ...form,
-    submit: () => submit(),
+    submit,
     isSubmitting,
     hasUnsavedChanges: isDirty && !draftKey && !isSubmitting && !isSubmitSuccessful,
     errorMessage: errors.root?.message ?? (hasErrors ? i18n.t('common.form.hasErrors') : undefined),
