@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, tones } from '../theme';
+import { formatCount } from '../utils/format';
 import Text from './Text';
-
-const MAX_SHOWN_COUNT = 99;
 
 /** An unread count; nothing for zero. */
 export default function CountBadge({ count }: { count: number }) {
@@ -11,7 +10,7 @@ export default function CountBadge({ count }: { count: number }) {
   return (
     <View style={styles.badge}>
       <Text variant="badge" color={colors.onDark} maxFontSizeMultiplier={1.2} isCentered>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatCount(count)}
       </Text>
     </View>
   );

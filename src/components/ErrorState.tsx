@@ -14,7 +14,14 @@ export default function ErrorState({ error, onRetry, isIllustrated }: ErrorState
   const { t } = useTranslation();
   const message = getErrorMessage(error);
   if (isGone(error)) {
-    return <EmptyState icon="eye-off-outline" title={t('common.goneTitle')} message={message} />;
+    return (
+      <EmptyState
+        isIllustrated={isIllustrated}
+        icon="eye-off-outline"
+        title={t('common.goneTitle')}
+        message={message}
+      />
+    );
   }
   const isOffline = toApiError(error).code === 'network';
   return (

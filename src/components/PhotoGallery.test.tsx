@@ -13,10 +13,17 @@ it('opens the viewer at the pressed photo', async () => {
   expect(screen.getByText(/2 \/ 3/)).toBeOnTheScreen();
 });
 
-it('mounts a video player only while its page is the current one', async () => {
+it('plays the pressed video', async () => {
+  await renderScreen(Gallery);
+
+  fireEvent.press(screen.getByLabelText('Video 3 of 3'));
+
+  expect(screen.getByTestId('video')).toHaveTextContent('https://api.test/media/c.mp4');
+});
+
+it('unmounts the video player when its page is left', async () => {
   await renderScreen(Gallery);
   fireEvent.press(screen.getByLabelText('Video 3 of 3'));
-  expect(screen.getByTestId('video')).toHaveTextContent('https://api.test/media/c.mp4');
 
   fireEvent.press(screen.getByLabelText('Previous'));
 

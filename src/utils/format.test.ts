@@ -1,5 +1,5 @@
 import { i18n } from '../i18n';
-import { joinDetails } from './format';
+import { formatCount, joinDetails } from './format';
 
 it.each([
   ['en', ['נועה', '12:00', 'יואב'], '\u2068נועה\u2069 · 12:00 · \u2068יואב\u2069'],
@@ -12,4 +12,11 @@ it.each([
 it('leaves the only present part unchanged', async () => {
   await i18n.changeLanguage('en');
   expect(joinDetails(null, 'נועה', false)).toBe('נועה');
+});
+
+it.each([
+  [99, '99'],
+  [100, '\u206699+\u2069'],
+])('formats the count %d as %j', (count, expected) => {
+  expect(formatCount(count)).toBe(expected);
 });

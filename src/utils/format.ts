@@ -1,5 +1,7 @@
 import { getLanguage, i18n } from '../i18n';
 
+const MAX_SHOWN_COUNT = 99;
+
 // Hebrew and English write numbers alike.
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
 
@@ -20,6 +22,10 @@ export function removeFormatCharacters(text: string): string {
 
 export function formatNumber(value: number, maxFractionDigits: 0 | 1 | 2 = 0): string {
   return numberFormat.format(Number(value.toFixed(maxFractionDigits)));
+}
+
+export function formatCount(count: number): string {
+  return count > MAX_SHOWN_COUNT ? isolateLtr(`${MAX_SHOWN_COUNT}+`) : String(count);
 }
 
 export function formatPrice(priceIls: number): string {

@@ -12,6 +12,7 @@ import IconButton from '../IconButton';
 import Notice from '../Notice';
 import { useToast } from '../overlays/ToastHost';
 import { useConfirm } from '../overlays/useConfirm';
+import { useConfirmedDeletion } from '../overlays/useConfirmedDeletion';
 import Section from '../Section';
 import type { PublicationValues } from './usePublicationForm';
 
@@ -39,6 +40,7 @@ export default function PublicationFormScreen<Input extends PublicationValues, O
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const confirmDeletion = useConfirmedDeletion();
   const toast = useToast();
   const publishedField = { control: form.control, name: 'isPublished' as FieldPath<Input> };
   const isPublished = useWatch(publishedField);
@@ -59,19 +61,17 @@ export default function PublicationFormScreen<Input extends PublicationValues, O
     if (isConfirmed) form.discardDraft();
   };
 
-  const handleDelete = async (item: NonNullable<typeof stored>) => {
-    const isConfirmed = await confirm({
+  const handleDelete = (id: string) =>
+    confirmDeletion({
       title: t('publishing.deleteTitle'),
       message: t('publishing.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+      onDelete: async () => {
+        await onDelete(id);
+        form.discardDraft();
+        toast.show(t('publishing.deleted'));
+        if (navigation.isFocused()) navigation.goBack();
+      },
     });
-    if (!isConfirmed) return;
-    await onDelete(item.id);
-    form.discardDraft();
-    toast.show(t('publishing.deleted'));
-    if (navigation.isFocused()) navigation.goBack();
-  };
 
   return (
     <FormScreen
@@ -109,7 +109,7 @@ export default function PublicationFormScreen<Input extends PublicationValues, O
           variant="dangerLink"
           icon="trash-outline"
           label={t('common.actions.delete')}
-          onPress={() => handleDelete(stored).catch(toast.showError)}
+          onPress={() => handleDelete(stored.id)}
         />
       )}
     </FormScreen>

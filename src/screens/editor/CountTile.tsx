@@ -5,7 +5,7 @@ import type { IconName } from '../../components/Icon';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
 import { colors, radii, spacing } from '../../theme';
-import { formatCount } from './presentation';
+import { formatCount } from '../../utils/format';
 
 interface CountTileProps {
   icon: IconName;

@@ -1,17 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useGetEditorCountsQuery } from '../../api/generated/endpoints';
 import MenuRow from '../../components/MenuRow';
 import { useMe } from '../../hooks/useMe';
-import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
-import { formatCount } from './presentation';
+import { formatCount } from '../../utils/format';
 
 function PendingItemsRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { currentData: counts, refetch } = useGetEditorCountsQuery();
-  useRefetchOnReturn(refetch);
+  const counts = useGetEditorCountsQuery(undefined, { skip: !useIsFocused() }).data;
   const count = counts && counts.reportCount + counts.caseCount + counts.claimCount;
   const describeCount = () =>
     count

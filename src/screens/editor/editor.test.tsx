@@ -73,13 +73,22 @@ describe('a flagged item', () => {
     expect(getBodies(api, DECISION_ROUTE)).toEqual([]);
   });
 
-  it('stays open and shows why when the decision fails', async () => {
-    const { hasGoneBack } = await renderCase(replyWithError(403, 'editor_required'));
-
+  async function restoreWithoutPermission() {
+    const app = await renderCase(replyWithError(403, 'editor_required'));
     await press('Restore');
     await press('Approve item');
+    return app;
+  }
+
+  it('shows why a decision failed', async () => {
+    await restoreWithoutPermission();
 
     expect(screen.getByText('Only editors can do this.')).toBeOnTheScreen();
+  });
+
+  it('stays open when a decision fails', async () => {
+    const { hasGoneBack } = await restoreWithoutPermission();
+
     expect(hasGoneBack()).toBe(false);
   });
 });
@@ -141,4 +150,20 @@ it("offers no suspension of the editor's own account", async () => {
 
   expect(screen.getByText('You cannot suspend your own account.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Suspend account' })).toBeNull();
+});
+
+it('does not navigate when a decision is answered after the editor has left', async () => {
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  const { navigations } = await renderScreen(ReportDecisionScreen, {
+    params: { reportId: 'report-1', status: 'resolved' },
+    api: new FakeApi().on('PUT /editor/hazard-reports/report-1/status', () => response),
+  });
+  await press('Confirm');
+  await press('Back');
+
+  sendResponse({});
+  await screen.findByText('Marked as resolved');
+
+  expect(navigations).toEqual([]);
 });

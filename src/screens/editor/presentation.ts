@@ -3,9 +3,6 @@ import type { FlagReason, FlagTargetType } from '../../api/generated/endpoints';
 import type { EmptyStateProps } from '../../components/EmptyState';
 import type { IconName } from '../../components/Icon';
 import { i18n } from '../../i18n';
-import { isolateLtr } from '../../utils/format';
-
-const MAX_SHOWN_COUNT = 99;
 
 /** `tags` are the queries that show an item of the type. */
 export const TARGET_KINDS: Record<FlagTargetType, { icon: IconName; tags: ApiTag[] }> = {
@@ -18,10 +15,6 @@ export const TARGET_KINDS: Record<FlagTargetType, { icon: IconName; tags: ApiTag
   hazard: { icon: 'warning-outline', tags: ['hazards'] },
   profile: { icon: 'person-outline', tags: ['friends'] },
 };
-
-export function formatCount(count: number): string {
-  return count > MAX_SHOWN_COUNT ? isolateLtr(`${MAX_SHOWN_COUNT}+`) : String(count);
-}
 
 /** Most frequent first. */
 export function countReasons(reasons: FlagReason[]): { reason: FlagReason; count: number }[] {

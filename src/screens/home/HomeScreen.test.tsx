@@ -17,22 +17,25 @@ const HOME = {
   dueCare: [{ id: 'r', type: 'shoeing', nextDue: '2099-01-01', horseId: 'h', horseName: 'Luna' }],
 };
 
-it('fills every section from one GET /home', async () => {
-  const api = new FakeApi().on('GET /home', HOME);
-  await renderScreen(HomeScreen, { api });
+it('fills every section', async () => {
+  await renderScreen(HomeScreen, { api: new FakeApi().on('GET /home', HOME) });
   expect(screen.getAllByText(/Luna|Winter cup|Hooves in winter/)).toHaveLength(3);
+});
+
+it('requests GET /home once', async () => {
+  const { api } = await renderScreen(HomeScreen, { api: new FakeApi().on('GET /home', HOME) });
   expect(api.getRequests('GET /home')).toHaveLength(1);
 });
 
-it('opens the detail of each item', async () => {
+it.each([
+  [/Luna/, { name: 'HorseDetail', params: { horseId: 'h' } }],
+  [/Winter cup/, { name: 'EventDetail', params: { eventId: EVENT_ID } }],
+  [/Hooves in winter/, { name: 'ArticleDetail', params: { articleId: ARTICLE_ID } }],
+])('opens the detail of %s', async (name, expectedNavigation) => {
   const api = new FakeApi().on('GET /home', HOME);
   const { navigations } = await renderScreen(HomeScreen, { api });
-  for (const name of [/Luna/, /Winter cup/, /Hooves in winter/]) await press(name);
-  expect(navigations).toEqual([
-    { name: 'HorseDetail', params: { horseId: 'h' } },
-    { name: 'EventDetail', params: { eventId: EVENT_ID } },
-    { name: 'ArticleDetail', params: { articleId: ARTICLE_ID } },
-  ]);
+  await press(name);
+  expect(navigations).toEqual([expectedNavigation]);
 });
 
 it('leaves out an event that has ended since the response was cached', async () => {

@@ -1,8 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { renderApp } from '../../../dev/testing/renderApp';
 import { renderScreen } from '../../../dev/testing/renderScreen';
-import { ME, startRuntime } from '../../../dev/testing/startRuntime';
+import { flushPromises, ME, startRuntime } from '../../../dev/testing/startRuntime';
+import { api as generatedApi } from '../../api/generated/endpoints';
+import { navigationRef } from '../../navigation/navigationRef';
 import MeScreen from './MeScreen';
 
 async function renderWithUnsentEdit() {
@@ -34,4 +37,42 @@ it('shows that the profile was hidden after a pull to refresh', async () => {
   await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
 
   expect(await screen.findByText('Your profile is hidden from others')).toBeOnTheScreen();
+});
+
+describe('behind another tab', () => {
+  async function openTab(name) {
+    act(() => navigationRef.navigate('Tabs', { screen: name }));
+    await act(flushPromises);
+  }
+
+  async function leaveMeTab() {
+    const app = await startRuntime();
+    app.api.on('GET /trips/totals', { tripCount: 42, distanceKm: 386 });
+    await renderApp(app);
+    await openTab('Me');
+    await openTab('Home');
+    return app;
+  }
+
+  it.each(['GET /trips/totals', 'GET /trips'])(
+    'does not repeat %s on a return to the app',
+    async (route) => {
+      const { api, runtime } = await leaveMeTab();
+
+      act(() => void runtime.store.dispatch(generatedApi.internalActions.onFocus()));
+      await act(flushPromises);
+
+      expect(api.getRequests(route)).toHaveLength(1);
+    },
+  );
+
+  it('shows totals that changed meanwhile when it is opened again', async () => {
+    const { api, runtime } = await leaveMeTab();
+    api.on('GET /trips/totals', { tripCount: 43, distanceKm: 390 });
+    act(() => void runtime.store.dispatch(generatedApi.util.invalidateTags(['trips'])));
+
+    await openTab('Me');
+
+    expect(await screen.findByLabelText('43 Rides')).toBeOnTheScreen();
+  });
 });

@@ -53,7 +53,8 @@ export default function MeScreen() {
       <OfflineBanner />
       <ScrollContent isFlush onRefresh={handleRefresh}>
         <ProfileBand />
-        {/* Each area supplies its own row, with a live subtitle. */}
+        {/* Each area supplies its own row. The tab stays mounted, so a row skips its query while
+            the tab is hidden, and reads `data`, which keeps the last result. */}
         <View style={styles.menu}>
           <HiddenProfileNotice />
           <UnsentItemsRow />

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,7 @@ export default function ProfileBand() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const me = useMe();
-  const totals = useGetTripTotalsQuery().currentData;
+  const totals = useGetTripTotalsQuery(undefined, { skip: !useIsFocused() }).data;
   const horseCount = useStable().currentData?.horses.length;
   return (
     <RiderBand

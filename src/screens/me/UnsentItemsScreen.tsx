@@ -5,7 +5,7 @@ import Button from '../../components/Button';
 import Card from '../../components/Card';
 import { FieldError } from '../../components/form/Field';
 import List from '../../components/List';
-import { useConfirm } from '../../components/overlays/useConfirm';
+import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import PendingBadge from '../../components/PendingBadge';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
@@ -21,17 +21,14 @@ import { formatAge } from '../../utils/dates';
 function OperationCard({ operation }: { operation: Operation }) {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
-  const confirm = useConfirm();
+  const confirmDeletion = useConfirmedDeletion();
 
-  const handleDiscard = async () => {
-    const isConfirmed = await confirm({
+  const handleDiscard = () =>
+    confirmDeletion({
       title: t('me.unsent.discardTitle'),
       message: operation.title,
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
+      onDelete: () => outbox.discard(operation.id),
     });
-    if (isConfirmed) await outbox.discard(operation.id);
-  };
 
   return (
     <Card style={styles.card}>
@@ -45,7 +42,7 @@ function OperationCard({ operation }: { operation: Operation }) {
       {operation.error && (
         <>
           <FieldError message={getErrorMessage(operation.error)} />
-          <Row>
+          <Row wraps>
             <Button
               isCompact
               variant="outline"

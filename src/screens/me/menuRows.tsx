@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useListTripsQuery } from '../../api/generated/endpoints';
@@ -9,7 +9,7 @@ import { formatDay } from '../../utils/dates';
 export function MyTripsRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const trips = useListTripsQuery({}).currentData?.items;
+  const trips = useListTripsQuery({}, { skip: !useIsFocused() }).data?.items;
   const describeTrips = () =>
     trips?.[0] ? t('me.trips.last', { day: formatDay(trips[0].startedAt) }) : t('me.trips.none');
   return (

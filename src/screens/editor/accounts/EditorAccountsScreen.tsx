@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { EditorAccount } from '../../../api/generated/endpoints';
 import type { EmptyStateProps } from '../../../components/EmptyState';
 import List from '../../../components/List';
 import Screen from '../../../components/Screen';
@@ -14,6 +15,21 @@ import { describeNoResults } from '../presentation';
 import SearchHeader from '../SearchHeader';
 import AccountBadges from './AccountBadges';
 import AccountRow from './AccountRow';
+
+function ListedAccountRow({ account }: { account: EditorAccount }) {
+  const { t } = useTranslation();
+  return (
+    <AccountRow
+      user={account}
+      subtitle={joinDetails(
+        account.region && t(`common.regions.${account.region}`),
+        t('editor.accounts.joined', { date: formatDate(account.createdAt, 'monthYear') }),
+      )}
+    >
+      <AccountBadges account={account} />
+    </AccountRow>
+  );
+}
 
 export default function EditorAccountsScreen() {
   const { t } = useTranslation();
@@ -42,17 +58,7 @@ export default function EditorAccountsScreen() {
         source={accounts}
         gap={0}
         paddingTop={spacing.sm}
-        renderItem={(account) => (
-          <AccountRow
-            user={account}
-            subtitle={joinDetails(
-              account.region && t(`common.regions.${account.region}`),
-              t('editor.accounts.joined', { date: formatDate(account.createdAt, 'monthYear') }),
-            )}
-          >
-            <AccountBadges account={account} />
-          </AccountRow>
-        )}
+        renderItem={(account) => <ListedAccountRow account={account} />}
         empty={onlySuspended && !search.query ? noneSuspended : describeNoResults(search)}
       />
     </Screen>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,7 +9,6 @@ import Screen from '../../../components/Screen';
 import { useSearchText } from '../../../components/SearchField';
 import SegmentedTabs from '../../../components/SegmentedTabs';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import type { RootScreenProps } from '../../../navigation/types';
 import { formatAge } from '../../../utils/dates';
 import { formatPrice, joinDetails } from '../../../utils/format';
 import HiddenBadge from '../HiddenBadge';
@@ -17,7 +17,25 @@ import SearchHeader from '../SearchHeader';
 import { useBackAction } from '../useBackAction';
 import ContentCard from './ContentCard';
 
-export default function EditorAdsScreen({ navigation }: RootScreenProps<'EditorAds'>) {
+function EditorAdCard({ ad }: { ad: EditorAd }) {
+  const navigation = useNavigation();
+  return (
+    <ContentCard
+      targetType="ad"
+      title={ad.title}
+      subtitle={joinDetails(
+        formatPrice(ad.priceIls),
+        formatAge(ad.createdAt),
+        ad.seller.displayName,
+      )}
+      mediaUrl={ad.photoUrls[0]}
+      badges={ad.hiddenAt && <HiddenBadge />}
+      onPress={() => navigation.navigate('EditorAd', { adId: ad.id })}
+    />
+  );
+}
+
+export default function EditorAdsScreen() {
   const { t } = useTranslation();
   const search = useSearchText();
   const [tab, setTab] = useState<'all' | 'hidden'>('all');
@@ -33,21 +51,6 @@ export default function EditorAdsScreen({ navigation }: RootScreenProps<'EditorA
         : backAction,
   };
 
-  const renderAd = (ad: EditorAd) => (
-    <ContentCard
-      targetType="ad"
-      title={ad.title}
-      subtitle={joinDetails(
-        formatPrice(ad.priceIls),
-        formatAge(ad.createdAt),
-        ad.seller.displayName,
-      )}
-      mediaUrl={ad.photoUrls[0]}
-      badges={ad.hiddenAt && <HiddenBadge />}
-      onPress={() => navigation.navigate('EditorAd', { adId: ad.id })}
-    />
-  );
-
   return (
     <Screen title={t('editor.ads.title')}>
       <SegmentedTabs
@@ -61,7 +64,7 @@ export default function EditorAdsScreen({ navigation }: RootScreenProps<'EditorA
       <SearchHeader search={search} placeholder={t('editor.ads.search')} />
       <List
         source={ads}
-        renderItem={renderAd}
+        renderItem={(ad) => <EditorAdCard ad={ad} />}
         empty={search.query ? describeNoResults(search) : noAds}
       />
     </Screen>

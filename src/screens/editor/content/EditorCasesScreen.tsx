@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,36 +8,37 @@ import List from '../../../components/List';
 import Screen from '../../../components/Screen';
 import SegmentedTabs from '../../../components/SegmentedTabs';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import type { RootScreenProps } from '../../../navigation/types';
 import { formatAge } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/format';
 import { useBackAction } from '../useBackAction';
 import CaseBadges from './CaseBadges';
 import ContentCard from './ContentCard';
 
-export default function EditorCasesScreen({ navigation }: RootScreenProps<'EditorCases'>) {
+function CaseCard({ item }: { item: ModerationCaseItem }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const typeName = t(`editor.types.${item.targetType}`);
+  return (
+    <ContentCard
+      targetType={item.targetType}
+      title={item.title || item.text || typeName}
+      subtitle={joinDetails(
+        typeName,
+        formatAge(item.statusChangedAt),
+        item.targetType !== 'profile' && item.author?.displayName,
+      )}
+      mediaUrl={item.mediaUrls[0]}
+      badges={<CaseBadges item={item} />}
+      onPress={() => navigation.navigate('EditorCase', { caseId: item.id })}
+    />
+  );
+}
+
+export default function EditorCasesScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState<CaseStatus>('pending');
   const cases = usePagedQuery('listModerationCases', { status });
   const backAction = useBackAction();
-
-  const renderCase = (item: ModerationCaseItem) => {
-    const typeName = t(`editor.types.${item.targetType}`);
-    return (
-      <ContentCard
-        targetType={item.targetType}
-        title={item.title || item.text || typeName}
-        subtitle={joinDetails(
-          typeName,
-          formatAge(item.statusChangedAt),
-          item.targetType !== 'profile' && item.author?.displayName,
-        )}
-        mediaUrl={item.mediaUrls[0]}
-        badges={<CaseBadges item={item} />}
-        onPress={() => navigation.navigate('EditorCase', { caseId: item.id })}
-      />
-    );
-  };
 
   return (
     <Screen title={t('editor.cases.title')}>
@@ -50,7 +52,7 @@ export default function EditorCasesScreen({ navigation }: RootScreenProps<'Edito
       />
       <List
         source={cases}
-        renderItem={renderCase}
+        renderItem={(item) => <CaseCard item={item} />}
         empty={{
           icon: 'flag-outline',
           title: t(status === 'pending' ? 'editor.nothingWaiting' : 'editor.emptyTab'),

@@ -23,7 +23,7 @@ export default function AssignAuthorityScreen({
       {
         invalidates: ['hazards'],
         successMessage: t('editor.reports.assigned'),
-        onSuccess: navigation.goBack,
+        onSuccess: () => navigation.isFocused() && navigation.goBack(),
         confirmation: {
           title: getAuthorityName(authority),
           message: t(`editor.reports.${authority.hasAddress ? 'assignSends' : 'assignWaits'}`),

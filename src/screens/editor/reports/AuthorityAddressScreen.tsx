@@ -41,7 +41,7 @@ function AddressForm({ authority }: { authority: AuthorityContact }) {
       await setAddress({ code: authority.id, authorityAddressUpdate }).unwrap();
       dispatch(api.util.invalidateTags(['authorities', 'hazards']));
       toast.show(t('common.saved'));
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     },
   });
 

@@ -11,11 +11,27 @@ import { getAuthorityName } from '../../hazards/presentation';
 import { describeNoResults } from '../presentation';
 import SearchHeader from '../SearchHeader';
 
-export default function AuthorityList({
-  onSelect,
-}: {
+interface AuthorityListProps {
   onSelect: (authority: AuthorityContact) => void;
-}) {
+}
+
+function AuthorityRow({
+  authority,
+  onSelect,
+}: AuthorityListProps & { authority: AuthorityContact }) {
+  const { t } = useTranslation();
+  return (
+    <MenuRow
+      icon={authority.kind === 'parks' ? 'leaf-outline' : 'business-outline'}
+      tone={authority.email ? 'green' : 'slate'}
+      title={getAuthorityName(authority)}
+      subtitle={authority.email ? isolateLtr(authority.email) : t('editor.reports.noAddress')}
+      onPress={() => onSelect(authority)}
+    />
+  );
+}
+
+export default function AuthorityList({ onSelect }: AuthorityListProps) {
   const { t } = useTranslation();
   const search = useSearchText();
   const authorities = usePagedQuery('listAuthorityContacts', { q: search.query });
@@ -26,15 +42,7 @@ export default function AuthorityList({
         source={authorities}
         gap={0}
         paddingTop={spacing.sm}
-        renderItem={(authority) => (
-          <MenuRow
-            icon={authority.kind === 'parks' ? 'leaf-outline' : 'business-outline'}
-            tone={authority.email ? 'green' : 'slate'}
-            title={getAuthorityName(authority)}
-            subtitle={authority.email ? isolateLtr(authority.email) : t('editor.reports.noAddress')}
-            onPress={() => onSelect(authority)}
-          />
-        )}
+        renderItem={(authority) => <AuthorityRow authority={authority} onSelect={onSelect} />}
         empty={describeNoResults(search)}
       />
     </>

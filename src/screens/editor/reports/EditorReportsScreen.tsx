@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { HazardStatus } from '../../../api/generated/endpoints';
+import type { HazardStatus, HazardReportSummary } from '../../../api/generated/endpoints';
 import { zHazardStatus } from '../../../api/generated/schemas/zod.gen';
 import Badge from '../../../components/Badge';
 import List from '../../../components/List';
@@ -9,13 +10,39 @@ import Metadata from '../../../components/Metadata';
 import Screen from '../../../components/Screen';
 import SegmentedTabs from '../../../components/SegmentedTabs';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import type { RootScreenProps } from '../../../navigation/types';
 import { getAuthorityName } from '../../hazards/presentation';
 import ReportCard from '../../hazards/ReportCard';
 import HiddenBadge from '../HiddenBadge';
 import { useBackAction } from '../useBackAction';
 
-export default function EditorReportsScreen({ navigation }: RootScreenProps<'EditorReports'>) {
+function QueuedReportCard({ report }: { report: HazardReportSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { authority } = report;
+  return (
+    <ReportCard
+      report={report}
+      badges={
+        <>
+          {report.status === 'submitted' && !authority.hasAddress && (
+            <Badge
+              tone="amber"
+              icon="alert-circle-outline"
+              label={t(`editor.reports.${authority.code ? 'noAddress' : 'noAuthority'}`)}
+            />
+          )}
+          {report.hiddenAt && <HiddenBadge />}
+          {authority.code && (
+            <Metadata icon="business-outline" label={getAuthorityName(authority)} />
+          )}
+        </>
+      }
+      onPress={() => navigation.navigate('EditorReport', { reportId: report.id })}
+    />
+  );
+}
+
+export default function EditorReportsScreen() {
   const { t } = useTranslation();
   const [status, setStatus] = useState<HazardStatus>('submitted');
   const reports = usePagedQuery('listEditorReports', { status });
@@ -32,27 +59,7 @@ export default function EditorReportsScreen({ navigation }: RootScreenProps<'Edi
       />
       <List
         source={reports}
-        renderItem={({ authority, ...report }) => (
-          <ReportCard
-            report={report}
-            badges={
-              <>
-                {status === 'submitted' && !authority.hasAddress && (
-                  <Badge
-                    tone="amber"
-                    icon="alert-circle-outline"
-                    label={t(`editor.reports.${authority.code ? 'noAddress' : 'noAuthority'}`)}
-                  />
-                )}
-                {report.hiddenAt && <HiddenBadge />}
-                {authority.code && (
-                  <Metadata icon="business-outline" label={getAuthorityName(authority)} />
-                )}
-              </>
-            }
-            onPress={() => navigation.navigate('EditorReport', { reportId: report.id })}
-          />
-        )}
+        renderItem={(report) => <QueuedReportCard report={report} />}
         empty={{
           icon: 'fence',
           title: t(status === 'submitted' ? 'editor.nothingWaiting' : 'editor.emptyTab'),

@@ -32,7 +32,7 @@ export default function ReportDecisionScreen({
       await setStatus({ reportId, reportStatusUpdate: { status, note } }).unwrap();
       dispatch(api.util.invalidateTags(['hazards']));
       toast.show(t(`editor.reports.${status}.done`));
-      navigation.popTo('EditorReports');
+      if (navigation.isFocused()) navigation.popTo('EditorReports');
     },
   });
 
