@@ -47,9 +47,19 @@ export default function RootNavigator({ isReady }: { isReady: boolean }) {
     <>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!isSignedIn && renderScreens(authScreens)}
-        {isSuspended && <Stack.Screen name="Suspended" component={SuspendedScreen} />}
+        {isSuspended && (
+          <Stack.Screen
+            name="Suspended"
+            component={SuspendedScreen}
+            layout={renderConnectedLayout}
+          />
+        )}
         {isSignedIn && needsProfile && (
-          <Stack.Screen name="CompleteProfile" component={CompleteProfileScreen} />
+          <Stack.Screen
+            name="CompleteProfile"
+            component={CompleteProfileScreen}
+            layout={renderConnectedLayout}
+          />
         )}
         {isInApp &&
           renderScreens({ Tabs: { getComponent: () => TabNavigator }, ...SIGNED_IN_SCREENS })}

@@ -19,11 +19,19 @@ interface CodeInputProps {
 export default function CodeInput({ code, hasError, onChange }: CodeInputProps) {
   const { t } = useTranslation();
   const isRtl = useDirection() === 'rtl';
+
+  const handleChangeText = (text: string) => {
+    const digits = text.replace(/\D/g, '');
+    // Typing or pasting after a refused code replaces it.
+    const startIndex = hasError && digits.length > CODE_LENGTH ? CODE_LENGTH : 0;
+    onChange(digits.slice(startIndex, startIndex + CODE_LENGTH));
+  };
+
   return (
     <CodeField
       aria-label={t('auth.code.label')}
       value={code}
-      onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+      onChangeText={handleChangeText}
       cellCount={CODE_LENGTH}
       maxLength={MAX_PASTE_LENGTH}
       autoFocus

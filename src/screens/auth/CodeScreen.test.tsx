@@ -35,6 +35,15 @@ it('says that a code is wrong', async () => {
   ).toBeOnTheScreen();
 });
 
+it('starts a new code with a digit typed after a refused one', async () => {
+  await enterCode('000000', replyWithError(400, 'invalid_code'));
+  await screen.findByText('That code is not right. Check it and try again.');
+
+  fireEvent.changeText(screen.getByDisplayValue('000000'), '0000007');
+
+  expect(screen.getByDisplayValue('7')).toBeOnTheScreen();
+});
+
 it('sends a new code after 30 s in another app, during which no timer ran', async () => {
   jest.useFakeTimers({ advanceTimers: true });
   const { api } = await enterCode('', createTokens());

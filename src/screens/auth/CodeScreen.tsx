@@ -10,16 +10,18 @@ import ScrollContent from '../../components/ScrollContent';
 import { useRuntime } from '../../hooks/useRuntime';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
-import { colors, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { isolateLtr } from '../../utils/format';
 import { spellPhone } from '../../utils/phones';
 import CodeInput, { CODE_LENGTH } from './CodeInput';
 import ResendButton from './ResendButton';
 import StepHeading from './StepHeading';
+import { useStepScreenProps } from './useStepScreenProps';
 
 export default function CodeScreen({ route }: RootScreenProps<'Code'>) {
   const { t } = useTranslation();
   const { session } = useRuntime();
+  const screenProps = useStepScreenProps();
   const { method, destination } = route.params;
   const [code, setCode] = useState('');
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -51,7 +53,7 @@ export default function CodeScreen({ route }: RootScreenProps<'Code'>) {
   );
   const shownDestination = isolateLtr(method === 'phone' ? spellPhone(destination) : destination);
   return (
-    <Screen title={t('auth.title')} background={colors.card} footer={footer}>
+    <Screen {...screenProps} footer={footer}>
       <ScrollContent>
         <StepHeading
           icon="shield-checkmark-outline"

@@ -7,8 +7,8 @@ import TextField from '../../components/form/TextField';
 import { useAppForm } from '../../components/form/useAppForm';
 import { phoneSchema } from '../../components/form/validation';
 import type { RootScreenProps } from '../../navigation/types';
-import { colors } from '../../theme';
 import StepHeading from './StepHeading';
+import { useStepScreenProps } from './useStepScreenProps';
 
 const METHODS = {
   phone: {
@@ -25,6 +25,7 @@ const METHODS = {
 
 export default function SignInScreen({ route, navigation }: RootScreenProps<'SignIn'>) {
   const { t } = useTranslation();
+  const screenProps = useStepScreenProps();
   const { method } = route.params;
   const { icon, schema, input } = METHODS[method];
   const [requestCode] = useRequestCodeMutation();
@@ -33,15 +34,20 @@ export default function SignInScreen({ route, navigation }: RootScreenProps<'Sig
     defaultValues: { destination: '' },
     onSubmit: async (values) => {
       const sent = await requestCode({ codeRequest: { [method]: values.destination } }).unwrap();
+      if (!navigation.isFocused()) return;
       navigation.navigate('Code', { method, destination: sent.destination });
     },
   });
 
   return (
     <FormScreen
-      title={t('auth.title')}
-      background={colors.card}
-      form={{ ...form, hasUnsavedChanges: false }}
+      {...screenProps}
+      // The only field shows its own error, and is not worth a question on leaving.
+      form={{
+        ...form,
+        hasUnsavedChanges: false,
+        errorMessage: form.formState.errors.root?.message,
+      }}
       submitLabel={t('auth.sendCode')}
     >
       <StepHeading
