@@ -1,3 +1,5 @@
+import { apiUrl } from '../support/stackAddresses';
+import { refuseWrites } from './harness/overrideResponses';
 import { FORM_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -7,6 +9,26 @@ async function openCodeScreen({ app }: SceneContext) {
 
 export const scenes: Scene[] = [
   { name: 'welcome', account: 'signedOut', open: async () => {} },
+  {
+    name: 'email-only',
+    account: 'signedOut',
+    open: async ({ app }) => {
+      const json = { email: true, phone: false };
+      await app.page.route(`${apiUrl}/auth/methods`, (route) => route.fulfill({ json }));
+      await app.launch();
+    },
+  },
+  {
+    name: 'session-expired',
+    open: async ({ app }) => {
+      const json = { code: 'unauthorized', message: 'Simulated expiry' };
+      await app.page.route(`${apiUrl}/{me,auth/refresh}`, (route) =>
+        route.fulfill({ status: 401, json }),
+      );
+      await app.launch();
+      await app.getText(await app.translate('auth.expired')).waitFor();
+    },
+  },
   { name: 'phone', account: 'signedOut', open: ({ pressKey }) => pressKey('auth.phone.action') },
   {
     name: 'email-invalid',
@@ -29,11 +51,23 @@ export const scenes: Scene[] = [
     name: 'code-refused',
     account: 'signedOut',
     open: async (context) => {
+      await refuseWrites(context, '/auth/verify', 'invalid_code');
       await openCodeScreen(context);
       await context.app.fill(await context.app.translate('auth.code.label'), '123456');
     },
   },
-  { name: 'complete-profile', account: 'noProfile', states: FORM_STATES, open: async () => {} },
+  {
+    name: 'complete-profile',
+    account: 'noProfile',
+    states: [...FORM_STATES, 'offline'],
+    open: async () => {},
+  },
+  {
+    name: 'profile-invalid',
+    account: 'noProfile',
+    states: FORM_STATES,
+    open: ({ pressKey }) => pressKey('auth.profile.submit'),
+  },
   {
     name: 'terms',
     account: 'noProfile',

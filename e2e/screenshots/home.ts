@@ -18,10 +18,21 @@ export const scenes: Scene[] = [
       await app.navigate('Home');
     },
   },
+  {
+    name: 'location-request',
+    open: async ({ app }) => {
+      await app.withDevice(({ location, system }) => {
+        location.setPermission('undetermined');
+        system.setForeground(true);
+      });
+    },
+  },
+  // The screen requires params, so opening it without any reaches the error boundary.
+  { name: 'crash', open: ({ app }) => app.navigate('EditorReport') },
   { name: 'search-start', open: ({ app }) => app.navigate('Search') },
   {
     name: 'search',
-    states: ['loaded', 'scrolled', 'offline', 'failed'],
+    states: ['loaded', 'scrolled', 'offline', 'loading', 'failed'],
     open: (scene) => searchFor(scene, 'כרמ'),
   },
   {

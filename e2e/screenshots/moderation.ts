@@ -32,7 +32,7 @@ export const scenes: Scene[] = [
       await app.navigate('Me');
     },
   },
-  { name: 'suspended', account: 'new', open: suspendAccount },
+  { name: 'suspended', account: 'new', states: ['loaded', 'offline'], open: suspendAccount },
   {
     name: 'suspended-while-recording',
     account: 'new',

@@ -99,6 +99,11 @@ async function enterState(app: AppDriver, state: SceneState, previousState?: Sce
   if (state.startsWith('large-text')) await enlargeText(app.page);
   if (state.endsWith('scrolled')) await scrollContent(app.page, 'end');
   else if (previousState === 'scrolled') await scrollContent(app.page, 'start');
+  if (state === 'large-text-scrolled') {
+    // Scrolling mounts more rows, whose text has the normal size.
+    await enlargeText(app.page);
+    await scrollContent(app.page, 'end');
+  }
   await app.waitUntilIdle();
 }
 

@@ -17,7 +17,7 @@ const HANDLERS: Partial<Record<SceneState, (route: Route) => Promise<void>>> = {
   empty: removeItems,
   loading: async () => {},
   failed: (route) =>
-    route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Simulated failure' } }),
+    route.fulfill({ status: 500, json: { code: 'server_error', message: 'Simulated failure' } }),
 };
 
 export async function interceptReads(page: Page, state: SceneState): Promise<void> {
