@@ -15,6 +15,8 @@ interface ChipProps {
 }
 
 export default function Chip({ label, onPress, isSelected, icon, role = 'button' }: ChipProps) {
+  // Tells a multiple choice from a single one, and marks it by more than colour.
+  const shownIcon = role === 'checkbox' && isSelected ? 'checkmark' : icon;
   return (
     <Touchable
       role={role}
@@ -23,7 +25,7 @@ export default function Chip({ label, onPress, isSelected, icon, role = 'button'
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}
     >
-      {icon && <Icon name={icon} size={16} />}
+      {shownIcon && <Icon name={shownIcon} size={16} />}
       <Text variant="label">{label}</Text>
     </Touchable>
   );

@@ -12,6 +12,8 @@ const ILLUSTRATION_SIZE = 160;
 /** On a short phone, a smaller illustration leaves room for the guidance. */
 const COMPACT_ILLUSTRATION_SIZE = 104;
 const COMPACT_WINDOW_HEIGHT = 700;
+const TILE_SIZE_RATIO = 0.45;
+const TILE_OVERLAP_RATIO = 0.6;
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -25,16 +27,20 @@ export interface EmptyStateProps {
 function Illustration({ icon, region }: Pick<EmptyStateProps, 'icon' | 'region'>) {
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const size = isCompact ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
+  const tileSize = Math.round(size * TILE_SIZE_RATIO);
+  const marginTop = -tileSize * TILE_OVERLAP_RATIO - spacing.sm;
   return (
     <>
       <Landscape
         region={region}
         seed={icon}
         aspectRatio={1}
+        // Directly above the tile, the sun would read as a person's head.
+        sunX={0.28}
         style={[styles.illustration, { width: size, height: size }]}
       />
-      <View style={styles.tile}>
-        <Icon name={icon} size={34} />
+      <View style={[styles.tile, { width: tileSize, height: tileSize, marginTop }]}>
+        <Icon name={icon} size={Math.round(tileSize / 2)} />
       </View>
     </>
   );
@@ -70,9 +76,9 @@ const styles = StyleSheet.create({
   },
   illustration: { borderRadius: radii.round },
   tile: {
-    marginTop: -52,
+    alignItems: 'center',
+    justifyContent: 'center',
     marginBottom: spacing.xs,
-    padding: spacing.md + 2,
     borderRadius: radii.card,
     borderWidth: 4,
     borderColor: colors.card,

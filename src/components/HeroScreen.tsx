@@ -65,7 +65,7 @@ export default function HeroScreen({
         <BackButton isFloating />
         <View style={styles.title}>
           {isBarOpaque && (
-            <Text variant="header" numberOfLines={1}>
+            <Text variant="header" numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {title}
             </Text>
           )}

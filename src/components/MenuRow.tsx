@@ -8,6 +8,8 @@ interface MenuRowProps {
   tone?: Tone;
   title: string;
   subtitle?: string;
+  /** Null removes the chevron, for an action that opens no screen. */
+  trailing?: null;
   onPress: () => void;
 }
 

@@ -25,7 +25,14 @@ interface SheetProps {
 
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
+    <BottomSheetBackdrop
+      {...props}
+      accessible={false}
+      opacity={1}
+      style={[props.style, styles.backdrop]}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
   );
 }
 
@@ -81,6 +88,7 @@ export default function Sheet({ title, onDismiss, footer, children }: SheetProps
 }
 
 const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.scrim },
   background: { borderRadius: radii.sheet, backgroundColor: colors.card },
   handle: { width: 40, backgroundColor: colors.border },
   content: { gap: spacing.gutter, paddingHorizontal: spacing.gutter },

@@ -120,7 +120,10 @@ export default defineMessages({
       subtitle: 'The newest ads on both boards',
       hiddenTab: 'Hidden',
       search: 'Search ads',
-      emptyMessage: 'Open an ad to hide it, or to return it to its board.',
+      emptyMessages: {
+        all: 'Ads from both boards appear here as riders post them.',
+        hidden: 'Open an ad to hide it, or to return it to its board.',
+      },
     },
     claims: {
       title: 'Business claims',
@@ -353,7 +356,10 @@ export default defineMessages({
       subtitle: 'המודעות החדשות בשני הלוחות',
       hiddenTab: 'מוסתרות',
       search: 'חיפוש מודעה',
-      emptyMessage: 'מתוך כל מודעה אפשר להסתיר אותה, או להחזיר אותה ללוח.',
+      emptyMessages: {
+        all: 'מודעות משני הלוחות יופיעו כאן עם פרסומן.',
+        hidden: 'מתוך כל מודעה אפשר להסתיר אותה, או להחזיר אותה ללוח.',
+      },
     },
     claims: {
       title: 'בקשות בעלות',

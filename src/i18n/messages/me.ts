@@ -17,9 +17,9 @@ export default defineMessages({
       roles: 'You and horses',
     },
     roles: {
-      rider: 'Riding',
+      rider: 'Rider',
       owner: 'Horse owner',
-      trainer: 'Training',
+      trainer: 'Trainer',
       provider: 'Service provider',
       enthusiast: 'Horse lover',
     },

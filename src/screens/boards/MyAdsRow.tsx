@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useListMyAdsQuery } from '../../api/generated/endpoints';
@@ -8,7 +8,7 @@ import { useOperations } from '../../outbox/useOperations';
 export default function MyAdsRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const activeCount = useListMyAdsQuery({}).currentData?.activeCount;
+  const activeCount = useListMyAdsQuery({}, { skip: !useIsFocused() }).data?.activeCount;
   const unsentCount = useOperations('createAd').length;
 
   const describeAds = () => {

@@ -6,12 +6,11 @@ import { useListUpcomingProposalsQuery } from '../../api/generated/endpoints';
 import type { ProposalSummary } from '../../api/generated/endpoints';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
-import Notice from '../../components/Notice';
+import LoadFailureNotice from '../../components/LoadFailureNotice';
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import { useOperations } from '../../outbox/useOperations';
 import { spacing } from '../../theme';
 import { getProposalTitle } from './chatLabels';
@@ -59,10 +58,7 @@ export default function UpcomingRides({ groupId, conversationId }: UpcomingRides
       ));
     }
     if (!error) return <Skeleton shape="rows" count={1} />;
-    const action = { label: t('common.actions.retry'), onPress: refetch };
-    return (
-      <Notice title={t('common.loadFailed')} message={getErrorMessage(error)} action={action} />
-    );
+    return <LoadFailureNotice error={error} onRetry={refetch} />;
   };
 
   const action = {

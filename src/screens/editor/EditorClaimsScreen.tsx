@@ -8,6 +8,7 @@ import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import List from '../../components/List';
 import ListRow from '../../components/ListRow';
+import Metadata from '../../components/Metadata';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -53,13 +54,12 @@ function ClaimCard({ claim }: { claim: PendingClaim }) {
       <View>
         <ListRow
           title={businessName}
-          subtitle={joinDetails(
-            t(`businesses.types.${businessType}`),
-            formatPhone(claim.businessPhone),
-          )}
+          subtitle={t(`businesses.types.${businessType}`)}
           leading={<IconTile {...BUSINESS_TILES[businessType]} />}
           onPress={() => navigation.navigate('BusinessDetail', { businessId })}
-        />
+        >
+          <Metadata icon="call-outline" label={formatPhone(claim.businessPhone)} />
+        </ListRow>
         <AccountRow
           user={claimant}
           subtitle={joinDetails(

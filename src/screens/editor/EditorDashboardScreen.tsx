@@ -3,13 +3,12 @@ import { View } from 'react-native';
 
 import { useGetEditorCountsQuery } from '../../api/generated/endpoints';
 import MenuRow from '../../components/MenuRow';
-import Notice from '../../components/Notice';
+import LoadFailureNotice from '../../components/LoadFailureNotice';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
 import { useRefetchOnReturn } from '../../hooks/useRefetchOnReturn';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
 import { colors } from '../../theme';
 import CountTile from './CountTile';
@@ -74,14 +73,7 @@ export default function EditorDashboardScreen({ navigation }: RootScreenProps<'E
             />
           ))}
         </Row>
-        {!counts && !!error && (
-          <Notice
-            tone="red"
-            title={t('common.loadFailed')}
-            message={getErrorMessage(error)}
-            action={{ label: t('common.actions.retry'), onPress: refetch }}
-          />
-        )}
+        {!counts && !!error && <LoadFailureNotice error={error} onRetry={refetch} />}
         {renderSection('queues')}
         {renderSection('publishing')}
         {renderSection('administration')}

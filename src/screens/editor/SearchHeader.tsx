@@ -17,5 +17,5 @@ export default function SearchHeader({ search, placeholder }: SearchHeaderProps)
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  header: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md, paddingBottom: spacing.sm },
 });

@@ -52,7 +52,12 @@ export default function HomeHeader() {
       </View>
       <Touchable onPress={() => navigation.navigate('Search')} style={styles.search}>
         <Icon name="search-outline" size={22} color={colors.accentText} />
-        <Text color={colors.secondary} numberOfLines={1} style={styles.fill}>
+        <Text
+          color={colors.secondary}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.3}
+          style={styles.fill}
+        >
           {t('home.search.placeholder')}
         </Text>
       </Touchable>
@@ -69,7 +74,8 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   search: {
-    height: sizes.input,
+    minHeight: sizes.input,
+    paddingVertical: spacing.xs,
     marginTop: -spacing.gutter - spacing.xs,
     marginHorizontal: spacing.gutter,
     flexDirection: 'row',

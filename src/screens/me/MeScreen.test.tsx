@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
+import { press } from '../../../dev/testing/press';
 import { renderApp } from '../../../dev/testing/renderApp';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { flushPromises, ME, startRuntime } from '../../../dev/testing/startRuntime';
@@ -39,6 +41,16 @@ it('shows that the profile was hidden after a pull to refresh', async () => {
   expect(await screen.findByText('Your profile is hidden from others')).toBeOnTheScreen();
 });
 
+it('loads the totals again when a failure is retried', async () => {
+  const api = new FakeApi().on('GET /trips/totals', replyWithError(400, 'unknown'));
+  await renderScreen(MeScreen, { api });
+  api.on('GET /trips/totals', { tripCount: 42, distanceKm: 386 });
+
+  await press('Try again');
+
+  expect(await screen.findByLabelText('42 Rides')).toBeOnTheScreen();
+});
+
 describe('behind another tab', () => {
   async function openTab(name) {
     act(() => navigationRef.navigate('Tabs', { screen: name }));
@@ -54,7 +66,7 @@ describe('behind another tab', () => {
     return app;
   }
 
-  it.each(['GET /trips/totals', 'GET /trips'])(
+  it.each(['GET /trips/totals', 'GET /trips', 'GET /me/ads'])(
     'does not repeat %s on a return to the app',
     async (route) => {
       const { api, runtime } = await leaveMeTab();

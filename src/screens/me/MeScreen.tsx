@@ -52,7 +52,7 @@ export default function MeScreen() {
       <View style={[styles.statusBar, { height: insets.top }]} />
       <OfflineBanner />
       <ScrollContent isFlush onRefresh={handleRefresh}>
-        <ProfileBand />
+        <ProfileBand onRetry={handleRefresh} />
         {/* Each area supplies its own row. The tab stays mounted, so a row skips its query while
             the tab is hidden, and reads `data`, which keeps the last result. */}
         <View style={styles.menu}>
@@ -72,7 +72,12 @@ export default function MeScreen() {
             subtitle={t('me.settings.subtitle')}
             onPress={() => navigation.navigate('Settings')}
           />
-          <MenuRow icon="log-out-outline" title={t('me.signOut.action')} onPress={handleSignOut} />
+          <MenuRow
+            icon="log-out-outline"
+            title={t('me.signOut.action')}
+            trailing={null}
+            onPress={handleSignOut}
+          />
         </View>
       </ScrollContent>
     </Screen>

@@ -29,8 +29,15 @@ export default function ReasonSheet({
 }: ReasonSheetProps) {
   const { t } = useTranslation();
   const [selectedReason, setSelectedReason] = useState(initialReason);
+  const footer = (
+    <Button
+      label={confirmLabel}
+      isDisabled={!selectedReason}
+      onPress={() => onClose(selectedReason)}
+    />
+  );
   return (
-    <Sheet title={title} onDismiss={onClose}>
+    <Sheet title={title} onDismiss={onClose} footer={footer}>
       <Text>{message}</Text>
       <View role="radiogroup" aria-label={t('moderation.reasonLabel')}>
         {zFlagReason.options.map((reason) => {
@@ -56,11 +63,6 @@ export default function ReasonSheet({
           );
         })}
       </View>
-      <Button
-        label={confirmLabel}
-        isDisabled={!selectedReason}
-        onPress={() => onClose(selectedReason)}
-      />
     </Sheet>
   );
 }
@@ -71,8 +73,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
   },
   label: { flex: 1 },
 });

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useListGroupMembersQuery } from '../../../api/generated/endpoints';
-import Notice from '../../../components/Notice';
+import LoadFailureNotice from '../../../components/LoadFailureNotice';
 import Section from '../../../components/Section';
 import Skeleton from '../../../components/Skeleton';
 import { useRefetchOnReturn } from '../../../hooks/useRefetchOnReturn';
-import { getErrorMessage } from '../../../i18n/errorMessages';
 import MemberRow from './MemberRow';
 
 const PREVIEWED_MEMBER_COUNT = 5;
@@ -24,10 +23,7 @@ export default function MembersPreview({ groupId }: { groupId: string }) {
       return members.map((member) => <MemberRow key={member.id} member={member} />);
     }
     if (!error) return <Skeleton shape="rows" count={2} />;
-    const action = { label: t('common.actions.retry'), onPress: refetch };
-    return (
-      <Notice title={t('common.loadFailed')} message={getErrorMessage(error)} action={action} />
-    );
+    return <LoadFailureNotice error={error} onRetry={refetch} />;
   };
 
   const action = {

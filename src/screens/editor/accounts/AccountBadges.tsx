@@ -1,15 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { EditorAccount } from '../../../api/generated/endpoints';
 import Badge from '../../../components/Badge';
 import Row from '../../../components/Row';
 
-export default function AccountBadges({ account }: { account: EditorAccount }) {
+interface AccountBadgesProps {
+  account: EditorAccount;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function AccountBadges({ account, style }: AccountBadgesProps) {
   const { t } = useTranslation();
   const { isEditor, suspendedAt, hiddenAt } = account;
   if (!isEditor && !suspendedAt && !hiddenAt) return null;
   return (
-    <Row wraps>
+    <Row wraps style={style}>
       {suspendedAt && (
         <Badge tone="red" icon="lock-closed-outline" label={t('editor.accounts.suspended')} />
       )}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { EditorAccount } from '../../../api/generated/endpoints';
 import type { EmptyStateProps } from '../../../components/EmptyState';
@@ -26,7 +27,7 @@ function ListedAccountRow({ account }: { account: EditorAccount }) {
         t('editor.accounts.joined', { date: formatDate(account.createdAt, 'monthYear') }),
       )}
     >
-      <AccountBadges account={account} />
+      <AccountBadges account={account} style={styles.badges} />
     </AccountRow>
   );
 }
@@ -57,10 +58,12 @@ export default function EditorAccountsScreen() {
       <List
         source={accounts}
         gap={0}
-        paddingTop={spacing.sm}
+        paddingTop={0}
         renderItem={(account) => <ListedAccountRow account={account} />}
         empty={onlySuspended && !search.query ? noneSuspended : describeNoResults(search)}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ badges: { marginTop: spacing.xs } });

@@ -9,6 +9,7 @@ import Screen from '../../../components/Screen';
 import { useSearchText } from '../../../components/SearchField';
 import SegmentedTabs from '../../../components/SegmentedTabs';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
+import { spacing } from '../../../theme';
 import { formatAge } from '../../../utils/dates';
 import { formatPrice, joinDetails } from '../../../utils/format';
 import HiddenBadge from '../HiddenBadge';
@@ -44,7 +45,7 @@ export default function EditorAdsScreen() {
   const noAds: EmptyStateProps = {
     icon: 'pricetag-outline',
     title: t('editor.emptyTab'),
-    message: t('editor.ads.emptyMessage'),
+    message: t(`editor.ads.emptyMessages.${tab}`),
     action:
       tab === 'hidden'
         ? { label: t('common.actions.seeAll'), onPress: () => setTab('all') }
@@ -64,6 +65,7 @@ export default function EditorAdsScreen() {
       <SearchHeader search={search} placeholder={t('editor.ads.search')} />
       <List
         source={ads}
+        paddingTop={spacing.sm}
         renderItem={(ad) => <EditorAdCard ad={ad} />}
         empty={search.query ? describeNoResults(search) : noAds}
       />

@@ -5,7 +5,6 @@ import List from '../../../components/List';
 import MenuRow from '../../../components/MenuRow';
 import { useSearchText } from '../../../components/SearchField';
 import { usePagedQuery } from '../../../hooks/usePagedQuery';
-import { spacing } from '../../../theme';
 import { isolateLtr } from '../../../utils/format';
 import { getAuthorityName } from '../../hazards/presentation';
 import { describeNoResults } from '../presentation';
@@ -41,7 +40,7 @@ export default function AuthorityList({ onSelect }: AuthorityListProps) {
       <List
         source={authorities}
         gap={0}
-        paddingTop={spacing.sm}
+        paddingTop={0}
         renderItem={(authority) => <AuthorityRow authority={authority} onSelect={onSelect} />}
         empty={describeNoResults(search)}
       />
