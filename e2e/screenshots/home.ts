@@ -1,3 +1,4 @@
+import { apiUrl } from '../support/stackAddresses';
 import { LIST_STATES, type Scene, type SceneContext } from './harness/scene';
 
 async function searchFor({ app }: SceneContext, text: string) {
@@ -9,6 +10,16 @@ async function searchFor({ app }: SceneContext, text: string) {
 
 export const scenes: Scene[] = [
   { name: 'home', states: [...LIST_STATES, 'scrolled'], open: ({ app }) => app.navigate('Home') },
+  {
+    name: 'nothing-published',
+    account: 'new',
+    states: ['loaded', 'scrolled'],
+    open: async ({ app }) => {
+      const json = { dueCare: [], events: [], articles: [] };
+      await app.page.route(`${apiUrl}/home`, (route) => route.fulfill({ json }));
+      await app.launch();
+    },
+  },
   {
     name: 'ride-in-progress',
     account: 'new',

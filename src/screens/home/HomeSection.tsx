@@ -8,6 +8,7 @@ import IconTile from '../../components/IconTile';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import Skeleton from '../../components/Skeleton';
+import Text from '../../components/Text';
 import { spacing } from '../../theme';
 
 /** Holds divided rows. */
@@ -26,10 +27,13 @@ interface PlaceholderProps {
   onPress?: () => void;
 }
 
-function Placeholder({ icon, ...rowProps }: PlaceholderProps) {
+function Placeholder({ icon, subtitle, ...rowProps }: PlaceholderProps) {
   return (
     <RowsCard>
-      <ListRow {...rowProps} leading={<IconTile icon={icon} tone="amber" />} hasDivider={false} />
+      <ListRow {...rowProps} leading={<IconTile icon={icon} tone="amber" />} hasDivider={false}>
+        {/* Not the row's `subtitle`, which would truncate the guidance. */}
+        <Text variant="metadata">{subtitle}</Text>
+      </ListRow>
     </RowsCard>
   );
 }
