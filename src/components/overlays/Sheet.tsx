@@ -48,7 +48,7 @@ export default function Sheet({ title, onDismiss, footer, children }: SheetProps
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
-  const paddingBottom = (footer ? footerHeight : insets.bottom) + spacing.gutter;
+  const spacerHeight = footer ? footerHeight : insets.bottom;
   const footerView = (
     <View
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
@@ -72,7 +72,7 @@ export default function Sheet({ title, onDismiss, footer, children }: SheetProps
       >
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ ...styles.content, paddingBottom }}
+          contentContainerStyle={styles.content}
         >
           <Row>
             <Text variant="header" role="heading" style={styles.title}>
@@ -81,6 +81,7 @@ export default function Sheet({ title, onDismiss, footer, children }: SheetProps
             <IconButton icon="close" label={t('common.actions.close')} onPress={onDismiss} />
           </Row>
           {children}
+          <View style={{ height: spacerHeight }} />
         </BottomSheetScrollView>
       </BottomSheet>
     </FooterContext>
