@@ -12,7 +12,7 @@ def record_statements(context):
         statements.append(statement)
 
     def record_driver_statement(record):
-        if record.query.startswith("SELECT"):
+        if record.query.startswith(("SELECT", "WITH")):
             statements.append(record.query)
 
     def add_logger(dbapi_connection, *_):

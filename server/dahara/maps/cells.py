@@ -6,9 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
     Float,
-    Integer,
     Select,
     Text,
     bindparam,
@@ -35,6 +33,7 @@ def _select_stored_cells(layer: MapLayer) -> Select[Any]:
     ).where(
         MapCell.layer == layer.id_column.table.name,
         MapCell.cell_size == _STORED_CELL_SIZE,
+        MapCell.has_facets == bindparam("has_facets"),
         is_in_view(MapCell.south, MapCell.west),
         MapCell.facets.contains(_FACETS),
         MapCell.item_count > 0,
@@ -43,24 +42,31 @@ def _select_stored_cells(layer: MapLayer) -> Select[Any]:
 
 def _select_corrections(layer: MapLayer) -> Select[Any]:
     """Add the items that only some users see, and subtract those that the viewer does not."""
-    weight: ColumnElement[int] = case((layer.is_visible, 1), else_=0) - case(
-        (layer.is_public, 1), else_=0
+    weight = case((layer.is_visible, 1), else_=0) - case((layer.is_public, 1), else_=0)
+    facets = array([column.cast(Text) for column in layer.facet_columns.values()])
+    items = (
+        select(
+            layer.id_column.label("id"),
+            layer.lat_column.label("lat"),
+            layer.lng_column.label("lng"),
+            weight.label("weight"),
+        )
+        .where(layer.may_differ_for_viewer, facets.contains(_FACETS))
+        .cte()
+        # Otherwise each use of `weight` repeats the subqueries of `is_visible`.
+        .prefix_with("MATERIALIZED")
+        .c
     )
-    south = func.floor(layer.lat_column / _STORED_CELL_SIZE) * _STORED_CELL_SIZE
-    west = func.floor(layer.lng_column / _STORED_CELL_SIZE) * _STORED_CELL_SIZE
+    south = func.floor(items.lat / _STORED_CELL_SIZE) * _STORED_CELL_SIZE
+    west = func.floor(items.lng / _STORED_CELL_SIZE) * _STORED_CELL_SIZE
     return select(
         south,
         west,
-        weight.cast(Integer),
-        weight * layer.lat_column,
-        weight * layer.lng_column,
-        func.convert_uuid_to_bits(layer.id_column),
-    ).where(
-        layer.may_differ_for_viewer,
-        weight != 0,
-        is_in_view(south, west),
-        array([column.cast(Text) for column in layer.facet_columns.values()]).contains(_FACETS),
-    )
+        items.weight,
+        items.weight * items.lat,
+        items.weight * items.lng,
+        func.convert_uuid_to_bits(items.id),
+    ).where(items.weight != 0, is_in_view(south, west))
 
 
 class CellStatement:
@@ -101,6 +107,7 @@ class CellStatement:
             "cell_size": cell_size,
             "stored_cell_size": stored_cell_size,
             "facets": facets,
+            "has_facets": bool(facets),
             "viewer_id": viewer_id,
         }
         clusters = await fetch_rows(session, self._statement, values)

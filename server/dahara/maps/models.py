@@ -19,6 +19,8 @@ class MapCell(Base):
     # The items' table.
     layer: Mapped[str] = mapped_column(primary_key=True)
     cell_size: Mapped[float] = mapped_column(primary_key=True)
+    # False for the row that totals a whole cell, which is all that an unfiltered map reads.
+    has_facets: Mapped[bool] = mapped_column(primary_key=True)
     south: Mapped[float] = mapped_column(primary_key=True)
     west: Mapped[float] = mapped_column(primary_key=True)
     # The items' values of the columns that a map filters by.

@@ -13,20 +13,25 @@ LANGUAGE sql IMMUTABLE PARALLEL SAFE RETURN ('x' || replace(id::text, '-', '')):
 
 CREATE FUNCTION add_to_map_cells(
     table_name text, weight int, id uuid, lat float8, lng float8, facet_values text[]
-) RETURNS void LANGUAGE sql AS $$
+) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
     -- Two transactions that move items in opposite directions would deadlock on the cells.
-    SELECT pg_advisory_xact_lock(hashtextextended('map_cells', 0));
+    PERFORM pg_advisory_xact_lock(hashtextextended('map_cells', 0));
     INSERT INTO map_cells AS cell
-        (layer, cell_size, south, west, facets, item_count, lat_sum, lng_sum, id_xor)
+        (layer, cell_size, has_facets, south, west, facets, item_count, lat_sum, lng_sum, id_xor)
     SELECT
-        table_name, size, floor(lat / size) * size, floor(lng / size) * size, facet_values,
+        table_name, size, keeps_facets, floor(lat / size) * size, floor(lng / size) * size,
+        CASE WHEN keeps_facets THEN facet_values ELSE '{}' END,
         weight, weight * lat, weight * lng, convert_uuid_to_bits(id)
-    FROM unnest(ARRAY[0.5, 0.25, 0.125, 0.0625]::float8[]) AS size
+    FROM
+        unnest(ARRAY[0.5, 0.25, 0.125, 0.0625]::float8[]) AS size,
+        unnest(ARRAY[false, true]) AS keeps_facets
     ON CONFLICT ON CONSTRAINT pk_map_cells DO UPDATE SET
         item_count = cell.item_count + excluded.item_count,
         lat_sum = cell.lat_sum + excluded.lat_sum,
         lng_sum = cell.lng_sum + excluded.lng_sum,
         id_xor = cell.id_xor # excluded.id_xor;
+END
 $$;
 
 CREATE FUNCTION add_to_map_cells(item routes, weight int) RETURNS void LANGUAGE sql AS $$
@@ -62,6 +67,7 @@ def upgrade() -> None:
         "map_cells",
         sa.Column("layer", sa.Text(), nullable=False),
         sa.Column("cell_size", sa.Float(), nullable=False),
+        sa.Column("has_facets", sa.Boolean(), nullable=False),
         sa.Column("south", sa.Float(), nullable=False),
         sa.Column("west", sa.Float(), nullable=False),
         sa.Column("facets", postgresql.ARRAY(sa.Text()), nullable=False),
@@ -70,7 +76,7 @@ def upgrade() -> None:
         sa.Column("lng_sum", sa.Float(), nullable=False),
         sa.Column("id_xor", postgresql.BIT(length=128), nullable=False),
         sa.PrimaryKeyConstraint(
-            "layer", "cell_size", "south", "west", "facets", name=op.f("pk_map_cells")
+            "layer", "cell_size", "has_facets", "south", "west", "facets", name=op.f("pk_map_cells")
         ),
     )
     op.execute(_CREATE_SHARED_FUNCTIONS)

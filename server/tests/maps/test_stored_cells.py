@@ -157,3 +157,16 @@ async def test_hidden_business_is_counted_for_its_owner_only(
 
     assert await fetch_counts(rider, "/businesses/map") == [1, 301]
     assert await fetch_counts(stranger, "/businesses/map") == [301]
+
+
+@pytest.mark.parametrize(
+    "filters",
+    [
+        {"region": "north", "type": "trail"},
+        {"region": "north", "difficulty": "medium", "type": "trail"},
+    ],
+)
+async def test_combined_filters_are_counted_from_stored_cells(rider, dense_routes, filters):
+    [cluster] = await fetch_clusters(rider, **filters)
+
+    assert (cluster["count"], cluster["bounds"]["south"]) == (301, 32.5)
