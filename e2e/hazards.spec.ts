@@ -29,3 +29,23 @@ test('acceptance 4: an offline report with 2 photos is queued, then submitted', 
   expect(items).toMatchObject([{ status: 'submitted', lat: 32.59, lng: 35.06 }]);
   expect(items[0].mediaUrls).toHaveLength(2);
 });
+
+test('a report is sent from where the pin was dragged in the form', async ({
+  rider: { app, api },
+}) => {
+  await app.navigate('ReportHazard');
+  await app.press('גדר');
+  await expect(app.getText('גרירה להזזת הסיכה')).toBeVisible();
+  await app.waitUntilIdle();
+
+  // Dragging the map towards its top left corner moves the pin to the south-east.
+  const map = app.page.locator('.maplibregl-canvas:visible');
+  await map.dragTo(map, { targetPosition: { x: 100, y: 60 } });
+  await expect(app.getControl('ביטול ההזזה')).toBeVisible();
+  await app.press('שליחת הדיווח');
+
+  await expect.poll(async () => (await api.get('/hazard-reports')).items).toHaveLength(1);
+  const [{ lat, lng }] = (await api.get('/hazard-reports')).items;
+  expect(lat).toBeLessThan(32.59);
+  expect(lng).toBeGreaterThan(35.06);
+});

@@ -157,6 +157,13 @@ export const scenes: Scene[] = [
       await openNewestEntry(context);
     },
   },
+  {
+    name: 'close-report',
+    open: async (context) => {
+      await openOwnReport('forwarded')(context);
+      await context.pressKey('hazards.detail.cleared');
+    },
+  },
   { name: 'detail-forwarded', states: DETAIL_STATES, open: openOwnReport('forwarded') },
   { name: 'detail-no-address', states: ['scrolled'], open: openOwnReport('submitted') },
   { name: 'detail-resolved', states: ['scrolled'], open: openOwnReport('resolved') },

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
 import { refuseWrites } from './harness/overrideResponses';
-import { DETAIL_STATES, FORM_STATES } from './harness/scene';
+import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
 async function getHorseParams({ api }: SceneContext): Promise<{ horseId: string }> {
@@ -8,6 +10,10 @@ async function getHorseParams({ api }: SceneContext): Promise<{ horseId: string 
 
 async function openHorse(context: SceneContext): Promise<void> {
   await context.app.navigate('HorseDetail', await getHorseParams(context));
+}
+
+async function openCareRecord({ app, api }: SceneContext): Promise<void> {
+  await app.navigate('EditCare', { recordId: (await api.get('/stable')).careRecords[0].id });
 }
 
 async function saveHorseWithLongName({ app, pressKey }: SceneContext): Promise<void> {
@@ -20,7 +26,7 @@ async function saveHorseWithLongName({ app, pressKey }: SceneContext): Promise<v
 export const scenes: Scene[] = [
   {
     name: 'list',
-    states: ['loaded', 'offline', 'empty', 'loading', 'failed'],
+    states: [...LIST_STATES, 'scrolled'],
     open: ({ app }) => app.navigate('MyStable'),
   },
   {
@@ -50,25 +56,28 @@ export const scenes: Scene[] = [
   },
   {
     name: 'horse-form',
+    states: FORM_STATES,
     open: async (context) => context.app.navigate('HorseForm', await getHorseParams(context)),
   },
   {
     name: 'add-care',
-    states: FORM_STATES,
+    states: [...FORM_STATES, 'loading', 'failed'],
     open: async (context) =>
       context.app.navigate('AddCare', { ...(await getHorseParams(context)), type: 'vaccination' }),
   },
   {
     name: 'edit-care',
-    open: async ({ app, api }) =>
-      app.navigate('EditCare', { recordId: (await api.get('/stable')).careRecords[0].id }),
+    states: FORM_STATES,
+    open: openCareRecord,
   },
   {
     name: 'care-log',
+    states: ['loaded', 'offline', 'loading', 'failed'],
     open: async (context) => context.app.navigate('CareLog', await getHorseParams(context)),
   },
   {
     name: 'rides',
+    states: ['loaded', 'offline', 'loading', 'failed'],
     open: async (context) => context.app.navigate('HorseRides', await getHorseParams(context)),
   },
   {
@@ -91,6 +100,7 @@ export const scenes: Scene[] = [
   { name: 'me-tab', open: ({ app }) => app.navigate('Me') },
   {
     name: 'link-professional',
+    states: DETAIL_STATES,
     open: async ({ app, api }) =>
       app.navigate('LinkProfessional', { horseId: (await api.get('/stable')).horses[1].id }),
   },
@@ -99,7 +109,46 @@ export const scenes: Scene[] = [
     open: async (context) =>
       context.app.navigate('ProfessionalContactForm', await getHorseParams(context)),
   },
-
+  {
+    name: 'link-no-results',
+    open: async (context) => {
+      const { app } = context;
+      await app.navigate('LinkProfessional', await getHorseParams(context));
+      await app.page.getByPlaceholder(await app.translate('businesses.search')).fill('zzzz');
+      await app.getText(await app.translate('stable.professionals.noResults')).waitFor();
+    },
+  },
+  {
+    name: 'empty-rides',
+    account: 'new',
+    open: async (context) => {
+      const horse = { id: randomUUID(), name: 'ברק', sex: 'gelding' };
+      await context.api.post('/horses', horse);
+      await context.app.launch();
+      await context.app.navigate('HorseRides', { horseId: horse.id });
+    },
+  },
+  {
+    name: 'horse-menu',
+    open: async (context) => {
+      await openHorse(context);
+      await context.pressKey('stable.horse.actions');
+    },
+  },
+  {
+    name: 'delete-care',
+    open: async (context) => {
+      await openCareRecord(context);
+      await context.pressKey('stable.care.delete');
+    },
+  },
+  {
+    name: 'add-care-errors',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('AddCare', { type: 'vaccination' });
+      await pressKey('common.actions.save');
+    },
+  },
   {
     name: 'refused-horse',
     account: 'new',

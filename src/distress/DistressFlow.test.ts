@@ -29,7 +29,7 @@ async function holdButton({ runtime }) {
   runtime.distress.startCountdown();
 }
 
-async function callForHelp(app, fix) {
+async function triggerDistress(app, fix) {
   await holdButton(app);
   if (fix) await app.device.location.emitFix(fix);
   await advanceTime(5000);
@@ -54,7 +54,7 @@ describe('dialling', () => {
     const app = await startApp();
     await app.runtime.emergencyContacts.saveContact(MOTHER);
 
-    await callForHelp(app, CARMEL);
+    await triggerDistress(app, CARMEL);
     await returnFromDialer(app);
 
     expect(app.device.links.dialedPhones).toEqual(['101']);
@@ -89,7 +89,7 @@ describe('dialling', () => {
     const app = await startApp();
     app.runtime.store.dispatch(emergencyNumberChanged('102'));
 
-    await callForHelp(app);
+    await triggerDistress(app);
 
     expect(app.device.links.dialedPhones).toEqual(['102']);
   });
@@ -97,7 +97,7 @@ describe('dialling', () => {
   it('D3: dials while signed out', async () => {
     const app = await startApp({ isSignedIn: false });
 
-    await callForHelp(app);
+    await triggerDistress(app);
 
     expect(app.device.links.dialedPhones).toEqual(['101']);
   });
@@ -108,7 +108,7 @@ describe('dialling', () => {
     await app.runtime.session.refresh().catch(() => undefined);
     jest.useFakeTimers();
 
-    await callForHelp(app);
+    await triggerDistress(app);
 
     expect(app.runtime.session.tokens).toBeNull();
     expect(app.device.links.dialedPhones).toEqual(['101']);
@@ -123,7 +123,7 @@ describe('dialling', () => {
     device.location.getPermission = device.location.getLastKnownFix = neverResolve;
     const runtime = createRuntime({ device, apiUrl: '', httpAdapter: neverResolve });
 
-    await callForHelp({ runtime, device });
+    await triggerDistress({ runtime, device });
 
     expect(device.links.dialedPhones).toEqual(['101']);
   });
@@ -132,7 +132,7 @@ describe('dialling', () => {
     const app = await startApp();
     app.device.files.isFull = true;
 
-    await callForHelp(app, CARMEL);
+    await triggerDistress(app, CARMEL);
     await returnFromDialer(app);
 
     expect(app.device.links.smsDrafts[0].body).toContain(CARMEL_LINK);
@@ -159,7 +159,7 @@ describe('dialling', () => {
 
   it('adds no event and no draft when the same number is called again', async () => {
     const app = await startApp();
-    await callForHelp(app, CARMEL);
+    await triggerDistress(app, CARMEL);
     await returnFromDialer(app);
 
     app.runtime.distress.dial('101');
@@ -178,7 +178,7 @@ describe('position', () => {
     await advanceTime(10 * 60_000);
     await app.device.location.emitFix(BEIRUT_AIRPORT);
 
-    await callForHelp(app, BEIRUT_AIRPORT);
+    await triggerDistress(app, BEIRUT_AIRPORT);
     await returnFromDialer(app);
 
     expect(app.device.links.smsDrafts[0].body).toContain(
@@ -194,17 +194,24 @@ describe('position', () => {
     await app.device.location.emitFix(BEIRUT_AIRPORT);
     app.device.system.setForeground(true);
 
-    await callForHelp(app, BEIRUT_AIRPORT);
+    await triggerDistress(app, BEIRUT_AIRPORT);
     await returnFromDialer(app);
 
     expect(app.device.links.smsDrafts[0].body).toContain(CARMEL_LINK);
   });
 
-  it('D4: with no fix, dials at once and drafts "Location unavailable"', async () => {
+  it('D4: with no fix, dials at once', async () => {
     const app = await startApp();
 
-    await callForHelp(app);
+    await triggerDistress(app);
+
     expect(app.device.links.dialedPhones).toEqual(['101']);
+  });
+
+  it('D4: with no fix, drafts "Location unavailable"', async () => {
+    const app = await startApp();
+
+    await triggerDistress(app);
     await returnFromDialer(app);
 
     expect(app.device.links.smsDrafts[0].body).toContain('Location unavailable');
@@ -212,9 +219,12 @@ describe('position', () => {
 
   it('D4: drafts the last known fix with its age', async () => {
     const app = await startApp();
-    app.device.location.lastKnownFix = createFix({ ...CARMEL, timestampMs: Date.now() - 7.2e6 });
+    app.device.location.lastKnownFix = createFix({
+      ...CARMEL,
+      timestampMs: Date.now() - 2 * 3_600_000,
+    });
 
-    await callForHelp(app);
+    await triggerDistress(app);
     await returnFromDialer(app);
 
     expect(app.device.links.smsDrafts[0].body).toContain('Located 2 hours ago');
@@ -222,7 +232,7 @@ describe('position', () => {
 
   it('D4: an early return waits for a fix that arrives within 10 s', async () => {
     const app = await startApp();
-    await callForHelp(app);
+    await triggerDistress(app);
     app.device.system.leaveAndReturn();
     await advanceTime(2000);
 
@@ -235,7 +245,7 @@ describe('position', () => {
 
   it('D4: an early return waits no longer than 10 s from the press', async () => {
     const app = await startApp();
-    await callForHelp(app);
+    await triggerDistress(app);
     app.device.system.leaveAndReturn();
 
     await advanceTime(3000);
@@ -245,7 +255,7 @@ describe('position', () => {
 
   it('adds the first fix after dialling to the event, and no later one', async () => {
     const app = await startApp();
-    await callForHelp(app);
+    await triggerDistress(app);
 
     await app.device.location.emitFixes([CARMEL, { ...CARMEL, accuracyM: 3 }]);
     await flushPromises();
@@ -255,7 +265,7 @@ describe('position', () => {
 
   it("keeps a precise fix over a cell tower's newer one", async () => {
     const app = await startApp();
-    await callForHelp(app, CARMEL);
+    await triggerDistress(app, CARMEL);
 
     await app.device.location.emitFix({ lat: 32.74, lng: 34.98, accuracyM: 1500 });
 
@@ -267,7 +277,7 @@ describe('after a kill behind the dialer', () => {
   async function relaunchAfter(durationMs) {
     const app = await startApp();
     await app.runtime.emergencyContacts.saveContact(MOTHER);
-    await callForHelp(app, CARMEL);
+    await triggerDistress(app, CARMEL);
     jest.useFakeTimers({ now: Date.now() + durationMs, advanceTimers: true });
     const relaunched = await app.restart();
     await relaunched.runtime.distress.restore();
@@ -284,6 +294,15 @@ describe('after a kill behind the dialer', () => {
         { recipients: ['101', '+972525551234'], body: expect.stringContaining(CARMEL_LINK) },
       ],
     });
+  });
+
+  it('ignores a truncated call file', async () => {
+    const { runtime, device } = await startApp();
+    await device.files.writeText('distress/call.v1.json', '{"call":');
+
+    await runtime.distress.restore();
+
+    expect(runtime.distress.getState().phase).toBe('idle');
   });
 
   it('does not reopen a call from an hour ago', async () => {

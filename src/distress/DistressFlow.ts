@@ -3,11 +3,11 @@ import { v4 as createUuid } from 'uuid';
 import type { EmergencyNumber } from '../config/emergency';
 import type { Runtime } from '../runtime';
 import type { Fix } from '../services/location';
+import { Observable } from '../utils/Observable';
 import { CallStore, enqueueDistressEvent } from './distressCall';
 import type { DistressCall } from './distressCall';
 import { DistressLocator } from './DistressLocator';
 import { buildDistressMessage } from './distressMessage';
-import { Observable } from '../utils/Observable';
 
 export const COUNTDOWN_MS = 5000;
 

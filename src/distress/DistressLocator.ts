@@ -54,8 +54,11 @@ export class DistressLocator extends Observable<LocatorState> {
     this.stop();
     this.startedAtMs = Date.now();
     const rememberedFix = this.state.fix;
-    this.update({ fix: null, isFresh: false, isSearching: true, isUnreliable: false });
-    this.searchTimer = setTimeout(() => this.update({ isSearching: false }), SEARCH_TIMEOUT_MS);
+    this.updateState({ fix: null, isFresh: false, isSearching: true, isUnreliable: false });
+    this.searchTimer = setTimeout(
+      () => this.updateState({ isSearching: false }),
+      SEARCH_TIMEOUT_MS,
+    );
     if (trustedFix) this.considerFix(trustedFix);
     if (rememberedFix) this.considerFix(rememberedFix);
     this.restartWatch();
@@ -68,7 +71,7 @@ export class DistressLocator extends Observable<LocatorState> {
     void this.readLastKnownFix();
     void this.location.getPermission().then((permission) => {
       const isSearching = this.state.isSearching && !isLocationMissing(permission);
-      this.update({ permission, isSearching });
+      this.updateState({ permission, isSearching });
     });
   }
 
@@ -88,10 +91,14 @@ export class DistressLocator extends Observable<LocatorState> {
   private considerFix(fix: Fix): void {
     const current = this.state.fix;
     if (!isPlausibleFix(fix, current)) {
-      if (this.isFreshFix(fix)) this.update({ isUnreliable: true });
+      if (this.isFreshFix(fix)) this.updateState({ isUnreliable: true });
     } else if (!current || isBetterFix(fix, current)) {
       const isFresh = this.isFreshFix(fix);
-      this.update({ fix, isFresh, ...(isFresh && { isSearching: false, isUnreliable: false }) });
+      this.updateState({
+        fix,
+        isFresh,
+        ...(isFresh && { isSearching: false, isUnreliable: false }),
+      });
     }
   }
 
@@ -99,7 +106,7 @@ export class DistressLocator extends Observable<LocatorState> {
     return fix.timestampMs >= this.startedAtMs - FRESH_AGE_MS;
   }
 
-  private update(changes: Partial<LocatorState>): void {
+  private updateState(changes: Partial<LocatorState>): void {
     this.setState({ ...this.state, ...changes });
   }
 }

@@ -3,6 +3,7 @@ import { i18n } from '../i18n';
 import type { Runtime } from '../runtime';
 import type { FileStore } from '../services/files';
 import type { Fix } from '../services/location';
+import { readJsonFile } from '../utils/jsonFiles';
 
 const CALL_PATH = 'distress/call.v1.json';
 /** An older call does not reopen at launch. */
@@ -39,9 +40,8 @@ export class CallStore {
   }
 
   async readRecent(): Promise<StoredCall | null> {
-    const text = await this.files.readText(CALL_PATH).catch(() => null);
-    if (!text) return null;
-    const stored = JSON.parse(text) as StoredCall;
+    const stored = await readJsonFile<StoredCall>(this.files, CALL_PATH);
+    if (!stored) return null;
     if (Date.now() - stored.call.dialedAtMs <= RESTORE_WINDOW_MS) return stored;
     this.write(null);
     return null;

@@ -39,7 +39,7 @@ async function holdButton() {
   await advanceTime(2000);
 }
 
-async function callForHelp() {
+async function triggerDistress() {
   await holdButton();
   await advanceTime(5000);
 }
@@ -117,7 +117,7 @@ it('acceptance 3: with location denied, dials without a prompt and offers Settin
   const { device } = await renderLayer();
   device.location.setPermission('denied');
 
-  await callForHelp();
+  await triggerDistress();
   await pressControl('Open Settings');
 
   expect(device.links).toMatchObject({ dialedPhones: ['101'], settingsOpenCount: 1 });
@@ -142,7 +142,7 @@ it('D3: dials while a dialog is open', async () => {
   const { device } = await renderLayer(<OpenDialog />);
   expect(screen.getByText('Delete?')).toBeOnTheScreen();
 
-  await callForHelp();
+  await triggerDistress();
 
   expect(device.links.dialedPhones).toEqual(['101']);
 });
@@ -154,7 +154,7 @@ it('dials after a screen has crashed', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => {});
   const { device } = await renderLayer(<CrashingScreen />);
 
-  await callForHelp();
+  await triggerDistress();
 
   expect(device.links.dialedPhones).toEqual(['101']);
 });
@@ -163,14 +163,14 @@ it('says so when the device cannot dial', async () => {
   const { device } = await renderLayer();
   device.links.acceptsRequests = false;
 
-  await callForHelp();
+  await triggerDistress();
 
   expect(screen.getByText('This device cannot make calls')).toBeOnTheScreen();
 });
 
 it("drafts a message to the ambulance service's text line", async () => {
   const { device } = await renderLayer();
-  await callForHelp();
+  await triggerDistress();
 
   await pressControl(/ambulance text line/);
 
@@ -191,7 +191,7 @@ it('cancels the countdown on Back', async () => {
 it('stays open on Back after dialling', async () => {
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   await renderLayer();
-  await callForHelp();
+  await triggerDistress();
 
   pressBack(addEventListener);
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 
@@ -10,6 +10,7 @@ import { useToast } from '../../components/overlays/ToastHost';
 import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import RefusalNotice from '../../components/RefusalNotice';
 import type { Contact } from '../../distress/ContactBook';
+import { useDeferredClose } from '../../hooks/useDeferredClose';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { spellPhone } from '../../utils/phones';
@@ -27,7 +28,7 @@ export default function EmergencyContactFormScreen({
   const { contacts } = useEmergencyContacts();
   const [id] = useState(() => route.params.contactId ?? createUuid());
   const [editedContact] = useState(() => contacts.find((contact) => contact.id === id));
-  const [isDeleted, setIsDeleted] = useState(false);
+  const { isClosing, closeScreen } = useDeferredClose();
   const otherPhones = contacts.filter((other) => other.id !== id).map(({ phone }) => phone);
 
   const form = useAppForm({
@@ -50,19 +51,14 @@ export default function EmergencyContactFormScreen({
       message: t('distress.form.deleteMessage'),
       onDelete: async () => {
         await emergencyContacts.deleteContact(contact);
-        setIsDeleted(true);
+        closeScreen();
       },
     });
-
-  // In an effect, so that the form has stopped guarding its unsaved changes by then.
-  useEffect(() => {
-    if (isDeleted) navigation.goBack();
-  }, [isDeleted, navigation]);
 
   return (
     <FormScreen
       title={t(editedContact ? 'distress.form.editTitle' : 'distress.form.addTitle')}
-      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isDeleted }}
+      form={{ ...form, hasUnsavedChanges: form.hasUnsavedChanges && !isClosing }}
     >
       <RefusalNotice entityId={id} />
       <TextField

@@ -23,18 +23,22 @@ async function renderReport(fields) {
 
 it('tells the reporter that an authority without an address has not been reached', async () => {
   await renderReport({ authority: createAuthority({ hasAddress: false }) });
-  expect(screen.getByText(/no address for Hof HaCarmel, so the report has not/)).toBeTruthy();
+  expect(screen.getByText(/no address for Hof HaCarmel, so the report has not/)).toBeOnTheScreen();
 });
 
 it('tells the reporter that delivery is being retried', async () => {
   await renderReport({ isDeliveryDelayed: true });
-  expect(screen.getByText('The e-mail has not gone out yet. We keep trying.')).toBeTruthy();
+  expect(screen.getByText('The e-mail has not gone out yet. We keep trying.')).toBeOnTheScreen();
 });
 
-it("shows the editor's reason for a rejection, and no answer buttons", async () => {
+it("shows the editor's reason for a rejection", async () => {
   const rejection = createStatusChange({ status: 'rejected', actor: 'editor', note: 'Duplicate' });
   await renderReport({ status: 'rejected', history: [createStatusChange(), rejection] });
-  expect(screen.getByText('Duplicate')).toBeTruthy();
+  expect(screen.getByText('Duplicate')).toBeOnTheScreen();
+});
+
+it('offers no answer buttons on a closed report', async () => {
+  await renderReport({ status: 'rejected' });
   expect(screen.queryByRole('button', { name: 'Still there' })).toBeNull();
 });
 
@@ -50,7 +54,7 @@ it('queues only the latest answer given offline', async () => {
 it('asks the reporter before closing the report', async () => {
   const app = await renderReport();
   await press('Cleared');
-  expect(screen.getByText('Close your report?')).toBeTruthy();
+  expect(screen.getByText('Close your report?')).toBeOnTheScreen();
   expect(app.runtime.outbox.getOperations()).toEqual([]);
 });
 
@@ -59,5 +63,5 @@ it('opens a queued report without the server', async () => {
   app.setOnline(false);
   await app.runtime.outbox.enqueue(createReportRequest('report'));
   await renderScreen(HazardDetailScreen, { app, params });
-  expect(screen.getByText('Saved on the phone')).toBeTruthy();
+  expect(screen.getByText('Saved on the phone')).toBeOnTheScreen();
 });

@@ -1,24 +1,22 @@
 import { useTranslation } from 'react-i18next';
 
-import Badge from '../../components/Badge';
-import { FieldError } from '../../components/form/Field';
 import IconButton from '../../components/IconButton';
 import List from '../../components/List';
-import Metadata from '../../components/Metadata';
 import Notice from '../../components/Notice';
-import PendingBadge from '../../components/PendingBadge';
 import Screen from '../../components/Screen';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
 import { useOperations } from '../../outbox/useOperations';
-import { getAuthorityName } from './presentation';
-import ReportCard from './ReportCard';
+import { DraftReportCard, QueuedReportCard, SentReportCard } from './MyReportCards';
 import { mergeReportEntries } from './reportEntries';
 import type { ReportEntry } from './reportEntries';
-import { readQueuedReport } from './reportForm';
-import StatusBadge from './StatusBadge';
 import { useReportDraft } from './useUnsentReports';
+
+function renderEntry(entry: ReportEntry) {
+  if (entry.kind === 'draft') return <DraftReportCard values={entry.values} />;
+  if (entry.kind === 'queued') return <QueuedReportCard operation={entry.operation} />;
+  return <SentReportCard report={entry.report} />;
+}
 
 export default function MyReportsScreen({ navigation }: RootScreenProps<'MyReports'>) {
   const { t } = useTranslation();
@@ -27,32 +25,6 @@ export default function MyReportsScreen({ navigation }: RootScreenProps<'MyRepor
   const entries = mergeReportEntries(useReportDraft(), operations, reports.items);
   const hasOnlyUnsent = !!entries && !reports.items && !!reports.error;
   const handleReport = () => navigation.navigate('ReportHazard');
-
-  const renderEntry = (entry: ReportEntry) => {
-    const handleOpen = () => navigation.navigate('HazardDetail', { reportId: entry.id });
-    if (entry.kind === 'draft') {
-      const badge = <Badge icon="create-outline" label={t('hazards.mine.draft')} />;
-      return <ReportCard report={entry.values} badges={badge} onPress={handleReport} />;
-    }
-    if (entry.kind === 'queued') {
-      const { operation } = entry;
-      const badge = <PendingBadge operation={operation} />;
-      return (
-        <ReportCard report={readQueuedReport(operation)} badges={badge} onPress={handleOpen}>
-          {operation.error && <FieldError message={getErrorMessage(operation.error)} />}
-        </ReportCard>
-      );
-    }
-    const { report } = entry;
-    const badges = (
-      <>
-        <StatusBadge status={report.status} />
-        {report.hiddenAt && <Badge icon="eye-off-outline" label={t('hazards.mine.hidden')} />}
-        <Metadata icon="business-outline" label={getAuthorityName(report.authority)} />
-      </>
-    );
-    return <ReportCard report={report} badges={badges} onPress={handleOpen} />;
-  };
 
   const loadFailure = (
     <Notice

@@ -71,14 +71,14 @@ it('O2: uploads two reports made offline after a restart', async () => {
 
 it('names the authority before submitting', async () => {
   await fillForm(await startRuntime({ api: createApi() }));
-  expect(await screen.findByText('Hof HaCarmel')).toBeTruthy();
+  expect(await screen.findByText('Hof HaCarmel')).toBeOnTheScreen();
 });
 
 it('says offline that the authority is decided when sent', async () => {
   const app = await startRuntime({ api: createApi() });
   app.setOnline(false);
   await fillForm(app);
-  expect(screen.getByText('The authority is decided when the report is sent')).toBeTruthy();
+  expect(screen.getByText('The authority is decided when the report is sent')).toBeOnTheScreen();
 });
 
 it('points out the nearby report of the same category', async () => {
@@ -87,7 +87,7 @@ it('points out the nearby report of the same category', async () => {
     createReport({ id: 'fence', distanceM: 40 }),
   ];
   await fillForm(await startRuntime({ api: createApi().on('GET /hazards/nearby', { items }) }));
-  expect(await screen.findByText('Already reported nearby: Broken fence')).toBeTruthy();
+  expect(await screen.findByText('Already reported nearby: Broken fence')).toBeOnTheScreen();
 });
 
 it.each([
@@ -99,7 +99,7 @@ it.each([
   const app = await startRuntime({ api: createApi() });
   await fillForm(app);
   await attachMedia(app, ...media);
-  expect(screen.getByText(expectedMessage)).toBeTruthy();
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   expect(getDraft(app)).toMatchObject({ category: 'fence', description: 'Torn wire' });
 });
 
@@ -108,7 +108,7 @@ it('refuses a text file named .jpg and keeps the draft', async () => {
   app.device.media.failsCompression = true;
   await fillForm(app);
   await attachMedia(app, createPhoto());
-  expect(screen.getByText('This file is not a photo or a video.')).toBeTruthy();
+  expect(screen.getByText('This file is not a photo or a video.')).toBeOnTheScreen();
   expect(getDraft(app)).toMatchObject({ description: 'Torn wire', mediaUrls: [] });
 });
 

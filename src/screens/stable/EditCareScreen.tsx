@@ -4,6 +4,7 @@ import type { CareRecordDetail } from '../../api/generated/endpoints';
 import IconButton from '../../components/IconButton';
 import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import QueryScreen from '../../components/QueryScreen';
+import { useDeferredClose } from '../../hooks/useDeferredClose';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { joinDetails } from '../../utils/format';
@@ -11,10 +12,11 @@ import CareForm from './CareForm';
 import { useStablePart } from './useStable';
 import { deleteCareRecord } from './writes';
 
-export default function EditCareScreen({ route, navigation }: RootScreenProps<'EditCare'>) {
+export default function EditCareScreen({ route }: RootScreenProps<'EditCare'>) {
   const { t } = useTranslation();
   const { outbox } = useRuntime();
   const confirmDeletion = useConfirmedDeletion();
+  const { closeScreen } = useDeferredClose();
   const query = useStablePart((stable) => {
     const record = stable.careRecords.find(({ id }) => id === route.params.recordId);
     const horse = stable.horses.find(({ id }) => id === record?.horseId);
@@ -27,7 +29,7 @@ export default function EditCareScreen({ route, navigation }: RootScreenProps<'E
       message: t('stable.care.deleteMessage'),
       onDelete: async () => {
         await deleteCareRecord(outbox, record);
-        navigation.goBack();
+        closeScreen();
       },
     });
 

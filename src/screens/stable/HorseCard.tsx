@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,13 +18,13 @@ import { CARE_ICONS, describeDue, describeHorse, getCareLabel } from './labels';
 interface HorseCardProps {
   horse: HorseDetail;
   nextItem: DueCareItem | undefined;
-  onPress: () => void;
 }
 
-export default function HorseCard({ horse, nextItem, onPress }: HorseCardProps) {
+export default function HorseCard({ horse, nextItem }: HorseCardProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   return (
-    <Card onPress={onPress}>
+    <Card onPress={() => navigation.navigate('HorseDetail', { horseId: horse.id })}>
       <Row gap={spacing.md}>
         <HorsePhoto url={horse.photoUrl} size={88} />
         <View style={styles.details}>

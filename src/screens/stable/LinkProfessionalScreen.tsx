@@ -1,98 +1,61 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { v4 as createUuid } from 'uuid';
 
-import type { BusinessType, HorseDetail, Stable } from '../../api/generated/endpoints';
+import type {
+  BusinessSummary,
+  BusinessType,
+  HorseDetail,
+  Stable,
+} from '../../api/generated/endpoints';
 import { zBusinessType } from '../../api/generated/schemas/zod.gen';
-import Badge from '../../components/Badge';
 import Button from '../../components/Button';
 import Chip from '../../components/Chip';
 import ChipRow from '../../components/ChipRow';
-import IconButton from '../../components/IconButton';
-import IconTile from '../../components/IconTile';
 import List from '../../components/List';
-import ListRow from '../../components/ListRow';
-import { useToast } from '../../components/overlays/ToastHost';
 import QueryScreen from '../../components/QueryScreen';
 import Screen from '../../components/Screen';
 import SearchField, { useSearchText } from '../../components/SearchField';
 import Section from '../../components/Section';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { colors, spacing } from '../../theme';
-import { joinDetails } from '../../utils/format';
-import { BUSINESS_TILES } from '../businesses/businessLabels';
+import LinkCandidateRow from './LinkCandidateRow';
 import { isLinked, listKnownCandidates } from './linkCandidates';
-import type { LinkCandidate } from './linkCandidates';
+import { useLinkProfessional } from './useLinkProfessional';
 import { useHorse } from './useStable';
-import { saveProfessional } from './writes';
 
 function LinkProfessional({ stable, horse }: { stable: Stable; horse: HorseDetail }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { outbox } = useRuntime();
-  const toast = useToast();
+  const handleLink = useLinkProfessional(horse);
   const search = useSearchText();
   const [type, setType] = useState<BusinessType>();
   const listings = usePagedQuery('listBusinesses', { q: search.query, type });
-  const isSaving = useRef(false);
   const knownCandidates = listKnownCandidates(stable.professionals, horse.id).filter(
     ({ role }) => !search.query && (!type || role === type),
   );
 
-  const handleLink = async ({ businessId, name, phone, role }: LinkCandidate) => {
-    if (isSaving.current) return;
-    isSaving.current = true;
-    try {
-      const body = { id: createUuid(), businessId, name, phone, role };
-      await saveProfessional(outbox, horse, body, { isNew: true });
-      toast.show(t('stable.professionals.linkedToast', { name }));
-      navigation.goBack();
-    } catch (cause) {
-      isSaving.current = false;
-      toast.showError(cause);
-    }
+  const renderListing = ({ id, name, phone, type: role, serviceArea }: BusinessSummary) => {
+    const candidate = { businessId: id, name, phone, role };
+    return (
+      <LinkCandidateRow
+        {...candidate}
+        serviceArea={serviceArea}
+        isLinked={isLinked(stable.professionals, horse.id, candidate)}
+        onLink={handleLink}
+      />
+    );
   };
-
-  const createListingHandler = ({ businessId }: LinkCandidate) =>
-    businessId ? () => navigation.navigate('BusinessDetail', { businessId }) : undefined;
-
-  const renderCandidate = (candidate: LinkCandidate, detail: string | false, key?: string) => (
-    <ListRow
-      key={key}
-      title={candidate.name}
-      subtitle={joinDetails(t(`businesses.types.${candidate.role}`), detail)}
-      leading={<IconTile {...BUSINESS_TILES[candidate.role]} />}
-      onPress={createListingHandler(candidate)}
-      trailing={
-        isLinked(stable.professionals, horse.id, candidate) ? (
-          <Badge tone="green" icon="checkmark" label={t('stable.professionals.linked')} />
-        ) : (
-          <IconButton
-            icon="add-circle"
-            color={colors.accentText}
-            label={t('stable.professionals.link', { name: candidate.name })}
-            onPress={() => handleLink(candidate)}
-          />
-        )
-      }
-    />
-  );
 
   const header = (
     <View style={styles.header}>
       <Section title={t('stable.professionals.known')}>
         <View>
-          {knownCandidates.map((link) =>
-            renderCandidate(
-              link,
-              !link.businessId && t('stable.professionals.privateContact'),
-              link.id,
-            ),
-          )}
+          {knownCandidates.map((link) => (
+            <LinkCandidateRow key={link.id} {...link} isLinked={false} onLink={handleLink} />
+          ))}
         </View>
       </Section>
       <Section title={t('stable.professionals.listings')} />
@@ -133,9 +96,7 @@ function LinkProfessional({ stable, horse }: { stable: Stable; horse: HorseDetai
         header={knownCandidates.length > 0 ? header : undefined}
         gap={0}
         paddingTop={spacing.xs}
-        renderItem={({ id, name, phone, type: role, serviceArea }) =>
-          renderCandidate({ businessId: id, name, phone, role }, serviceArea)
-        }
+        renderItem={renderListing}
         empty={{
           icon: 'search-outline',
           title: t('stable.professionals.noResults'),

@@ -69,7 +69,6 @@ export default function MyStableScreen({ navigation }: RootScreenProps<'MyStable
           <HorseCard
             horse={horse}
             nextItem={dueItems.find(({ horseId }) => horseId === horse.id)}
-            onPress={() => navigation.navigate('HorseDetail', { horseId: horse.id })}
           />
         )}
         empty={{

@@ -9,7 +9,7 @@ export const REMINDER_ID_PREFIX = 'care:';
 
 const REMINDER_TIME = '09:00';
 const ADVANCE_DAY_COUNT = 3;
-/** More reminders than this on one morning, as after shoeing a whole yard, become one. */
+/** More reminders than this on one morning, as after shoeing every horse, become one. */
 const MAX_SEPARATE_COUNT = 3;
 
 export interface Reminder {

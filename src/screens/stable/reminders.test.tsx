@@ -21,19 +21,19 @@ function StableSync() {
   return null;
 }
 
-async function launch(options) {
+async function launchApp(options) {
   const app = await renderScreen(StableSync, options);
   await act(flushPromises);
   return app;
 }
 
 function launchWithRecords(careRecords, horses = [HORSE]) {
-  return launch({ api: createStableApi({ horses, careRecords }) });
+  return launchApp({ api: createStableApi({ horses, careRecords }) });
 }
 
-async function relaunch(app) {
+async function relaunchApp(app) {
   screen.unmount();
-  return launch({ app: await app.restart() });
+  return launchApp({ app: await app.restart() });
 }
 
 async function applyChange(change) {
@@ -51,7 +51,7 @@ function listTimes({ device }) {
 }
 
 /** 12 horses with 3 items each, due a week apart from 20 January. */
-function createYard() {
+function createLargeStable() {
   const horses = Array.from({ length: 12 }, (_, index) => ({ ...HORSE, id: `horse${index}` }));
   const careRecords = horses
     .flatMap(({ id }) => ['shoeing', 'deworming', 'dental'].map((type) => ({ horseId: id, type })))
@@ -80,18 +80,18 @@ it('C2: schedules only the due-day reminder for care that is due tomorrow', asyn
 });
 
 it('C3: schedules the 48 earliest of 72 reminders', async () => {
-  const times = listTimes(await launch({ api: createStableApi(createYard()) }));
+  const times = listTimes(await launchApp({ api: createStableApi(createLargeStable()) }));
 
   expect(times).toHaveLength(48);
   expect([times[0], times[47]]).toEqual(['2027-01-17T07:00:00.000Z', '2027-06-30T06:00:00.000Z']);
 });
 
-it('C3: refills the reminders at a launch with no signal', async () => {
-  const app = await launch({ api: createStableApi(createYard()) });
+it('C3: refills the reminders at a launch while offline', async () => {
+  const app = await launchApp({ api: createStableApi(createLargeStable()) });
   await applyChange(() => app.setOnline(false));
   jest.setSystemTime(new Date('2027-01-21T10:00:00Z'));
 
-  const times = listTimes(await relaunch(app));
+  const times = listTimes(await relaunchApp(app));
 
   expect([times.length, times[47]]).toEqual([48, '2027-07-07T06:00:00.000Z']);
 });
@@ -114,7 +114,7 @@ it('C5: keeps the reminders after a backdated shoeing', async () => {
   expect(listTimes(app)).toEqual(['2027-02-08T07:00:00.000Z', '2027-02-11T07:00:00.000Z']);
 });
 
-it('keeps a sent record when the signal ends before the refetch', async () => {
+it('keeps a sent record when the connection drops before the refetch', async () => {
   const app = await launchWithRecords([]);
   app.api.on(`POST /horses/${HORSE.id}/care-records`, () => {
     app.api.isReachable = false;
@@ -122,14 +122,14 @@ it('keeps a sent record when the signal ends before the refetch', async () => {
   });
   await addRecord(app, { nextDue: '2027-01-11' });
 
-  const restarted = await relaunch(app);
+  const restarted = await relaunchApp(app);
 
   expect(restarted.runtime.outbox.getOperations()).toEqual([]);
   expect(listTimes(restarted)).toEqual(['2027-01-11T07:00:00.000Z']);
 });
 
-it('combines the reminders of a whole yard that is due on one day', async () => {
-  const { horses } = createYard();
+it('combines the reminders of 12 horses that are due on one day', async () => {
+  const { horses } = createLargeStable();
   const records = horses.map(({ id }) => createCareRecord({ id, horseId: id }));
 
   const { device } = await launchWithRecords(records, horses);
@@ -154,7 +154,7 @@ it('cancels nothing while the stable has not loaded', async () => {
   await app.device.pushScheduler.schedule('care:1', new Date('2027-02-01'), 'Shoeing', DETAILS);
   await saveHorse(app.runtime.outbox, HORSE.id, HORSE, { isNew: true });
 
-  await launch({ app });
+  await launchApp({ app });
 
   expect(await app.device.pushScheduler.listScheduledIds()).toEqual(['care:1']);
 });

@@ -1,11 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeDevice } from '../../../dev/fakes/createFakeDevice';
+import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createCareRecord, createStableApi, freezeDate, HORSE } from '../../../dev/testing/stable';
-import { createPage, flushPromises } from '../../../dev/testing/startRuntime';
+import { createPage } from '../../../dev/testing/startRuntime';
 import AddCareScreen from './AddCareScreen';
 import ContactFormScreen from './ContactFormScreen';
+import EditCareScreen from './EditCareScreen';
 import HorseDetailScreen from './HorseDetailScreen';
 import HorseFormScreen from './HorseFormScreen';
 import LinkProfessionalScreen from './LinkProfessionalScreen';
@@ -13,11 +15,6 @@ import MyStableScreen from './MyStableScreen';
 
 const params = { horseId: HORSE.id };
 const FARRIER = { businessId: null, role: 'farrier', name: 'Avi', phone: '+972502345678' };
-
-async function press(name) {
-  fireEvent.press(screen.queryAllByLabelText(name)[0] ?? screen.getByText(name));
-  await act(flushPromises);
-}
 
 async function renderOffline(Screen, stableFields, options = {}) {
   const app = await renderScreen(Screen, {
@@ -63,7 +60,7 @@ it('records one entry for every chosen horse', async () => {
   const { listQueuedArgs } = await renderOffline(AddCareScreen, { horses: [HORSE, other] });
 
   await press('All horses');
-  await press('Deworming');
+  await press('Deworming', 'radio');
   await press('Save');
 
   const careRecordCreate = { type: 'deworming', date: '2027-01-10', nextDue: '2027-04-10' };
@@ -76,10 +73,25 @@ it('records one entry for every chosen horse', async () => {
 it('requires the vaccine of a vaccination', async () => {
   await renderOffline(AddCareScreen);
 
-  await press('Vaccination');
+  await press('Vaccination', 'radio');
   await press('Save');
 
   expect(screen.getByText('Choose the vaccine')).toBeOnTheScreen();
+});
+
+it('deletes an edited record after one confirmation', async () => {
+  const { listQueuedArgs, hasGoneBack } = await renderOffline(
+    EditCareScreen,
+    { careRecords: [createCareRecord()] },
+    { params: { recordId: 'record' } },
+  );
+  fireEvent.changeText(screen.getByLabelText('Notes'), 'Front only');
+
+  await press('Delete this record');
+  await press('Delete');
+
+  expect(listQueuedArgs()).toEqual([{ horseId: HORSE.id, recordId: 'record' }]);
+  expect(hasGoneBack()).toBe(true);
 });
 
 it.each(['9', '2028', '20x8'])('refuses %s as a year of birth', async (text) => {
@@ -138,6 +150,18 @@ it('offers the private contact of another horse', async () => {
   await press('Link Avi');
 
   expect(listQueuedArgs()).toMatchObject([{ horseId: HORSE.id, professionalCreate: FARRIER }]);
+});
+
+it('links a professional once after a double tap', async () => {
+  const { listQueuedArgs } = await renderOffline(LinkProfessionalScreen, {
+    horses: [HORSE, { ...HORSE, id: 'luna' }],
+    professionals: [{ ...FARRIER, id: 'link', horseId: 'luna' }],
+  });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Link Avi' }));
+  await press('Link Avi');
+
+  expect(listQueuedArgs()).toHaveLength(1);
 });
 
 it('adds a farrier with no listing as a private contact', async () => {

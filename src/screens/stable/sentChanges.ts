@@ -24,7 +24,7 @@ async function storeChange(change: StableChange, { extra, queryFulfilled }: Muta
 }
 
 /**
- * A change that the server accepted leaves the outbox even if the signal ends before the refetch.
+ * A change that the server accepted leaves the outbox even if the connection drops before the refetch.
  * Applying it to the stored stable keeps it, and its reminders, until the next sync.
  */
 export function retainSentChanges(): void {

@@ -14,15 +14,15 @@ async function startOffline(api = new FakeApi()) {
   const app = await startRuntime({ api });
   app.setOnline(false);
   const { outbox } = app.runtime;
-  return { ...app, outbox, merge: (stored) => mergeStable(stored, outbox.getOperations()) };
+  return { ...app, outbox };
 }
 
 /** `POST /horses` is answered when the returned function is called. */
 function delayHorseResponse(api) {
-  let respond;
-  api.on('POST /horses', () => new Promise((resolve) => (respond = resolve)));
+  let sendResponse;
+  api.on('POST /horses', () => new Promise((resolve) => (sendResponse = resolve)));
   return async () => {
-    respond(HORSE);
+    sendResponse(HORSE);
     await flushPromises();
   };
 }
@@ -83,28 +83,32 @@ it('replaces a refused create with its edit', async () => {
 });
 
 it('shows a horse that was added and then renamed before any sync', async () => {
-  const { outbox, merge } = await startOffline();
+  const { outbox } = await startOffline();
   await saveHorse(outbox, HORSE.id, HORSE, NEW);
 
   await saveHorse(outbox, HORSE.id, { ...HORSE, name: 'Luna' });
 
-  expect(merge(undefined).horses).toEqual([{ ...HORSE, name: 'Luna' }]);
+  expect(mergeStable(undefined, outbox.getOperations()).horses).toEqual([
+    { ...HORSE, name: 'Luna' },
+  ]);
 });
 
 it('shows a record once when the server has it and it is still queued', async () => {
-  const { outbox, merge } = await startOffline();
+  const { outbox } = await startOffline();
 
   await saveCareRecord(outbox, HORSE, 'record', createCareRecord(), NEW);
 
-  expect(merge(createStable({ careRecords: [createCareRecord()] })).careRecords).toHaveLength(1);
+  const stored = createStable({ careRecords: [createCareRecord()] });
+  expect(mergeStable(stored, outbox.getOperations()).careRecords).toHaveLength(1);
 });
 
 it('hides a record whose deletion is unsent', async () => {
-  const { outbox, merge } = await startOffline();
+  const { outbox } = await startOffline();
 
   await deleteCareRecord(outbox, createCareRecord());
 
-  expect(merge(createStable({ careRecords: [createCareRecord()] })).careRecords).toEqual([]);
+  const stored = createStable({ careRecords: [createCareRecord()] });
+  expect(mergeStable(stored, outbox.getOperations()).careRecords).toEqual([]);
 });
 
 it('moves the distance of a ride whose horse was changed offline', () => {
