@@ -33,6 +33,8 @@ async function fillForm({ app, pressKey }: SceneContext) {
   await app.navigate('ReportHazard');
   await pressKey('hazards.tiles.fence');
   await app.fill(await app.translate('hazards.form.description'), 'גדר תיל קרועה על השביל');
+  // Typing scrolled the form to the description.
+  await app.getText(await app.translate('hazards.form.what')).scrollIntoViewIfNeeded();
 }
 
 async function submitReport(context: SceneContext) {
@@ -87,7 +89,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'detail-hidden',
-    states: ['scrolled'],
+    states: ['loaded', 'scrolled'],
     open: async (context) => {
       await markAsHidden(context, '/hazard-reports/*');
       await openOwnReport('submitted')(context);
@@ -95,6 +97,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'form-offline',
+    states: FORM_STATES,
     open: async (context) => {
       await context.app.setOnline(false);
       await fillForm(context);
@@ -106,10 +109,13 @@ export const scenes: Scene[] = [
       const { lat, lng } = await findCarmelHazard(context);
       await context.app.emitFixes([{ lat: lat + 0.0008, lng }]);
       await fillForm(context);
+      const label = await context.app.translate('hazards.form.nearbyAction');
+      await context.app.getControl(label).scrollIntoViewIfNeeded();
     },
   },
   {
     name: 'form-no-location',
+    states: FORM_STATES,
     open: async ({ app, pressKey }) => {
       await app.withDevice(({ location }) => location.setPermission('blocked'));
       await app.navigate('ReportHazard');
@@ -165,9 +171,9 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'detail-forwarded', states: DETAIL_STATES, open: openOwnReport('forwarded') },
-  { name: 'detail-no-address', states: ['scrolled'], open: openOwnReport('submitted') },
-  { name: 'detail-resolved', states: ['scrolled'], open: openOwnReport('resolved') },
-  { name: 'detail-rejected', states: ['scrolled'], open: openOwnReport('rejected') },
+  { name: 'detail-no-address', states: ['loaded', 'scrolled'], open: openOwnReport('submitted') },
+  { name: 'detail-resolved', states: ['loaded', 'scrolled'], open: openOwnReport('resolved') },
+  { name: 'detail-rejected', states: ['loaded', 'scrolled'], open: openOwnReport('rejected') },
   {
     name: 'detail-other-rider',
     open: async (context) =>

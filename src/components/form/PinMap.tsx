@@ -52,7 +52,9 @@ export default function PinMap({ position, label, markers, isLocating, onChange 
     }
     // A swipe that was meant to scroll the form can move the pin.
     const handleUndo = () => onChange(origin.position);
-    return <MapLabel icon="refresh" text={t('common.location.undo')} onPress={handleUndo} />;
+    return (
+      <MapLabel icon="arrow-undo-outline" text={t('common.location.undo')} onPress={handleUndo} />
+    );
   };
 
   return (

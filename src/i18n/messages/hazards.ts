@@ -138,7 +138,7 @@ export default defineMessages({
       resolved: 'טופל',
       rejected: 'נדחה',
     },
-    reportedAgo: 'דווח {{age}}',
+    reportedAgo: 'המפגע דווח {{age}}',
     confirmedAgo: 'נראה לאחרונה {{age}}',
     form: {
       what: 'מה ראית?',

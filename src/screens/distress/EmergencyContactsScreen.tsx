@@ -58,7 +58,11 @@ function ContactList({ onOpenForm }: { onOpenForm: (contactId?: string) => void 
               hasDivider={index < contacts.length - 1}
               onPress={() => onOpenForm(id)}
             >
-              {!!email && <Text variant="metadata">{email}</Text>}
+              {!!email && (
+                <Text variant="metadata" numberOfLines={1}>
+                  {email}
+                </Text>
+              )}
               {operation && <PendingBadge operation={operation} />}
             </ListRow>
           );

@@ -40,7 +40,7 @@ export default function NumberPicker({ value, onChange, palette }: NumberPickerP
             onPress={() => onChange(number)}
             style={[styles.option, { backgroundColor: fill, borderColor: border }]}
           >
-            <Text variant="header" color={text}>
+            <Text variant="header" color={text} maxFontSizeMultiplier={1.3}>
               {number}
             </Text>
             <Text variant="label" color={text} isCentered maxFontSizeMultiplier={1.3}>
@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
   option: {
     flex: 1,
     minHeight: 64,
+    paddingVertical: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,
