@@ -21,6 +21,12 @@ async function saveHorseWithLongName({ app, pressKey }: SceneContext): Promise<v
   await app.fill(await app.translate('stable.horse.name'), 'ברק של הרי הגליל העליון השלישי');
   await pressKey('stable.sexes.stallion');
   await pressKey('common.actions.save');
+  await app.getControl(await app.translate('stable.horse.actions')).waitFor();
+  // The toast would cover the pending or refused state.
+  await app
+    .getText(await app.translate('common.saved'))
+    .first()
+    .waitFor({ state: 'hidden' });
 }
 
 export const scenes: Scene[] = [
@@ -140,6 +146,14 @@ export const scenes: Scene[] = [
     open: async (context) => {
       await openCareRecord(context);
       await context.pressKey('stable.care.delete');
+    },
+  },
+  {
+    name: 'next-due',
+    open: async (context) => {
+      const { app } = context;
+      await app.navigate('AddCare', await getHorseParams(context));
+      await app.getText(await app.translate('stable.care.reminderHint')).scrollIntoViewIfNeeded();
     },
   },
   {

@@ -57,7 +57,7 @@ export default function CareLogScreen({ route, navigation }: RootScreenProps<'Ca
             empty={{
               icon: CARE_ICONS[type ?? 'other'],
               title: t(type ? 'stable.log.noneOfType' : 'stable.log.emptyTitle'),
-              message: t('stable.log.emptyMessage'),
+              message: t(type ? 'stable.log.noneOfTypeMessage' : 'stable.log.emptyMessage'),
             }}
           />
         </Screen>

@@ -28,7 +28,7 @@ export default function CareRecordRow({ record, hasDivider, noteLineCount }: Car
       onPress={() => navigation.navigate('EditCare', { recordId: record.id })}
     >
       {record.notes !== '' && (
-        <Text isAuthored variant="metadata" color={colors.body} numberOfLines={noteLineCount}>
+        <Text variant="metadata" color={colors.body} numberOfLines={noteLineCount}>
           {record.notes}
         </Text>
       )}

@@ -18,6 +18,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { spellPhone } from '../../utils/phones';
 import { getBusinessTypeChoices } from '../businesses/businessLabels';
 import { businessPhoneSchema } from '../businesses/businessPhones';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useHorse } from './useStable';
 import { saveProfessional } from './writes';
 
@@ -43,6 +44,7 @@ function ContactForm({ horse, contact }: { horse: HorseDetail; contact?: Profess
     },
   });
   const { control } = form;
+  const tileColumnCount = useIsNarrowLayout() ? 3 : 4;
   return (
     <FormScreen title={t('stable.professionals.privateContact')} form={form}>
       <RefusalNotice entityId={id} />
@@ -59,7 +61,7 @@ function ContactForm({ horse, contact }: { horse: HorseDetail; contact?: Profess
         name="role"
         label={t('stable.professionals.role')}
         choices={getBusinessTypeChoices()}
-        tileColumnCount={4}
+        tileColumnCount={tileColumnCount}
       />
       <Notice
         tone="slate"

@@ -8,6 +8,7 @@ import { joinDetails } from '../../utils/format';
 import { getDueTone } from './dueDates';
 import HorsePhoto from './HorsePhoto';
 import { describeDue, getCareLabel } from './labels';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface DueCareRowProps {
   item: DueCareItem;
@@ -17,14 +18,18 @@ interface DueCareRowProps {
 /** One item of `useDueCare`. It opens its horse. */
 export default function DueCareRow({ item, hasDivider }: DueCareRowProps) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
+  const badge = <Badge label={describeDue(item.nextDue)} tone={getDueTone(item.nextDue)} />;
   return (
     <ListRow
       title={joinDetails(getCareLabel(item), item.horseName)}
       subtitle={formatDate(item.nextDue, 'dayMonth')}
       leading={<HorsePhoto url={item.horsePhotoUrl} size={44} />}
-      trailing={<Badge label={describeDue(item.nextDue)} tone={getDueTone(item.nextDue)} />}
+      trailing={isNarrow ? undefined : badge}
       hasDivider={hasDivider}
       onPress={() => navigation.navigate('HorseDetail', { horseId: item.horseId })}
-    />
+    >
+      {isNarrow && badge}
+    </ListRow>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { DueCareItem } from '../../api/generated/endpoints';
 import Card from '../../components/Card';
@@ -9,13 +9,12 @@ import { spacing, tones } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { getDueTone } from './dueDates';
 import { CARE_ICONS, describeDue, getCareLabel } from './labels';
-
-const LARGE_FONT_SCALE = 1.2;
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 /** A tile opens the care form for its kind. */
 export default function DueTiles({ items }: { items: DueCareItem[] }) {
   const navigation = useNavigation();
-  const width = useWindowDimensions().fontScale > LARGE_FONT_SCALE ? '50%' : '33.3%';
+  const width = useIsNarrowLayout() ? '50%' : '33.3%';
   return (
     <View style={styles.grid}>
       {items.map((item) => {

@@ -14,6 +14,7 @@ import { getDueTone } from './dueDates';
 import EntityPendingBadge from './EntityPendingBadge';
 import HorsePhoto from './HorsePhoto';
 import { CARE_ICONS, describeDue, describeHorse, getCareLabel } from './labels';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface HorseCardProps {
   horse: HorseDetail;
@@ -23,10 +24,11 @@ interface HorseCardProps {
 export default function HorseCard({ horse, nextItem }: HorseCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const photoSize = useIsNarrowLayout() ? 56 : 88;
   return (
     <Card onPress={() => navigation.navigate('HorseDetail', { horseId: horse.id })}>
       <Row gap={spacing.md}>
-        <HorsePhoto url={horse.photoUrl} size={88} />
+        <HorsePhoto url={horse.photoUrl} size={photoSize} />
         <View style={styles.details}>
           <Text variant="header" numberOfLines={2}>
             {horse.name}

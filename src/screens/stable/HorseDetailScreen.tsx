@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { HorseDetail, Stable } from '../../api/generated/endpoints';
 import Button from '../../components/Button';
 import HeroScreen from '../../components/HeroScreen';
+import Landscape from '../../components/Landscape';
 import Photo from '../../components/Photo';
 import QueryScreen from '../../components/QueryScreen';
 import RefusalNotice from '../../components/RefusalNotice';
@@ -36,7 +37,7 @@ function CareLogSection({ stable, horse }: HorseProps) {
   const navigation = useNavigation();
   const records = listHorseRecords(stable, horse.id).slice(0, SHOWN_RECORD_COUNT);
   const action = {
-    label: t('common.all'),
+    label: t('common.actions.seeAll'),
     onPress: () => navigation.navigate('CareLog', { horseId: horse.id }),
   };
   return (
@@ -61,6 +62,16 @@ function HorseContent({ stable, horse, onRefresh }: HorseProps & { onRefresh: ()
   const navigation = useNavigation();
   const horseId = horse.id;
   const dueItems = useDueCare()?.filter((item) => item.horseId === horseId) ?? [];
+  const hero = (
+    <Photo
+      url={horse.photoUrl}
+      size="original"
+      fallback={
+        <Landscape hasRider seed={horseId} aspectRatio={1.4} style={StyleSheet.absoluteFill} />
+      }
+      style={styles.hero}
+    />
+  );
   const actions = (
     <>
       <ShareHistoryButton isFloating stable={stable} horse={horse} />
@@ -75,11 +86,7 @@ function HorseContent({ stable, horse, onRefresh }: HorseProps & { onRefresh: ()
     />
   );
   return (
-    <HeroScreen
-      title={horse.name}
-      hero={<Photo url={horse.photoUrl} size="original" seed={horseId} style={styles.hero} />}
-      {...{ actions, footer, onRefresh }}
-    >
+    <HeroScreen title={horse.name} hero={hero} {...{ actions, footer, onRefresh }}>
       <View style={styles.heading}>
         <Text variant="title" role="heading">
           {horse.name}

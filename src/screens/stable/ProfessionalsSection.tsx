@@ -17,6 +17,7 @@ import { formatPhone } from '../../utils/phones';
 import { BUSINESS_TILES } from '../businesses/businessLabels';
 import { useBusinessContact } from '../businesses/useBusinessContact';
 import EntityPendingBadge from './EntityPendingBadge';
+import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { unlinkProfessional } from './writes';
 
 interface ProfessionalRowProps {
@@ -32,6 +33,8 @@ function ProfessionalRow({ professional, hasDivider }: ProfessionalRowProps) {
   const confirmDeletion = useConfirmedDeletion();
   const { id, horseId, businessId, name, phone, role } = professional;
   const { copyNumber, dialNumber } = useBusinessContact(phone);
+  const isNarrow = useIsNarrowLayout();
+  const roleLabel = t(`businesses.types.${role}`);
 
   const handleUnlink = () =>
     confirmDeletion({
@@ -65,7 +68,7 @@ function ProfessionalRow({ professional, hasDivider }: ProfessionalRowProps) {
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(t(`businesses.types.${role}`), formatPhone(phone))}
+      subtitle={isNarrow ? roleLabel : joinDetails(roleLabel, formatPhone(phone))}
       leading={<IconTile {...BUSINESS_TILES[role]} />}
       trailing={
         <IconButton
@@ -78,6 +81,7 @@ function ProfessionalRow({ professional, hasDivider }: ProfessionalRowProps) {
       hasDivider={hasDivider}
       onPress={handlePress}
     >
+      {isNarrow && <Text variant="metadata">{formatPhone(phone)}</Text>}
       <EntityPendingBadge entityId={id} />
     </ListRow>
   );

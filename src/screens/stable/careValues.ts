@@ -25,7 +25,7 @@ export const MAX_NOTES_LENGTH = notesSchema.maxLength;
 
 export const careSchema = z
   .object({
-    horseIds: z.array(z.string()).min(1),
+    horseIds: z.array(z.string()).min(1, { error: () => i18n.t('stable.care.horseRequired') }),
     type: zCareType,
     vaccine: zVaccine.nullable(),
     date: z.iso.date(),

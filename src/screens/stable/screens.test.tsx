@@ -70,6 +70,15 @@ it('records one entry for every chosen horse', async () => {
   ]);
 });
 
+it('requires a horse when the stable has several', async () => {
+  const horses = [HORSE, { ...HORSE, id: 'luna', name: 'Luna' }];
+  await renderOffline(AddCareScreen, { horses }, { params: undefined });
+
+  await press('Save');
+
+  expect(screen.getByText('Choose at least one horse')).toBeOnTheScreen();
+});
+
 it('requires the vaccine of a vaccination', async () => {
   await renderOffline(AddCareScreen);
 
