@@ -17,6 +17,7 @@ export interface CameraProps {
   mode: 'photo' | 'video';
   facing: 'back' | 'front';
   recordsAudio: boolean;
+  /** False releases the camera, and ends a recording with its video kept. */
   isActive: boolean;
   onError: () => void;
   style?: StyleProp<ViewStyle>;

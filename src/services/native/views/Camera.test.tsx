@@ -1,6 +1,5 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
-import { AppState } from 'react-native';
 
 import Camera from './Camera';
 
@@ -12,7 +11,6 @@ jest.mock('react-native-vision-camera', () => ({
   usePhotoOutput: () => null,
   useVideoOutput: () => mockVideoOutput,
 }));
-jest.mock('react-native-restart', () => ({}));
 jest.mock('../mediaMetadata', () => ({ inspectMedia: async (uri, kind) => ({ uri, kind }) }));
 
 function createRecorder() {
@@ -24,29 +22,33 @@ function createRecorder() {
   };
 }
 
+function createCamera(props) {
+  return <Camera mode="video" facing="back" recordsAudio isActive onError={jest.fn()} {...props} />;
+}
+
 function renderCamera() {
   const ref = createRef();
-  render(<Camera ref={ref} mode="video" facing="back" recordsAudio isActive onError={jest.fn()} />);
+  render(createCamera({ ref }));
   return ref.current;
 }
 
-const moveToBackground = () => act(() => AppState.addEventListener.mock.lastCall[1]('background'));
+const deactivateCamera = () => screen.rerender(createCamera({ isActive: false }));
 
 beforeEach(() => mockVideoOutput.createRecorder.mockResolvedValue(createRecorder()));
 
-it('releases the camera in the background', () => {
+it('releases the camera when it is deactivated', () => {
   renderCamera();
 
-  moveToBackground();
+  deactivateCamera();
 
   expect(screen.root.props.isActive).toBe(false);
 });
 
-it('keeps the video when the app moves to the background during a recording', async () => {
+it('keeps the video when the camera is deactivated during a recording', async () => {
   const recording = renderCamera().recordVideo(60);
   await new Promise(setImmediate);
 
-  moveToBackground();
+  deactivateCamera();
 
   expect(await recording).toEqual({ uri: 'file:///cache/video.mp4', kind: 'video' });
 });

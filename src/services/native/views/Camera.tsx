@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
 import {
   Camera as VisionCamera,
   CommonResolutions,
@@ -10,7 +10,6 @@ import {
 import type { CameraProps } from '../../views';
 import { convertPathToUri } from '../fileUris';
 import { inspectMedia } from '../mediaMetadata';
-import { system } from '../system';
 
 /** The encoder finishes its last frames after the limit, and the server refuses a longer video. */
 const DURATION_MARGIN_S = 0.5;
@@ -42,13 +41,9 @@ export default function Camera(props: CameraProps) {
     [mode, photoOutput, videoOutput],
   );
 
-  const [isForeground, setIsForeground] = useState(true);
-  useEffect(() => system.subscribeToForeground(setIsForeground), []);
-  const isRunning = isActive && isForeground;
-
   const stopControllerRef = useRef<AbortController>(null);
   // Leaving the screen or the app ends a recording.
-  useEffect(() => () => stopControllerRef.current?.abort(), [isRunning]);
+  useEffect(() => () => stopControllerRef.current?.abort(), [isActive]);
 
   useImperativeHandle(
     ref,
@@ -75,7 +70,7 @@ export default function Camera(props: CameraProps) {
     <VisionCamera
       device={facing}
       outputs={outputs}
-      isActive={isRunning}
+      isActive={isActive}
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
       onError={onError}
