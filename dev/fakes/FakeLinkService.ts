@@ -1,3 +1,4 @@
+import { isAllowedUrl } from '../../src/services/allowedUrls';
 import type { LinkService, Place } from '../../src/services/system';
 
 export class FakeLinkService implements LinkService {
@@ -25,6 +26,7 @@ export class FakeLinkService implements LinkService {
   }
 
   async openUrl(url: string): Promise<boolean> {
+    if (!isAllowedUrl(url)) return false;
     this.openedUrls.push(url);
     return this.acceptsRequests;
   }

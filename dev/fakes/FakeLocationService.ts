@@ -60,7 +60,8 @@ export class FakeLocationService implements LocationService {
   }
 
   watchPosition(listener: (fix: Fix) => void): Unsubscribe {
-    return this.positions.subscribe(listener);
+    // On a phone, a later grant does not revive a watch that was refused.
+    return this.hasAccess() ? this.positions.subscribe(listener) : () => {};
   }
 
   async startTracking(notification: { title: string; body: string }): Promise<void> {

@@ -23,7 +23,9 @@ export class FakePushScheduler implements PushScheduler {
 
   private readonly taps = new Emitter<string>();
 
+  /** A tap before the UI listens becomes the launch link. */
   emitTap(link: string): void {
+    if (this.taps.listenerCount === 0) this.launchLink = link;
     this.taps.emit(link);
   }
 
@@ -62,7 +64,9 @@ export class FakePushScheduler implements PushScheduler {
   }
 
   async getLaunchLink(): Promise<string | null> {
-    return this.launchLink;
+    const link = this.launchLink;
+    this.launchLink = null;
+    return link;
   }
 
   subscribeToTaps(listener: (link: string) => void): Unsubscribe {

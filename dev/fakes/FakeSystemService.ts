@@ -11,6 +11,7 @@ export class FakeSystemService implements SystemService {
   private readonly foregroundChanges = new Emitter<boolean>();
 
   setForeground(isForeground: boolean): void {
+    if (isForeground === this.isForeground) return;
     this.isForeground = isForeground;
     this.foregroundChanges.emit(isForeground);
   }

@@ -8,7 +8,7 @@ export interface ApiError extends ErrorResponse {
   retryAfterS?: number;
 }
 
-export function isApiError(error: unknown): error is ApiError {
+function isApiError(error: unknown): error is ApiError {
   return typeof error === 'object' && error !== null && 'status' in error && 'code' in error;
 }
 

@@ -10,7 +10,7 @@ import Row from '../../components/Row';
 import Text, { MAX_FONT_SCALE } from '../../components/Text';
 import { useRuntime } from '../../hooks/useRuntime';
 import { colors, spacing } from '../../theme';
-import { buildArticleDocument, isExternalLink } from './articleDocument';
+import { buildArticleDocument } from './articleDocument';
 import ArticleVideo from './ArticleVideo';
 import { describeArticle } from './presentation';
 
@@ -25,7 +25,7 @@ export default function ArticleContent({ article }: { article: ArticleDetail }) 
   const bodyScale = Platform.OS === 'android' ? 1 : Math.min(fontScale, MAX_FONT_SCALE);
 
   const handleLinkPress = async (url: string) => {
-    const isOpened = isExternalLink(url) && (await device.links.openUrl(url));
+    const isOpened = await device.links.openUrl(url);
     if (!isOpened) toast.show(t('magazine.linkFailed'), 'error');
   };
 

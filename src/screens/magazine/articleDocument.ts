@@ -33,11 +33,6 @@ export function buildArticleDocument(bodyHtml: string, fontScale: number): strin
   return `<style>${STYLE_SHEET}${fontSize}</style><article dir="auto">${bodyHtml}</article>`;
 }
 
-/** Whether a link in an article may be handed to another app. */
-export function isExternalLink(url: string): boolean {
-  return /^(https?|mailto|tel):/i.test(url);
-}
-
 export function getPlayerUrl(videoId: string): string {
   return `https://www.youtube-nocookie.com/embed/${encodeURIComponent(videoId)}?autoplay=1&playsinline=1`;
 }

@@ -1,9 +1,7 @@
 import { Linking, Platform } from 'react-native';
 
+import { isAllowedUrl } from '../allowedUrls';
 import type { LinkService, Place } from '../system';
-
-/** Users and articles supply URLs, which must not reach another app's private scheme. */
-const ALLOWED_URL_PATTERN = /^(https?|mailto|tel):/i;
 
 function normalizePhone(phone: string): string {
   return phone.replace(/[^\d+*]/g, '');
@@ -44,6 +42,6 @@ export const links: LinkService = {
   },
   composeSms: (recipients, body) => openExternally(buildSmsUrl(recipients, body)),
   openMapsApp: (destination) => openExternally(buildMapsUrl(destination)),
-  openUrl: async (url) => ALLOWED_URL_PATTERN.test(url) && openExternally(url),
+  openUrl: async (url) => isAllowedUrl(url) && openExternally(url),
   openSettings: () => Linking.openSettings(),
 };
