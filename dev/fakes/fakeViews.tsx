@@ -49,19 +49,19 @@ export function FakeCamera({ ref }: CameraProps) {
   return <View testID="camera" />;
 }
 
-export function FakeDatePicker() {
+function FakeDatePicker() {
   return <View testID="date-picker" />;
 }
 
-export function FakeRichText({ html }: RichTextProps) {
+function FakeRichText({ html }: RichTextProps) {
   return <Text testID="rich-text">{html}</Text>;
 }
 
-export function FakeEmbeddedPlayer({ url }: EmbeddedPlayerProps) {
+function FakeEmbeddedPlayer({ url }: EmbeddedPlayerProps) {
   return <Text testID="embedded-player">{url}</Text>;
 }
 
-export function FakeVideo({ uri }: VideoProps) {
+function FakeVideo({ uri }: VideoProps) {
   return <Text testID="video">{uri}</Text>;
 }
 

@@ -4,6 +4,7 @@ import type { Runtime } from '../runtime';
 import type { FileStore } from '../services/files';
 import type { Fix } from '../services/location';
 import { readJsonFile } from '../utils/jsonFiles';
+import { SerialQueue } from '../utils/SerialQueue';
 
 const CALL_PATH = 'distress/call.v1.json';
 /** An older call does not reopen at launch. */
@@ -24,14 +25,14 @@ interface StoredCall {
 
 /** The system may kill the app while the dialer is in front, so the open call is also a file. */
 export class CallStore {
-  private lastWrite: Promise<void> = Promise.resolve();
+  private readonly writes = new SerialQueue();
 
   constructor(private readonly files: FileStore) {}
 
   /** Null removes the file. A full disk must not interrupt the call, so failures are ignored. */
   write(stored: StoredCall | null): void {
-    this.lastWrite = this.lastWrite
-      .then(() =>
+    this.writes
+      .runTask(() =>
         stored
           ? this.files.writeText(CALL_PATH, JSON.stringify(stored))
           : this.files.remove(CALL_PATH),
