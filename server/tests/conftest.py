@@ -1,7 +1,9 @@
 import pytest
+import time_machine
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import text
 
+from dahara.core.clock import get_now
 from dahara.core.gateways import Gateways
 from dahara.core.settings import Settings
 from dahara.main import create_app
@@ -35,6 +37,13 @@ async def session_app(settings):
     app = create_app(settings, Gateways(email=RecordingGateway(), sms=None))
     yield app
     await app.state.context.engine.dispose()
+
+
+@pytest.fixture
+def clock():
+    """Stops the wall clock, so that neither midnight nor a slow machine changes a result."""
+    with time_machine.travel(get_now(), tick=False) as traveller:
+        yield traveller
 
 
 @pytest.fixture

@@ -1,12 +1,12 @@
 import asyncio
 from collections.abc import Callable
 from dataclasses import dataclass
-from uuid import uuid4
 
 import pytest
 
 from tests.factories.ads import build_ad_body
 from tests.factories.businesses import build_business_body
+from tests.factories.groups import build_group_body
 from tests.factories.routes import build_route_body
 from tests.factories.tracks import build_straight_track, build_track_body
 from tests.factories.trips import build_trip_body
@@ -24,10 +24,6 @@ class Kind:
 
 def build_drawn_route_body():
     return build_route_body(**build_track_body(build_straight_track()))
-
-
-def build_group_body():
-    return {"id": str(uuid4()), "name": "רוכבי הכרמל", "region": "north", "isPrivate": False}
 
 
 KINDS = [

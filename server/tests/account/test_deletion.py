@@ -115,7 +115,7 @@ async def test_media_of_what_stays_is_kept(rider, stranger, settings):
     assert len(list_stored_urls(settings, urls)) == 6
 
 
-async def test_only_the_public_route_stays_and_has_no_author(context, rider, stranger, save):
+async def test_only_the_public_route_stays(context, rider, save):
     route = await save(
         build_route(rider.user),
         build_route(rider.user, visibility="friends"),
@@ -126,6 +126,13 @@ async def test_only_the_public_route_stays_and_has_no_author(context, rider, str
     await delete_account(rider)
 
     assert await list_values(context, select(Route.id)) == [route.id]
+
+
+async def test_public_route_has_no_author(rider, stranger, save):
+    route = await save(build_route(rider.user))
+
+    await delete_account(rider)
+
     assert (await stranger.get(f"/routes/{route.id}")).json()["author"] is None
 
 

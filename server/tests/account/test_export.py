@@ -16,14 +16,29 @@ async def test_export_has_rows_in_every_section(full_account):
     export = (await full_account.get("/me/export")).json()
 
     assert [name for name, rows in export.items() if rows == []] == []
+
+
+async def test_export_holds_the_owners_phone(full_account):
+    export = (await full_account.get("/me/export")).json()
+
     assert export["users"][0]["phone"] == "+972501234567"
+
+
+async def test_export_has_camel_case_keys_and_iso_dates(full_account):
+    export = (await full_account.get("/me/export")).json()
+
     assert export["careRecords"][0]["nextDue"] == "2027-01-07"
 
 
-async def test_export_holds_no_private_data_of_others_and_no_live_link(full_account):
+async def test_export_holds_no_private_data_of_others(full_account):
     text = (await full_account.get("/me/export")).raise_for_status().text
 
     assert PRIVATE_TEXT not in text
+
+
+async def test_export_holds_no_live_link(full_account):
+    text = (await full_account.get("/me/export")).raise_for_status().text
+
     assert SHARE_TOKEN not in text
 
 

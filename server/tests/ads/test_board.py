@@ -4,11 +4,8 @@ from dahara.ads.models import AdBoard, AdStatus
 from dahara.core.clock import get_now
 from dahara.core.enums import Region
 from tests.factories.ads import build_ad
+from tests.factories.queries import list_titles
 from tests.factories.users import build_block
-
-
-async def list_titles(client, path="/ads"):
-    return [item["title"] for item in (await client.get(path)).json()["items"]]
 
 
 @pytest.mark.parametrize(
@@ -55,23 +52,30 @@ async def test_removed_or_hidden_ad_opens_only_for_its_owner(rider, stranger, sa
 
     assert (await rider.get(f"/ads/{ad.id}")).status_code == 200
     assert (await stranger.get(f"/ads/{ad.id}")).status_code == 404
-    assert await list_titles(stranger) == []
+    assert await list_titles(stranger, "/ads") == []
 
 
 async def test_blocking_hides_the_ads_of_the_blocked_user(rider, stranger, save):
     ad = await save(build_ad(stranger.user), build_block(rider.user, stranger.user))
 
-    assert await list_titles(rider) == []
+    assert await list_titles(rider, "/ads") == []
     assert (await rider.get(f"/ads/{ad.id}")).status_code == 404
 
 
-async def test_repeated_favorite_is_listed_once_and_only_for_its_user(rider, stranger, save):
+async def test_repeated_favorite_is_listed_once(rider, stranger, save):
     ad = await save(build_ad(stranger.user, title="אוכף"))
 
     for _ in range(2):
         await rider.put(f"/ads/{ad.id}/favorite", json={"isFavorite": True})
 
     assert await list_titles(rider, "/me/favorite-ads") == ["אוכף"]
+
+
+async def test_favorite_applies_only_to_its_user(rider, stranger, save):
+    ad = await save(build_ad(stranger.user))
+
+    await rider.put(f"/ads/{ad.id}/favorite", json={"isFavorite": True})
+
     assert (await rider.get(f"/ads/{ad.id}")).json()["isFavorite"] is True
     assert await list_titles(stranger, "/me/favorite-ads") == []
 

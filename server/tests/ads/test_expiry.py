@@ -12,9 +12,9 @@ from tests.factories.ads import build_ad
 
 
 @pytest.fixture
-def publish_ad(rider, save):
+def publish_ad(rider, save, clock):
     async def save_past_ad(*, age, **fields):
-        with time_machine.travel(get_now() - age):
+        with time_machine.travel(get_now() - age, tick=False):
             return await save(build_ad(rider.user, **fields))
 
     return save_past_ad

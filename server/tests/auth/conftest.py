@@ -1,15 +1,6 @@
 import re
 
 import pytest
-import time_machine
-
-from dahara.core.clock import get_now
-
-
-@pytest.fixture
-def clock():
-    with time_machine.travel(get_now(), tick=True) as traveller:
-        yield traveller
 
 
 @pytest.fixture

@@ -28,6 +28,14 @@ async def test_inbox_is_ordered_by_latest_message(rider, member, stranger, conve
 
     assert (direct["peer"]["displayName"], direct["lastMessage"]["text"]) == ("יואב", "בפרטי")
     assert (group["group"]["name"], group["lastMessage"]["text"]) == ("רוכבי הכרמל", "בקבוצה")
+
+
+async def test_unread_count_is_the_sum_over_conversations(rider, member, stranger, conversation_id):
+    await post_message(member, conversation_id, "בקבוצה")
+    await post_message(stranger, await open_direct_conversation(stranger, rider.user), "בפרטי")
+
+    direct, group = await list_inbox(rider)
+
     assert (direct["unreadCount"], group["unreadCount"], await count_unread(rider)) == (1, 1, 2)
 
 
@@ -124,7 +132,7 @@ async def test_block_stops_direct_messages_in_both_directions(save, rider, stran
     assert [response.status_code for response in responses] == [404, 404, 404]
 
 
-async def test_conversation_with_a_deleted_account_is_read_only(context, rider, stranger):
+async def test_conversation_with_a_deleted_account_stays_listed(context, rider, stranger):
     conversation_id = await open_direct_conversation(rider, stranger.user)
     await post_message(stranger, conversation_id)
     async with context.open_transaction() as session:
@@ -133,4 +141,12 @@ async def test_conversation_with_a_deleted_account_is_read_only(context, rider, 
     [item] = await list_inbox(rider)
 
     assert (item["peer"], item["lastMessage"]["text"]) == (None, "שלום")
+
+
+async def test_conversation_with_a_deleted_account_is_read_only(context, rider, stranger):
+    conversation_id = await open_direct_conversation(rider, stranger.user)
+    await post_message(stranger, conversation_id)
+    async with context.open_transaction() as session:
+        await session.execute(delete(User).where(User.id == stranger.user.id))
+
     assert (await post_message(rider, conversation_id)).json()["code"] == "recipient_deleted"

@@ -15,6 +15,7 @@ from dahara.users.models import User
 from tests.factories.chat import get_messages_path, list_texts, post_message, save_messages
 from tests.factories.groups import build_member
 from tests.factories.media import build_media
+from tests.factories.queries import count_rows
 from tests.factories.users import build_block
 
 
@@ -122,9 +123,7 @@ async def test_message_outlives_its_sender(context, rider, member, conversation_
     assert (message["text"], message["sender"]) == ("שלום", None)
 
 
-async def test_deletion_erases_the_text_and_the_photo(
-    context, save, rider, member, conversation_id
-):
+async def test_deletion_erases_the_content(save, rider, member, conversation_id):
     photo = await save(build_media(rider.user))
     sent = await post_message(rider, conversation_id, mediaUrl=photo.url)
 
@@ -133,8 +132,15 @@ async def test_deletion_erases_the_text_and_the_photo(
     [message] = (await member.get(get_messages_path(conversation_id))).json()["items"]
     assert (message["sequence"], message["text"], message["mediaUrl"]) == (1, "", None)
     assert message["deletedAt"] is not None
-    async with context.open_read_session() as session:
-        assert await session.scalar(select(Media.id)) is None
+
+
+async def test_deletion_deletes_the_photo(context, save, rider, conversation_id):
+    photo = await save(build_media(rider.user))
+    sent = await post_message(rider, conversation_id, mediaUrl=photo.url)
+
+    await rider.delete(f"/messages/{sent.json()['id']}")
+
+    assert await count_rows(context, Media) == 0
 
 
 async def test_only_the_sender_deletes_a_message(rider, member, conversation_id):
@@ -160,11 +166,11 @@ async def test_deleting_a_conversation_deletes_its_photos(context, save, rider, 
         assert await session.scalar(select(Media.id)) is None
 
 
-async def test_61st_message_in_a_minute_must_wait(context, rider, conversation_id):
+async def test_61st_message_in_a_minute_must_wait(context, rider, conversation_id, clock):
     await save_messages(context, conversation_id, rider.user, count=59)
 
     statuses = [(await post_message(rider, conversation_id)).status_code for _ in range(2)]
-    with time_machine.travel(get_now() + timedelta(seconds=61)):
-        statuses.append((await post_message(rider, conversation_id)).status_code)
+    clock.shift(timedelta(seconds=61))
+    statuses.append((await post_message(rider, conversation_id)).status_code)
 
     assert statuses == [201, 429, 201]

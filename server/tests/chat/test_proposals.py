@@ -35,12 +35,17 @@ async def list_upcoming_paths(client, group):
     return [f"/proposals/{item['id']}" for item in items]
 
 
-async def test_new_proposal_has_its_route_and_its_organizer_going(save, member, propose):
+async def test_new_proposal_has_its_route_and_meeting_point(save, member, propose):
     path = await propose(route=await save(build_route(None)))
 
     proposal = (await member.get(path)).json()
 
     assert (proposal["route"]["title"], proposal["meetingPoint"]) == ("רכס הכרמל", "חניון האגם")
+
+
+async def test_new_proposal_is_open_with_only_its_organizer_going(member, propose):
+    proposal = (await member.get(await propose())).json()
+
     assert [rider["displayName"] for rider in proposal["riders"]] == ["נועה"]
     assert (proposal["status"], proposal["isGoing"], proposal["canCancel"]) == ("open", None, False)
 

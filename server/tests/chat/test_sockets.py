@@ -78,30 +78,45 @@ async def test_member_joins_by_group_id(connect, member, group):
     assert result == {"conversationId": str(group.conversation_id), "lastSequence": 0}
 
 
-@pytest.mark.parametrize("status", ["non_member", "pending", "removed"])
-async def test_outsider_can_neither_join_nor_send_nor_receive(
-    context, save, connect, rider, stranger, group, send_direct_message, status
-):
-    if status != "non_member":
-        member_status = MemberStatus.PENDING if status == "pending" else MemberStatus.MEMBER
-        await save(build_member(group, stranger.user, status=member_status))
+@pytest.fixture(params=["non_member", "pending", "removed"])
+async def outsider_socket(request, context, save, connect, stranger, group):
+    """The socket of `stranger`, who is not a member of `group`."""
+    if request.param != "non_member":
+        status = MemberStatus.PENDING if request.param == "pending" else MemberStatus.MEMBER
+        await save(build_member(group, stranger.user, status=status))
     socket = await connect(stranger)
-    if status == "removed":
+    if request.param == "removed":
         await socket.call("join", {"groupId": str(group.id)})
         async with context.open_transaction() as session:
             await session.execute(delete(GroupMember).filter_by(user_id=stranger.user.id))
+    return socket
 
+
+async def test_outsider_cannot_join(outsider_socket, group):
     results = [
-        await socket.call("join", {"groupId": str(group.id)}),
-        await socket.call("join", {"conversationId": str(group.conversation_id)}),
-        await socket.call("message:send", build_send_payload(group.conversation_id)),
+        await outsider_socket.call("join", {"groupId": str(group.id)}),
+        await outsider_socket.call("join", {"conversationId": str(group.conversation_id)}),
     ]
-    await post_message(rider, group.conversation_id, "בקבוצה")
+
+    assert [result["error"]["code"] for result in results] == ["not_found", "not_found"]
+
+
+async def test_outsider_cannot_send(outsider_socket, conversation_id):
+    result = await outsider_socket.call("message:send", build_send_payload(conversation_id))
+
+    assert result["error"]["code"] == "not_found"
+
+
+async def test_outsider_gets_no_message(
+    outsider_socket, rider, stranger, conversation_id, send_direct_message
+):
+    await outsider_socket.call("join", {"conversationId": str(conversation_id)})
+
+    await post_message(rider, conversation_id, "בקבוצה")
     await send_direct_message(stranger)
 
-    assert [result["error"]["code"] for result in results] == ["not_found"] * 3
-    assert await socket.receive_text() == "בפרטי"
-    assert (await stranger.get(get_messages_path(group.conversation_id))).status_code == 404
+    assert await outsider_socket.receive_text() == "בפרטי"
+    assert (await stranger.get(get_messages_path(conversation_id))).status_code == 404
 
 
 async def test_blocked_members_message_is_not_delivered(
@@ -235,3 +250,11 @@ async def test_client_that_missed_500_messages_fetches_exactly_those(
         after = int(page[-1])
 
     assert texts == [str(number) for number in range(1, 501)]
+
+
+async def test_deleting_the_account_closes_its_socket(connect, rider):
+    socket = await connect(rider)
+
+    await rider.delete("/me")
+
+    assert await socket.wait_until_closed() == "server disconnect"

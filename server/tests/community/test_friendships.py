@@ -40,13 +40,20 @@ async def test_repeated_request_notifies_once(rider, stranger, list_values):
     assert await list_values(stranger, "/notifications", "kind") == ["friend_request"]
 
 
-async def test_accepting_makes_friends_and_notifies_the_requester(rider, stranger, list_values):
+async def test_accepting_makes_friends(rider, stranger, list_values):
     await send_request(rider, stranger.user)
 
     await stranger.post(f"/friend-requests/{rider.user.id}/accept")
 
     assert await list_values(rider, "/friends") == ["יואב"]
     assert await list_values(stranger, "/friends") == ["נועה"]
+
+
+async def test_accepting_notifies_the_requester(rider, stranger, list_values):
+    await send_request(rider, stranger.user)
+
+    await stranger.post(f"/friend-requests/{rider.user.id}/accept")
+
     assert await list_values(rider, "/notifications", "kind") == ["friend_accepted"]
 
 
@@ -68,12 +75,19 @@ async def test_declined_request_still_looks_sent_to_its_requester(rider, strange
     assert await get_state(rider, stranger) == "outgoing"
 
 
-async def test_cancelling_withdraws_the_request_and_its_notification(rider, stranger, list_values):
+async def test_cancelling_withdraws_the_request(rider, stranger):
     await send_request(rider, stranger.user)
 
     await rider.delete(f"/friend-requests/{stranger.user.id}")
 
     assert await get_state(stranger, rider) == "none"
+
+
+async def test_cancelling_withdraws_the_notification(rider, stranger, list_values):
+    await send_request(rider, stranger.user)
+
+    await rider.delete(f"/friend-requests/{stranger.user.id}")
+
     assert await list_values(stranger, "/notifications", "kind") == []
 
 
@@ -110,7 +124,7 @@ async def test_unknown_rider_is_not_found(rider, collection):
     assert (await rider.put(f"/{collection}/{uuid4()}")).status_code == 404
 
 
-async def test_60_concurrent_requests_send_exactly_50(rider, save):
+async def test_60_concurrent_requests_send_exactly_50(rider, save, clock):
     users = [build_user() for _ in range(60)]
     await save(*users)
 
@@ -119,7 +133,7 @@ async def test_60_concurrent_requests_send_exactly_50(rider, save):
     assert sorted(response.status_code for response in responses) == [204] * 50 + [429] * 10
 
 
-async def test_cancelling_does_not_refund_the_quota(rider, stranger, save):
+async def test_cancelling_does_not_refund_the_quota(rider, stranger, save, clock):
     await save(build_quota(rider.user, 49))
     await send_request(rider, stranger.user)
     await rider.delete(f"/friend-requests/{stranger.user.id}")

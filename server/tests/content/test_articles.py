@@ -4,8 +4,9 @@ from sqlalchemy import select
 
 from dahara.core.clock import get_now
 from dahara.media.models import Media
-from tests.factories.content import build_article, build_article_body, build_block, list_titles
+from tests.factories.content import build_article, build_article_body, build_block
 from tests.factories.media import build_media
+from tests.factories.queries import list_titles
 
 
 async def test_pages_have_the_lead_story_then_the_newest(rider, save):

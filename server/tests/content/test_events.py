@@ -3,7 +3,8 @@ from datetime import datetime, timedelta
 import pytest
 
 from dahara.core.clock import get_now
-from tests.factories.content import build_event, build_event_body, list_titles
+from tests.factories.content import build_event, build_event_body
+from tests.factories.queries import list_titles
 
 
 def build_spanning_event(title, start, end):

@@ -4,7 +4,8 @@ import pytest
 from sqlalchemy import select
 
 from dahara.editor.models import EditorAction
-from tests.factories.content import build_article_body, build_event_body, list_titles
+from tests.factories.content import build_article_body, build_event_body
+from tests.factories.queries import list_titles
 
 
 @pytest.fixture(params=["article", "event"])

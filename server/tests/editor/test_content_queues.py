@@ -9,6 +9,7 @@ from tests.factories.moderation import (
     post_flag,
     save_target,
 )
+from tests.factories.queries import list_titles
 
 
 @pytest.mark.parametrize(
@@ -59,6 +60,15 @@ async def test_item_that_was_kept_hidden_can_be_restored(save, rider, stranger, 
     await decide_only_case(editor, hidden_reason=None, status="hidden")
 
     assert (await stranger.get(f"/routes/{route.id}")).status_code == 200
+
+
+async def test_hiding_and_restoring_are_logged(save, rider, stranger, editor):
+    route = await save_target(save, "route", owner=rider)
+    await post_flag(stranger, route)
+    await decide_only_case(editor, hidden_reason="spam")
+
+    await decide_only_case(editor, hidden_reason=None, status="hidden")
+
     assert await list_logged_actions(editor) == ["restore_route", "hide_route"]
 
 
@@ -67,10 +77,15 @@ async def test_ad_is_hidden_without_a_flag(save, rider, stranger, editor):
 
     await editor.put(f"/editor/ads/{ad.id}/visibility", json={"hiddenReason": "fraud"})
 
-    board = (await stranger.get("/ads")).json()["items"]
-    hidden_ads = (await editor.get("/editor/ads?onlyHidden=true")).json()["items"]
-    assert [item["title"] for item in board] == ["רסן"]
-    assert [item["title"] for item in hidden_ads] == ["אוכף מערבי"]
+    assert await list_titles(stranger, "/ads") == ["רסן"]
+
+
+async def test_hidden_ads_are_listed_for_editors(save, rider, editor):
+    ad = await save(build_ad(rider.user), build_ad(rider.user, title="רסן"))
+
+    await editor.put(f"/editor/ads/{ad.id}/visibility", json={"hiddenReason": "fraud"})
+
+    assert await list_titles(editor, "/editor/ads?onlyHidden=true") == ["אוכף מערבי"]
 
 
 async def test_restored_ad_returns_to_the_board(save, rider, stranger, editor):
@@ -97,21 +112,33 @@ async def claim(save, rider):
     return await save(build_claim(business, rider.user, note="אני אבי"))
 
 
-async def test_pending_claim_is_listed_and_counted(claim, editor):
+async def test_pending_claim_is_listed(claim, editor):
     [item] = (await editor.get("/editor/claims")).json()["items"]
 
-    assert (item["businessName"], item["note"], item["isByOwner"]) == (
-        "אבי פרזול",
-        "אני אבי",
-        False,
-    )
+    assert (item["businessName"], item["note"]) == ("אבי פרזול", "אני אבי")
+    assert item["isByOwner"] is False
+
+
+async def test_pending_claim_is_counted(claim, editor):
     assert (await editor.get("/editor/counts")).json()["claimCount"] == 1
 
 
 @pytest.mark.parametrize(("decision", "is_verified"), [("approve", True), ("reject", False)])
-async def test_decided_claim_leaves_the_queue(claim, rider, editor, decision, is_verified):
+async def test_only_approval_verifies_the_listing(claim, rider, editor, decision, is_verified):
     await editor.post(f"/editor/claims/{claim.id}/{decision}")
 
     assert (await rider.get(f"/businesses/{claim.business_id}")).json()["verified"] is is_verified
+
+
+@pytest.mark.parametrize("decision", ["approve", "reject"])
+async def test_decided_claim_leaves_the_queue(claim, editor, decision):
+    await editor.post(f"/editor/claims/{claim.id}/{decision}")
+
     assert (await editor.get("/editor/claims")).json()["items"] == []
+
+
+@pytest.mark.parametrize("decision", ["approve", "reject"])
+async def test_decision_on_a_claim_is_logged(claim, editor, decision):
+    await editor.post(f"/editor/claims/{claim.id}/{decision}")
+
     assert await list_logged_actions(editor) == [f"{decision}_claim"]

@@ -43,6 +43,11 @@ async def test_suspension_applies_to_the_next_request(rider, editor):
     await set_suspension(editor, rider, is_suspended=True)
 
     assert (await rider.get("/me")).json()["code"] == "account_suspended"
+
+
+async def test_suspended_accounts_are_listed(rider, editor):
+    await set_suspension(editor, rider, is_suspended=True)
+
     assert await list_names(editor, onlySuspended=True) == ["נועה"]
 
 

@@ -30,6 +30,12 @@ async def test_submitted_reports_are_listed_oldest_first(save, rider, editor):
     )
 
     assert await list_descriptions(editor) == ["old", "new"]
+
+
+async def test_only_submitted_reports_are_counted(save, rider, editor):
+    statuses = ("submitted", "submitted", "forwarded")
+    await save(*(build_report(rider.user, status=status) for status in statuses))
+
     assert (await editor.get("/editor/counts")).json()["reportCount"] == 2
 
 
@@ -59,6 +65,11 @@ async def test_assignment_changes_the_authority(report, rider, editor):
     await editor.put(f"/editor/hazard-reports/{report.id}/authority", json={"code": "parks"})
 
     assert (await rider.get(f"/hazard-reports/{report.id}")).json()["authority"]["code"] == "parks"
+
+
+async def test_assignment_is_logged(report, editor):
+    await editor.put(f"/editor/hazard-reports/{report.id}/authority", json={"code": "parks"})
+
     assert await list_logged_actions(editor) == ["assign_report"]
 
 

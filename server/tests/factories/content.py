@@ -65,8 +65,3 @@ def build_article_body(**fields):
         "isPublished": True,
     }
     return defaults | fields
-
-
-async def list_titles(client, path, **params):
-    response = await client.get(path, params=params)
-    return [item["title"] for item in response.json()["items"]]

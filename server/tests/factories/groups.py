@@ -5,6 +5,10 @@ from dahara.core.enums import Region
 from dahara.groups.models import Group, GroupMember, MemberStatus
 
 
+def build_group_body(**fields):
+    return {"id": str(uuid4()), "name": "רוכבי הכרמל", "region": "north"} | fields
+
+
 def build_member(group, user, **fields):
     defaults = {"group_id": group.id, "user_id": user.id, "status": MemberStatus.MEMBER}
     return GroupMember(**defaults | fields)

@@ -43,6 +43,9 @@ class Stack:
             smtp_password=None,
             sms_gateway_url=None,
         )
+        self._storage_directory = directory / "storage"
+        self._storage_directory.mkdir()
+        self._link_media_directory(self._storage_directory)
         self.api = create_api(directory, self.settings)
         self.api_url = f"http://{HOST}:{self.api.port}"
         self.worker = create_worker(directory, self.settings)
@@ -99,9 +102,12 @@ class Stack:
     @asynccontextmanager
     async def block_media_directory(self):
         """Put a file at the directory's path. Permissions would not stop root."""
-        path = self.settings.media_directory
-        moved_path = path.rename(path.with_name("moved"))
-        path.touch()
+        self._link_media_directory(self.api.log_path)
         yield
-        path.unlink()
-        moved_path.rename(path)
+        self._link_media_directory(self._storage_directory)
+
+    def _link_media_directory(self, target_path):
+        """The swap is atomic, because the API would create a directory that is missing."""
+        link_path = self.settings.media_directory.with_suffix(".new")
+        link_path.symlink_to(target_path)
+        link_path.replace(self.settings.media_directory)

@@ -70,16 +70,22 @@ async def test_restored_item_appears_everywhere(target, flaggers, stranger, ride
     assert await list_paths_showing(target, viewer=stranger, owner=rider) == READ_PATHS[target.type]
 
 
-async def test_owner_sees_that_and_why_the_item_is_hidden(target, flaggers, rider):
+async def test_owner_sees_that_the_item_is_hidden(target, flaggers, rider):
     await flag_by_all(flaggers, target, "offensive")
 
     path = "/me" if target.type == "profile" else READ_PATHS[target.type][0]
     body = (await rider.get(path.format(**vars(target)))).json()
-    item = body["items"][0] if target.type == "message" else body
-    reason = await rider.get(f"/hidden-reasons/{target.type}/{target.id}")
 
+    item = body["items"][0] if target.type == "message" else body
     assert item["hiddenAt"] is not None
-    assert reason.json() == {"reason": "offensive", "isReviewed": False}
+
+
+async def test_owner_sees_why_the_item_is_hidden(target, flaggers, rider):
+    await flag_by_all(flaggers, target, "offensive")
+
+    response = await rider.get(f"/hidden-reasons/{target.type}/{target.id}")
+
+    assert response.json() == {"reason": "offensive", "isReviewed": False}
 
 
 @pytest.mark.parametrize("target_type", ["ad", "route", "trip", "message"])

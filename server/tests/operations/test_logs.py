@@ -79,9 +79,11 @@ async def test_api_log_names_routes_but_no_secret_or_coordinate(api, client, mes
     await wait_for_record(api, route="/authorities/lookup", status=200)
     routes = {record.get("route") for record in read_records(api)}
     assert {"/auth/verify", "/live/{token}", "/media/{file_name}"} <= routes
-    log = api.log_path.read_text()
+    # A timestamp or a request id could hold the digits of the code by chance.
+    log = json.dumps([item | {"timestamp": "", "request_id": ""} for item in read_records(api)])
     secrets = [email, code, *tokens.values(), live_token, media_url[7:], str(LAT), str(LNG)]
     assert [secret for secret in secrets if secret in log] == []
+    assert live_token not in api.log_path.read_text()
 
 
 async def test_exception_is_logged_under_the_request_id_without_its_message(api, client, context):

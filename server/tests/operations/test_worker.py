@@ -5,7 +5,7 @@ from pathlib import Path
 
 import pytest
 from celery.beat import Scheduler
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 
 import dahara
 from dahara.command_runner import run_in_transaction
@@ -20,6 +20,7 @@ from dahara.worker import (
     run_sweep_exclusively,
 )
 from tests.factories.media import build_media
+from tests.factories.queries import count_rows
 from tests.factories.users import build_user
 
 
@@ -27,11 +28,6 @@ from tests.factories.users import build_user
 def worker(context):
     with create_worker(context.settings, context.gateways) as celery_app:
         yield celery_app
-
-
-async def count_rows(context, table):
-    async with context.open_read_session() as session:
-        return await session.scalar(select(func.count()).select_from(table))
 
 
 def test_worker_lists_sweeps_of_every_domain():

@@ -5,17 +5,12 @@ from dahara.core.enums import Region, Visibility
 from dahara.routes.models import Difficulty, RidingType
 from dev.tracks import generate_track
 from tests.factories.media import build_media
+from tests.factories.queries import list_titles
 from tests.factories.routes import build_route
 from tests.factories.tracks import build_straight_track
 from tests.factories.users import build_block, build_friendship
 
 COUNTRY = {"south": 29.4, "west": 34, "north": 33.4, "east": 36}
-
-
-async def list_titles(client, **params):
-    return [
-        route["title"] for route in (await client.get("/routes", params=params)).json()["items"]
-    ]
 
 
 async def get_map(client, **params):
@@ -42,9 +37,9 @@ async def test_visibility_applies_to_list_search_map_and_detail(
 
     route_map = await get_map(stranger)
 
-    assert len(await list_titles(stranger)) == expected_count
-    assert len(await list_titles(stranger, q="כרמל")) == expected_count
-    assert len(await list_titles(stranger, lat=32, lng=35)) == expected_count
+    assert len(await list_titles(stranger, "/routes")) == expected_count
+    assert len(await list_titles(stranger, "/routes", q="כרמל")) == expected_count
+    assert len(await list_titles(stranger, "/routes", lat=32, lng=35)) == expected_count
     assert (route_map["totalCount"], len(route_map["routes"])) == (expected_count, expected_count)
     assert (await stranger.get(f"/routes/{route.id}")).is_success == bool(expected_count)
 
@@ -52,8 +47,8 @@ async def test_visibility_applies_to_list_search_map_and_detail(
 async def test_cached_statement_binds_each_viewer(rider, stranger, save):
     await save(build_route(rider.user, title="פרטי", visibility=Visibility.PRIVATE))
 
-    assert await list_titles(rider) == ["פרטי"]
-    assert await list_titles(stranger) == []
+    assert await list_titles(rider, "/routes") == ["פרטי"]
+    assert await list_titles(stranger, "/routes") == []
 
 
 @pytest.mark.parametrize(
@@ -72,14 +67,14 @@ async def test_cached_statement_binds_each_viewer(rider, stranger, save):
 async def test_filter_applies_to_the_list_and_the_map(rider, save, params, fields):
     await save(build_route(None), build_route(None, title="תואם", **fields))
 
-    assert await list_titles(rider, **params) == ["תואם"]
+    assert await list_titles(rider, "/routes", **params) == ["תואם"]
     assert (await get_map(rider, **params))["totalCount"] == 1
 
 
 async def test_author_filter_lists_one_riders_routes(rider, stranger, save):
     await save(build_route(rider.user, title="שלי"), build_route(stranger.user))
 
-    assert await list_titles(stranger, authorId=str(rider.user.id)) == ["שלי"]
+    assert await list_titles(stranger, "/routes", authorId=str(rider.user.id)) == ["שלי"]
 
 
 async def test_near_me_orders_by_distance_to_the_start(rider, save):

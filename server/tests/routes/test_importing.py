@@ -29,14 +29,22 @@ def import_features(context, tmp_path):
     return run_import
 
 
-async def test_imported_route_credits_its_source_and_warns_about_access(rider, import_features):
+@pytest.fixture
+async def route(rider, import_features):
     await import_features(build_feature())
     [item] = (await rider.get("/routes")).json()["items"]
+    return (await rider.get(f"/routes/{item['id']}")).json()
 
-    route = (await rider.get(f"/routes/{item['id']}")).json()
 
+def test_imported_route_has_an_english_title_and_no_author(route):
     assert (route["titleEn"], route["author"]) == ("Test Trail", None)
+
+
+def test_imported_route_warns_about_access(route):
     assert route["isHorseAccessUnverified"] is True
+
+
+def test_imported_route_credits_its_source(route):
     assert route["source"] == {
         "url": "https://example.com/trail/1",
         "credit": "© OpenStreetMap contributors (ODbL)",
