@@ -46,3 +46,16 @@ test('a suspended rider sees why at once and can still call for help', async ({
     .poll(() => app.withDevice(({ links }) => links.dialedPhones), { timeout: 15_000 })
     .toEqual(['101']);
 });
+
+test('a suspended rider deletes the account', async ({ rider: { app, me } }) => {
+  const editor = await signInAccount('editor@example.com');
+  await editor.api.put(`/editor/accounts/${me.id}/suspension`, { isSuspended: true });
+  await expect(app.getText('Your account is suspended')).toBeVisible();
+
+  await app.press(/Delete account/);
+  await app.press('Delete my account');
+  await app.press('Delete for good');
+
+  await expect(app.getText('Your account was deleted')).toBeVisible();
+  expect((await editor.api.send('GET', `/editor/accounts/${me.id}`)).status).toBe(404);
+});

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { signInAccount } from '../support/ApiClient';
 import { hideItem } from './harness/hideItem';
 import type { Scene, SceneContext } from './harness/scene';
@@ -32,7 +34,34 @@ export const scenes: Scene[] = [
       await app.navigate('Me');
     },
   },
-  { name: 'suspended', account: 'new', states: ['loaded', 'offline'], open: suspendAccount },
+  {
+    name: 'suspended',
+    account: 'new',
+    states: ['loaded', 'scrolled', 'offline'],
+    open: suspendAccount,
+  },
+  {
+    name: 'suspended-deletion',
+    account: 'new',
+    open: async (context) => {
+      await suspendAccount(context);
+      await context.app.navigate('DeleteAccount');
+    },
+  },
+  {
+    name: 'suspended-with-live-ride',
+    account: 'new',
+    states: ['loaded', 'scrolled', 'offline'],
+    open: async (context) => {
+      const { api } = context;
+      const path = `/live-rides/${randomUUID()}`;
+      const returnAt = new Date(Date.now() + 3_600_000);
+      await api.put(`/emergency-contacts/${randomUUID()}`, { name: 'אמא', phone: '+12025550101' });
+      await api.put(`${path}/link`, { language: 'he' });
+      await api.put(`${path}/return-time`, { language: 'he', returnAt });
+      await suspendAccount(context);
+    },
+  },
   {
     name: 'suspended-while-recording',
     account: 'new',

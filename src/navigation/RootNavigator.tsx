@@ -7,6 +7,7 @@ import { useDismissOverlays } from '../components/overlays/OverlayHost';
 import { NeedsConnectionContext } from '../components/OfflineBanner';
 import { authScreens } from '../screens/auth/screens';
 import CompleteProfileScreen from '../screens/auth/CompleteProfileScreen';
+import DeleteAccountScreen from '../screens/me/DeleteAccountScreen';
 import SuspendedScreen from '../screens/moderation/SuspendedScreen';
 import { useAppSelector } from '../stores/hooks';
 import type { ScreenDefinition } from './screenDefinitions';
@@ -16,6 +17,11 @@ import TabNavigator from './TabNavigator';
 import { useDeepLinks } from './useDeepLinks';
 
 const Stack = createNativeStackNavigator();
+
+const SUSPENDED_SCREENS = {
+  Suspended: { getComponent: () => SuspendedScreen, needsConnection: true },
+  DeleteAccount: { getComponent: () => DeleteAccountScreen, needsConnection: true },
+};
 
 function renderConnectedLayout({ children }: { children: ReactNode }) {
   return <NeedsConnectionContext value>{children}</NeedsConnectionContext>;
@@ -48,11 +54,8 @@ export default function RootNavigator({ isReady }: { isReady: boolean }) {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         {!isSignedIn && renderScreens(authScreens)}
         {isSuspended && (
-          <Stack.Screen
-            name="Suspended"
-            component={SuspendedScreen}
-            layout={renderConnectedLayout}
-          />
+          // The key keeps an open DeleteAccount screen from outliving the stack beneath it.
+          <Stack.Group navigationKey="suspended">{renderScreens(SUSPENDED_SCREENS)}</Stack.Group>
         )}
         {isSignedIn && needsProfile && (
           <Stack.Screen

@@ -13,6 +13,8 @@ export default defineMessages({
       hint: 'What is deleted and what stays',
       warningTitle: 'This cannot be undone',
       warningMessage: 'The account is deleted at once. Signing in again starts a new, empty one.',
+      suspendedMessage:
+        'The account is deleted at once. The editors’ log keeps your name and their decisions. For a year, a new account with the same e-mail or phone number starts suspended.',
       deletedTitle: 'What is deleted',
       deleted: {
         profile: 'Your profile, phone, e-mail and friendships',
@@ -89,6 +91,8 @@ export default defineMessages({
       hint: 'מה נמחק ומה נשאר',
       warningTitle: 'אי אפשר לבטל את המחיקה',
       warningMessage: 'החשבון נמחק מיד. כניסה נוספת תפתח חשבון חדש וריק.',
+      suspendedMessage:
+        'החשבון נמחק מיד. ביומן של צוות המערכת יישארו שמך וההחלטות שהתקבלו. במשך שנה, חשבון חדש עם אותה כתובת דוא״ל או אותו מספר טלפון ייפתח בהשעיה.',
       deletedTitle: 'מה נמחק',
       deleted: {
         profile: 'הפרופיל, הטלפון, הדוא״ל ורשימת החברים',

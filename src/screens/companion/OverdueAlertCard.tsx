@@ -20,7 +20,8 @@ const EXTENSIONS_MINUTES = [30, 60] as const;
 
 interface OverdueAlertCardProps {
   isOnline: boolean;
-  onOpenContacts: () => void;
+  /** Omit it where the contacts cannot be edited. */
+  onOpenContacts?: () => void;
 }
 
 function MutedReminderNotice() {
@@ -63,7 +64,7 @@ export default function OverdueAlertCard({ isOnline, onOpenContacts }: OverdueAl
       await liveRide.setReturnTime(returnAtMs);
     });
 
-  const contactsButton = (
+  const contactsButton = onOpenContacts && (
     <Button
       variant="outline"
       icon="people-outline"

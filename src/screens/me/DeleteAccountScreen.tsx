@@ -10,6 +10,7 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
+import { useAppSelector } from '../../stores/hooks';
 import { colors, spacing } from '../../theme';
 import type { Tone } from '../../theme';
 import ExportRow from './ExportRow';
@@ -43,13 +44,14 @@ function Consequence({ icon, tone, text }: { icon: IconName; tone: Tone; text: s
 export default function DeleteAccountScreen() {
   const { t } = useTranslation();
   const { deleteAccount, isDeleting } = useDeleteAccount();
+  const isSuspended = useAppSelector(({ session }) => session.isSuspended);
   return (
     <Screen title={t('account.deletion.title')} background={colors.card}>
       <ScrollContent>
         <Notice
           icon="alert-circle-outline"
           title={t('account.deletion.warningTitle')}
-          message={t('account.deletion.warningMessage')}
+          message={t(`account.deletion.${isSuspended ? 'suspendedMessage' : 'warningMessage'}`)}
         />
         <Section title={t('account.deletion.deletedTitle')}>
           {DELETED_ITEMS.map(({ name, icon }) => (

@@ -15,7 +15,7 @@ import { useAppDispatch, useAppSelector } from '../../stores/hooks';
 import { languageChanged } from '../../stores/preferences';
 import { colors } from '../../theme';
 import { formatPhone } from '../../utils/phones';
-import ExportRow from './ExportRow';
+import DataRightsSection from './DataRightsSection';
 
 const LANGUAGE_CHOICES = (['he', 'en'] as const).map((value) => ({
   value,
@@ -84,18 +84,7 @@ export default function SettingsScreen({ navigation }: RootScreenProps<'Settings
             />
           </View>
         </Section>
-        <Section title={t('account.dataTitle')}>
-          <View>
-            <ExportRow />
-            <MenuRow
-              icon="trash-outline"
-              tone="red"
-              title={t('account.deletion.title')}
-              subtitle={t('account.deletion.hint')}
-              onPress={() => navigation.navigate('DeleteAccount')}
-            />
-          </View>
-        </Section>
+        <DataRightsSection />
       </ScrollContent>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isActive } from '../../companion/LiveRideStore';
 import ButtonPair from '../../components/ButtonPair';
 import EmptyState from '../../components/EmptyState';
 import Notice from '../../components/Notice';
@@ -9,8 +10,13 @@ import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
 import { useAppDispatch } from '../../stores/hooks';
 import { checkReinstatement } from '../../stores/suspension';
+import { useLiveRide } from '../companion/hooks';
 import UnsentEndNotice from '../companion/UnsentEndNotice';
+import { useContactSynchronization } from '../distress/hooks';
+import DataRightsSection from '../me/DataRightsSection';
 import { useSignOut } from '../me/useSignOut';
+import { useRecorder } from '../trips/useRecorder';
+import LiveRideControls from './LiveRideControls';
 import RecordingNotice from './RecordingNotice';
 
 export default function SuspendedScreen() {
@@ -19,6 +25,10 @@ export default function SuspendedScreen() {
   const toast = useToast();
   const handleSignOut = useSignOut();
   const [isChecking, setIsChecking] = useState(false);
+  const isRecording = useRecorder(({ ride }) => ride !== null);
+  const hasRide = isActive(useLiveRide()) || isRecording;
+  // A phone that signed in during the suspension needs them for the distress SMS.
+  useContactSynchronization();
 
   const handleCheck = async () => {
     setIsChecking(true);
@@ -36,19 +46,22 @@ export default function SuspendedScreen() {
   return (
     <Screen title={t('common.appName')} hasBackButton={false} footer={footer}>
       <ScrollContent>
-        <RecordingNotice />
-        <UnsentEndNotice />
         <EmptyState
           icon="lock-closed-outline"
           title={t('moderation.suspended.title')}
           message={t('moderation.suspended.message')}
+          isIllustrated={!hasRide}
         />
+        <RecordingNotice />
+        <UnsentEndNotice />
+        <LiveRideControls />
         <Notice
           tone="blue"
           icon="call-outline"
           title={t('moderation.suspended.distressTitle')}
           message={t('moderation.suspended.distressMessage')}
         />
+        <DataRightsSection />
       </ScrollContent>
     </Screen>
   );
