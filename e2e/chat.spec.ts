@@ -71,14 +71,18 @@ test('a long chat follows live messages and pages back through its history', asy
   const { conversationId } = await api.post('/groups', group);
   const postMessage = (text: string) =>
     api.post(`/conversations/${conversationId}/messages`, { id: randomUUID(), text });
+  // Offline, the app receives none of these live, so it must page back to reach the first.
+  await app.setOnline(false);
   for (let number = 1; number <= 55; number++) await postMessage(`הודעה ${number}.`);
+  await app.setOnline(true);
   await app.navigate('Conversation', { conversationId });
   await expect(app.getText('הודעה 55.')).toBeInViewport();
 
   await postMessage('חדשה');
   await expect(app.getText(/^חדשה$/)).toBeInViewport({ ratio: 1 });
 
-  await app.getText(/^חדשה$/).hover();
+  // Not over the newest message, where the jump button appears and takes the wheel events.
+  await app.getText('הודעה 52.').hover();
   await expect(async () => {
     await app.page.mouse.wheel(0, -5000);
     await expect(app.getText('הודעה 1.')).toBeInViewport({ timeout: 500 });
