@@ -218,13 +218,15 @@ export const scenes: Scene[] = [
     name: 'no-routes',
     open: async (context) => {
       await openRoutePicker(context);
+      // A click waits for the sheet to stop moving; focusing earlier would scroll its frame.
+      await context.app.page.getByRole('searchbox').click();
       await context.app.page.getByRole('searchbox').fill('אוורסט');
       await context.app.getText(await context.app.translate('chat.form.noRoutes')).waitFor();
     },
   },
   {
     name: 'chosen-route',
-    states: ['scrolled'],
+    states: FORM_STATES,
     open: async (context) => {
       await openRoutePicker(context);
       await context.app.press(/12\.4/);

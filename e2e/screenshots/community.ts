@@ -174,7 +174,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'participants-field',
-    states: ['scrolled'],
+    states: FORM_STATES,
     open: async (context) =>
       context.app.navigate('EditTrip', { tripId: await findTripId(context, 'בוקר בכרמל') }),
   },

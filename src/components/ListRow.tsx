@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { colors, spacing } from '../theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -14,6 +15,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Replaces the chevron. It lies outside the pressable area, so it may hold buttons. */
   trailing?: ReactNode;
+  /** For a `trailing` with a label: in a narrow layout it moves under the row. */
+  isTrailingWide?: boolean;
   /** Shown under the subtitle. */
   children?: ReactNode;
   onPress?: () => void;
@@ -26,14 +29,17 @@ export default function ListRow({
   titleColor,
   leading,
   trailing,
+  isTrailingWide,
   children,
   onPress,
   hasDivider = true,
 }: ListRowProps) {
+  const isStacked = useIsNarrowLayout() && isTrailingWide;
+  const mainStyle = [styles.main, !isStacked && styles.fill];
   const content = (
     <>
       {leading}
-      <View style={styles.texts}>
+      <View style={styles.fill}>
         <Text variant="cardTitle" color={titleColor} numberOfLines={2}>
           {title}
         </Text>
@@ -50,15 +56,15 @@ export default function ListRow({
     </>
   );
   return (
-    <View style={[styles.row, hasDivider && styles.divider]}>
+    <View style={[!isStacked && styles.row, hasDivider && styles.divider]}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.main}>
+        <Touchable onPress={() => onPress()} style={mainStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.main}>{content}</View>
+        <View style={mainStyle}>{content}</View>
       )}
-      {!!trailing && <View>{trailing}</View>}
+      {!!trailing && <View style={isStacked && styles.stackedTrailing}>{trailing}</View>}
     </View>
   );
 }
@@ -67,12 +73,12 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   divider: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   main: {
-    flex: 1,
     minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
+  fill: { flex: 1 },
+  stackedTrailing: { alignSelf: 'flex-end', paddingBottom: spacing.md },
 });

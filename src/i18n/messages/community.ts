@@ -109,7 +109,7 @@ export default defineMessages({
       editTitle: 'Edit group',
       details: 'About the group',
       name: 'Name',
-      namePlaceholder: 'Saturday morning riders',
+      namePlaceholder: 'For example: Saturday riders',
       description: 'Description',
       descriptionPlaceholder: 'When and where you ride, and who it suits',
       region: 'Region',
@@ -228,11 +228,11 @@ export default defineMessages({
       inviteToRide: 'הזמנה לרכיבה משותפת',
     },
     blocks: {
-      title: 'משתמשים חסומים',
+      title: 'חסימות',
       block: 'חסימה',
       blockTitle: 'לחסום את {{name}}?',
       blockMessage:
-        'החסימה מסתירה את שני הצדדים בחיפוש ובשיחות ומבטלת את החברות. לא תישלח על כך הודעה. אפשר לבטל אותה בהגדרות.',
+        'שני הצדדים יוסתרו בחיפוש ובשיחות, והחברות תבוטל בלי הודעה. ביטול החסימה נמצא בהגדרות.',
       blocked: 'החסימה נשמרה',
       unblock: 'ביטול החסימה',
       unblocked: 'החסימה בוטלה',

@@ -15,14 +15,37 @@ import { useMe } from '../../hooks/useMe';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { useOperations } from '../../outbox/useOperations';
 import { colors, radii, spacing } from '../../theme';
+import { isolateUserText } from '../../utils/format';
 import { describeLastMessage, formatMessageTime, getConversationTitle } from './chatLabels';
 
 const PICTURE_SIZE = 52;
 
+/** The author and the content are separate texts, because their directions can differ. */
+function LastMessage({ item }: { item: InboxItem }) {
+  const { author, content } = describeLastMessage(item, useMe()?.id);
+  const textProps =
+    item.unreadCount > 0
+      ? ({ variant: 'label', color: colors.body } as const)
+      : ({ variant: 'metadata' } as const);
+  return (
+    <Row gap={spacing.xs} style={styles.fill}>
+      {!!author && (
+        <Text
+          {...textProps}
+          numberOfLines={1}
+          style={styles.author}
+        >{`${isolateUserText(author)}:`}</Text>
+      )}
+      <Text {...textProps} isAuthored numberOfLines={1} style={styles.content}>
+        {content}
+      </Text>
+    </Row>
+  );
+}
+
 function InboxRow({ item }: { item: InboxItem }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const myId = useMe()?.id;
   const { id, group, peer, lastMessage, unreadCount } = item;
   const unsent = useOperations('sendMessage').find(({ args }) => args.conversationId === id);
 
@@ -42,14 +65,7 @@ function InboxRow({ item }: { item: InboxItem }) {
             {lastMessage && <Text variant="metadata">{formatMessageTime(lastMessage.sentAt)}</Text>}
           </Row>
           <Row>
-            <Text
-              variant={unreadCount > 0 ? 'label' : 'metadata'}
-              color={unreadCount > 0 ? colors.body : undefined}
-              numberOfLines={1}
-              style={styles.preview}
-            >
-              {describeLastMessage(item, myId)}
-            </Text>
+            <LastMessage item={item} />
             {unreadCount > 0 && (
               <View aria-label={t('chat.inbox.unread', { count: unreadCount })}>
                 <CountBadge count={unreadCount} />
@@ -82,7 +98,7 @@ export default function Inbox({ onFindGroups }: { onFindGroups: () => void }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  // In the app's direction, a text in the other language would be cut at its start.
-  preview: { flexShrink: 1, marginEnd: 'auto', writingDirection: 'auto' },
+  author: { maxWidth: '50%' },
+  content: { flexShrink: 1 },
   photo: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.card },
 });

@@ -9,6 +9,7 @@ import Avatar from '../../components/Avatar';
 import IconTile from '../../components/IconTile';
 import Text from '../../components/Text';
 import Touchable from '../../components/Touchable';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { colors, sizes, spacing } from '../../theme';
 import { formatRideStart, getProposalTitle } from './chatLabels';
 
@@ -22,9 +23,11 @@ interface PinnedLinkProps {
 }
 
 function PinnedLink({ leading, title, subtitle, onPress }: PinnedLinkProps) {
+  // In a narrow layout, the subtitle needs the picture's width.
+  const isNarrow = useIsNarrowLayout();
   return (
     <Touchable onPress={() => onPress()} style={styles.link}>
-      {leading}
+      {!isNarrow && leading}
       <View style={styles.texts}>
         <Text variant="cardTitle" numberOfLines={1}>
           {title}

@@ -69,7 +69,11 @@ export default function ProposalCard({ proposalId, onLongPress }: ProposalCardPr
             </Text>
           </Row>
           <Text variant="section">{title}</Text>
-          {!!proposal.note && <Text numberOfLines={4}>{proposal.note}</Text>}
+          {!!proposal.note && (
+            <Text isAuthored numberOfLines={4}>
+              {proposal.note}
+            </Text>
+          )}
           <RideFacts ride={proposal} />
         </Touchable>
         {isOpen && <AnswerButtons proposal={proposal} />}

@@ -102,7 +102,7 @@ function ProposalView({ proposal, onRefresh }: { proposal: ProposalDetail; onRef
             </Card>
           </Section>
         )}
-        {riders.length > 0 && (
+        {riders.length > 0 && proposal.status !== 'cancelled' && (
           <Section title={t('chat.proposal.riders')}>
             <Card isFlush style={styles.rows}>
               {riders.map((rider, index) => (

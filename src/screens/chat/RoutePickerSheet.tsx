@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useListRoutesQuery } from '../../api/generated/endpoints';
 import type { RouteSummary } from '../../api/generated/endpoints';
@@ -15,10 +15,16 @@ export default function RoutePickerSheet({ onClose }: { onClose(route?: RouteSum
   const { text, setText, query } = useSearchText();
   const { currentData, error, refetch } = useListRoutesQuery({ q: query });
   const items = currentData?.items;
+  // Limits how far the sheet jumps while the user types.
+  const minHeight = useWindowDimensions().height / 2;
 
   const renderResults = () => {
     if (!items) {
-      return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="rows" />;
+      return error ? (
+        <ErrorState error={error} onRetry={refetch} isIllustrated={false} />
+      ) : (
+        <Skeleton shape="rows" />
+      );
     }
     if (items.length === 0) return <Text isCentered>{t('chat.form.noRoutes')}</Text>;
     return items.map((route) => (
@@ -29,7 +35,7 @@ export default function RoutePickerSheet({ onClose }: { onClose(route?: RouteSum
   return (
     <Sheet title={t('chat.form.chooseRoute')} onDismiss={() => onClose()}>
       <SearchField value={text} onChange={setText} placeholder={t('chat.form.searchRoutes')} />
-      <View style={styles.results}>{renderResults()}</View>
+      <View style={{ minHeight }}>{renderResults()}</View>
       {!!currentData?.nextCursor && (
         <Text variant="metadata" isCentered>
           {t('chat.form.moreRoutes')}
@@ -38,8 +44,3 @@ export default function RoutePickerSheet({ onClose }: { onClose(route?: RouteSum
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // Keeps the sheet from jumping while the user types.
-  results: { minHeight: 480 },
-});

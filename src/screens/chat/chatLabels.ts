@@ -17,13 +17,17 @@ export function getConversationTitle({ group, peer }: ConversationDetail): strin
   return group?.name ?? getUserName(peer);
 }
 
-export function describeLastMessage({ lastMessage, group }: InboxItem, myId?: string): string {
-  if (!lastMessage) return i18n.t('chat.inbox.noMessages');
+/** `author` is absent where the row's title already names the sender. */
+export function describeLastMessage(
+  { lastMessage, group }: InboxItem,
+  myId?: string,
+): { author?: string; content: string } {
+  if (!lastMessage) return { content: i18n.t('chat.inbox.noMessages') };
   const { deletedAt, proposalId, text, sender, senderId } = lastMessage;
-  if (deletedAt) return i18n.t('chat.deleted');
+  if (deletedAt) return { content: i18n.t('chat.deleted') };
   const content = proposalId ? i18n.t('chat.proposal.title') : text || i18n.t('common.media.photo');
-  if (senderId === myId) return `${i18n.t('chat.inbox.me')}: ${content}`;
-  return group ? `${getUserName(sender)}: ${content}` : content;
+  if (senderId === myId) return { author: i18n.t('chat.inbox.me'), content };
+  return { author: group ? getUserName(sender) : undefined, content };
 }
 
 export function formatMessageTime(sentAt: string): string {

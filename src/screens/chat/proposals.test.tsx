@@ -63,6 +63,13 @@ it('offers no answer and no start for a cancelled ride', async () => {
   expect(screen.queryByText('Start the ride')).toBeNull();
 });
 
+it('lists no riders for a cancelled ride', async () => {
+  await renderDetail({ status: 'cancelled' });
+
+  await screen.findByText('Ride cancelled');
+  expect(screen.queryByText('Who is going')).toBeNull();
+});
+
 it('cancels the ride after a confirmation', async () => {
   const { api } = await renderDetail({ canCancel: true });
   api.on('POST /proposals/proposal/cancel', null);

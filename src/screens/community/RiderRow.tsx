@@ -9,6 +9,7 @@ interface RiderRowProps {
   rider: UserSummary;
   subtitle?: string;
   trailing?: ReactNode;
+  isTrailingWide?: boolean;
   hasDivider?: boolean;
   children?: ReactNode;
 }

@@ -13,12 +13,12 @@ import Notice from '../../components/Notice';
 import { useToast } from '../../components/overlays/ToastHost';
 import QueryScreen from '../../components/QueryScreen';
 import RefusalNotice from '../../components/RefusalNotice';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import { spellPhone } from '../../utils/phones';
 import { getBusinessTypeChoices } from '../businesses/businessLabels';
 import { businessPhoneSchema } from '../businesses/businessPhones';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { useHorse } from './useStable';
 import { saveProfessional } from './writes';
 

@@ -3,12 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { DueCareItem } from '../../api/generated/endpoints';
 import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/format';
 import { getDueTone } from './dueDates';
 import HorsePhoto from './HorsePhoto';
 import { describeDue, getCareLabel } from './labels';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface DueCareRowProps {
   item: DueCareItem;

@@ -5,11 +5,11 @@ import type { DueCareItem } from '../../api/generated/endpoints';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
 import Text from '../../components/Text';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing, tones } from '../../theme';
 import { formatDay } from '../../utils/dates';
 import { getDueTone } from './dueDates';
 import { CARE_ICONS, describeDue, getCareLabel } from './labels';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 /** A tile opens the care form for its kind. */
 export default function DueTiles({ items }: { items: DueCareItem[] }) {

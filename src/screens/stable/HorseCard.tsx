@@ -8,13 +8,13 @@ import Icon from '../../components/Icon';
 import Metadata from '../../components/Metadata';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { colors, spacing, tones } from '../../theme';
 import { joinDetails } from '../../utils/format';
 import { getDueTone } from './dueDates';
 import EntityPendingBadge from './EntityPendingBadge';
 import HorsePhoto from './HorsePhoto';
 import { CARE_ICONS, describeDue, describeHorse, getCareLabel } from './labels';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 
 interface HorseCardProps {
   horse: HorseDetail;

@@ -10,6 +10,7 @@ import { useActionMenu } from '../../components/overlays/useActionMenu';
 import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
 import Section from '../../components/Section';
 import Text from '../../components/Text';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useRuntime } from '../../hooks/useRuntime';
 import { tones } from '../../theme';
 import { joinDetails } from '../../utils/format';
@@ -17,7 +18,6 @@ import { formatPhone } from '../../utils/phones';
 import { BUSINESS_TILES } from '../businesses/businessLabels';
 import { useBusinessContact } from '../businesses/useBusinessContact';
 import EntityPendingBadge from './EntityPendingBadge';
-import { useIsNarrowLayout } from './useIsNarrowLayout';
 import { unlinkProfessional } from './writes';
 
 interface ProfessionalRowProps {

@@ -18,6 +18,7 @@ function BlockedRow({ user }: { user: UserSummary }) {
     <ListRow
       title={user.displayName}
       leading={<Avatar user={user} size={48} />}
+      isTrailingWide
       trailing={
         <Button
           isCompact

@@ -66,6 +66,7 @@ export default function FriendshipRow({ rider }: { rider: Rider }) {
       subtitle={joinDetails(t(`common.regions.${rider.region}`), t(`common.levels.${rider.level}`))}
       // The key keeps a recycled row from inheriting another rider's busy state.
       trailing={<FriendshipControl key={rider.id} rider={rider} />}
+      isTrailingWide={rider.friendshipState !== 'friends'}
     />
   );
 }

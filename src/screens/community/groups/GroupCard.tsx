@@ -8,7 +8,6 @@ import Photo from '../../../components/Photo';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import { colors, spacing } from '../../../theme';
-import { isolateUserText } from '../../../utils/format';
 import GroupBadges from './GroupBadges';
 import GroupFacts from './GroupFacts';
 import type { GroupView } from './pendingGroups';
@@ -27,8 +26,8 @@ export default function GroupCard({ group }: { group: GroupView }) {
           {group.name}
         </Text>
         {!!group.description && (
-          <Text variant="metadata" color={colors.body} numberOfLines={2}>
-            {isolateUserText(group.description)}
+          <Text isAuthored variant="metadata" color={colors.body} numberOfLines={2}>
+            {group.description}
           </Text>
         )}
         <Row wraps gap={spacing.md} style={styles.facts}>

@@ -9,7 +9,6 @@ import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
-import { isolateUserText } from '../../../utils/format';
 import UpcomingRides from '../../chat/UpcomingRides';
 import GroupActions from './GroupActions';
 import GroupBadges from './GroupBadges';
@@ -48,7 +47,9 @@ function GroupContent({ group, onRefresh }: { group: GroupView; onRefresh: () =>
           <GroupFacts group={group} />
         </Row>
         {!!group.description && (
-          <Text style={styles.description}>{isolateUserText(group.description)}</Text>
+          <Text isAuthored style={styles.description}>
+            {group.description}
+          </Text>
         )}
       </View>
       <GroupNotices group={group} />

@@ -57,7 +57,8 @@ function GroupForm({ group, defaultRegion, onSaved }: GroupFormProps) {
         photoUrl: photoUrls[0] ?? null,
       };
       await (group ? enqueueGroupUpdate(outbox, values) : enqueueGroupCreation(outbox, values));
-      toast.show(t('common.saved'));
+      // A new group opens at once, and its screen shows whether it was sent.
+      if (group) toast.show(t('common.saved'));
       onSaved(values.id);
     },
   });

@@ -78,7 +78,13 @@ function MemberControls({ groupId, member, status }: ManagedMemberProps) {
 
 /** A member or a request to join, with an admin's controls. */
 export default function ManagedMemberRow(props: ManagedMemberProps) {
-  const { member } = props;
+  const { member, status } = props;
   // The key keeps a recycled row from inheriting another member's busy state.
-  return <MemberRow member={member} trailing={<MemberControls key={member.id} {...props} />} />;
+  return (
+    <MemberRow
+      member={member}
+      trailing={<MemberControls key={member.id} {...props} />}
+      isTrailingWide={status === 'pending'}
+    />
+  );
 }

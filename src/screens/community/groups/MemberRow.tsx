@@ -7,16 +7,16 @@ import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import RiderRow from '../RiderRow';
 
-export default function MemberRow({
-  member,
-  trailing,
-}: {
+interface MemberRowProps {
   member: GroupMemberItem;
   trailing?: ReactNode;
-}) {
+  isTrailingWide?: boolean;
+}
+
+export default function MemberRow({ member, ...rowProps }: MemberRowProps) {
   const { t } = useTranslation();
   return (
-    <RiderRow rider={member} trailing={trailing}>
+    <RiderRow rider={member} {...rowProps}>
       <Row wraps>
         {member.region && <Text variant="metadata">{t(`common.regions.${member.region}`)}</Text>}
         {member.isAdmin && <Badge tone="blue" icon="star" label={t('community.groups.admin')} />}

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-/** Below this width at the default text size, "Deworming" does not fit a third of the window. */
+/** Below this width at the default text size, texts that stand side by side break mid-word. */
 const MIN_WIDTH = 340;
 
 /** Whether the window is narrow for the system's text size. */
