@@ -91,6 +91,11 @@ describe('the map in the form', () => {
     expect(getCameraCenter()).toEqual(CARMEL);
   });
 
+  it('marks where the drag started', async () => {
+    await renderDraggedPin();
+    expect(screen.UNSAFE_getByType(FakeMap).props.markers).toMatchObject([CARMEL]);
+  });
+
   it('restores the position when the drag is undone', async () => {
     const { onSubmit } = await renderDraggedPin();
     await press('Undo the move');

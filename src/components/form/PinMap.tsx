@@ -25,7 +25,13 @@ interface PinMapProps {
 }
 
 /** Fills its parent with a map that the user drags beneath a fixed pin, inside a scrolling form. */
-export default function PinMap({ position, label, markers, isLocating, onChange }: PinMapProps) {
+export default function PinMap({
+  position,
+  label,
+  markers = [],
+  isLocating,
+  onChange,
+}: PinMapProps) {
   const { t } = useTranslation();
   const { Map } = useDevice().views;
   const [center, setCenter] = useState(position);
@@ -45,6 +51,9 @@ export default function PinMap({ position, label, markers, isLocating, onChange 
     onChange(draggedPosition);
   };
 
+  // Offline there may be no tiles, and this marker is then the only sign of how far the pin moved.
+  const originMarker: MapMarker = { id: 'origin', kind: 'end', ...origin.position };
+
   const renderLabel = () => {
     if (isLocating) return <MapLabel isBusy text={t('common.location.locating')} />;
     if (isSamePosition(position, origin.position)) {
@@ -62,7 +71,7 @@ export default function PinMap({ position, label, markers, isLocating, onChange 
       <Map
         key={origin.mapKey}
         camera={getPinCamera(origin.position)}
-        markers={markers}
+        markers={[...markers, originMarker]}
         accessibilityLabel={label}
         onViewportChange={handleViewportChange}
         style={StyleSheet.absoluteFill}

@@ -136,7 +136,7 @@ export default defineMessages({
       useMine: 'Use my location',
       locating: 'Finding your location…',
       slow: 'No precise GPS fix yet',
-      denied: 'Dahara may not use your precise location',
+      denied: 'No access to your precise location',
       chooseInstead: 'You can choose the location on the map.',
       drag: 'Drag the map until the pin is on the spot',
       zoomIn: 'Zoom in to place the pin precisely',

@@ -25,12 +25,7 @@ export default function HorseRidesScreen({ route, navigation }: RootScreenProps<
     <Screen title={joinDetails(t('stable.rides.title'), name)}>
       <List
         source={{ ...stored, items: stored.items || trips.length > 0 ? trips : undefined }}
-        renderItem={(trip) => (
-          <TripCard
-            trip={trip}
-            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
-          />
-        )}
+        renderItem={(trip) => <TripCard trip={trip} />}
         empty={{
           icon: 'rider',
           title: t('stable.rides.emptyTitle'),
