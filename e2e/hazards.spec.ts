@@ -40,7 +40,7 @@ test('a report is sent from where the pin was dragged in the form', async ({
 
   // Dragging the map towards its top left corner moves the pin to the south-east.
   const map = app.page.locator('.maplibregl-canvas:visible');
-  await map.dragTo(map, { targetPosition: { x: 100, y: 60 } });
+  await map.dragTo(map, { sourcePosition: { x: 220, y: 160 }, targetPosition: { x: 160, y: 135 } });
   await expect(app.getControl('ביטול ההזזה')).toBeVisible();
   await app.press('שליחת הדיווח');
 

@@ -74,7 +74,10 @@ export const scenes: Scene[] = [
       await fillForm(context);
       await context.app.waitUntilIdle();
       const map = context.app.page.locator('.maplibregl-canvas:visible');
-      await map.dragTo(map, { targetPosition: { x: 120, y: 120 } });
+      await map.dragTo(map, {
+        sourcePosition: { x: 220, y: 160 },
+        targetPosition: { x: 160, y: 135 },
+      });
       await context.app.getControl(await context.app.translate('common.location.undo')).waitFor();
     },
   },
