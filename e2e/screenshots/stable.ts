@@ -23,10 +23,8 @@ async function saveHorseWithLongName({ app, pressKey }: SceneContext): Promise<v
   await pressKey('common.actions.save');
   await app.getControl(await app.translate('stable.horse.actions')).waitFor();
   // The toast would cover the pending or refused state.
-  await app
-    .getText(await app.translate('common.saved'))
-    .first()
-    .waitFor({ state: 'hidden' });
+  const toast = app.page.getByText(await app.translate('common.saved'), { exact: true });
+  await toast.waitFor({ state: 'hidden' });
 }
 
 export const scenes: Scene[] = [
