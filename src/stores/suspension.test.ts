@@ -1,5 +1,6 @@
 import { replyWithError } from '../../dev/testing/FakeApi';
 import { flushPromises, ME, startRuntime } from '../../dev/testing/startRuntime';
+import { createConnectionListener } from '../api/socket/connectionListener';
 import { signOut } from './signOut';
 import { checkReinstatement } from './suspension';
 
@@ -25,6 +26,14 @@ async function startSuspended() {
 
 it('learns of a suspension from a refused request', async () => {
   const { runtime } = await startSuspended();
+
+  expect(runtime.store.getState().session.isSuspended).toBe(true);
+});
+
+it('learns of a suspension from a refused socket', async () => {
+  const { runtime } = await startRuntime();
+
+  createConnectionListener(runtime).onEvent({ name: 'account:suspended' });
 
   expect(runtime.store.getState().session.isSuspended).toBe(true);
 });

@@ -14,13 +14,19 @@ export const SAFETY_ENDPOINTS: readonly MutationName[] = [
   'saveDistressEvent',
 ];
 
+export function applySuspension(): AppThunk<void> {
+  return (dispatch, _, runtime) => {
+    dispatch(suspensionChanged(true));
+    runtime.resumeSending();
+  };
+}
+
 /** Any response can reveal a suspension. */
 export function watchForSuspension(axios: AxiosInstance, runtime: Runtime): void {
   axios.interceptors.response.use(undefined, (error: unknown) => {
     // A response can arrive after the sign-out.
     if (runtime.session.tokens && toApiError(error).code === 'account_suspended') {
-      runtime.store.dispatch(suspensionChanged(true));
-      runtime.resumeSending();
+      runtime.store.dispatch(applySuspension());
     }
     throw error;
   });

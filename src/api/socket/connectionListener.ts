@@ -1,4 +1,5 @@
 import type { Runtime } from '../../runtime';
+import { applySuspension } from '../../stores/suspension';
 import type { ApiTag } from '../endpointTypes';
 import { api } from '../generated/endpoints';
 import type { NotificationKind } from '../generated/endpoints';
@@ -43,6 +44,8 @@ export function createConnectionListener({ store, messages }: Runtime): Connecti
       case 'member:removed':
         void messages.forget(payload.conversationId);
         return invalidate(MEMBERSHIP_TAGS);
+      case 'account:suspended':
+        return store.dispatch(applySuspension());
       case 'notification:new':
         return invalidate(['notifications', ...(TAGS_BY_NOTIFICATION_KIND[payload.kind] ?? [])]);
     }

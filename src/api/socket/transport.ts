@@ -13,6 +13,8 @@ export type ServerEvent =
   | { name: 'message:moderated'; payload: { conversationId: string } }
   | { name: 'member:approved' | 'member:removed'; payload: Membership }
   | { name: 'proposal:updated'; payload: { proposalId: string } }
+  // The transport's own report of a connection that was refused for this reason.
+  | { name: 'account:suspended'; payload: ErrorResponse }
   | { name: 'notification:new'; payload: { kind: NotificationKind; targetId: string } };
 
 export interface TransportListener {
@@ -47,10 +49,13 @@ export function createSocketTransport(apiUrl: string): SocketTransport {
     socket.onAny((name: string, payload: unknown) => {
       if (name !== 'error') listener.onEvent({ name, payload } as ServerEvent);
     });
-    socket.on('connect_error', ({ data }: Error & { data?: ErrorResponse }) =>
-      reportClose(data?.code === 'unauthorized'),
-    );
-    // The server closes a socket only when its token expires or its account is closed.
+    socket.on('connect_error', ({ data }: Error & { data?: ErrorResponse }) => {
+      if (data?.code === 'account_suspended') {
+        listener.onEvent({ name: 'account:suspended', payload: data });
+      }
+      reportClose(data?.code === 'unauthorized');
+    });
+    // The server closes a socket only when its token expires, or at a sign-out, deletion or suspension.
     socket.on('disconnect', (reason) => reportClose(reason === 'io server disconnect'));
     return close;
   };

@@ -4,7 +4,7 @@ import { LiveRideApi } from '../../../dev/testing/LiveRideApi';
 import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createPage, startRuntime } from '../../../dev/testing/startRuntime';
-import { suspensionChanged } from '../../stores/session';
+import { applySuspension } from '../../stores/suspension';
 import DeleteAccountScreen from '../me/DeleteAccountScreen';
 import SuspendedScreen from './SuspendedScreen';
 
@@ -22,8 +22,7 @@ async function renderSuspended({ Component = SuspendedScreen, isRiding = false }
     await liveRide.share();
     await liveRide.setReturnTime(Date.parse('2027-01-10T10:00:00Z'));
   }
-  store.dispatch(suspensionChanged(true));
-  app.runtime.resumeSending();
+  store.dispatch(applySuspension());
   return renderScreen(Component, { app });
 }
 
