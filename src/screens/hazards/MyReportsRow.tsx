@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useListMyHazardReportsQuery } from '../../api/generated/endpoints';
@@ -9,7 +9,7 @@ import { useReportDraft } from './useUnsentReports';
 export default function MyReportsRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const latest = useListMyHazardReportsQuery({}).currentData?.items[0];
+  const latest = useListMyHazardReportsQuery({}, { skip: !useIsFocused() }).data?.items[0];
   const unsentCount = useOperations('createHazardReport').length;
   const draft = useReportDraft();
 

@@ -54,8 +54,8 @@ export default function HomeHeader() {
         <Icon name="search-outline" size={22} color={colors.accentText} />
         <Text
           color={colors.secondary}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.3}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
           style={styles.fill}
         >
           {t('home.search.placeholder')}
@@ -74,8 +74,7 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   search: {
-    minHeight: sizes.input,
-    paddingVertical: spacing.xs,
+    height: sizes.input,
     marginTop: -spacing.gutter - spacing.xs,
     marginHorizontal: spacing.gutter,
     flexDirection: 'row',

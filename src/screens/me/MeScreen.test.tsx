@@ -66,7 +66,7 @@ describe('behind another tab', () => {
     return app;
   }
 
-  it.each(['GET /trips/totals', 'GET /trips', 'GET /me/ads'])(
+  it.each(['GET /trips/totals', 'GET /trips', 'GET /me/ads', 'GET /hazard-reports'])(
     'does not repeat %s on a return to the app',
     async (route) => {
       const { api, runtime } = await leaveMeTab();
