@@ -37,3 +37,14 @@ test('a route imported from GPX is found, opened and saved by another rider', as
   await app.press(new RegExp(`^${title}`));
   await expect(app.getControl('התחלת רכיבה')).toBeVisible();
 });
+
+test('a form scrolls to a required field that is out of view', async ({ rider: { app } }) => {
+  await app.page.setViewportSize({ width: 360, height: 640 });
+  await app.navigate('ImportGpx');
+  await app.pickFiles(() => app.press('בחירת קובץ'), createGpxFile());
+  await expect(app.getText('הקו הרציף יפורסם')).toBeVisible();
+
+  await app.press('שמירת המסלול');
+
+  await expect(app.getText(await app.translate('common.form.required'))).toBeInViewport();
+});

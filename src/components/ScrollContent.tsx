@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
 
@@ -5,6 +6,7 @@ import { spacing } from '../theme';
 import { useBottomClearance, useRefreshControl } from './scrolling';
 
 interface ScrollContentProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
   onRefresh?: () => unknown;
   /** Drops the gutters and the gaps between sections. */
   isFlush?: boolean;

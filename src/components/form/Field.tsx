@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors, spacing, tones } from '../../theme';
 import Metadata from '../Metadata';
 import Text from '../Text';
+import { useFieldRef } from './useScrollToError';
 
 export interface FieldLabelProps {
   label: string;
@@ -44,8 +45,9 @@ export default function Field({
   children,
 }: FieldProps) {
   const { t } = useTranslation();
+  const ref = useFieldRef(!!error);
   return (
-    <View style={styles.field}>
+    <View ref={ref} collapsable={false} style={styles.field}>
       {!isLabelHidden && (
         <Text variant="label" color={colors.body}>
           {isOptional ? t('common.form.optional', { label }) : label}

@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import Button from '../Button';
 import { useConfirm } from '../overlays/useConfirm';
@@ -8,6 +9,7 @@ import type { ScreenProps } from '../Screen';
 import ScrollContent from '../ScrollContent';
 import { FieldError } from './Field';
 import type { FormStatus } from './useAppForm';
+import { InvalidFieldsContext, useScrollToError } from './useScrollToError';
 
 interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
   form: FormStatus;
@@ -19,6 +21,7 @@ export default function FormScreen({ form, submitLabel, children, ...props }: Fo
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
+  const { scrollRef, originRef, invalidFields } = useScrollToError(form.submitCount);
 
   usePreventRemove(form.hasUnsavedChanges, async ({ data }) => {
     const isLeaving = await confirm({
@@ -43,7 +46,12 @@ export default function FormScreen({ form, submitLabel, children, ...props }: Fo
   );
   return (
     <Screen {...props} footer={footer}>
-      <ScrollContent>{children}</ScrollContent>
+      <ScrollContent ref={scrollRef}>
+        <View ref={originRef} collapsable={false} style={styles.origin} />
+        <InvalidFieldsContext value={invalidFields}>{children}</InvalidFieldsContext>
+      </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ origin: { position: 'absolute', top: 0 } });

@@ -24,6 +24,7 @@ interface AppFormOptions<Input extends FieldValues, Output> {
 export interface FormStatus {
   submit: () => Promise<void>;
   isSubmitting: boolean;
+  submitCount: number;
   /** Whether leaving would lose something. */
   hasUnsavedChanges: boolean;
   errorMessage: string | undefined;
@@ -86,12 +87,13 @@ export function useAppForm<Input extends FieldValues, Output>({
       pendingSubmission.current = undefined;
     }));
 
-  const { errors, isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
+  const { errors, isDirty, isSubmitting, isSubmitSuccessful, submitCount } = form.formState;
   const hasErrors = Object.keys(errors).length > 0;
   return {
     ...form,
     submit,
     isSubmitting,
+    submitCount,
     hasUnsavedChanges: isDirty && !draftKey && !isSubmitting && !isSubmitSuccessful,
     errorMessage: errors.root?.message ?? (hasErrors ? i18n.t('common.form.hasErrors') : undefined),
     hasRestoredDraft: draft !== undefined,
