@@ -18,7 +18,6 @@ async function openSheet({ app }: SceneContext): Promise<void> {
   await app.waitUntilIdle();
 }
 
-/** Leaves the sheet open, with the link shared and the alert armed. */
 async function enableLinkAndAlert(context: SceneContext): Promise<void> {
   await addContact(context);
   await context.app.navigate('Recorder');
@@ -26,11 +25,16 @@ async function enableLinkAndAlert(context: SceneContext): Promise<void> {
   await context.pressKey('companion.link.share');
   await context.pressKey('companion.alert.arm');
   await context.app.getControl(await context.app.translate('companion.alert.disarm')).waitFor();
+  await context.pressKey('common.actions.close');
+}
+
+async function openArmedSheet(context: SceneContext): Promise<void> {
+  await enableLinkAndAlert(context);
+  await openSheet(context);
 }
 
 async function recordArmedRide(context: SceneContext): Promise<void> {
   await enableLinkAndAlert(context);
-  await context.pressKey('common.actions.close');
   await recordRide(context);
 }
 
@@ -86,20 +90,23 @@ export const scenes: Scene[] = [
       await context.app.navigate('Recorder');
       await openSheet(context);
     },
-    ['loaded', 'offline'],
+    ['loaded', 'scrolled', 'offline'],
   ),
-  defineScene('sheet-armed', enableLinkAndAlert),
-  defineScene('sheet-raised', async (context) => {
-    await enableLinkAndAlert(context);
-    await context.app.shiftClock(160 * MINUTE_MS);
-    await context.app
-      .getText(/Alert raised|ההתראה יצאה/)
-      .nth(1)
-      .waitFor();
-  }),
+  defineScene('sheet-armed', openArmedSheet, ['loaded', 'scrolled', 'offline']),
+  defineScene(
+    'sheet-raised',
+    async (context) => {
+      await openArmedSheet(context);
+      await context.app.shiftClock(160 * MINUTE_MS);
+      await context.app
+        .getText(/Alert raised|ההתראה יצאה/)
+        .nth(1)
+        .waitFor();
+    },
+    ['loaded', 'scrolled'],
+  ),
   defineScene('tabs-armed', async (context) => {
     await enableLinkAndAlert(context);
-    await context.pressKey('common.actions.close');
     await context.pressKey('trips.recorder.minimise');
   }),
   defineScene('riding', recordArmedRide),

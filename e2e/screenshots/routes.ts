@@ -63,7 +63,11 @@ async function pressOnOwnRoute(context: SceneContext, key: string): Promise<void
 
 export const scenes: Scene[] = [
   { name: 'list', states: LIST_STATES, open: ({ app }) => app.navigate('Routes') },
-  { name: 'filters', open: (context) => pressOnRoutesTab(context, 'common.actions.filter') },
+  {
+    name: 'filters',
+    states: FORM_STATES,
+    open: (context) => pressOnRoutesTab(context, 'common.actions.filter'),
+  },
   { name: 'add', open: (context) => pressOnRoutesTab(context, 'routes.add') },
   { name: 'near-me', open: (context) => pressOnRoutesTab(context, 'common.nearMe.label') },
   {

@@ -31,14 +31,17 @@ export default function SaveRouteButton({ routeId, fetchedRoute }: SaveRouteButt
     );
   }
   if (!fetchedRoute) return null;
+  const handleSave = () =>
+    savedRoutes.save(fetchedRoute).then(
+      () => toast.show(t('routes.saved.done')),
+      () => toast.show(t('routes.saved.failed'), 'error'),
+    );
   return (
     <IconButton
       isFloating
       icon="download-outline"
       label={t('routes.saved.save')}
-      onPress={() =>
-        savedRoutes.save(fetchedRoute).catch(() => toast.show(t('routes.saved.failed'), 'error'))
-      }
+      onPress={handleSave}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import IconButton from '../../components/IconButton';
@@ -18,7 +19,7 @@ import { formatTotalMapSize } from './mapSize';
 import { useMapStatus } from './useMapStatus';
 import { useRemoveSavedRoute } from './useRemoveSavedRoute';
 
-function SavedRouteRow({ savedRoute }: { savedRoute: SavedRoute }) {
+const SavedRouteRow = memo(function SavedRouteRow({ savedRoute }: { savedRoute: SavedRoute }) {
   const { t } = useTranslation();
   const { savedRoutes } = useRuntime();
   const removeSavedRoute = useRemoveSavedRoute();
@@ -53,7 +54,7 @@ function SavedRouteRow({ savedRoute }: { savedRoute: SavedRoute }) {
       )}
     </RouteRow>
   );
-}
+});
 
 export default function SavedRoutesScreen({ navigation }: RootScreenProps<'SavedRoutes'>) {
   const { t } = useTranslation();

@@ -154,6 +154,14 @@ it('saves the route with its map and hazards', async () => {
   expect(screen.getByText(/Track and map · .4 MB/)).toBeOnTheScreen();
 });
 
+it('confirms that the route was saved', async () => {
+  await renderDetail();
+
+  await press('Save for offline use');
+
+  expect(screen.getByText('Added to your saved routes')).toBeOnTheScreen();
+});
+
 it('opens a saved route after a restart, with no connection and no cache', async () => {
   const firstApp = await startWithSavedRoute();
   firstApp.setOnline(false);

@@ -53,20 +53,22 @@ export default function RouteFilterSheet({
     </Section>
   );
 
+  const footer = (
+    <Row>
+      <Button label={t('routes.filters.apply')} onPress={onClose} style={styles.apply} />
+      <Button
+        variant="outline"
+        label={t('common.actions.clear')}
+        onPress={() => handleChange({})}
+      />
+    </Row>
+  );
   return (
-    <Sheet title={t('routes.filters.title')} onDismiss={onClose}>
+    <Sheet title={t('routes.filters.title')} onDismiss={onClose} footer={footer}>
       {renderFilter('region', t('routes.fields.region'), getRegionChoices())}
       {renderFilter('difficulty', t('routes.fields.difficulty'), getDifficultyChoices())}
       {renderFilter('type', t('routes.fields.ridingType'), getRidingTypeChoices())}
       {renderFilter('length', t('routes.fields.length'), lengthChoices)}
-      <Row>
-        <Button label={t('routes.filters.apply')} onPress={onClose} style={styles.apply} />
-        <Button
-          variant="outline"
-          label={t('common.actions.clear')}
-          onPress={() => handleChange({})}
-        />
-      </Row>
     </Sheet>
   );
 }

@@ -63,13 +63,13 @@ export default function RouteForm({
       {notice}
       {source && (
         <Section title={t('routes.preview.title')}>
-          <PublicLinePreview source={source} trimsEndpoints={trimsEndpoints} />
           <SwitchField
             control={control}
             name="trimsEndpoints"
             label={t('routes.preview.trim')}
             hint={t('routes.preview.trimHint')}
           />
+          <PublicLinePreview source={source} trimsEndpoints={trimsEndpoints} />
         </Section>
       )}
       <Section title={t('routes.detail.about')}>

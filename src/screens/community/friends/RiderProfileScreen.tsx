@@ -20,13 +20,11 @@ import ProfileHeader from './ProfileHeader';
 import ProfileMenu from './ProfileMenu';
 
 function ProfileTripCard({ trip, isMe }: { trip: TripSummary; isMe: boolean }) {
-  const navigation = useNavigation();
   return (
     <TripCard
       trip={trip}
       // Only a participant sees another rider's private trip.
       ownerName={!isMe && trip.visibility === 'private' ? trip.user.displayName : undefined}
-      onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
     />
   );
 }

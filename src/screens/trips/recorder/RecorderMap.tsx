@@ -7,11 +7,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
-import { ISRAEL_BOUNDS } from '../../../config/map';
 import { useDevice } from '../../../hooks/useRuntime';
-import type { MapCamera, MapLine, MapMarker, MapViewport } from '../../../services/map';
+import type { MapLine, MapMarker } from '../../../services/map';
 import { radii, sizes, spacing } from '../../../theme';
-import { getBounds, splitSegments, toLatLng } from '../../../utils/geo';
+import { splitSegments, toLatLng } from '../../../utils/geo';
 import type { Track } from '../../../utils/geo';
 import SafetyShortcut from '../../companion/SafetyShortcut';
 import { useRouteHazardMarkers } from '../../hazards/hazardMarkers';
@@ -19,8 +18,7 @@ import { useRecorder } from '../useRecorder';
 import RecorderNotices from './RecorderNotices';
 import StatusPill from './StatusPill';
 import { useLivePosition } from './useLivePosition';
-
-const FOLLOW_ZOOM = 14.5;
+import { useRecorderCamera } from './useRecorderCamera';
 
 interface RecorderMapProps {
   guide: (Track & { id: string }) | undefined;
@@ -28,7 +26,7 @@ interface RecorderMapProps {
   children?: ReactNode;
 }
 
-/** The live map with its top bar. It follows the rider until they move it. */
+/** The live map with its top bar. */
 export default function RecorderMap({ guide, children }: RecorderMapProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,11 +36,13 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
   const { reception, lastTrustedFix } = useLivePosition();
   // Banners must not cover the rider's position.
   const [overlayHeight, setOverlayHeight] = useState<number>(sizes.largeTouchTarget);
-  const [cameraMode, setCameraMode] = useState<'automatic' | 'following' | MapCamera>('automatic');
 
   const history = ride?.lineHistory;
   const guideSegments = useMemo(() => (guide ? splitSegments(guide) : []), [guide]);
-  const guideBounds = useMemo(() => getBounds(guideSegments.flat()), [guideSegments]);
+  const { camera, followRider, handleViewportChange } = useRecorderCamera(
+    guideSegments,
+    lastTrustedFix,
+  );
   const lines = useMemo<MapLine[]>(
     () => [
       { id: 'guide', kind: 'guide', segments: guideSegments },
@@ -57,20 +57,10 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
     [hazardMarkers, start],
   );
 
-  const getCamera = (): MapCamera => {
-    if (typeof cameraMode === 'object') return cameraMode;
-    const showsGuide = cameraMode === 'automatic' && !ride && guideBounds;
-    if (showsGuide || !lastTrustedFix) return { bounds: guideBounds ?? ISRAEL_BOUNDS };
-    return { center: { lat: lastTrustedFix.lat, lng: lastTrustedFix.lng }, zoom: FOLLOW_ZOOM };
-  };
-  const handleViewportChange = ({ center, zoom, isUserGesture }: MapViewport) => {
-    if (isUserGesture) setCameraMode({ center, zoom });
-  };
-
   return (
     <>
       <Map
-        camera={getCamera()}
+        camera={camera}
         insets={{ top: top + overlayHeight, bottom: radii.sheet }}
         lines={lines}
         trackTail={ride?.lineTail}
@@ -113,7 +103,7 @@ export default function RecorderMap({ guide, children }: RecorderMapProps) {
               isLarge
               icon="locate-outline"
               label={t('trips.recorder.recentre')}
-              onPress={() => setCameraMode('following')}
+              onPress={followRider}
             />
           </Row>
           <ScrollView
