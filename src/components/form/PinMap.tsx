@@ -51,14 +51,13 @@ export default function PinMap({
     onChange(draggedPosition);
   };
 
+  const isMoved = !isSamePosition(position, origin.position);
   // Offline there may be no tiles, and this marker is then the only sign of how far the pin moved.
   const originMarker: MapMarker = { id: 'origin', kind: 'end', ...origin.position };
 
   const renderLabel = () => {
     if (isLocating) return <MapLabel isBusy text={t('common.location.locating')} />;
-    if (isSamePosition(position, origin.position)) {
-      return <MapLabel icon="move-outline" text={t('common.location.move')} />;
-    }
+    if (!isMoved) return <MapLabel icon="move-outline" text={t('common.location.move')} />;
     // A swipe that was meant to scroll the form can move the pin.
     const handleUndo = () => onChange(origin.position);
     return (
@@ -71,7 +70,7 @@ export default function PinMap({
       <Map
         key={origin.mapKey}
         camera={getPinCamera(origin.position)}
-        markers={[...markers, originMarker]}
+        markers={isMoved ? [...markers, originMarker] : markers}
         accessibilityLabel={label}
         onViewportChange={handleViewportChange}
         style={StyleSheet.absoluteFill}

@@ -59,7 +59,7 @@ function ContactList({ onOpenForm }: { onOpenForm: (contactId?: string) => void 
               onPress={() => onOpenForm(id)}
             >
               {!!email && (
-                <Text variant="metadata" numberOfLines={1}>
+                <Text variant="metadata" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                   {email}
                 </Text>
               )}
