@@ -4,6 +4,7 @@ import { createGpxFile } from '../support/gpxFiles';
 import { markAsHidden, overrideFields, refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
+import { addPhotos } from './trips';
 
 const LONG_TITLE = 'מהאורווה בכרם מהר״ל דרך נחל המערות ויער עופר ועד חוף הבונים וחזרה';
 
@@ -114,6 +115,14 @@ export const scenes: Scene[] = [
         isHorseAccessUnverified: true,
       });
       await app.navigate('RouteDetail', { routeId: items.at(-1).id });
+    },
+  },
+  {
+    name: 'photos',
+    states: ['scrolled'],
+    open: async (context) => {
+      await addPhotos(context, '/routes/*');
+      await openOwnRoute(context);
     },
   },
   { name: 'menu', open: (context) => pressOnOwnRoute(context, 'common.actions.more') },

@@ -2,7 +2,7 @@ import type { TripSummary } from '../../src/api/generated/endpoints';
 import type { Position } from '../../src/services/map';
 import { getDistanceM, toLatLng } from '../../src/utils/geo';
 import { signInAccount } from '../support/ApiClient';
-import { markAsHidden, refuseWrites } from './harness/overrideResponses';
+import { markAsHidden, overrideFields, refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -59,6 +59,12 @@ async function saveOffline({ app, pressKey }: SceneContext): Promise<void> {
 
 async function openOwnTrip(context: SceneContext, screenName = 'TripDetail'): Promise<void> {
   await context.app.navigate(screenName, { tripId: await getFirstId(context, '/trips') });
+}
+
+/** Gives the responses of `pathGlob` the photos of the rider's horses. */
+export async function addPhotos(context: SceneContext, pathGlob: string): Promise<void> {
+  const horses: { photoUrl: string }[] = (await context.api.get('/horses')).items;
+  await overrideFields(context, pathGlob, { photoUrls: horses.map(({ photoUrl }) => photoUrl) });
 }
 
 const permissionScenes = (['undetermined', 'denied', 'blocked', 'approximate'] as const).map(
@@ -128,6 +134,14 @@ export const scenes: Scene[] = [
   },
   { name: 'list', states: LIST_STATES, open: ({ app }) => app.navigate('MyTrips') },
   { name: 'detail', states: DETAIL_STATES, open: openOwnTrip },
+  {
+    name: 'photos',
+    states: ['scrolled'],
+    open: async (context) => {
+      await addPhotos(context, '/trips/*');
+      await openOwnTrip(context);
+    },
+  },
   {
     name: 'menu',
     open: async (context) => {

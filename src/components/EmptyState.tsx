@@ -1,6 +1,7 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Region } from '../api/generated/endpoints';
+import { useIsShortWindow } from '../hooks/useIsShortWindow';
 import { colors, radii, spacing } from '../theme';
 import Button from './Button';
 import Icon from './Icon';
@@ -11,7 +12,6 @@ import Text from './Text';
 const ILLUSTRATION_SIZE = 160;
 /** On a short phone, a smaller illustration leaves room for the guidance. */
 const COMPACT_ILLUSTRATION_SIZE = 104;
-const COMPACT_WINDOW_HEIGHT = 700;
 const TILE_SIZE_RATIO = 0.45;
 const TILE_OVERLAP_RATIO = 0.6;
 
@@ -25,8 +25,7 @@ export interface EmptyStateProps {
 }
 
 function Illustration({ icon, region }: Pick<EmptyStateProps, 'icon' | 'region'>) {
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const size = isCompact ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
+  const size = useIsShortWindow() ? COMPACT_ILLUSTRATION_SIZE : ILLUSTRATION_SIZE;
   const tileSize = Math.round(size * TILE_SIZE_RATIO);
   const marginTop = -tileSize * TILE_OVERLAP_RATIO - spacing.sm;
   return (

@@ -104,7 +104,7 @@ export default defineMessages({
       startVideo: 'Start recording',
       stopVideo: 'Stop recording',
       flip: 'Switch camera',
-      cameraDenied: 'Dahara may not use the camera',
+      cameraDenied: 'Dahara has no access to the camera',
       cameraDeniedMessage: 'Allow the camera in Settings, or choose from the gallery.',
       cameraFailed: 'The camera did not work. You can choose from the gallery.',
     },
@@ -146,7 +146,7 @@ export default defineMessages({
     nearMe: {
       label: 'Near me',
       locating: 'Locating…',
-      denied: 'Dahara may not use your location',
+      denied: 'Dahara has no access to your location',
       unavailable: 'Your location was not found',
       unsorted: 'The results are not sorted by distance.',
     },

@@ -72,7 +72,7 @@ export default defineMessages({
     },
     statistics: {
       distance: 'km',
-      ascent: 'm climbed',
+      ascent: 'm ascent',
       duration: 'hours (est.)',
     },
     detail: {

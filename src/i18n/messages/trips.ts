@@ -9,7 +9,7 @@ export default defineMessages({
       hours: 'hours',
       speed: 'km/h',
       averageSpeed: 'avg km/h',
-      ascent: 'm climbed',
+      ascent: 'm ascent',
       tripCount_one: 'ride',
       tripCount_other: 'rides',
     },

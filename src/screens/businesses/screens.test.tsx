@@ -84,7 +84,7 @@ it('lists by name with no warning when location is denied', async () => {
   await renderScreen(BusinessesScreen, { app });
 
   expect(screen.getByText('Avi')).toBeOnTheScreen();
-  expect(screen.queryByText('Dahara may not use your location')).toBeNull();
+  expect(screen.queryByText('Dahara has no access to your location')).toBeNull();
 });
 
 it('keeps the list by name when the nearest cannot be loaded', async () => {

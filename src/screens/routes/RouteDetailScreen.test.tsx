@@ -49,7 +49,7 @@ it('G2: leaves out the ascent of a route without altitudes', async () => {
   await renderDetail(createRoute({ elevationM: null }));
 
   expect(screen.getByLabelText('12.4 km')).toBeOnTheScreen();
-  expect(screen.queryByText('m climbed')).toBeNull();
+  expect(screen.queryByText('m ascent')).toBeNull();
 });
 
 it('opens the profile of the author', async () => {

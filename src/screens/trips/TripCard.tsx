@@ -20,14 +20,13 @@ interface TripCardProps {
   trip: ListedTrip;
   /** The owner of a trip in which the viewer only took part. */
   ownerName?: string;
-  onPress?: () => void;
 }
 
-function TripCard({ trip, ownerName, onPress }: TripCardProps) {
+function TripCard({ trip, ownerName }: TripCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
-    <Card onPress={onPress ?? (() => navigation.navigate('TripDetail', { tripId: trip.id }))}>
+    <Card onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}>
       <Row gap={spacing.md}>
         <View>
           <Photo url={trip.coverUrl} region={trip.region} seed={trip.id} style={styles.photo} />
