@@ -138,7 +138,7 @@ export default defineMessages({
     add: 'פרסום מודעה',
     free: 'למסירה',
     hidden: 'מוסתרת',
-    emptyMessage: 'יש לך סוס או ציוד למכירה? מודעה נשארת בלוח 60 יום.',
+    emptyMessage: 'יש לך סוס או ציוד למכירה? כל מודעה מופיעה בלוח למשך\u00a060\u00a0יום.',
     horses: {
       title: 'סוסים',
       add: 'סוס למכירה',
@@ -203,7 +203,7 @@ export default defineMessages({
     filters: { title: 'סינון מודעות', apply: 'הצגת המודעות' },
     noMatches: {
       title: 'לא נמצאו מודעות',
-      message: 'אפשר לנסות מילים אחרות, מחיר אחר או אזור אחר.',
+      message: 'אפשר לשנות את החיפוש, המחיר או האזור.',
       action: 'ניקוי החיפוש',
     },
     statuses: { active: 'פעילה', sold: 'נמכר', removed: 'הוסרה', expired: 'פג תוקף' },

@@ -16,7 +16,7 @@ import Text from '../../components/Text';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { RootScreenProps } from '../../navigation/types';
 import HiddenNotice from '../moderation/HiddenNotice';
-import ReportButton from '../moderation/ReportButton';
+import { useReportContent } from '../moderation/useReportContent';
 import { FavoriteButton, ShareAdButton } from './AdHeroButtons';
 import { AdHeading, HorseFacts, SellerRow } from './AdSections';
 import { useAdOwnerActions } from './useAdOwnerActions';
@@ -28,6 +28,7 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
   const navigation = useNavigation();
   const isMine = ad.userId === useRuntime().session.accountId;
   const { primaryAction, secondaryAction, openMenu } = useAdOwnerActions(ad, navigation.goBack);
+  const reportAction = useReportContent({ targetType: 'ad', targetId: ad.id });
   const isActive = ad.status === 'active';
   const isShareable = !useIsAdUnsent(ad.id) && isActive && !ad.hiddenAt;
 
@@ -35,7 +36,6 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
     <>
       {!isMine && <FavoriteButton ad={ad} />}
       {isShareable && <ShareAdButton ad={ad} />}
-      {!isMine && <ReportButton isFloating targetType="ad" targetId={ad.id} />}
       {isMine && (
         <IconButton
           isFloating
@@ -89,6 +89,7 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
           message={t(`boards.${ad.board}.safety`)}
         />
       )}
+      {!isMine && <Button isCompact variant="link" {...reportAction} />}
     </HeroScreen>
   );
 }

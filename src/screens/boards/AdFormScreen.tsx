@@ -50,9 +50,13 @@ function AdForm({ board, ad }: { board: AdBoard; ad?: AdDetail }) {
         creation: { ...request, endpoint: 'createAd', args: { adCreate: { id, ...adUpdate } } },
         update: { ...request, endpoint: 'updateAd', args: { adId: id, adUpdate } },
       });
-      toast.show(t('boards.form.saved'));
-      if (ad) navigation.goBack();
-      else navigation.dispatch(StackActions.replace('AdDetail', { adId: id }));
+      if (ad) {
+        toast.show(t('boards.form.saved'));
+        navigation.goBack();
+      } else {
+        // No toast: the detail says whether the ad was published, is waiting or was refused.
+        navigation.dispatch(StackActions.replace('AdDetail', { adId: id }));
+      }
     },
   });
   const { control } = form;
@@ -137,7 +141,7 @@ export default function AdFormScreen({ route }: RootScreenProps<'AdForm'>) {
   const query = useAd(adId);
   if (!adId) return <AdForm board={board} />;
   return (
-    <QueryScreen query={query} title={t('boards.form.editTitle')}>
+    <QueryScreen query={query} title={t('boards.form.editTitle')} skeleton="rows">
       {(ad) => <AdForm board={ad.board} ad={ad} />}
     </QueryScreen>
   );
