@@ -40,7 +40,12 @@ function BusinessContent({ business, onRefresh }: BusinessContentProps) {
   const markers = useMemo<MapMarker[]>(() => [{ id, kind: 'business', lat, lng }], [id, lat, lng]);
   const camera = { center: { lat, lng }, zoom: AREA_ZOOM };
 
-  const footer = (
+  const openForm = () => navigation.navigate('BusinessForm', { businessId: id });
+
+  const ownerFooter = (
+    <Button icon="create-outline" label={t('businesses.form.editTitle')} onPress={openForm} />
+  );
+  const customerFooter = (
     <Row>
       <Button
         icon="call"
@@ -62,7 +67,7 @@ function BusinessContent({ business, onRefresh }: BusinessContentProps) {
       title={name}
       hero={<TrackMap isHero track={null} markers={markers} camera={camera} title={name} />}
       actions={<BusinessMenuButton business={business} />}
-      footer={footer}
+      footer={business.isMine ? ownerFooter : customerFooter}
       onRefresh={onRefresh}
     >
       <View style={styles.heading}>
@@ -73,10 +78,7 @@ function BusinessContent({ business, onRefresh }: BusinessContentProps) {
           {name}
         </Text>
       </View>
-      <RefusalNotice
-        entityId={id}
-        onEdit={() => navigation.navigate('BusinessForm', { businessId: id })}
-      />
+      <RefusalNotice entityId={id} onEdit={openForm} />
       {business.hiddenAt && <HiddenNotice targetType="business" targetId={id} />}
       <ContactSection business={business} />
       {description !== '' && (

@@ -129,7 +129,7 @@ export default function BusinessFormScreen({ route: { params } }: RootScreenProp
   const query = useBusiness(params?.businessId);
   if (!params) return <BusinessForm />;
   return (
-    <QueryScreen query={query} title={t('businesses.form.editTitle')}>
+    <QueryScreen query={query} title={t('businesses.form.editTitle')} skeleton="rows">
       {(business) => <BusinessForm business={business} />}
     </QueryScreen>
   );

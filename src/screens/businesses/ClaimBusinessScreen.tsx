@@ -37,7 +37,7 @@ export default function ClaimBusinessScreen({
   });
 
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen query={query} title={title} skeleton="rows">
       {(business) => (
         <FormScreen form={form} title={title} submitLabel={t('businesses.claim.submit')}>
           <BusinessCard business={business} />

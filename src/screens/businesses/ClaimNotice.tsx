@@ -33,7 +33,7 @@ export default function ClaimNotice({ business }: { business: BusinessDetail }) 
   const textKey = claimStatus === 'rejected' ? 'rejected' : kind;
   return (
     <Notice
-      icon="shield-checkmark-outline"
+      icon={claimStatus === 'rejected' ? 'close-circle-outline' : 'shield-checkmark-outline'}
       title={t(`businesses.claim.${textKey}.title`)}
       message={t(`businesses.claim.${textKey}.message`)}
       action={{

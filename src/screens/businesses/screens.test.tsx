@@ -137,6 +137,14 @@ it('confirms that a claim was withdrawn', async () => {
   expect(screen.getByText('The request was withdrawn')).toBeOnTheScreen();
 });
 
+it('offers its owner the form as the main action', async () => {
+  const { navigations } = await renderWithBusiness(BusinessDetailScreen, { isMine: true });
+
+  await press('Edit listing');
+
+  expect(navigations).toEqual([{ name: 'BusinessForm', params: { businessId: 'farrier-id' } }]);
+});
+
 it('offers no link to a hidden listing', async () => {
   const hiddenAt = '2027-01-01T00:00:00Z';
   await renderWithBusiness(BusinessDetailScreen, { isMine: true, hiddenAt });

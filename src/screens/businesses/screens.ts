@@ -17,6 +17,6 @@ export const businessesScreens: ScreenDefinitions<BusinessesParams> = {
   Businesses: { getComponent: () => BusinessesScreen },
   BusinessDetail: { getComponent: () => BusinessDetailScreen, path: 'businesses/:businessId' },
   BusinessForm: { getComponent: () => BusinessFormScreen },
-  ClaimBusiness: { getComponent: () => ClaimBusinessScreen },
+  ClaimBusiness: { getComponent: () => ClaimBusinessScreen, needsConnection: true },
   MyBusinesses: { getComponent: () => MyBusinessesScreen },
 };
