@@ -16,7 +16,7 @@ export default defineMessages({
     },
     noMatch: {
       title: 'No matching events',
-      message: 'Try another region or another kind of event.',
+      message: 'Try another region or another type of event.',
       interestedMessage: 'Events that you mark “Interested” appear here.',
       action: 'Clear filters',
     },
@@ -54,7 +54,7 @@ export default defineMessages({
     },
     fields: {
       title: 'Name of the event',
-      type: 'Kind',
+      type: 'Type',
       description: 'About the event',
       startDate: 'Date',
       startTime: 'Start time',

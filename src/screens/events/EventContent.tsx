@@ -20,6 +20,7 @@ export default function EventContent({ event }: { event: EventDetail }) {
   const navigateToPlace = useNavigateToPlace();
   const { id, lat, lng, venue, interestedCount } = event;
   const markers = useMemo<MapMarker[]>(() => [{ id, kind: 'event', lat, lng }], [id, lat, lng]);
+  const navigateToVenue = () => navigateToPlace({ lat, lng, label: venue });
   return (
     <>
       <View style={styles.summary}>
@@ -36,6 +37,7 @@ export default function EventContent({ event }: { event: EventDetail }) {
             title={venue}
             subtitle={t(`common.regions.${event.region}`)}
             leading={<IconTile icon="location-outline" tone="green" />}
+            onPress={navigateToVenue}
           />
           <ListRow
             title={
@@ -58,10 +60,7 @@ export default function EventContent({ event }: { event: EventDetail }) {
       )}
       <Section
         title={t('events.detail.directions')}
-        action={{
-          label: t('common.actions.navigate'),
-          onPress: () => navigateToPlace({ lat, lng, label: venue }),
-        }}
+        action={{ label: t('common.actions.navigate'), onPress: navigateToVenue }}
       >
         <TrackMap track={null} title={venue} markers={markers} />
       </Section>

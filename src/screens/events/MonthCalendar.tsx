@@ -71,35 +71,18 @@ function DayCell({ day, rows, isSelected, onPress }: DayCellProps) {
   );
 }
 
-interface MonthCalendarProps {
+interface MonthGridProps {
   month: string;
   spans: Span[];
   selectedDay: string | null;
-  onMonthChange: (month: string) => void;
   onDayPress: (day: string) => void;
 }
 
-export default function MonthCalendar(props: MonthCalendarProps) {
-  const { month, spans, selectedDay, onMonthChange, onDayPress } = props;
+function MonthGrid({ month, spans, selectedDay, onDayPress }: MonthGridProps) {
   const { t } = useTranslation();
   const rows = packRows(spans);
   return (
-    <Card isFlush style={styles.card}>
-      <Row>
-        <IconButton
-          icon="chevron-back"
-          label={t('events.calendar.previous')}
-          onPress={() => onMonthChange(shiftMonth(month, -1))}
-        />
-        <Text variant="section" role="heading" aria-live="polite" isCentered style={styles.fill}>
-          {formatDate(`${month}-01`, 'monthYear')}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label={t('events.calendar.next')}
-          onPress={() => onMonthChange(shiftMonth(month, 1))}
-        />
-      </Row>
+    <>
       <Row aria-hidden gap={0}>
         {WEEKDAYS.map((weekday) => (
           <Text
@@ -130,6 +113,36 @@ export default function MonthCalendar(props: MonthCalendarProps) {
           )}
         </View>
       ))}
+    </>
+  );
+}
+
+interface MonthCalendarProps extends MonthGridProps {
+  isGridHidden: boolean;
+  onMonthChange: (month: string) => void;
+}
+
+export default function MonthCalendar(props: MonthCalendarProps) {
+  const { month, isGridHidden, onMonthChange, ...gridProps } = props;
+  const { t } = useTranslation();
+  return (
+    <Card isFlush style={styles.card}>
+      <Row>
+        <IconButton
+          icon="chevron-back"
+          label={t('events.calendar.previous')}
+          onPress={() => onMonthChange(shiftMonth(month, -1))}
+        />
+        <Text variant="section" role="heading" aria-live="polite" isCentered style={styles.fill}>
+          {formatDate(`${month}-01`, 'monthYear')}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label={t('events.calendar.next')}
+          onPress={() => onMonthChange(shiftMonth(month, 1))}
+        />
+      </Row>
+      {!isGridHidden && <MonthGrid {...gridProps} month={month} />}
     </Card>
   );
 }

@@ -41,19 +41,24 @@ export default function MonthEvents({ filters }: { filters: EventFilters }) {
     onPress: () => handleMonthChange(shiftMonth(month, 1)),
   };
 
+  // A grid with no bars would read as a month with no events, and push the error out of view.
+  const hasFailed = !items && !!source.error;
   const header = (
     <View style={styles.header}>
       <MonthCalendar
         month={month}
         spans={spans}
         selectedDay={day}
+        isGridHidden={hasFailed}
         onMonthChange={handleMonthChange}
         onDayPress={(pressed) => setDay(pressed === day ? null : pressed)}
       />
-      <Section
-        title={day ? formatDate(day, 'weekdayDayMonth') : t('events.calendar.monthEvents')}
-        action={day ? wholeMonth : undefined}
-      />
+      {!hasFailed && (
+        <Section
+          title={day ? formatDate(day, 'weekdayDayMonth') : t('events.calendar.monthEvents')}
+          action={day ? wholeMonth : undefined}
+        />
+      )}
     </View>
   );
   const shownSpans = day ? spans.filter((span) => coversDay(span, day)) : spans;

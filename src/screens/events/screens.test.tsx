@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createEvent, EVENT_ID } from '../../../dev/testing/contentFixtures';
-import { FakeApi } from '../../../dev/testing/FakeApi';
+import { FakeApi, replyWithError } from '../../../dev/testing/FakeApi';
 import { press } from '../../../dev/testing/press';
 import { renderScreen } from '../../../dev/testing/renderScreen';
 import { createPage, flushPromises } from '../../../dev/testing/startRuntime';
@@ -47,9 +47,24 @@ describe('Events', () => {
     expect(screen.getByText('Winter cup')).toBeOnTheScreen();
     expect(screen.queryByText('Clinic')).toBeNull();
   });
+
+  it('shows no days of a month that failed to load', async () => {
+    const api = new FakeApi().on('GET /events', replyWithError(422, 'invalid_input'));
+    await renderScreen(EventsScreen, { api });
+    await press('Calendar', 'tab');
+    expect(screen.getByRole('button', { name: 'Previous month' })).toBeOnTheScreen();
+    expect(screen.queryByText('15')).toBeNull();
+  });
 });
 
 describe('EventDetail', () => {
+  it('navigates to the venue from its row', async () => {
+    const { device } = await renderEvent(EventDetailScreen, { lat: 32.4, lng: 34.9 });
+    await press(/^Hefer arena/);
+    await press('Waze');
+    expect(device.links.openedUrls).toEqual(['https://waze.com/ul?ll=32.4,34.9&navigate=yes']);
+  });
+
   it('counts interest marked offline', async () => {
     const app = await renderEvent(EventDetailScreen);
     await act(async () => app.setOnline(false));
