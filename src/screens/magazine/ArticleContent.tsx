@@ -10,7 +10,7 @@ import Row from '../../components/Row';
 import Text, { MAX_FONT_SCALE } from '../../components/Text';
 import { useRuntime } from '../../hooks/useRuntime';
 import { colors, spacing } from '../../theme';
-import { buildArticleDocument } from './articleDocument';
+import { BODY_FONT_SIZE, buildArticleDocument } from './articleDocument';
 import ArticleVideo from './ArticleVideo';
 import { describeArticle } from './presentation';
 
@@ -40,7 +40,7 @@ export default function ArticleContent({ article }: { article: ArticleDetail }) 
           {article.title}
         </Text>
         {!!article.summary && (
-          <Text color={colors.heading} isAuthored>
+          <Text color={colors.heading} isAuthored style={styles.summary}>
             {article.summary}
           </Text>
         )}
@@ -65,4 +65,5 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
+  summary: { fontSize: BODY_FONT_SIZE, lineHeight: 26 },
 });

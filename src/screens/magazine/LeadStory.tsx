@@ -50,7 +50,7 @@ export default function LeadStory({ article }: { article: ArticleSummary }) {
 
 const styles = StyleSheet.create({
   story: {
-    minHeight: 300,
+    minHeight: 260,
     justifyContent: 'flex-end',
     overflow: 'hidden',
     borderRadius: radii.card,

@@ -1,6 +1,6 @@
 import { colors, fonts, radii, spacing } from '../../theme';
 
-const FONT_SIZE = 17;
+export const BODY_FONT_SIZE = 17;
 
 // A web view cannot load the app's bundled fonts on Android, so the API serves the same files.
 function declareFont(name: string, weight: number): string {
@@ -29,7 +29,7 @@ const STYLE_SHEET = `
 
 /** Wraps the server's sanitised `bodyHtml`. Its direction follows its text, not the app's. */
 export function buildArticleDocument(bodyHtml: string, fontScale: number): string {
-  const fontSize = `body { font-size: ${FONT_SIZE * fontScale}px; }`;
+  const fontSize = `body { font-size: ${BODY_FONT_SIZE * fontScale}px; }`;
   return `<style>${STYLE_SHEET}${fontSize}</style><article dir="auto">${bodyHtml}</article>`;
 }
 

@@ -19,7 +19,7 @@ interface StyledInputProps extends Omit<InputProps, 'value' | 'onChange' | 'onCh
   isSingleLine: boolean;
 }
 
-/** Edits plain text. Without the focus, the formatted text covers the input and passes taps to it. */
+/** Edits plain text. Without the focus, formatted text covers the input and passes taps on. */
 export default function StyledInput(props: StyledInputProps) {
   const { value, onChange, isHeading, isSingleLine, ...inputProps } = props;
   const [isFocused, setIsFocused] = useState(false);
@@ -36,9 +36,9 @@ export default function StyledInput(props: StyledInputProps) {
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         frameStyle={StyleSheet.absoluteFill}
-        style={[typography[variant], styles.input]}
+        style={[typography[variant], styles.input, value.length > 0 && styles.authored]}
       />
-      {/* Always in the layout: it sets the height, which therefore does not change with the focus. */}
+      {/* Always in the layout, so that the height does not change with the focus. */}
       <View aria-hidden style={[styles.formatted, !isFormattedShown && styles.transparent]}>
         <Text isAuthored variant={variant}>
           {listRuns(value).map(({ start, text, isBold, url }) => (
@@ -65,6 +65,8 @@ const styles = StyleSheet.create({
   singleLine: { minHeight: sizes.input },
   multiline: { minHeight: 96 },
   input: { paddingVertical: VERTICAL_PADDING },
+  // As in the formatted text, so that the focus does not move the lines to the other side.
+  authored: { writingDirection: 'auto', textAlign: 'auto' },
   formatted: {
     flexGrow: 1,
     // Leaves the input's border visible.

@@ -46,7 +46,7 @@ export function listRuns(
   return runs;
 }
 
-/** The range of `previous` that is left once its common prefix and suffix with `next` are excluded. */
+/** The range of `previous` between the prefix and the suffix that it shares with `next`. */
 function findChangedRange(previous: string, next: string): Selection {
   const shorterLength = Math.min(previous.length, next.length);
   let start = 0;
@@ -61,13 +61,18 @@ function findChangedRange(previous: string, next: string): Selection {
   return { start, end: previous.length - suffixLength };
 }
 
-/** Typing continues the bold before it, and a link only from within. */
-function getInsertedStyle(styledText: StyledText, { start, end }: Selection): TextStyle {
+/** Inserted text takes a style that surrounds it. Letters that extend a bold word are bold too. */
+function getInsertedStyle(
+  styledText: StyledText,
+  { start, end }: Selection,
+  insertedText: string,
+): TextStyle {
   const isInsertion = start === end;
   const first = styledText[isInsertion ? start - 1 : start] ?? PLAIN_STYLE;
   const last = styledText[isInsertion ? start : end - 1] ?? PLAIN_STYLE;
+  const extendsWord = isInsertion && !/\s/.test(insertedText);
   return {
-    isBold: first.isBold && (isInsertion || last.isBold),
+    isBold: first.isBold && (last.isBold || extendsWord),
     url: first.url === last.url ? first.url : null,
   };
 }
@@ -79,7 +84,7 @@ export function applyTextChange(styledText: StyledText, text: string): StyledTex
   const insertedText = text.slice(range.start, text.length - suffix.length);
   return [
     ...styledText.slice(0, range.start),
-    ...createStyledText(insertedText, getInsertedStyle(styledText, range)),
+    ...createStyledText(insertedText, getInsertedStyle(styledText, range, insertedText)),
     ...suffix,
   ];
 }
