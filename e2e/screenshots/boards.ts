@@ -1,4 +1,4 @@
-import { refuseWrites } from './harness/overrideResponses';
+import { markAsHidden, refuseWrites } from './harness/overrideResponses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -22,6 +22,14 @@ async function publishLongAd({ app, pressKey }: SceneContext): Promise<void> {
   await pressKey('boards.form.publish');
 }
 
+async function restoreDraft({ app }: SceneContext): Promise<void> {
+  await app.navigate('AdForm', { board: 'equipment' });
+  await app.fill(await app.translate('boards.fields.title'), 'רשת חציר');
+  await app.waitUntilIdle();
+  await app.launch();
+  await app.navigate('AdForm', { board: 'equipment' });
+}
+
 async function openSoldAd({ app, api }: SceneContext): Promise<void> {
   const { items } = await api.get('/me/ads');
   await app.navigate('AdDetail', {
@@ -42,17 +50,22 @@ export const scenes: Scene[] = [
   { name: 'horses', states: LIST_STATES, open: ({ app }) => app.navigate('Boards') },
   {
     name: 'equipment',
-    states: ['loaded', 'scrolled'],
+    states: ['loaded', 'scrolled', 'empty'],
     open: (context) => pressOnBoards(context, 'boards.equipment.title'),
   },
   { name: 'services', open: (context) => pressOnBoards(context, 'businesses.title') },
-  { name: 'filters', open: (context) => pressOnBoards(context, 'common.actions.filter') },
+  {
+    name: 'filters',
+    states: FORM_STATES,
+    open: (context) => pressOnBoards(context, 'common.actions.filter'),
+  },
   { name: 'price', open: (context) => pressOnBoards(context, 'boards.fields.price') },
   {
     name: 'detail',
     states: DETAIL_STATES,
     open: (context) => openFirstAd(context, '/ads?board=horses'),
   },
+  { name: 'equipment-detail', open: (context) => openFirstAd(context, '/ads?board=equipment') },
   { name: 'own-detail', open: (context) => openFirstAd(context, '/me/ads') },
   {
     name: 'form',
@@ -70,6 +83,7 @@ export const scenes: Scene[] = [
   {
     name: 'edit',
     account: 'samir@example.com',
+    states: ['loaded', 'offline', 'loading', 'failed'],
     open: async ({ app, api }) =>
       app.navigate('AdForm', { board: 'horses', adId: (await api.get('/me/ads')).items[0].id }),
   },
@@ -80,15 +94,17 @@ export const scenes: Scene[] = [
     open: async (context) => {
       await context.app.setOnline(false);
       await publishLongAd(context);
+      // The ad's detail replaces the form once the ad is queued.
+      await context.app.getControl(await context.app.translate('common.actions.more')).waitFor();
       await context.app.navigate('MyAds');
     },
   },
   {
     name: 'favorites',
-    states: ['loaded', 'empty'],
+    states: LIST_STATES,
     open: ({ app }) => app.navigate('FavoriteAds'),
   },
-
+  { name: 'region', open: (context) => pressOnBoards(context, 'boards.fields.region') },
   { name: 'category', open: (context) => pressOnBoards(context, 'boards.fields.category') },
   { name: 'price-error', open: (context) => applyPriceRange(context, '20,000', '500') },
   { name: 'no-matches', open: (context) => applyPriceRange(context, '200,000', '300,000') },
@@ -118,19 +134,29 @@ export const scenes: Scene[] = [
   {
     name: 'refused',
     open: async (context) => {
+      const { app } = context;
       await refuseWrites(context, '/ads');
       await publishLongAd(context);
+      await app.page
+        .getByRole('alert')
+        .getByText(await app.translate('common.notSent'))
+        .waitFor();
+    },
+  },
+  {
+    name: 'hidden-detail',
+    open: async (context) => {
+      await markAsHidden(context, '/ads/*');
+      await openFirstAd(context, '/me/ads');
     },
   },
   { name: 'mine-hidden', account: 'seller@example.com', open: ({ app }) => app.navigate('MyAds') },
+  { name: 'restored-draft', open: restoreDraft },
   {
-    name: 'restored-draft',
-    open: async ({ app }) => {
-      await app.navigate('AdForm', { board: 'equipment' });
-      await app.fill(await app.translate('boards.fields.title'), 'רשת חציר');
-      await app.waitUntilIdle();
-      await app.launch();
-      await app.navigate('AdForm', { board: 'equipment' });
+    name: 'discard-draft',
+    open: async (context) => {
+      await restoreDraft(context);
+      await context.pressKey('boards.form.startOver');
     },
   },
   {

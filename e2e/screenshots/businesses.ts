@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
-
-import { hideItem } from './harness/hideItem';
+import { apiUrl } from '../support/stackAddresses';
 import { DETAIL_STATES, FORM_STATES, LIST_STATES } from './harness/scene';
 import type { Scene, SceneContext } from './harness/scene';
 
@@ -17,22 +15,23 @@ async function openMap({ app, pressKey }: SceneContext): Promise<void> {
   await pressKey('businesses.showMap');
 }
 
-async function createBusinessWithLongName({ api }: SceneContext): Promise<string> {
-  const { id } = await api.post('/businesses', {
-    id: randomUUID(),
-    name: 'חוות הרכיבה והפנסיון של משפחת אברמוביץ׳־בן שמעון בגליל העליון',
-    type: 'boarding',
-    phone: '*3639',
-    lat: 33.1,
-    lng: 35.5,
-    serviceArea: 'הגליל העליון, עמק החולה, רמת הגולן ויישובי סובב הכנרת',
-  });
-  return id;
+/** Opens a demo listing with `fields` replaced, which leaves the demo data as it is. */
+async function openChangedBusiness(context: SceneContext, listPath: string, fields: object) {
+  const { app, api } = context;
+  const { id } = (await api.get(listPath)).items[0];
+  const json = { ...(await api.get(`/businesses/${id}`)), ...fields };
+  await app.page.route(`${apiUrl}/businesses/${id}`, (route) => route.fulfill({ json }));
+  await app.navigate('BusinessDetail', { businessId: id });
+}
+
+async function openOwnerMenu(context: SceneContext): Promise<void> {
+  await openFirstBusiness(context, '/me/businesses');
+  await context.pressKey('common.actions.more');
 }
 
 export const scenes: Scene[] = [
   { name: 'list', states: LIST_STATES, open: ({ app }) => app.navigate('Businesses') },
-  { name: 'map', states: ['loaded', 'failed'], open: openMap },
+  { name: 'map', states: ['loaded', 'offline', 'loading', 'failed'], open: openMap },
   {
     name: 'map-selection',
     open: async (context) => {
@@ -57,6 +56,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'claim',
+    states: ['loaded', 'offline', 'loading', 'failed'],
     open: (context) => openFirstBusiness(context, '/businesses?type=shop', 'ClaimBusiness'),
   },
   {
@@ -65,20 +65,40 @@ export const scenes: Scene[] = [
     states: ['scrolled'],
     open: (context) => openFirstBusiness(context, '/me/businesses'),
   },
+  {
+    name: 'claim-rejected',
+    states: ['scrolled'],
+    open: (context) =>
+      openChangedBusiness(context, '/businesses?type=shop', { claimStatus: 'rejected' }),
+  },
+  {
+    name: 'navigate',
+    open: async (context) => {
+      await openFirstBusiness(context, '/businesses?type=farrier');
+      await context.pressKey('common.actions.navigate');
+    },
+  },
+  {
+    name: 'form-errors',
+    open: async ({ app, pressKey }) => {
+      await app.navigate('BusinessForm');
+      await app.fill(await app.translate('businesses.form.phone'), '050');
+      await pressKey('businesses.form.publish');
+    },
+  },
   { name: 'form', states: FORM_STATES, open: ({ app }) => app.navigate('BusinessForm') },
   {
     name: 'edit',
     account: 'farrier@example.com',
-    states: FORM_STATES,
+    states: DETAIL_STATES,
     open: (context) => openFirstBusiness(context, '/me/businesses', 'BusinessForm'),
   },
   {
     name: 'mine',
     account: 'farrier@example.com',
-    states: ['loaded', 'empty'],
+    states: LIST_STATES,
     open: ({ app }) => app.navigate('MyBusinesses'),
   },
-
   {
     name: 'no-matches',
     open: async ({ app }) => {
@@ -96,12 +116,13 @@ export const scenes: Scene[] = [
       await context.pressKey('businesses.map.list');
     },
   },
+  { name: 'owner-menu', account: 'farrier@example.com', open: openOwnerMenu },
   {
-    name: 'owner-menu',
+    name: 'delete',
     account: 'farrier@example.com',
     open: async (context) => {
-      await openFirstBusiness(context, '/me/businesses');
-      await context.pressKey('common.actions.more');
+      await openOwnerMenu(context);
+      await context.pressKey('common.actions.delete');
     },
   },
   {
@@ -109,8 +130,7 @@ export const scenes: Scene[] = [
     account: 'farrier@example.com',
     open: async (context) => {
       const { app, pressKey } = context;
-      await openFirstBusiness(context, '/me/businesses');
-      await pressKey('common.actions.more');
+      await openOwnerMenu(context);
       await pressKey('common.actions.edit');
       await app.setOnline(false);
       await pressKey('common.actions.save');
@@ -118,12 +138,16 @@ export const scenes: Scene[] = [
   },
   {
     name: 'hidden',
-    account: 'new',
+    account: 'farrier@example.com',
     states: FORM_STATES,
-    open: async (context) => {
-      const businessId = await createBusinessWithLongName(context);
-      await hideItem('business', businessId);
-      await context.app.navigate('BusinessDetail', { businessId });
-    },
+    open: (context) =>
+      openChangedBusiness(context, '/me/businesses', {
+        name: 'חוות הרכיבה והפנסיון של משפחת אברמוביץ׳־בן שמעון בגליל העליון',
+        type: 'boarding',
+        phone: '*3639',
+        hasMobilePhone: false,
+        serviceArea: 'הגליל העליון, עמק החולה, רמת הגולן ויישובי סובב הכנרת',
+        hiddenAt: new Date().toISOString(),
+      }),
   },
 ];

@@ -1,3 +1,4 @@
+import type { EventSummary } from '../../src/api/generated/endpoints';
 import { DETAIL_STATES, LIST_STATES, type Scene, type SceneContext } from './harness/scene';
 
 const account = 'editor@example.com';
@@ -10,10 +11,19 @@ export const scenes: Scene[] = [
   { name: 'list', states: LIST_STATES, open: ({ app }) => app.navigate('Events') },
   {
     name: 'calendar',
-    states: ['loaded', 'scrolled', 'empty'],
+    states: [...LIST_STATES, 'scrolled'],
     open: async ({ app, pressKey }) => {
       await app.navigate('Events');
       await pressKey('events.views.calendar');
+    },
+  },
+  {
+    name: 'calendar-day',
+    states: ['scrolled'],
+    open: async ({ app, pressKey }) => {
+      await app.navigate('Events');
+      await pressKey('events.views.calendar');
+      await app.page.getByRole('button', { name: /, 15 / }).first().click();
     },
   },
   {
@@ -36,6 +46,7 @@ export const scenes: Scene[] = [
     account: 'new',
     open: async (scene) => {
       await scene.app.navigate('EventDetail', await getFirstEventParams(scene));
+      await scene.app.waitUntilIdle();
       await scene.app.setOnline(false);
       await scene.pressKey('events.interested');
     },
@@ -48,8 +59,18 @@ export const scenes: Scene[] = [
   {
     name: 'editor-list',
     account,
-    states: ['loaded', 'offline', 'empty'],
+    states: LIST_STATES,
     open: ({ app }) => app.navigate('EditorEvents'),
+  },
+  {
+    name: 'draft-detail',
+    account,
+    open: async ({ app, api }) => {
+      const events: EventSummary[] = (await api.get('/editor/events')).items;
+      const draft = events.find(({ publishedAt }) => !publishedAt);
+      if (!draft) throw new Error('Every demo event has a publishedAt');
+      await app.navigate('EventDetail', { eventId: draft.id });
+    },
   },
   {
     name: 'editor-errors',
@@ -62,8 +83,20 @@ export const scenes: Scene[] = [
   {
     name: 'editor-form',
     account,
-    states: ['loaded', 'scrolled'],
+    states: DETAIL_STATES,
     open: async (scene) => scene.app.navigate('EventForm', await getFirstEventParams(scene)),
+  },
+  {
+    name: 'editor-dates',
+    account,
+    open: async (scene) => {
+      const { app } = scene;
+      await app.navigate('EventForm', await getFirstEventParams(scene));
+      await app
+        .getText(await app.translate('events.editor.when'))
+        .first()
+        .evaluate((heading) => heading.scrollIntoView());
+    },
   },
   {
     name: 'editor-preview',

@@ -7,8 +7,33 @@ async function getArticleParams({ api }: SceneContext) {
   return { articleId: (await api.get('/articles')).items[0].id };
 }
 
+async function addLink({ app, pressKey }: SceneContext, address: string): Promise<void> {
+  await pressKey('magazine.editor.link');
+  await app.fill(await app.translate('magazine.editor.linkAddress'), address);
+  await pressKey('magazine.editor.addLink');
+}
+
+/** The toolbar formats the word at the caret, which is the last one typed. */
+async function writeFormattedParagraph(scene: SceneContext): Promise<void> {
+  const { app, pressKey } = scene;
+  await app.navigate('ArticleForm');
+  const label = `${await app.translate('magazine.blocks.paragraph')} 1`;
+  await app.fill(label, 'בחורף מנקים את הפרסות פעמיים');
+  await pressKey('magazine.editor.bold');
+  await app.fill(label, 'בחורף מנקים את הפרסות פעמיים ביום, לפי ההנחיות');
+  await addLink(scene, 'example.com/hoof-care');
+}
+
 export const scenes: Scene[] = [
   { name: 'list', states: LIST_STATES, open: ({ app }) => app.navigate('Magazine') },
+  {
+    name: 'empty-category',
+    states: ['empty'],
+    open: async ({ app, pressKey }) => {
+      await app.navigate('Magazine');
+      await pressKey('magazine.categories.grooming');
+    },
+  },
   {
     name: 'article',
     states: DETAIL_STATES,
@@ -27,17 +52,39 @@ export const scenes: Scene[] = [
   {
     name: 'editor-list',
     account,
-    states: ['loaded', 'empty'],
+    states: LIST_STATES,
     open: ({ app }) => app.navigate('EditorArticles'),
   },
   { name: 'editor-new', account, open: ({ app }) => app.navigate('ArticleForm') },
   {
+    name: 'editor-form',
+    account,
+    states: DETAIL_STATES,
+    open: async (scene) => scene.app.navigate('ArticleForm', await getArticleParams(scene)),
+  },
+  {
     name: 'editor-blocks',
     account,
-    states: ['loaded', 'scrolled'],
     open: async (scene) => {
-      await scene.app.navigate('ArticleForm', await getArticleParams(scene));
-      await scene.pressKey('magazine.editor.link');
+      await writeFormattedParagraph(scene);
+      await scene.pressKey('magazine.blocks.heading');
+      await scene.app.page.keyboard.type('לפני היציאה');
+    },
+  },
+  {
+    name: 'editor-link',
+    account,
+    open: async (scene) => {
+      await writeFormattedParagraph(scene);
+      await addLink(scene, 'רשימת ציוד');
+    },
+  },
+  {
+    name: 'editor-errors',
+    account,
+    open: async ({ app, pressKey }) => {
+      await app.navigate('ArticleForm');
+      await pressKey('publishing.saveDraft');
     },
   },
   {
@@ -46,6 +93,15 @@ export const scenes: Scene[] = [
     open: async (scene) => {
       await scene.app.navigate('ArticleForm', await getArticleParams(scene));
       await scene.pressKey('magazine.editor.blockActions', { position: 2 });
+    },
+  },
+  {
+    name: 'remove-block',
+    account,
+    open: async (scene) => {
+      await scene.app.navigate('ArticleForm', await getArticleParams(scene));
+      await scene.pressKey('magazine.editor.blockActions', { position: 4 });
+      await scene.pressKey('common.actions.delete');
     },
   },
   {
