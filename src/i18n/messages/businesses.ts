@@ -15,7 +15,7 @@ export default defineMessages({
       trainer: 'Trainer',
       boarding: 'Boarding',
       shop: 'Tack shop',
-      transport: 'Transporter',
+      transport: 'Transport',
       other: 'Other',
     },
     filters: {

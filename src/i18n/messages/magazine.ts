@@ -11,8 +11,8 @@ export default defineMessages({
       news: 'News',
       interview: 'Interviews',
     },
-    readingTime_one: '1 min read',
-    readingTime_other: '{{count}} min read',
+    readingTime_one: '1\u00a0min\u00a0read',
+    readingTime_other: '{{count}}\u00a0min\u00a0read',
     linkFailed: 'The link could not be opened.',
     video: { play: 'Watch the video', offline: 'The video needs a connection' },
     empty: {
@@ -77,9 +77,9 @@ export default defineMessages({
       news: 'חדשות',
       interview: 'ראיונות',
     },
-    readingTime_one: 'דקת קריאה',
+    readingTime_one: 'דקת\u00a0קריאה',
     readingTime_two: 'שתי דקות קריאה',
-    readingTime_other: '{{count}} דקות קריאה',
+    readingTime_other: '{{count}}\u00a0דקות\u00a0קריאה',
     linkFailed: 'הקישור לא נפתח.',
     video: { play: 'צפייה בסרטון', offline: 'לצפייה בסרטון נדרש חיבור' },
     empty: {

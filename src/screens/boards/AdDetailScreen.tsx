@@ -49,7 +49,7 @@ function AdContent({ ad, onRefresh }: { ad: AdDetail; onRefresh: () => unknown }
   const ownerFooter = (
     <Row>
       <Button {...primaryAction} style={styles.mainButton} />
-      <Button variant="outline" {...secondaryAction} />
+      {secondaryAction && <Button variant="outline" {...secondaryAction} />}
     </Row>
   );
   const buyerFooter = isActive && (

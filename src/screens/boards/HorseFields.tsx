@@ -7,6 +7,7 @@ import ChoiceField from '../../components/form/ChoiceField';
 import { getLevelChoices } from '../../components/form/commonChoices';
 import TextField from '../../components/form/TextField';
 import Section from '../../components/Section';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
 import type { AdFormValues } from './adForm';
 
@@ -16,10 +17,12 @@ interface HorseFieldsProps<Output> {
 
 export default function HorseFields<Output>({ control }: HorseFieldsProps<Output>) {
   const { t } = useTranslation();
+  // A label that wraps would put the two inputs at different heights.
+  const isSideBySide = !useIsNarrowLayout();
   return (
     <Section title={t('boards.form.horse')}>
-      <View style={styles.row}>
-        <View style={styles.column}>
+      <View style={[styles.pair, isSideBySide && styles.row]}>
+        <View style={isSideBySide && styles.column}>
           <TextField
             isOptional
             control={control}
@@ -28,7 +31,7 @@ export default function HorseFields<Output>({ control }: HorseFieldsProps<Output
             keyboardType="number-pad"
           />
         </View>
-        <View style={styles.column}>
+        <View style={isSideBySide && styles.column}>
           <TextField
             isOptional
             control={control}
@@ -58,6 +61,7 @@ export default function HorseFields<Output>({ control }: HorseFieldsProps<Output
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  pair: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   column: { flex: 1 },
 });

@@ -30,7 +30,9 @@ export default function MyAdCard({ ad }: { ad: AdSummary }) {
       <RefusalNotice entityId={ad.id} />
       <Row>
         <Button isCompact variant="link" {...primaryAction} style={styles.button} />
-        <Button isCompact variant="link" {...secondaryAction} style={styles.button} />
+        {secondaryAction && (
+          <Button isCompact variant="link" {...secondaryAction} style={styles.button} />
+        )}
       </Row>
     </Card>
   );

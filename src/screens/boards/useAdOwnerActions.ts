@@ -7,6 +7,7 @@ import { useToast } from '../../components/overlays/ToastHost';
 import { useActionMenu } from '../../components/overlays/useActionMenu';
 import type { MenuAction } from '../../components/overlays/useActionMenu';
 import { useConfirmedDeletion } from '../../components/overlays/useConfirmedDeletion';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useRuntime } from '../../hooks/useRuntime';
 import { countDaysFromToday } from '../../utils/dates';
 import { useIsAdUnsent } from './useIsAdUnsent';
@@ -34,6 +35,7 @@ export function useAdOwnerActions(ad: OwnAd, onDeleted?: () => void) {
   const showMenu = useActionMenu();
   const confirmDeletion = useConfirmedDeletion();
   const toast = useToast();
+  const isNarrow = useIsNarrowLayout();
   const { id: adId, board, title } = ad;
   const isUnsent = useIsAdUnsent(adId);
   const isOnBoard = ad.status === 'active' && !isUnsent;
@@ -96,7 +98,8 @@ export function useAdOwnerActions(ad: OwnAd, onDeleted?: () => void) {
 
   return {
     primaryAction,
-    secondaryAction,
+    /** Undefined where two buttons do not fit; the menu has every action. */
+    secondaryAction: isNarrow ? undefined : secondaryAction,
     openMenu: () =>
       showMenu(title, [
         edit,

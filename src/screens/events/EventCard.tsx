@@ -10,6 +10,7 @@ import Metadata from '../../components/Metadata';
 import Photo from '../../components/Photo';
 import Row from '../../components/Row';
 import Text from '../../components/Text';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useOperations } from '../../outbox/useOperations';
 import { colors, radii, spacing } from '../../theme';
 import { formatDate } from '../../utils/dates';
@@ -27,6 +28,13 @@ function EventCard({ event, onPress }: EventCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isInterested } = applyInterest(event, useOperations('setEventInterest'));
+  const isNarrow = useIsNarrowLayout();
+  const details = (
+    <>
+      <Metadata icon="time-outline" label={describeDates(event)} />
+      <Metadata icon="location-outline" label={event.venue} />
+    </>
+  );
   return (
     <Card onPress={onPress ?? (() => navigation.navigate('EventDetail', { eventId: event.id }))}>
       <Row gap={spacing.md}>
@@ -48,10 +56,10 @@ function EventCard({ event, onPress }: EventCardProps) {
           <Text variant="cardTitle" numberOfLines={2}>
             {event.title}
           </Text>
-          <Metadata icon="time-outline" label={describeDates(event)} />
-          <Metadata icon="location-outline" label={event.venue} />
+          {!isNarrow && details}
         </View>
       </Row>
+      {isNarrow && <View style={styles.detailsBelow}>{details}</View>}
     </Card>
   );
 }
@@ -73,4 +81,5 @@ const styles = StyleSheet.create({
   },
   day: { marginBottom: -6 },
   texts: { flex: 1, gap: 2 },
+  detailsBelow: { marginTop: spacing.sm, gap: 2 },
 });
