@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { AD_ID, createAd, SELLER } from '../../../dev/testing/adFactories';
 import { FakeApi } from '../../../dev/testing/FakeApi';
@@ -111,6 +112,15 @@ it('does not renew an ad on the second tap of a double tap on "Mark as sold"', a
   await press('Renew');
 
   expect(screen.getByText('Sold')).toBeOnTheScreen();
+});
+
+it('shows only the main action of an ad at a large text size', async () => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 360, height: 640, fontScale: 1.5 });
+
+  await renderWithAd(MyAdsScreen, { userId: ME.id });
+
+  expect(screen.getByText('Mark as sold')).toBeOnTheScreen();
+  expect(screen.queryByText('Edit')).toBeNull();
 });
 
 it('makes an expired ad active when it is renewed', async () => {
