@@ -26,7 +26,7 @@ def build_care_record(horse, **fields):
 
 
 def build_care_body(**fields):
-    return {"id": str(uuid4()), "type": "shoeing", "date": "2026-11-26"} | fields
+    return {"id": str(uuid4()), "type": "shoeing", "date": "2020-11-26"} | fields
 
 
 def build_contact(horse):
