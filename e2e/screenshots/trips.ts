@@ -63,7 +63,7 @@ async function openOwnTrip(context: SceneContext, screenName = 'TripDetail'): Pr
 
 /** Gives the responses of `pathGlob` the photos of the rider's horses. */
 export async function addPhotos(context: SceneContext, pathGlob: string): Promise<void> {
-  const horses: { photoUrl: string }[] = (await context.api.get('/horses')).items;
+  const horses: { photoUrl: string }[] = (await context.api.get('/stable')).horses;
   await overrideFields(context, pathGlob, { photoUrls: horses.map(({ photoUrl }) => photoUrl) });
 }
 

@@ -9,7 +9,8 @@ export default defineMessages({
     endedByStop: 'Stopping the ride turned off its link and alert. You can turn them on again.',
     offline: {
       title: 'No signal',
-      message: 'Turning on or extending needs a signal. An alert that is on is sent anyway.',
+      message:
+        'Starting a link or changing the alert needs a signal. An alert that is on is sent anyway.',
     },
     link: {
       title: 'Live link',
@@ -103,7 +104,7 @@ export default defineMessages({
     endedByStop: 'סיום הרכיבה כיבה את הקישור ואת ההתראה. אפשר להפעיל אותם שוב.',
     offline: {
       title: 'אין קליטה',
-      message: 'להפעלה ולהארכה צריך קליטה. התראה שכבר הופעלה תישלח בכל מקרה.',
+      message: 'להפעלת השיתוף ולשינוי ההתראה צריך קליטה. התראה שכבר הופעלה תישלח בכל מקרה.',
     },
     link: {
       title: 'שיתוף מיקום',

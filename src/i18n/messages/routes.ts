@@ -111,7 +111,7 @@ export default defineMessages({
       title: 'What others will see',
       trim: 'Hide the start and the end',
       trimHint: 'Removes up to 300 m at each end, so that your stable cannot be found.',
-      trimmed: 'The solid line is published ({{distance}}). The dashed parts are not.',
+      trimmed: 'Only the solid line is published ({{distance}})',
       untrimmedTitle: 'The whole track is published ({{distance}})',
       untrimmedMessage:
         'If it starts or ends at your stable, anyone who sees the route can find it.',
@@ -288,7 +288,7 @@ export default defineMessages({
       title: 'מה אחרים יראו',
       trim: 'הסתרת ההתחלה והסוף',
       trimHint: 'עד 300 מ׳ יוסרו מכל קצה, כדי שלא יהיה אפשר לאתר את האורווה.',
-      trimmed: 'הקו הרציף יפורסם ({{distance}}). הקטעים המקווקווים לא יפורסמו.',
+      trimmed: 'רק הקו הרציף יפורסם ({{distance}})',
       untrimmedTitle: 'הקו המלא יפורסם ({{distance}})',
       untrimmedMessage: 'אם הוא מתחיל או מסתיים באורווה, יהיה אפשר לאתר אותה לפי המסלול.',
       loading: 'מחשבים את הקו שיפורסם…',
