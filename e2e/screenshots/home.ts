@@ -32,10 +32,8 @@ export const scenes: Scene[] = [
   {
     name: 'location-request',
     open: async ({ app }) => {
-      await app.withDevice(({ location, system }) => {
-        location.setPermission('undetermined');
-        system.setForeground(true);
-      });
+      await app.withDevice(({ location }) => location.setPermission('undetermined'));
+      await app.launch();
     },
   },
   // The screen requires params, so opening it without any reaches the error boundary.

@@ -29,9 +29,10 @@ export function BackButton({ isFloating }: { isFloating?: boolean }) {
 
 export default function Header({ title, hasBackButton, actions }: HeaderProps) {
   const insets = useSafeAreaInsets();
+  const sideStyle = [styles.side, !actions && styles.narrowSide];
   return (
     <View style={[styles.header, { paddingTop: insets.top, minHeight: insets.top + sizes.header }]}>
-      <View style={[styles.side, styles.back]}>{hasBackButton && <BackButton />}</View>
+      <View style={[sideStyle, styles.back]}>{hasBackButton && <BackButton />}</View>
       <Text
         variant="header"
         role="heading"
@@ -42,7 +43,7 @@ export default function Header({ title, hasBackButton, actions }: HeaderProps) {
       >
         {title}
       </Text>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[sideStyle, styles.actions]}>{actions}</View>
     </View>
   );
 }
@@ -57,6 +58,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   side: { flexDirection: 'row', flexGrow: 1, flexBasis: sizes.touchTarget * 2, flexShrink: 0 },
+  narrowSide: { flexBasis: sizes.touchTarget },
   // It shrinks before the title does, so a long title moves off centre instead of being truncated.
   back: { flexShrink: 1000, minWidth: sizes.touchTarget },
   actions: { justifyContent: 'flex-end' },

@@ -38,9 +38,9 @@ export default function List<Item extends { id: string }>({
   source,
   renderItem,
   empty,
-  skeleton = 'rows',
   header,
   gap = spacing.md,
+  skeleton = gap === 0 ? 'plainRows' : 'rows',
   paddingTop = spacing.gutter,
 }: ListProps<Item>) {
   const { t } = useTranslation();

@@ -23,16 +23,30 @@ function Lines() {
   );
 }
 
+function RowContent() {
+  return (
+    <Row gap={spacing.md}>
+      <Block width={52} height={52} />
+      <View style={styles.fill}>
+        <Lines />
+      </View>
+    </Row>
+  );
+}
+
 function RowShape() {
   return (
     <Card>
-      <Row gap={spacing.md}>
-        <Block width={52} height={52} />
-        <View style={styles.fill}>
-          <Lines />
-        </View>
-      </Row>
+      <RowContent />
     </Card>
+  );
+}
+
+function PlainRowShape() {
+  return (
+    <View style={styles.plainRow}>
+      <RowContent />
+    </View>
   );
 }
 
@@ -82,12 +96,13 @@ function MessagesShape() {
 
 const SHAPES = {
   rows: RowShape,
+  plainRows: PlainRowShape,
   cards: CardShape,
   grid: GridShape,
   detail: DetailShape,
   messages: MessagesShape,
 };
-const DEFAULT_COUNTS = { rows: 6, cards: 3, grid: 3, detail: 1, messages: 3 };
+const DEFAULT_COUNTS = { rows: 6, plainRows: 6, cards: 3, grid: 3, detail: 1, messages: 3 };
 
 export type SkeletonShape = keyof typeof SHAPES;
 
@@ -118,6 +133,7 @@ const styles = StyleSheet.create({
   block: { borderRadius: radii.thumbnail, backgroundColor: colors.border },
   lines: { gap: spacing.sm },
   card: { gap: spacing.md },
+  plainRow: { paddingTop: spacing.sm },
   fill: { flex: 1 },
   reply: { alignItems: 'flex-end' },
 });

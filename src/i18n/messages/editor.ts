@@ -175,7 +175,7 @@ export default defineMessages({
         action: 'Suspend account',
         title: 'Suspend {{name}}?',
         message:
-          'The account can use only the distress button. What it posted stays visible unless it is hidden.',
+          'The account keeps only its safety features, export and deletion. What it posted stays visible unless it is hidden.',
         confirm: 'Suspend',
         done: 'The account is suspended',
       },
@@ -410,7 +410,8 @@ export default defineMessages({
       suspend: {
         action: 'השעיית החשבון',
         title: 'להשעות את {{name}}?',
-        message: 'בחשבון מושעה פועל רק לחצן המצוקה. תוכן שכבר פורסם נשאר גלוי, אלא אם יוסתר.',
+        message:
+          'בחשבון מושעה פועלים רק אמצעי הבטיחות, ייצוא המידע ומחיקת החשבון. תוכן שכבר פורסם נשאר גלוי, אלא אם יוסתר.',
         confirm: 'השעיה',
         done: 'החשבון הושעה',
       },

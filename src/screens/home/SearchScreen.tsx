@@ -32,7 +32,7 @@ function AllResults({
   const { t } = useTranslation();
   const { currentData: results, error, refetch } = useSearchDomainsQuery({ q });
   if (!results) {
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="rows" />;
+    return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton shape="plainRows" />;
   }
   const matchedDomains = SEARCH_DOMAINS.filter((domain) => results[domain].items.length > 0);
   if (matchedDomains.length === 0) return <EmptyState {...empty} />;

@@ -97,7 +97,7 @@ export default function EditorAccountScreen({ route }: RootScreenProps<'EditorAc
   const { t } = useTranslation();
   const query = useGetEditorAccountQuery(route.params);
   return (
-    <QueryScreen query={query} title={t('editor.accounts.detailTitle')} skeleton="rows">
+    <QueryScreen query={query} title={t('editor.accounts.detailTitle')}>
       {(account) => <AccountContent account={account} />}
     </QueryScreen>
   );

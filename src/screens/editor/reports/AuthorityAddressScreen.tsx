@@ -72,7 +72,7 @@ export default function AuthorityAddressScreen({ route }: RootScreenProps<'Autho
   const { t } = useTranslation();
   const query = useGetAuthorityContactQuery(route.params);
   return (
-    <QueryScreen query={query} title={t('editor.authorities.title')} skeleton="rows">
+    <QueryScreen query={query} title={t('editor.authorities.title')}>
       {/* The key replaces a cached address in the form with the server's. */}
       {(authority) => <AddressForm key={authority.email} authority={authority} />}
     </QueryScreen>
