@@ -98,7 +98,7 @@ export default function Inbox({ onFindGroups }: { onFindGroups: () => void }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  author: { maxWidth: '50%' },
+  author: { maxWidth: '50%', flexShrink: 0 },
   content: { flexShrink: 1 },
   photo: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.card },
 });

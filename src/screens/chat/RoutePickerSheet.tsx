@@ -10,13 +10,16 @@ import Skeleton from '../../components/Skeleton';
 import Text from '../../components/Text';
 import RouteRow from '../routes/RouteRow';
 
+/** The space above the sheet, its title, the search field and the bottom inset. */
+const HEIGHT_AROUND_RESULTS = 300;
+
 export default function RoutePickerSheet({ onClose }: { onClose(route?: RouteSummary): void }) {
   const { t } = useTranslation();
   const { text, setText, query } = useSearchText();
   const { currentData, error, refetch } = useListRoutesQuery({ q: query });
   const items = currentData?.items;
-  // Limits how far the sheet jumps while the user types.
-  const minHeight = useWindowDimensions().height / 2;
+  // Keeps the sheet from jumping while the user types.
+  const minHeight = useWindowDimensions().height - HEIGHT_AROUND_RESULTS;
 
   const renderResults = () => {
     if (!items) {
