@@ -21,13 +21,16 @@ interface CameraOverlayProps {
 }
 
 function RecordingClock() {
+  const { t } = useTranslation();
   const [elapsedS, setElapsedS] = useState(0);
   useEffect(() => {
     const timer = setInterval(() => setElapsedS((seconds) => seconds + 1), 1000);
     return () => clearInterval(timer);
   }, []);
   return (
-    <Text variant="header" color={colors.onDark}>{`${elapsedS}/${MAX_VIDEO_DURATION_S}`}</Text>
+    <Text variant="header" color={colors.onDark}>
+      {t('common.media.elapsed', { elapsedS, maxS: MAX_VIDEO_DURATION_S })}
+    </Text>
   );
 }
 

@@ -106,6 +106,7 @@ export default defineMessages({
       flip: 'Switch camera',
       cameraDenied: 'Dahara has no access to the camera',
       cameraDeniedMessage: 'Allow the camera in Settings, or choose from the gallery.',
+      elapsed: '{{elapsedS}} of {{maxS}} seconds',
       cameraFailed: 'The camera did not work. You can choose from the gallery.',
     },
     gallery: {
@@ -277,6 +278,7 @@ export default defineMessages({
       flip: 'החלפת מצלמה',
       cameraDenied: 'אין לדהרה גישה למצלמה',
       cameraDeniedMessage: 'אפשר לאשר את המצלמה בהגדרות, או לבחור מהגלריה.',
+      elapsed: '{{elapsedS}} מתוך {{maxS}} שניות',
       cameraFailed: 'המצלמה לא הצליחה לפעול. אפשר לבחור מהגלריה.',
     },
     gallery: {
