@@ -69,10 +69,14 @@ it('cannot confirm the centre of a map of the whole country', async () => {
 });
 
 describe('the map in the form', () => {
+  function reportViewport(viewport) {
+    fireEvent(screen.getByTestId('map'), 'viewportChange', { zoom: 14, ...viewport });
+  }
+
   async function renderDraggedPin() {
     const form = await renderForm();
     await form.emitFix(CARMEL);
-    fireEvent(screen.getByTestId('map'), 'viewportChange', { center: NEARBY, zoom: 14 });
+    reportViewport({ center: NEARBY, isUserGesture: true });
     return form;
   }
 
@@ -82,6 +86,23 @@ describe('the map in the form', () => {
 
   it('takes the dragged position', async () => {
     const { onSubmit } = await renderDraggedPin();
+    await press('Save');
+    expect(onSubmit).toHaveBeenCalledWith({ position: NEARBY });
+  });
+
+  it('ignores the default camera of a map that has not shown the pin yet', async () => {
+    const { onSubmit, emitFix } = await renderForm();
+    await emitFix(CARMEL);
+    reportViewport({ center: { lat: 0, lng: 0 }, isUserGesture: false });
+    await press('Save');
+    expect(onSubmit).toHaveBeenCalledWith({ position: CARMEL });
+  });
+
+  it('takes the centre after a double tap, which is not reported as a gesture', async () => {
+    const { onSubmit, emitFix } = await renderForm();
+    await emitFix(CARMEL);
+    reportViewport({ center: CARMEL, isUserGesture: false });
+    reportViewport({ center: NEARBY, isUserGesture: false });
     await press('Save');
     expect(onSubmit).toHaveBeenCalledWith({ position: NEARBY });
   });

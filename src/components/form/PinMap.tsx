@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -43,9 +43,13 @@ export default function PinMap({
     setOrigin({ position, mapKey: origin.mapKey + 1 });
   }
 
-  // Not only for `isUserGesture`: on Android, a double tap moves the centre without setting it.
+  // A new map may report its default camera first, which must not replace the position. Once it
+  // has shown the pin, every move counts: on Android, a double tap does not set `isUserGesture`.
+  const readyMapKey = useRef<number>(undefined);
   const handleViewportChange = (viewport: MapViewport) => {
-    if (isSamePosition(viewport.center, center)) return;
+    const isAtPin = isSamePosition(viewport.center, center);
+    if (isAtPin || viewport.isUserGesture) readyMapKey.current = origin.mapKey;
+    if (isAtPin || readyMapKey.current !== origin.mapKey) return;
     const draggedPosition = roundPinPosition(viewport.center);
     setCenter(draggedPosition);
     onChange(draggedPosition);
