@@ -4,6 +4,8 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import NAMESPACE_URL, UUID, uuid5
 
+import time_machine
+
 from dahara.core.clock import get_now
 from dahara.core.enums import Visibility
 from dahara.routes.importing import import_trails
@@ -196,10 +198,13 @@ def generate_demo_track(key: str) -> Track:
 
 
 async def seed_routes(demo: Demo) -> None:
-    if trails_path := find_data_path("geodata/trails.geojson"):
-        await import_trails(demo.session, path=trails_path)
-
     now = get_now()
+    if trails_path := find_data_path("geodata/trails.geojson"):
+        # Before the invented routes, so that those with photos open the list.
+        with time_machine.travel(now - timedelta(days=365)):
+            await import_trails(demo.session, path=trails_path)
+            await demo.session.flush()
+
     for index, (key, route) in enumerate(DEMO_ROUTES.items()):
         route_id, author = get_demo_route_id(key), demo.users[route.author_key]
         track = generate_demo_track(key)
@@ -207,8 +212,7 @@ async def seed_routes(demo: Demo) -> None:
         demo.session.add(
             Route(
                 id=route_id,
-                # Later than the imported trails, so that routes with photos open the list.
-                created_at=now + timedelta(microseconds=len(DEMO_ROUTES) - index),
+                created_at=now - timedelta(days=12 + 17 * index),
                 author_id=author.id,
                 title=route.title,
                 description=route.description,

@@ -36,6 +36,9 @@ async def seed_trips(demo: Demo) -> None:
         date = get_israel_date() - timedelta(days=days_ago)
         started_at = datetime.combine(date, time(hour), ISRAEL_TIME_ZONE)
         duration = timedelta(hours=track.distance_km / _SPEED_KMH)
+        photo_urls = await demo.attach_photos(
+            photo_names, item_id=trip_id, uploader=user, draws=True
+        )
         demo.session.add(
             Trip(
                 id=trip_id,
@@ -46,7 +49,7 @@ async def seed_trips(demo: Demo) -> None:
                 ended_at=started_at + duration + _BREAK_DURATION,
                 duration_s=round(duration.total_seconds()),
                 visibility=visibility,
-                photo_urls=await demo.attach_photos(photo_names, item_id=trip_id, uploader=user),
+                photo_urls=photo_urls,
                 **build_trip_columns(track),
             )
         )
