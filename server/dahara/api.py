@@ -30,32 +30,32 @@ from dahara.users.router import router as users_router
 
 ROUTERS: list[APIRouter] = [
     health_router,
-    # Routers are tried in order, and these six serve the most costly reads.
+    # Routers are tried in order, and these ten serve the most costly reads.
     routes_router,
     trips_router,
+    gpx_router,
     home_router,
+    live_rides_router,
+    proposals_router,
+    friends_router,
+    chat_router,
     horses_router,
     hazards_router,
-    gpx_router,
     account_router,
     ads_router,
     articles_router,
     auth_router,
     authorities_router,
     businesses_router,
-    chat_router,
     distress_router,
     editor_router,
     events_router,
     fonts_router,
-    friends_router,
     groups_router,
-    live_rides_router,
     media_router,
     moderation_router,
     notifications_router,
     participants_router,
-    proposals_router,
     users_router,
 ]
 

@@ -38,9 +38,17 @@ class AppContext:
             max_http_buffer_size=64 * 1024,
         )
 
-    def open_read_session(self) -> AsyncSession:
-        """Return a session without a transaction, which saves two round trips."""
-        return AsyncSession(self.read_engine)
+    @asynccontextmanager
+    async def open_read_session(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session on one connection without a transaction, which saves two round trips."""
+        async with self.read_engine.connect() as connection:
+            session = AsyncSession(connection)
+            try:
+                yield session
+            finally:
+                # `fetch_rows` leaves the session unused, and closing it is not free.
+                if session.in_transaction():
+                    await session.close()
 
     @asynccontextmanager
     async def open_transaction(self) -> AsyncIterator[AsyncSession]:

@@ -13,7 +13,7 @@ from functools import lru_cache
 from typing import Any
 
 from sqlalchemy import Dialect, Select
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sqlalchemy.sql.compiler import SQLCompiler
 
 from dahara.core.database import STATEMENT_CACHE_SIZE
@@ -27,12 +27,19 @@ def _compile_statement(statement: Select[Any], dialect: Dialect) -> SQLCompiler:
     return statement.compile(dialect=dialect)
 
 
+async def _get_connection(session: AsyncSession) -> AsyncConnection:
+    # A read session is bound to its connection, and has nothing to flush.
+    if isinstance(session.bind, AsyncConnection):
+        return session.bind
+    await session.flush()
+    return await session.connection()
+
+
 async def fetch_rows(
     session: AsyncSession, statement: Select[Any], values: Values
 ) -> list[RowDict]:
     """Bind `values` by name. The select sees the session's unflushed changes."""
-    await session.flush()
-    connection = await session.connection()
+    connection = await _get_connection(session)
     compiled = _compile_statement(statement, connection.dialect)
     parameters = compiled.construct_params(values)
     arguments = [parameters[name] for name in compiled.positiontup or ()]

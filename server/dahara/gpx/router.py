@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Request, Response
 
-from dahara.auth.dependencies import StreamingCaller
+from dahara.auth.dependencies import StreamingCaller, TokenClaims, load_caller
 from dahara.core.dependencies import Context
 from dahara.core.errors import TooLargeError
 from dahara.gpx.export import build_gpx
@@ -50,15 +50,17 @@ async def parse_gpx_file(_: StreamingCaller, request: Request) -> Response:
 
 
 @router.get("/routes/{route_id}/gpx", response_class=GpxResponse)
-async def export_route_gpx(context: Context, caller: StreamingCaller, route_id: UUID) -> Response:
+async def export_route_gpx(context: Context, claims: TokenClaims, route_id: UUID) -> Response:
     async with context.open_read_session() as session:
+        caller = await load_caller(session, claims)
         route = await fetch_visible_route(session, route_id=route_id, viewer_id=caller.id)
     return await _build_download(route["title"], read_track(route), route["source_credit"])
 
 
 @router.get("/trips/{trip_id}/gpx", response_class=GpxResponse)
-async def export_trip_gpx(context: Context, caller: StreamingCaller, trip_id: UUID) -> Response:
+async def export_trip_gpx(context: Context, claims: TokenClaims, trip_id: UUID) -> Response:
     async with context.open_read_session() as session:
+        caller = await load_caller(session, claims)
         title, track = await get_trip_track(session, trip_id=trip_id, viewer_id=caller.id)
     if track is None:
         raise build_hidden_track_error()

@@ -8,6 +8,7 @@ from sqlalchemy import bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dahara.core.clock import get_now
+from dahara.core.rows import find_row
 from dahara.live_rides.drawing import draw_track
 from dahara.live_rides.messages import format_time
 from dahara.live_rides.models import LiveRide, LiveRideLanguage, LiveTrack
@@ -27,8 +28,15 @@ _ENVIRONMENT = Environment(
 _ENVIRONMENT.filters["time"] = format_time
 
 _RIDE_BY_TOKEN = (
-    select(LiveRide, User.display_name, LiveTrack)
-    .join(User, User.id == LiveRide.user_id)
+    select(
+        LiveRide.language,
+        LiveRide.ended_at,
+        LiveRide.return_at,
+        LiveRide.alert_token.is_not(None).label("is_overdue"),
+        User.display_name,
+        LiveTrack.__table__,
+    )
+    .join_from(LiveRide, User, User.id == LiveRide.user_id)
     .outerjoin(LiveTrack, LiveTrack.ride_id == LiveRide.id)
     .where(
         or_(LiveRide.share_token == bindparam("token"), LiveRide.alert_token == bindparam("token")),
@@ -51,20 +59,21 @@ async def render_ride_page(
 ) -> str | None:
     """Return None unless `token` is valid. `language` defaults to the rider's."""
     now = get_now()
-    row = (await session.execute(_RIDE_BY_TOKEN, {"token": token, "now": now})).first()
-    if row is None:
+    ride = await find_row(session, _RIDE_BY_TOKEN, {"token": token, "now": now})
+    if ride is None:
         return None
-    ride, rider_name, track = row
-    language = language or ride.language
-    if ride.ended_at:
+    language = language or LiveRideLanguage(ride["language"])
+    if ride["ended_at"]:
         return _render_template("closed.html", language, status="ended")
+    track_fields = {column.name: ride[column.name] for column in LiveTrack.__table__.c}
+    track = LiveTrack(**track_fields) if ride["ride_id"] else None
     age = now - track.located_at if track else timedelta()
     return _render_template(
         "ride.html",
         language,
-        rider_name=rider_name,
-        return_at=ride.return_at,
-        is_overdue=ride.alert_token is not None,
+        rider_name=ride["display_name"],
+        return_at=ride["return_at"],
+        is_overdue=ride["is_overdue"],
         is_stale=age >= _STALE_AGE,
         age_minutes=age // timedelta(minutes=1),
         track=track,

@@ -1,6 +1,6 @@
 import numpy as np
 
-from dahara.tracks.track import Track
+from dahara.tracks.track import FloatArray, Track
 
 # GPS altitude oscillates by a few metres at rest; a smaller change is noise.
 _NOISE_THRESHOLD_M = 5
@@ -11,7 +11,16 @@ def compute_ascent_m(track: Track) -> int | None:
     """Return the total climb within segments, or None if the track has no altitude."""
     if track.altitudes_m is None:
         return None
-    return round(sum(_sum_climbs_m(segment[:, 2].tolist()) for segment in track.segments))
+    return round(sum(_sum_climbs_m(_select_extrema(segment[:, 2])) for segment in track.segments))
+
+
+def _select_extrema(altitudes_m: FloatArray) -> list[float]:
+    """Drop the points inside each steady climb or descent, which cannot change the sum."""
+    changes_m = np.diff(altitudes_m)
+    is_kept = np.ones(len(altitudes_m), dtype=np.bool_)
+    is_kept[1:-1] = changes_m[:-1] * changes_m[1:] <= 0
+    extrema: list[float] = altitudes_m[is_kept].tolist()
+    return extrema
 
 
 def _sum_climbs_m(altitudes_m: list[float]) -> float:

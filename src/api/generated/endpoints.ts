@@ -3,6 +3,7 @@ export const addTagTypes = [
   'health',
   'routes',
   'trips',
+  'gpx',
   'home',
   'events',
   'articles',
@@ -10,21 +11,20 @@ export const addTagTypes = [
   'friends',
   'businesses',
   'ads',
+  'live_rides',
+  'proposals',
+  'chat',
   'hazards',
-  'gpx',
   'account',
   'users',
   'auth',
   'authorities',
-  'chat',
   'distress',
   'editor',
   'groups',
-  'live_rides',
   'media',
   'moderation',
   'notifications',
-  'proposals',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -159,6 +159,20 @@ const injectedRtkApi = api
         }),
         providesTags: ['trips'],
       }),
+      parseGpxFile: build.mutation<ParseGpxFileApiResponse, ParseGpxFileApiArg>({
+        query: (queryArg) => ({ url: `/gpx/parse`, method: 'POST', body: queryArg.body }),
+        invalidatesTags: ['gpx'],
+      }),
+      exportRouteGpx: build.query<ExportRouteGpxApiResponse, ExportRouteGpxApiArg>({
+        query: (queryArg) => ({
+          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/gpx`,
+        }),
+        providesTags: ['gpx'],
+      }),
+      exportTripGpx: build.query<ExportTripGpxApiResponse, ExportTripGpxApiArg>({
+        query: (queryArg) => ({ url: `/trips/${encodeURIComponent(String(queryArg.tripId))}/gpx` }),
+        providesTags: ['gpx'],
+      }),
       getHome: build.query<GetHomeApiResponse, GetHomeApiArg>({
         query: () => ({ url: `/home` }),
         providesTags: ['home', 'events', 'articles', 'horses'],
@@ -171,6 +185,284 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ['home', 'routes', 'friends', 'businesses', 'ads'],
+      }),
+      getCurrentLiveRide: build.query<GetCurrentLiveRideApiResponse, GetCurrentLiveRideApiArg>({
+        query: () => ({ url: `/live-rides/current` }),
+        providesTags: ['live_rides'],
+      }),
+      shareLiveRide: build.mutation<ShareLiveRideApiResponse, ShareLiveRideApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/link`,
+          method: 'PUT',
+          body: queryArg.liveLinkInput,
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      revokeLiveLink: build.mutation<RevokeLiveLinkApiResponse, RevokeLiveLinkApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/link`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      setReturnTime: build.mutation<SetReturnTimeApiResponse, SetReturnTimeApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/return-time`,
+          method: 'PUT',
+          body: queryArg.returnTimeInput,
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      clearReturnTime: build.mutation<ClearReturnTimeApiResponse, ClearReturnTimeApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/return-time`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      addLivePositions: build.mutation<AddLivePositionsApiResponse, AddLivePositionsApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/positions`,
+          method: 'POST',
+          body: queryArg.liveTrackBatch,
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      endLiveRide: build.mutation<EndLiveRideApiResponse, EndLiveRideApiArg>({
+        query: (queryArg) => ({
+          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['live_rides'],
+      }),
+      listUpcomingProposals: build.query<
+        ListUpcomingProposalsApiResponse,
+        ListUpcomingProposalsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/proposals`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['proposals'],
+      }),
+      getProposal: build.query<GetProposalApiResponse, GetProposalApiArg>({
+        query: (queryArg) => ({
+          url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}`,
+        }),
+        providesTags: ['proposals'],
+      }),
+      answerProposal: build.mutation<AnswerProposalApiResponse, AnswerProposalApiArg>({
+        query: (queryArg) => ({
+          url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/answer`,
+          method: 'PUT',
+          body: queryArg.proposalAnswerInput,
+        }),
+        invalidatesTags: ['proposals'],
+      }),
+      cancelProposal: build.mutation<CancelProposalApiResponse, CancelProposalApiArg>({
+        query: (queryArg) => ({
+          url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/cancel`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['proposals'],
+      }),
+      listRiders: build.query<ListRidersApiResponse, ListRidersApiArg>({
+        query: (queryArg) => ({
+          url: `/riders`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            region: queryArg.region,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      getRider: build.query<GetRiderApiResponse, GetRiderApiArg>({
+        query: (queryArg) => ({ url: `/riders/${encodeURIComponent(String(queryArg.riderId))}` }),
+        providesTags: ['friends'],
+      }),
+      listRiderTrips: build.query<ListRiderTripsApiResponse, ListRiderTripsApiArg>({
+        query: (queryArg) => ({
+          url: `/riders/${encodeURIComponent(String(queryArg.riderId))}/trips`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      listFriends: build.query<ListFriendsApiResponse, ListFriendsApiArg>({
+        query: (queryArg) => ({
+          url: `/friends`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            q: queryArg.q,
+            region: queryArg.region,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      listFriendTrips: build.query<ListFriendTripsApiResponse, ListFriendTripsApiArg>({
+        query: (queryArg) => ({
+          url: `/friends/trips`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      removeFriend: build.mutation<RemoveFriendApiResponse, RemoveFriendApiArg>({
+        query: (queryArg) => ({
+          url: `/friends/${encodeURIComponent(String(queryArg.riderId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      listFriendRequests: build.query<ListFriendRequestsApiResponse, ListFriendRequestsApiArg>({
+        query: (queryArg) => ({
+          url: `/friend-requests`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            direction: queryArg.direction,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      sendFriendRequest: build.mutation<SendFriendRequestApiResponse, SendFriendRequestApiArg>({
+        query: (queryArg) => ({
+          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      cancelFriendRequest: build.mutation<
+        CancelFriendRequestApiResponse,
+        CancelFriendRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      acceptFriendRequest: build.mutation<
+        AcceptFriendRequestApiResponse,
+        AcceptFriendRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}/accept`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      declineFriendRequest: build.mutation<
+        DeclineFriendRequestApiResponse,
+        DeclineFriendRequestApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}/decline`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['friends'],
+      }),
+      blockRider: build.mutation<BlockRiderApiResponse, BlockRiderApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.riderId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      unblockRider: build.mutation<UnblockRiderApiResponse, UnblockRiderApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.riderId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['friends'],
+      }),
+      listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['chat'],
+      }),
+      countUnreadMessages: build.query<CountUnreadMessagesApiResponse, CountUnreadMessagesApiArg>({
+        query: () => ({ url: `/conversations/unread-count` }),
+        providesTags: ['chat'],
+      }),
+      openDirectConversation: build.mutation<
+        OpenDirectConversationApiResponse,
+        OpenDirectConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/direct-conversations/${encodeURIComponent(String(queryArg.userId))}`,
+          method: 'PUT',
+        }),
+        invalidatesTags: ['chat'],
+      }),
+      getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
+        }),
+        providesTags: ['chat'],
+      }),
+      markConversationRead: build.mutation<
+        MarkConversationReadApiResponse,
+        MarkConversationReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read-marker`,
+          method: 'PUT',
+          body: queryArg.readMarkerInput,
+        }),
+        invalidatesTags: ['chat'],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            after: queryArg.after,
+            before: queryArg.before,
+          },
+        }),
+        providesTags: ['chat'],
+      }),
+      sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
+          method: 'POST',
+          body: queryArg.messageCreate,
+        }),
+        invalidatesTags: ['chat'],
+      }),
+      deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.messageId))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['chat'],
       }),
       getStable: build.query<GetStableApiResponse, GetStableApiArg>({
         query: () => ({ url: `/stable` }),
@@ -327,20 +619,6 @@ const injectedRtkApi = api
           url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/hazards`,
         }),
         providesTags: ['hazards'],
-      }),
-      parseGpxFile: build.mutation<ParseGpxFileApiResponse, ParseGpxFileApiArg>({
-        query: (queryArg) => ({ url: `/gpx/parse`, method: 'POST', body: queryArg.body }),
-        invalidatesTags: ['gpx'],
-      }),
-      exportRouteGpx: build.query<ExportRouteGpxApiResponse, ExportRouteGpxApiArg>({
-        query: (queryArg) => ({
-          url: `/routes/${encodeURIComponent(String(queryArg.routeId))}/gpx`,
-        }),
-        providesTags: ['gpx'],
-      }),
-      exportTripGpx: build.query<ExportTripGpxApiResponse, ExportTripGpxApiArg>({
-        query: (queryArg) => ({ url: `/trips/${encodeURIComponent(String(queryArg.tripId))}/gpx` }),
-        providesTags: ['gpx'],
       }),
       exportMyData: build.query<ExportMyDataApiResponse, ExportMyDataApiArg>({
         query: () => ({ url: `/me/export` }),
@@ -628,74 +906,6 @@ const injectedRtkApi = api
           method: 'DELETE',
         }),
         invalidatesTags: ['businesses'],
-      }),
-      listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
-        query: (queryArg) => ({
-          url: `/conversations`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['chat'],
-      }),
-      countUnreadMessages: build.query<CountUnreadMessagesApiResponse, CountUnreadMessagesApiArg>({
-        query: () => ({ url: `/conversations/unread-count` }),
-        providesTags: ['chat'],
-      }),
-      openDirectConversation: build.mutation<
-        OpenDirectConversationApiResponse,
-        OpenDirectConversationApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/direct-conversations/${encodeURIComponent(String(queryArg.userId))}`,
-          method: 'PUT',
-        }),
-        invalidatesTags: ['chat'],
-      }),
-      getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
-        query: (queryArg) => ({
-          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}`,
-        }),
-        providesTags: ['chat'],
-      }),
-      markConversationRead: build.mutation<
-        MarkConversationReadApiResponse,
-        MarkConversationReadApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/read-marker`,
-          method: 'PUT',
-          body: queryArg.readMarkerInput,
-        }),
-        invalidatesTags: ['chat'],
-      }),
-      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
-        query: (queryArg) => ({
-          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            after: queryArg.after,
-            before: queryArg.before,
-          },
-        }),
-        providesTags: ['chat'],
-      }),
-      sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
-        query: (queryArg) => ({
-          url: `/conversations/${encodeURIComponent(String(queryArg.conversationId))}/messages`,
-          method: 'POST',
-          body: queryArg.messageCreate,
-        }),
-        invalidatesTags: ['chat'],
-      }),
-      deleteMessage: build.mutation<DeleteMessageApiResponse, DeleteMessageApiArg>({
-        query: (queryArg) => ({
-          url: `/messages/${encodeURIComponent(String(queryArg.messageId))}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['chat'],
       }),
       listEmergencyContacts: build.query<
         ListEmergencyContactsApiResponse,
@@ -989,133 +1199,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['events'],
       }),
-      listRiders: build.query<ListRidersApiResponse, ListRidersApiArg>({
-        query: (queryArg) => ({
-          url: `/riders`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            q: queryArg.q,
-            region: queryArg.region,
-          },
-        }),
-        providesTags: ['friends'],
-      }),
-      getRider: build.query<GetRiderApiResponse, GetRiderApiArg>({
-        query: (queryArg) => ({ url: `/riders/${encodeURIComponent(String(queryArg.riderId))}` }),
-        providesTags: ['friends'],
-      }),
-      listRiderTrips: build.query<ListRiderTripsApiResponse, ListRiderTripsApiArg>({
-        query: (queryArg) => ({
-          url: `/riders/${encodeURIComponent(String(queryArg.riderId))}/trips`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['friends'],
-      }),
-      listFriends: build.query<ListFriendsApiResponse, ListFriendsApiArg>({
-        query: (queryArg) => ({
-          url: `/friends`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            q: queryArg.q,
-            region: queryArg.region,
-          },
-        }),
-        providesTags: ['friends'],
-      }),
-      listFriendTrips: build.query<ListFriendTripsApiResponse, ListFriendTripsApiArg>({
-        query: (queryArg) => ({
-          url: `/friends/trips`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['friends'],
-      }),
-      removeFriend: build.mutation<RemoveFriendApiResponse, RemoveFriendApiArg>({
-        query: (queryArg) => ({
-          url: `/friends/${encodeURIComponent(String(queryArg.riderId))}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['friends'],
-      }),
-      listFriendRequests: build.query<ListFriendRequestsApiResponse, ListFriendRequestsApiArg>({
-        query: (queryArg) => ({
-          url: `/friend-requests`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            direction: queryArg.direction,
-          },
-        }),
-        providesTags: ['friends'],
-      }),
-      sendFriendRequest: build.mutation<SendFriendRequestApiResponse, SendFriendRequestApiArg>({
-        query: (queryArg) => ({
-          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}`,
-          method: 'PUT',
-        }),
-        invalidatesTags: ['friends'],
-      }),
-      cancelFriendRequest: build.mutation<
-        CancelFriendRequestApiResponse,
-        CancelFriendRequestApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['friends'],
-      }),
-      acceptFriendRequest: build.mutation<
-        AcceptFriendRequestApiResponse,
-        AcceptFriendRequestApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}/accept`,
-          method: 'POST',
-        }),
-        invalidatesTags: ['friends'],
-      }),
-      declineFriendRequest: build.mutation<
-        DeclineFriendRequestApiResponse,
-        DeclineFriendRequestApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/friend-requests/${encodeURIComponent(String(queryArg.riderId))}/decline`,
-          method: 'POST',
-        }),
-        invalidatesTags: ['friends'],
-      }),
-      listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
-        query: (queryArg) => ({
-          url: `/blocks`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['friends'],
-      }),
-      blockRider: build.mutation<BlockRiderApiResponse, BlockRiderApiArg>({
-        query: (queryArg) => ({
-          url: `/blocks/${encodeURIComponent(String(queryArg.riderId))}`,
-          method: 'PUT',
-        }),
-        invalidatesTags: ['friends'],
-      }),
-      unblockRider: build.mutation<UnblockRiderApiResponse, UnblockRiderApiArg>({
-        query: (queryArg) => ({
-          url: `/blocks/${encodeURIComponent(String(queryArg.riderId))}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['friends'],
-      }),
       listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
         query: (queryArg) => ({
           url: `/groups`,
@@ -1206,55 +1289,6 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['groups'],
       }),
-      getCurrentLiveRide: build.query<GetCurrentLiveRideApiResponse, GetCurrentLiveRideApiArg>({
-        query: () => ({ url: `/live-rides/current` }),
-        providesTags: ['live_rides'],
-      }),
-      shareLiveRide: build.mutation<ShareLiveRideApiResponse, ShareLiveRideApiArg>({
-        query: (queryArg) => ({
-          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/link`,
-          method: 'PUT',
-          body: queryArg.liveLinkInput,
-        }),
-        invalidatesTags: ['live_rides'],
-      }),
-      revokeLiveLink: build.mutation<RevokeLiveLinkApiResponse, RevokeLiveLinkApiArg>({
-        query: (queryArg) => ({
-          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/link`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['live_rides'],
-      }),
-      setReturnTime: build.mutation<SetReturnTimeApiResponse, SetReturnTimeApiArg>({
-        query: (queryArg) => ({
-          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/return-time`,
-          method: 'PUT',
-          body: queryArg.returnTimeInput,
-        }),
-        invalidatesTags: ['live_rides'],
-      }),
-      clearReturnTime: build.mutation<ClearReturnTimeApiResponse, ClearReturnTimeApiArg>({
-        query: (queryArg) => ({
-          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/return-time`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['live_rides'],
-      }),
-      addLivePositions: build.mutation<AddLivePositionsApiResponse, AddLivePositionsApiArg>({
-        query: (queryArg) => ({
-          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}/positions`,
-          method: 'POST',
-          body: queryArg.liveTrackBatch,
-        }),
-        invalidatesTags: ['live_rides'],
-      }),
-      endLiveRide: build.mutation<EndLiveRideApiResponse, EndLiveRideApiArg>({
-        query: (queryArg) => ({
-          url: `/live-rides/${encodeURIComponent(String(queryArg.rideId))}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['live_rides'],
-      }),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: (queryArg) => ({ url: `/media`, method: 'POST', body: queryArg.body }),
         invalidatesTags: ['media'],
@@ -1322,40 +1356,6 @@ const injectedRtkApi = api
           method: 'POST',
         }),
         invalidatesTags: ['trips'],
-      }),
-      listUpcomingProposals: build.query<
-        ListUpcomingProposalsApiResponse,
-        ListUpcomingProposalsApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/groups/${encodeURIComponent(String(queryArg.groupId))}/proposals`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['proposals'],
-      }),
-      getProposal: build.query<GetProposalApiResponse, GetProposalApiArg>({
-        query: (queryArg) => ({
-          url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}`,
-        }),
-        providesTags: ['proposals'],
-      }),
-      answerProposal: build.mutation<AnswerProposalApiResponse, AnswerProposalApiArg>({
-        query: (queryArg) => ({
-          url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/answer`,
-          method: 'PUT',
-          body: queryArg.proposalAnswerInput,
-        }),
-        invalidatesTags: ['proposals'],
-      }),
-      cancelProposal: build.mutation<CancelProposalApiResponse, CancelProposalApiArg>({
-        query: (queryArg) => ({
-          url: `/proposals/${encodeURIComponent(String(queryArg.proposalId))}/cancel`,
-          method: 'POST',
-        }),
-        invalidatesTags: ['proposals'],
       }),
     }),
     overrideExisting: false,
@@ -1444,11 +1444,181 @@ export type PreviewTripRouteApiArg = {
   tripId: string;
   trimsEndpoints?: boolean;
 };
+export type ParseGpxFileApiResponse = /** status 200 Successful Response */ ParsedGpx;
+export type ParseGpxFileApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type ExportRouteGpxApiResponse = unknown;
+export type ExportRouteGpxApiArg = {
+  routeId: string;
+};
+export type ExportTripGpxApiResponse = unknown;
+export type ExportTripGpxApiArg = {
+  tripId: string;
+};
 export type GetHomeApiResponse = /** status 200 Successful Response */ Home;
 export type GetHomeApiArg = void;
 export type SearchDomainsApiResponse = /** status 200 Successful Response */ SearchResults;
 export type SearchDomainsApiArg = {
   q: string;
+};
+export type GetCurrentLiveRideApiResponse = /** status 200 Successful Response */ CurrentLiveRide;
+export type GetCurrentLiveRideApiArg = void;
+export type ShareLiveRideApiResponse = /** status 200 Successful Response */ LiveRideState;
+export type ShareLiveRideApiArg = {
+  rideId: string;
+  liveLinkInput: LiveLinkInput;
+};
+export type RevokeLiveLinkApiResponse = unknown;
+export type RevokeLiveLinkApiArg = {
+  rideId: string;
+};
+export type SetReturnTimeApiResponse = /** status 200 Successful Response */ LiveRideState;
+export type SetReturnTimeApiArg = {
+  rideId: string;
+  returnTimeInput: ReturnTimeInput;
+};
+export type ClearReturnTimeApiResponse = /** status 200 Successful Response */ LiveRideState;
+export type ClearReturnTimeApiArg = {
+  rideId: string;
+};
+export type AddLivePositionsApiResponse = /** status 200 Successful Response */ LiveTrackReceipt;
+export type AddLivePositionsApiArg = {
+  rideId: string;
+  liveTrackBatch: LiveTrackBatch;
+};
+export type EndLiveRideApiResponse = unknown;
+export type EndLiveRideApiArg = {
+  rideId: string;
+};
+export type ListUpcomingProposalsApiResponse =
+  /** status 200 Successful Response */ PageProposalSummary;
+export type ListUpcomingProposalsApiArg = {
+  groupId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetProposalApiResponse = /** status 200 Successful Response */ ProposalDetail;
+export type GetProposalApiArg = {
+  proposalId: string;
+};
+export type AnswerProposalApiResponse = unknown;
+export type AnswerProposalApiArg = {
+  proposalId: string;
+  proposalAnswerInput: ProposalAnswerInput;
+};
+export type CancelProposalApiResponse = unknown;
+export type CancelProposalApiArg = {
+  proposalId: string;
+};
+export type ListRidersApiResponse = /** status 200 Successful Response */ PageRider;
+export type ListRidersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+  region?: Region | null;
+};
+export type GetRiderApiResponse = /** status 200 Successful Response */ RiderProfile;
+export type GetRiderApiArg = {
+  riderId: string;
+};
+export type ListRiderTripsApiResponse = /** status 200 Successful Response */ PageTripSummary;
+export type ListRiderTripsApiArg = {
+  riderId: string;
+  cursor?: string | null;
+  limit?: number;
+};
+export type ListFriendsApiResponse = /** status 200 Successful Response */ PageRider;
+export type ListFriendsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  q?: string | null;
+  region?: Region | null;
+};
+export type ListFriendTripsApiResponse = /** status 200 Successful Response */ PageTripSummary;
+export type ListFriendTripsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type RemoveFriendApiResponse = unknown;
+export type RemoveFriendApiArg = {
+  riderId: string;
+};
+export type ListFriendRequestsApiResponse = /** status 200 Successful Response */ PageRider;
+export type ListFriendRequestsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+  direction?: RequestDirection;
+};
+export type SendFriendRequestApiResponse = unknown;
+export type SendFriendRequestApiArg = {
+  riderId: string;
+};
+export type CancelFriendRequestApiResponse = unknown;
+export type CancelFriendRequestApiArg = {
+  riderId: string;
+};
+export type AcceptFriendRequestApiResponse = unknown;
+export type AcceptFriendRequestApiArg = {
+  riderId: string;
+};
+export type DeclineFriendRequestApiResponse = unknown;
+export type DeclineFriendRequestApiArg = {
+  riderId: string;
+};
+export type ListBlockedUsersApiResponse = /** status 200 Successful Response */ PageUserSummary;
+export type ListBlockedUsersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type BlockRiderApiResponse = unknown;
+export type BlockRiderApiArg = {
+  riderId: string;
+};
+export type UnblockRiderApiResponse = unknown;
+export type UnblockRiderApiArg = {
+  riderId: string;
+};
+export type ListConversationsApiResponse = /** status 200 Successful Response */ PageInboxItem;
+export type ListConversationsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type CountUnreadMessagesApiResponse =
+  /** status 200 Successful Response */ UnreadMessageCount;
+export type CountUnreadMessagesApiArg = void;
+export type OpenDirectConversationApiResponse =
+  /** status 200 Successful Response */ ConversationDetail;
+export type OpenDirectConversationApiArg = {
+  userId: string;
+};
+export type GetConversationApiResponse = /** status 200 Successful Response */ ConversationDetail;
+export type GetConversationApiArg = {
+  conversationId: string;
+};
+export type MarkConversationReadApiResponse = unknown;
+export type MarkConversationReadApiArg = {
+  conversationId: string;
+  readMarkerInput: ReadMarkerInput;
+};
+export type ListMessagesApiResponse = /** status 200 Successful Response */ MessagePage;
+export type ListMessagesApiArg = {
+  conversationId: string;
+  cursor?: string | null;
+  limit?: number;
+  after?: number | null;
+  before?: number | null;
+};
+export type SendMessageApiResponse = /** status 201 Successful Response */ ChatMessage;
+export type SendMessageApiArg = {
+  conversationId: string;
+  messageCreate: MessageCreate;
+};
+export type DeleteMessageApiResponse = /** status 200 Successful Response */ ChatMessage;
+export type DeleteMessageApiArg = {
+  messageId: string;
 };
 export type GetStableApiResponse = /** status 200 Successful Response */ Stable;
 export type GetStableApiArg = void;
@@ -1549,20 +1719,6 @@ export type ListNearbyHazardsApiArg = {
 export type ListRouteHazardsApiResponse = /** status 200 Successful Response */ RouteHazards;
 export type ListRouteHazardsApiArg = {
   routeId: string;
-};
-export type ParseGpxFileApiResponse = /** status 200 Successful Response */ ParsedGpx;
-export type ParseGpxFileApiArg = {
-  body: {
-    file: Blob;
-  };
-};
-export type ExportRouteGpxApiResponse = unknown;
-export type ExportRouteGpxApiArg = {
-  routeId: string;
-};
-export type ExportTripGpxApiResponse = unknown;
-export type ExportTripGpxApiArg = {
-  tripId: string;
 };
 export type ExportMyDataApiResponse = /** status 200 Successful Response */ unknown;
 export type ExportMyDataApiArg = void;
@@ -1732,45 +1888,6 @@ export type WithdrawBusinessClaimApiResponse = unknown;
 export type WithdrawBusinessClaimApiArg = {
   businessId: string;
 };
-export type ListConversationsApiResponse = /** status 200 Successful Response */ PageInboxItem;
-export type ListConversationsApiArg = {
-  cursor?: string | null;
-  limit?: number;
-};
-export type CountUnreadMessagesApiResponse =
-  /** status 200 Successful Response */ UnreadMessageCount;
-export type CountUnreadMessagesApiArg = void;
-export type OpenDirectConversationApiResponse =
-  /** status 200 Successful Response */ ConversationDetail;
-export type OpenDirectConversationApiArg = {
-  userId: string;
-};
-export type GetConversationApiResponse = /** status 200 Successful Response */ ConversationDetail;
-export type GetConversationApiArg = {
-  conversationId: string;
-};
-export type MarkConversationReadApiResponse = unknown;
-export type MarkConversationReadApiArg = {
-  conversationId: string;
-  readMarkerInput: ReadMarkerInput;
-};
-export type ListMessagesApiResponse = /** status 200 Successful Response */ MessagePage;
-export type ListMessagesApiArg = {
-  conversationId: string;
-  cursor?: string | null;
-  limit?: number;
-  after?: number | null;
-  before?: number | null;
-};
-export type SendMessageApiResponse = /** status 201 Successful Response */ ChatMessage;
-export type SendMessageApiArg = {
-  conversationId: string;
-  messageCreate: MessageCreate;
-};
-export type DeleteMessageApiResponse = /** status 200 Successful Response */ ChatMessage;
-export type DeleteMessageApiArg = {
-  messageId: string;
-};
 export type ListEmergencyContactsApiResponse =
   /** status 200 Successful Response */ PageEmergencyContactItem;
 export type ListEmergencyContactsApiArg = void;
@@ -1934,74 +2051,6 @@ export type DeleteEventApiResponse = unknown;
 export type DeleteEventApiArg = {
   eventId: string;
 };
-export type ListRidersApiResponse = /** status 200 Successful Response */ PageRider;
-export type ListRidersApiArg = {
-  cursor?: string | null;
-  limit?: number;
-  q?: string | null;
-  region?: Region | null;
-};
-export type GetRiderApiResponse = /** status 200 Successful Response */ RiderProfile;
-export type GetRiderApiArg = {
-  riderId: string;
-};
-export type ListRiderTripsApiResponse = /** status 200 Successful Response */ PageTripSummary;
-export type ListRiderTripsApiArg = {
-  riderId: string;
-  cursor?: string | null;
-  limit?: number;
-};
-export type ListFriendsApiResponse = /** status 200 Successful Response */ PageRider;
-export type ListFriendsApiArg = {
-  cursor?: string | null;
-  limit?: number;
-  q?: string | null;
-  region?: Region | null;
-};
-export type ListFriendTripsApiResponse = /** status 200 Successful Response */ PageTripSummary;
-export type ListFriendTripsApiArg = {
-  cursor?: string | null;
-  limit?: number;
-};
-export type RemoveFriendApiResponse = unknown;
-export type RemoveFriendApiArg = {
-  riderId: string;
-};
-export type ListFriendRequestsApiResponse = /** status 200 Successful Response */ PageRider;
-export type ListFriendRequestsApiArg = {
-  cursor?: string | null;
-  limit?: number;
-  direction?: RequestDirection;
-};
-export type SendFriendRequestApiResponse = unknown;
-export type SendFriendRequestApiArg = {
-  riderId: string;
-};
-export type CancelFriendRequestApiResponse = unknown;
-export type CancelFriendRequestApiArg = {
-  riderId: string;
-};
-export type AcceptFriendRequestApiResponse = unknown;
-export type AcceptFriendRequestApiArg = {
-  riderId: string;
-};
-export type DeclineFriendRequestApiResponse = unknown;
-export type DeclineFriendRequestApiArg = {
-  riderId: string;
-};
-export type ListBlockedUsersApiResponse = /** status 200 Successful Response */ PageUserSummary;
-export type ListBlockedUsersApiArg = {
-  cursor?: string | null;
-  limit?: number;
-};
-export type BlockRiderApiResponse = unknown;
-export type BlockRiderApiArg = {
-  riderId: string;
-};
-export type UnblockRiderApiResponse = unknown;
-export type UnblockRiderApiArg = {
-  riderId: string;
-};
 export type ListGroupsApiResponse = /** status 200 Successful Response */ PageGroupSummary;
 export type ListGroupsApiArg = {
   cursor?: string | null;
@@ -2064,35 +2113,6 @@ export type RemoveGroupMemberApiArg = {
   groupId: string;
   userId: string;
 };
-export type GetCurrentLiveRideApiResponse = /** status 200 Successful Response */ CurrentLiveRide;
-export type GetCurrentLiveRideApiArg = void;
-export type ShareLiveRideApiResponse = /** status 200 Successful Response */ LiveRideState;
-export type ShareLiveRideApiArg = {
-  rideId: string;
-  liveLinkInput: LiveLinkInput;
-};
-export type RevokeLiveLinkApiResponse = unknown;
-export type RevokeLiveLinkApiArg = {
-  rideId: string;
-};
-export type SetReturnTimeApiResponse = /** status 200 Successful Response */ LiveRideState;
-export type SetReturnTimeApiArg = {
-  rideId: string;
-  returnTimeInput: ReturnTimeInput;
-};
-export type ClearReturnTimeApiResponse = /** status 200 Successful Response */ LiveRideState;
-export type ClearReturnTimeApiArg = {
-  rideId: string;
-};
-export type AddLivePositionsApiResponse = /** status 200 Successful Response */ LiveTrackReceipt;
-export type AddLivePositionsApiArg = {
-  rideId: string;
-  liveTrackBatch: LiveTrackBatch;
-};
-export type EndLiveRideApiResponse = unknown;
-export type EndLiveRideApiArg = {
-  rideId: string;
-};
 export type UploadMediaApiResponse = /** status 201 Successful Response */ UploadedMedia;
 export type UploadMediaApiArg = {
   body: {
@@ -2131,26 +2151,6 @@ export type ListParticipantCandidatesApiArg = {
 export type LeaveTripApiResponse = unknown;
 export type LeaveTripApiArg = {
   tripId: string;
-};
-export type ListUpcomingProposalsApiResponse =
-  /** status 200 Successful Response */ PageProposalSummary;
-export type ListUpcomingProposalsApiArg = {
-  groupId: string;
-  cursor?: string | null;
-  limit?: number;
-};
-export type GetProposalApiResponse = /** status 200 Successful Response */ ProposalDetail;
-export type GetProposalApiArg = {
-  proposalId: string;
-};
-export type AnswerProposalApiResponse = unknown;
-export type AnswerProposalApiArg = {
-  proposalId: string;
-  proposalAnswerInput: ProposalAnswerInput;
-};
-export type CancelProposalApiResponse = unknown;
-export type CancelProposalApiArg = {
-  proposalId: string;
 };
 export type Health = {
   status?: 'ok';
@@ -2369,6 +2369,18 @@ export type TripUpdate = {
   participants?: string[] | null;
   horseId?: string | null;
 };
+export type ParsedGpx = {
+  name: string | null;
+  distanceKm: number;
+  elevationM: number | null;
+  startedAt: string | null;
+  endedAt: string | null;
+  region: Region;
+  geometry: LineString;
+  segmentStartIndexes: number[];
+  /** Altitudes in metres at equal distances along the line; may be empty. */
+  elevationProfile: number[];
+};
 export type EventType = 'competition' | 'show' | 'funday' | 'workshop';
 export type EventSummary = {
   id: string;
@@ -2469,6 +2481,163 @@ export type SearchResults = {
   riders: PageRider;
   businesses: PageBusinessSummary;
   ads: PageAdSummary;
+};
+export type LiveRideState = {
+  id: string;
+  shareUrl: string | null;
+  returnAt: string | null;
+  alertUrl: string | null;
+  reachableContactCount: number;
+  expiresAt: string;
+};
+export type CurrentLiveRide = {
+  ride: LiveRideState | null;
+};
+export type LiveRideLanguage = 'he' | 'en';
+export type LiveLinkInput = {
+  language: LiveRideLanguage;
+};
+export type ReturnTimeInput = {
+  language: LiveRideLanguage;
+  returnAt: string;
+};
+export type LiveTrackReceipt = {
+  ride: LiveRideState;
+  nextIndex: number;
+};
+export type LiveTrackPoint = {
+  lat: number;
+  lng: number;
+  isSegmentStart?: boolean;
+};
+export type LivePosition = {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  locatedAt: string;
+};
+export type LiveTrackBatch = {
+  recordingId: string;
+  startIndex: number;
+  points: LiveTrackPoint[];
+  lastPosition: LivePosition;
+};
+export type ProposalStatus = 'open' | 'cancelled' | 'ended';
+export type ProposalSummary = {
+  id: string;
+  groupId: string;
+  conversationId: string;
+  organizer: UserSummary | null;
+  startsAt: string;
+  meetingPoint: string;
+  note: string;
+  status: ProposalStatus;
+  route: RouteSummary | null;
+  isRouteHidden: boolean;
+  goingCount: number;
+  isGoing: boolean | null;
+};
+export type PageProposalSummary = {
+  items: ProposalSummary[];
+  nextCursor: string | null;
+};
+export type ProposalDetail = {
+  id: string;
+  groupId: string;
+  conversationId: string;
+  organizer: UserSummary | null;
+  startsAt: string;
+  meetingPoint: string;
+  note: string;
+  status: ProposalStatus;
+  route: RouteSummary | null;
+  isRouteHidden: boolean;
+  goingCount: number;
+  isGoing: boolean | null;
+  groupName: string;
+  canCancel: boolean;
+  riders: UserSummary[];
+};
+export type ProposalAnswerInput = {
+  isGoing: boolean;
+};
+export type UserRole = 'rider' | 'owner' | 'trainer' | 'provider' | 'enthusiast';
+export type RiderProfile = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  region: Region;
+  level: RiderLevel;
+  friendshipState: FriendshipState;
+  roles: UserRole[];
+  createdAt: string;
+  tripCount: number;
+  distanceKm: number;
+  routeCount: number;
+};
+export type RequestDirection = 'incoming' | 'outgoing';
+export type PageUserSummary = {
+  items: UserSummary[];
+  nextCursor: string | null;
+};
+export type ConversationGroup = {
+  id: string;
+  name: string;
+  region: Region;
+  photoUrl: string | null;
+};
+export type ChatMessage = {
+  id: string;
+  conversationId: string;
+  sequence: number;
+  senderId: string | null;
+  sender: UserSummary | null;
+  text: string;
+  mediaUrl: string | null;
+  proposalId: string | null;
+  adId: string | null;
+  sentAt: string;
+  deletedAt: string | null;
+  hiddenAt: string | null;
+};
+export type InboxItem = {
+  id: string;
+  group: ConversationGroup | null;
+  peer: UserSummary | null;
+  lastMessage: ChatMessage | null;
+  unreadCount: number;
+};
+export type PageInboxItem = {
+  items: InboxItem[];
+  nextCursor: string | null;
+};
+export type UnreadMessageCount = {
+  count: number;
+};
+export type ConversationDetail = {
+  id: string;
+  group: ConversationGroup | null;
+  peer: UserSummary | null;
+};
+export type ReadMarkerInput = {
+  sequence: number;
+};
+export type MessagePage = {
+  items: ChatMessage[];
+  nextCursor: string | null;
+  lastSequence: number;
+};
+export type RideProposalInput = {
+  startsAt: string;
+  meetingPoint: string;
+  routeId?: string | null;
+};
+export type MessageCreate = {
+  id: string;
+  text?: string;
+  mediaUrl?: string | null;
+  adId?: string | null;
+  rideProposal?: RideProposalInput | null;
 };
 export type HorseDetail = {
   id: string;
@@ -2691,19 +2860,6 @@ export type RouteHazard = {
 export type RouteHazards = {
   items: RouteHazard[];
 };
-export type ParsedGpx = {
-  name: string | null;
-  distanceKm: number;
-  elevationM: number | null;
-  startedAt: string | null;
-  endedAt: string | null;
-  region: Region;
-  geometry: LineString;
-  segmentStartIndexes: number[];
-  /** Altitudes in metres at equal distances along the line; may be empty. */
-  elevationProfile: number[];
-};
-export type UserRole = 'rider' | 'owner' | 'trainer' | 'provider' | 'enthusiast';
 export type Me = {
   id: string;
   displayName: string;
@@ -2923,65 +3079,6 @@ export type BusinessUpdate = {
 export type BusinessClaimInput = {
   note?: string;
 };
-export type ConversationGroup = {
-  id: string;
-  name: string;
-  region: Region;
-  photoUrl: string | null;
-};
-export type ChatMessage = {
-  id: string;
-  conversationId: string;
-  sequence: number;
-  senderId: string | null;
-  sender: UserSummary | null;
-  text: string;
-  mediaUrl: string | null;
-  proposalId: string | null;
-  adId: string | null;
-  sentAt: string;
-  deletedAt: string | null;
-  hiddenAt: string | null;
-};
-export type InboxItem = {
-  id: string;
-  group: ConversationGroup | null;
-  peer: UserSummary | null;
-  lastMessage: ChatMessage | null;
-  unreadCount: number;
-};
-export type PageInboxItem = {
-  items: InboxItem[];
-  nextCursor: string | null;
-};
-export type UnreadMessageCount = {
-  count: number;
-};
-export type ConversationDetail = {
-  id: string;
-  group: ConversationGroup | null;
-  peer: UserSummary | null;
-};
-export type ReadMarkerInput = {
-  sequence: number;
-};
-export type MessagePage = {
-  items: ChatMessage[];
-  nextCursor: string | null;
-  lastSequence: number;
-};
-export type RideProposalInput = {
-  startsAt: string;
-  meetingPoint: string;
-  routeId?: string | null;
-};
-export type MessageCreate = {
-  id: string;
-  text?: string;
-  mediaUrl?: string | null;
-  adId?: string | null;
-  rideProposal?: RideProposalInput | null;
-};
 export type EmergencyContactItem = {
   id: string;
   name: string;
@@ -3181,24 +3278,6 @@ export type EventUpdate = {
   imageUrl?: string | null;
   isPublished: boolean;
 };
-export type RiderProfile = {
-  id: string;
-  displayName: string;
-  avatarUrl: string | null;
-  region: Region;
-  level: RiderLevel;
-  friendshipState: FriendshipState;
-  roles: UserRole[];
-  createdAt: string;
-  tripCount: number;
-  distanceKm: number;
-  routeCount: number;
-};
-export type RequestDirection = 'incoming' | 'outgoing';
-export type PageUserSummary = {
-  items: UserSummary[];
-  nextCursor: string | null;
-};
 export type MemberStatus = 'pending' | 'member';
 export type GroupSummary = {
   id: string;
@@ -3271,46 +3350,6 @@ export type PageGroupMemberItem = {
 export type GroupMemberUpdate = {
   isAdmin: boolean;
 };
-export type LiveRideState = {
-  id: string;
-  shareUrl: string | null;
-  returnAt: string | null;
-  alertUrl: string | null;
-  reachableContactCount: number;
-  expiresAt: string;
-};
-export type CurrentLiveRide = {
-  ride: LiveRideState | null;
-};
-export type LiveRideLanguage = 'he' | 'en';
-export type LiveLinkInput = {
-  language: LiveRideLanguage;
-};
-export type ReturnTimeInput = {
-  language: LiveRideLanguage;
-  returnAt: string;
-};
-export type LiveTrackReceipt = {
-  ride: LiveRideState;
-  nextIndex: number;
-};
-export type LiveTrackPoint = {
-  lat: number;
-  lng: number;
-  isSegmentStart?: boolean;
-};
-export type LivePosition = {
-  lat: number;
-  lng: number;
-  accuracyM: number;
-  locatedAt: string;
-};
-export type LiveTrackBatch = {
-  recordingId: string;
-  startIndex: number;
-  points: LiveTrackPoint[];
-  lastPosition: LivePosition;
-};
 export type UploadedMedia = {
   url: string;
   thumbnailUrl: string;
@@ -3355,45 +3394,6 @@ export type UnreadNotificationCount = {
 export type NotificationsRead = {
   until: string;
 };
-export type ProposalStatus = 'open' | 'cancelled' | 'ended';
-export type ProposalSummary = {
-  id: string;
-  groupId: string;
-  conversationId: string;
-  organizer: UserSummary | null;
-  startsAt: string;
-  meetingPoint: string;
-  note: string;
-  status: ProposalStatus;
-  route: RouteSummary | null;
-  isRouteHidden: boolean;
-  goingCount: number;
-  isGoing: boolean | null;
-};
-export type PageProposalSummary = {
-  items: ProposalSummary[];
-  nextCursor: string | null;
-};
-export type ProposalDetail = {
-  id: string;
-  groupId: string;
-  conversationId: string;
-  organizer: UserSummary | null;
-  startsAt: string;
-  meetingPoint: string;
-  note: string;
-  status: ProposalStatus;
-  route: RouteSummary | null;
-  isRouteHidden: boolean;
-  goingCount: number;
-  isGoing: boolean | null;
-  groupName: string;
-  canCancel: boolean;
-  riders: UserSummary[];
-};
-export type ProposalAnswerInput = {
-  isGoing: boolean;
-};
 export const {
   useGetHealthQuery,
   useGetReadinessQuery,
@@ -3411,8 +3411,44 @@ export const {
   useUpdateTripMutation,
   useDeleteTripMutation,
   usePreviewTripRouteQuery,
+  useParseGpxFileMutation,
+  useExportRouteGpxQuery,
+  useExportTripGpxQuery,
   useGetHomeQuery,
   useSearchDomainsQuery,
+  useGetCurrentLiveRideQuery,
+  useShareLiveRideMutation,
+  useRevokeLiveLinkMutation,
+  useSetReturnTimeMutation,
+  useClearReturnTimeMutation,
+  useAddLivePositionsMutation,
+  useEndLiveRideMutation,
+  useListUpcomingProposalsQuery,
+  useGetProposalQuery,
+  useAnswerProposalMutation,
+  useCancelProposalMutation,
+  useListRidersQuery,
+  useGetRiderQuery,
+  useListRiderTripsQuery,
+  useListFriendsQuery,
+  useListFriendTripsQuery,
+  useRemoveFriendMutation,
+  useListFriendRequestsQuery,
+  useSendFriendRequestMutation,
+  useCancelFriendRequestMutation,
+  useAcceptFriendRequestMutation,
+  useDeclineFriendRequestMutation,
+  useListBlockedUsersQuery,
+  useBlockRiderMutation,
+  useUnblockRiderMutation,
+  useListConversationsQuery,
+  useCountUnreadMessagesQuery,
+  useOpenDirectConversationMutation,
+  useGetConversationQuery,
+  useMarkConversationReadMutation,
+  useListMessagesQuery,
+  useSendMessageMutation,
+  useDeleteMessageMutation,
   useGetStableQuery,
   useListDueCareQuery,
   useGetCareIntervalsQuery,
@@ -3434,9 +3470,6 @@ export const {
   useGetHazardMapQuery,
   useListNearbyHazardsQuery,
   useListRouteHazardsQuery,
-  useParseGpxFileMutation,
-  useExportRouteGpxQuery,
-  useExportTripGpxQuery,
   useExportMyDataQuery,
   useGetMeQuery,
   useDeleteMeMutation,
@@ -3473,14 +3506,6 @@ export const {
   useDeleteBusinessMutation,
   useClaimBusinessMutation,
   useWithdrawBusinessClaimMutation,
-  useListConversationsQuery,
-  useCountUnreadMessagesQuery,
-  useOpenDirectConversationMutation,
-  useGetConversationQuery,
-  useMarkConversationReadMutation,
-  useListMessagesQuery,
-  useSendMessageMutation,
-  useDeleteMessageMutation,
   useListEmergencyContactsQuery,
   useSaveEmergencyContactMutation,
   useDeleteEmergencyContactMutation,
@@ -3513,20 +3538,6 @@ export const {
   useCreateEventMutation,
   useUpdateEventMutation,
   useDeleteEventMutation,
-  useListRidersQuery,
-  useGetRiderQuery,
-  useListRiderTripsQuery,
-  useListFriendsQuery,
-  useListFriendTripsQuery,
-  useRemoveFriendMutation,
-  useListFriendRequestsQuery,
-  useSendFriendRequestMutation,
-  useCancelFriendRequestMutation,
-  useAcceptFriendRequestMutation,
-  useDeclineFriendRequestMutation,
-  useListBlockedUsersQuery,
-  useBlockRiderMutation,
-  useUnblockRiderMutation,
   useListGroupsQuery,
   useCreateGroupMutation,
   useGetGroupQuery,
@@ -3539,13 +3550,6 @@ export const {
   useRejectJoinRequestMutation,
   useUpdateGroupMemberMutation,
   useRemoveGroupMemberMutation,
-  useGetCurrentLiveRideQuery,
-  useShareLiveRideMutation,
-  useRevokeLiveLinkMutation,
-  useSetReturnTimeMutation,
-  useClearReturnTimeMutation,
-  useAddLivePositionsMutation,
-  useEndLiveRideMutation,
   useUploadMediaMutation,
   useFlagContentMutation,
   useGetHiddenReasonQuery,
@@ -3554,8 +3558,4 @@ export const {
   useMarkNotificationsReadMutation,
   useListParticipantCandidatesQuery,
   useLeaveTripMutation,
-  useListUpcomingProposalsQuery,
-  useGetProposalQuery,
-  useAnswerProposalMutation,
-  useCancelProposalMutation,
 } = injectedRtkApi;
