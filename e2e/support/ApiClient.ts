@@ -52,7 +52,7 @@ export interface Account {
 const anonymousApi = new ApiClient();
 
 /** The e-mail and SMS that the server sent to `destination`, newest first. */
-export async function listSentMessages(destination: string): Promise<{ text: string }[]> {
+async function listSentMessages(destination: string): Promise<{ text: string }[]> {
   return (await anonymousApi.get(`/dev/messages?to=${encodeURIComponent(destination)}`)).items;
 }
 

@@ -2,7 +2,7 @@ import { i18n } from '../i18n';
 import type { PushScheduler } from '../services/pushScheduler';
 import { formatDate } from '../utils/dates';
 
-export const MINUTE_MS = 60_000;
+const MINUTE_MS = 60_000;
 export const RETURN_TIME_STEP_MS = 15 * MINUTE_MS;
 
 /** The server's values. */

@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../services/common';
 import type { Fix, LocationPermission, LocationService } from '../services/location';
 import { Observable } from '../utils/Observable';
 
-export const SEARCH_TIMEOUT_MS = 10_000;
+const SEARCH_TIMEOUT_MS = 10_000;
 /** A fix from this long before the press still counts as the current position. */
 const FRESH_AGE_MS = 10_000;
 /** How fast a fix goes out of date: a horse's trot. */

@@ -1,6 +1,6 @@
 export const HOLD_DURATION_MS = 2000;
 /** A shaking finger may lose contact for this long without restarting the hold. */
-export const RELEASE_TOLERANCE_MS = 250;
+const RELEASE_TOLERANCE_MS = 250;
 
 interface HoldHandlers {
   onStart(): void;

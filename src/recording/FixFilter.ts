@@ -2,7 +2,7 @@ import type { Fix } from '../services/location';
 import { getDistanceM } from '../utils/geo';
 import { isPlausibleFix } from './plausibility';
 
-export const MAX_ACCURACY_M = 50;
+const MAX_ACCURACY_M = 50;
 
 const SAMPLE_INTERVAL_MS = 5_000;
 const SAMPLE_DISTANCE_M = 10;

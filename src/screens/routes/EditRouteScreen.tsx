@@ -46,7 +46,7 @@ export default function EditRouteScreen({
   };
 
   return (
-    <QueryScreen query={result} title={t('routes.edit')}>
+    <QueryScreen query={result} title={t('routes.edit')} skeleton="rows">
       {(route) => (
         <RouteForm
           title={t('routes.edit')}

@@ -59,7 +59,7 @@ export default function PublishRouteScreen({ route, navigation }: RootScreenProp
     );
 
   return (
-    <QueryScreen query={query} title={title}>
+    <QueryScreen query={query} title={title} skeleton="rows">
       {renderForm}
     </QueryScreen>
   );

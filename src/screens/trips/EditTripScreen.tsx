@@ -41,7 +41,7 @@ export default function EditTripScreen({ route, navigation }: RootScreenProps<'E
   const { t } = useTranslation();
   const query = useTrip(route.params.tripId);
   return (
-    <QueryScreen query={query} title={t('trips.form.editTitle')}>
+    <QueryScreen query={query} title={t('trips.form.editTitle')} skeleton="rows">
       {(trip) => <EditForm trip={trip} onSaved={navigation.goBack} />}
     </QueryScreen>
   );
