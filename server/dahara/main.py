@@ -30,7 +30,7 @@ def create_api() -> FastAPI:
     """Build the HTTP interface alone; the OpenAPI export needs no settings."""
     app = FastAPI(
         title="Dahara",
-        version="0.1.0",
+        version="0.2.0",
         lifespan=manage_lifespan,
         # The function's name becomes the name of the generated client's endpoint.
         generate_unique_id_function=lambda route: route.name,
